@@ -1,0 +1,81 @@
+// Rules on a whole record that a field's type and bounds cannot express. The app and the server run them.
+import {hasDecimalCount} from './decimals.js';
+import {DomainError} from './errors.js';
+import {
+  MAX_AMOUNT_KOPECKS,
+  PERCENT_DECIMAL_COUNT,
+  QTY_DECIMAL_COUNT,
+} from './limits.js';
+import {canArchiveOrder} from './orderStatus.js';
+import {
+  getMaterialBilledKopecks,
+  getMaterialCostKopecks,
+  getWorkLineKopecks,
+} from './totals.js';
+
+const QTY_PRECISION_RULE = {
+  field: 'qty',
+  code: 'number_too_precise',
+  message: `qty must have at most ${QTY_DECIMAL_COUNT} decimals`,
+  isValid: ({qty}) => hasDecimalCount(qty, QTY_DECIMAL_COUNT),
+};
+
+// Bounding each line keeps the sum of MAX_ROWS_PER_ORDER lines a safe integer.
+const createLineAmountRule = (field, getKopecks) => ({
+  field,
+  code: 'line_amount_too_large',
+  message: `qty × ${field} must be at most ${MAX_AMOUNT_KOPECKS}`,
+  isValid: record => getKopecks(record) <= MAX_AMOUNT_KOPECKS,
+});
+
+const RULES_BY_TABLE = {
+  orders: [
+    {
+      field: 'archived',
+      code: 'order_not_archivable',
+      message: 'archived requires status completed or cancelled',
+      isValid: order => !order.archived || canArchiveOrder(order),
+    },
+    {
+      field: 'discount_percent',
+      code: 'number_too_precise',
+      message: `discount_percent must have at most ${PERCENT_DECIMAL_COUNT} decimals`,
+      isValid: order =>
+        hasDecimalCount(order.discount_percent ?? 0, PERCENT_DECIMAL_COUNT),
+    },
+    {
+      field: 'discount_kopecks',
+      code: 'discount_conflict',
+      message: 'discount_percent and discount_kopecks must not both be set',
+      isValid: order =>
+        order.discount_percent === null || order.discount_kopecks === null,
+    },
+  ],
+  work_lines: [
+    QTY_PRECISION_RULE,
+    createLineAmountRule('price_kopecks', getWorkLineKopecks),
+  ],
+  materials: [
+    QTY_PRECISION_RULE,
+    createLineAmountRule('unit_cost_kopecks', getMaterialCostKopecks),
+    createLineAmountRule('client_price_kopecks', getMaterialBilledKopecks),
+  ],
+  visits: [
+    {
+      field: 'ends_at',
+      code: 'end_before_start',
+      message: 'ends_at must be later than starts_at',
+      isValid: visit => Date.parse(visit.ends_at) > Date.parse(visit.starts_at),
+    },
+  ],
+};
+
+/** @throws {DomainError} With the `code` and `field` of the first rule that `record` breaks. */
+export function assertRecordRules(table, record) {
+  const brokenRule = RULES_BY_TABLE[table]?.find(rule => !rule.isValid(record));
+  if (brokenRule) {
+    throw new DomainError(brokenRule.code, brokenRule.message, {
+      field: brokenRule.field,
+    });
+  }
+}

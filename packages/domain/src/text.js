@@ -1,0 +1,44 @@
+// Text comparison and search as users expect them.
+
+/** Returns the form of `text` that ignores case, ё/е and repeated white space. */
+export function normalizeText(text) {
+  return text.toLowerCase().replace(/ё/g, 'е').replace(/\s+/g, ' ').trim();
+}
+
+export function capitalizeText(text) {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Returns up to two initials of `name`, without its legal form: «ООО "Вектор"» gives "В". */
+export function getInitials(name) {
+  const words = name.match(/[0-9A-Za-zÀ-ɏЀ-ӿ]+/g) ?? [];
+  return words
+    .filter(word => !/^(ООО|ИП|АО|ПАО|ЗАО|LLC)$/.test(word))
+    .slice(0, 2)
+    .map(word => word[0].toUpperCase())
+    .join('');
+}
+
+/** Joins the searchable `values` of a record into the text that a search predicate receives. */
+export function buildSearchText(values) {
+  return normalizeText(values.filter(Boolean).join(' '));
+}
+
+/**
+ * Returns a predicate for texts from buildSearchText. Every word of `query` must occur.
+ * A query that looks like part of a phone number also matches its E.164 digits.
+ */
+export function createSearchPredicate(query) {
+  const words = normalizeText(query).split(' ');
+  const hasEveryWord = searchText =>
+    words.every(word => searchText.includes(word));
+  const digits = query.replace(/\D/g, '');
+  if (digits.length < 3 || /[^\d\s()+-]/.test(query)) {
+    return hasEveryWord;
+  }
+  const internationalDigits = digits.replace(/^8/, '+7');
+  return searchText =>
+    searchText.includes(digits) ||
+    searchText.includes(internationalDigits) ||
+    searchText.includes(words.join(' '));
+}

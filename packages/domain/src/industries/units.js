@@ -1,0 +1,22 @@
+// Units of the starter price items, in both languages.
+export const UNITS = {
+  are: {ru: 'сот.', en: '100 m²'},
+  cubicMetre: {ru: 'м³', en: 'm³'},
+  day: {ru: 'день', en: 'day'},
+  hour: {ru: 'ч', en: 'h'},
+  job: {ru: 'усл.', en: 'job'},
+  kilometre: {ru: 'км', en: 'km'},
+  linearMetre: {ru: 'пог. м', en: 'lin. m'},
+  minute: {ru: 'мин', en: 'min'},
+  month: {ru: 'мес.', en: 'month'},
+  page: {ru: 'стр.', en: 'page'},
+  person: {ru: 'чел.', en: 'person'},
+  piece: {ru: 'шт.', en: 'pc'},
+  project: {ru: 'проект', en: 'project'},
+  shift: {ru: 'смена', en: 'shift'},
+  squareMetre: {ru: 'м²', en: 'm²'},
+  thousandCharacters: {ru: 'тыс. зн.', en: '1k chars'},
+  tonne: {ru: 'т', en: 't'},
+  trip: {ru: 'рейс', en: 'trip'},
+  visit: {ru: 'выезд', en: 'visit'},
+};

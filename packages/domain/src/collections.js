@@ -57,6 +57,7 @@ export function isEqualValue(left, right) {
   }
   const keys = Object.keys(left);
   return (
+    Array.isArray(left) === Array.isArray(right) &&
     keys.length === Object.keys(right).length &&
     keys.every(key => isEqualValue(left[key], right[key]))
   );

@@ -1,25 +1,20 @@
 // Phone numbers and e-mail addresses. `parsePhoneNumber` is the default export of libphonenumber-js.
 import {DomainError} from './errors.js';
+import {removeDirectionMarks} from './text.js';
 
 const MAX_EMAIL_LENGTH = 254;
 const EMAIL_PATTERN =
   /^[\w.!#$%&'*+/=?^`{|}~-]+@([a-zа-яё0-9-]+\.)+[a-zа-яё0-9-]{2,}$/;
-
-// Contact lists on phones wrap a copied number in invisible direction marks.
-const DIRECTION_MARK_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
 
 /**
  * Returns `text` in E.164. A number without a country code is Russian.
  * @throws {DomainError} `phone_invalid`.
  */
 export function normalizePhone(text, parsePhoneNumber) {
-  const phoneNumber = parsePhoneNumber(
-    text.replace(DIRECTION_MARK_PATTERN, '').trim(),
-    {
-      defaultCountry: 'RU',
-      extract: false,
-    },
-  );
+  const phoneNumber = parsePhoneNumber(removeDirectionMarks(text).trim(), {
+    defaultCountry: 'RU',
+    extract: false,
+  });
   if (!phoneNumber?.isValid() || phoneNumber.ext) {
     throw new DomainError(
       'phone_invalid',

@@ -1,5 +1,12 @@
 // Text comparison and search as users expect them.
 
+// Contact lists on phones wrap a copied number in invisible direction marks.
+const DIRECTION_MARK_PATTERN = /[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g;
+
+export function removeDirectionMarks(text) {
+  return text.replace(DIRECTION_MARK_PATTERN, '');
+}
+
 /** Returns the form of `text` that ignores case, ё/е and repeated white space. */
 export function normalizeText(text) {
   return text.toLowerCase().replace(/ё/g, 'е').replace(/\s+/g, ' ').trim();
@@ -29,16 +36,17 @@ export function buildSearchText(values) {
  * A query that looks like part of a phone number also matches its E.164 digits.
  */
 export function createSearchPredicate(query) {
-  const words = normalizeText(query).split(' ');
+  const normalizedQuery = normalizeText(removeDirectionMarks(query));
+  const words = normalizedQuery.split(' ');
   const hasEveryWord = searchText =>
     words.every(word => searchText.includes(word));
   const digits = query.replace(/\D/g, '');
-  if (digits.length < 3 || /[^\d\s()+-]/.test(query)) {
+  if (digits === '' || /[^\d ()+\u2010-\u2015-]/.test(normalizedQuery)) {
     return hasEveryWord;
   }
   const internationalDigits = digits.replace(/^8/, '+7');
   return searchText =>
     searchText.includes(digits) ||
     searchText.includes(internationalDigits) ||
-    searchText.includes(words.join(' '));
+    hasEveryWord(searchText);
 }

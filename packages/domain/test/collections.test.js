@@ -1,0 +1,70 @@
+import {describe, expect, test} from 'vitest';
+import {
+  groupBy,
+  indexById,
+  isEqualValue,
+  sortBy,
+  sumBy,
+} from '../src/collections.js';
+
+const getLength = text => text.length;
+
+test('sums the selected values', () => {
+  expect(sumBy(['a', 'bcd'], getLength)).toBe(4);
+});
+
+test('groups items in their original order', () => {
+  expect([...groupBy(['bb', 'a', 'cc'], getLength)]).toEqual([
+    [2, ['bb', 'cc']],
+    [1, ['a']],
+  ]);
+});
+
+test('indexes records by id', () => {
+  expect(indexById([{id: 'a'}, {id: 'b'}]).get('b')).toEqual({id: 'b'});
+});
+
+describe('sortBy', () => {
+  test('compares numeric keys as numbers', () => {
+    expect(sortBy([10, 9, 100], Number)).toEqual([9, 10, 100]);
+  });
+
+  test('keeps the order of items with equal keys', () => {
+    expect(sortBy(['cc', 'b', 'aa', 'a'], getLength)).toEqual([
+      'b',
+      'a',
+      'cc',
+      'aa',
+    ]);
+  });
+
+  test('does not mutate its argument', () => {
+    const items = [2, 1];
+
+    sortBy(items, Number);
+
+    expect(items).toEqual([2, 1]);
+  });
+});
+
+describe('isEqualValue', () => {
+  test('ignores the order of object keys', () => {
+    expect(
+      isEqualValue({a: [1, {b: null}], c: 2}, {c: 2, a: [1, {b: null}]}),
+    ).toBe(true);
+  });
+
+  test.each([
+    [
+      [1, 2],
+      [2, 1],
+    ],
+    [{a: 1}, {a: 1, b: 2}],
+    [{a: null}, {b: null}],
+    [null, {}],
+    [0, null],
+    [[], {}],
+  ])('distinguishes %j from %j', (left, right) => {
+    expect(isEqualValue(left, right)).toBe(false);
+  });
+});

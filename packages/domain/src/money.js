@@ -27,15 +27,16 @@ function assertAtMost(value, maximum) {
   }
 }
 
+export function removeCurrencySuffix(text) {
+  return text.trim().replace(CURRENCY_SUFFIX_PATTERN, '');
+}
+
 /**
  * Returns the kopecks of a typed amount: "1 234,50 ₽" and "1234.5" both give 123450.
  * @throws {DomainError} When `text` is not an amount between 0 and MAX_AMOUNT_KOPECKS.
  */
 export function parseAmount(text) {
-  const kopecks = parseScaledDecimal(
-    text.trim().replace(CURRENCY_SUFFIX_PATTERN, ''),
-    2,
-  );
+  const kopecks = parseScaledDecimal(removeCurrencySuffix(text), 2);
   assertAtMost(kopecks, MAX_AMOUNT_KOPECKS);
   return kopecks;
 }

@@ -22,7 +22,7 @@ const SLOT_RULES = {
 };
 
 /** Fields that only Pro may move away from their default. A value that is already set stays editable. */
-const PRO_FIELDS = {
+export const PRO_FIELDS = {
   accounts: [
     'legal_form',
     'legal_name',

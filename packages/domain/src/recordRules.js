@@ -8,6 +8,14 @@ import {
 } from './limits.js';
 import {canArchiveOrder} from './orderStatus.js';
 import {
+  isValidBankAccount,
+  isValidBik,
+  isValidCorrespondentAccount,
+  isValidInn,
+  isValidKpp,
+  isValidOgrn,
+} from './partyDetails.js';
+import {
   getMaterialBilledKopecks,
   getMaterialCostKopecks,
   getWorkLineKopecks,
@@ -28,7 +36,28 @@ const createLineAmountRule = (field, getKopecks) => ({
   isValid: record => getKopecks(record) <= MAX_AMOUNT_KOPECKS,
 });
 
+const createDetailRule = (field, isValidValue) => ({
+  field,
+  code: `${field}_invalid`,
+  message: `${field} must be empty or have a valid format and checksum`,
+  isValid: record =>
+    record[field] === '' || isValidValue(record[field], record.bank_bik),
+});
+
+const PARTY_RULES = [
+  createDetailRule('inn', isValidInn),
+  createDetailRule('kpp', isValidKpp),
+  createDetailRule('ogrn', isValidOgrn),
+];
+
 const RULES_BY_TABLE = {
+  accounts: [
+    ...PARTY_RULES,
+    createDetailRule('bank_bik', isValidBik),
+    createDetailRule('bank_account', isValidBankAccount),
+    createDetailRule('bank_correspondent_account', isValidCorrespondentAccount),
+  ],
+  clients: PARTY_RULES,
   orders: [
     {
       field: 'archived',

@@ -1,0 +1,82 @@
+// The estimate: one variant, or several for comparison.
+import {buildEstimateSnapshot} from '../agreedEstimate.js';
+import {getVariantName, getVariantNumbers} from '../estimate.js';
+import {calculateOrderTotals} from '../totals.js';
+import {buildEstimateBlocks} from './estimateBlocks.js';
+import {assembleDocument} from './header.js';
+import {
+  buildFieldsBlock,
+  buildOrderBlock,
+  buildPartiesBlock,
+  buildSignaturesBlock,
+} from './partyBlocks.js';
+import {buildPaymentBlock} from './paymentBlocks.js';
+
+/** Returns the dates and the advance of `snapshot`, or null when it has none. */
+export function buildTermsBlock(
+  {texts, formatLongDate, formatMoney},
+  snapshot,
+) {
+  const {start_date, deadline, advance_kopecks} = snapshot;
+  return buildFieldsBlock([
+    [texts.startDate, start_date && formatLongDate(start_date)],
+    [texts.deadline, deadline && formatLongDate(deadline)],
+    [texts.advance, advance_kopecks && formatMoney(advance_kopecks)],
+  ]);
+}
+
+function buildAdvanceBlock(context, snapshot) {
+  const {group, order, texts} = context;
+  const advanceKopecks = Math.min(
+    order.agreed_advance_kopecks ?? 0,
+    snapshot.total_kopecks,
+  );
+  const paidKopecks = Math.max(calculateOrderTotals(group).receivedKopecks, 0);
+  return (
+    order.status !== 'cancelled' &&
+    buildPaymentBlock(context, {
+      label: paidKopecks > 0 ? texts.estimate.advanceBalance : texts.advance,
+      amountKopecks: advanceKopecks - paidKopecks,
+    })
+  );
+}
+
+function formatVariantReference({group, order, texts, language}, variant) {
+  const name = order.variant_names[variant];
+  if (name) {
+    return texts.estimate.formatVariant(name);
+  }
+  return (
+    getVariantNumbers(group).length > 1 &&
+    getVariantName(order, variant, language).toLowerCase()
+  );
+}
+
+export function buildEstimateDocument(context) {
+  const {group, order, options, texts, language} = context;
+  const variants = options.variants ?? [order.selected_variant];
+  const snapshots = variants.map(variant =>
+    buildEstimateSnapshot(group, variant),
+  );
+  const isSingle = snapshots.length === 1;
+  return assembleDocument(context, {
+    name: texts.estimate.name,
+    reference: isSingle && formatVariantReference(context, variants[0]),
+    blocks: [
+      buildPartiesBlock(context),
+      buildOrderBlock(context),
+      buildTermsBlock(context, snapshots[0]),
+      ...snapshots.flatMap(snapshot => [
+        !isSingle && {
+          type: 'heading',
+          text: getVariantName(order, snapshot.variant, language),
+        },
+        ...buildEstimateBlocks(context, snapshot),
+      ]),
+      isSingle
+        ? buildAdvanceBlock(context, snapshots[0])
+        : {type: 'paragraph', text: texts.estimate.chosenVariant},
+      buildSignaturesBlock(context),
+    ],
+  });
+}

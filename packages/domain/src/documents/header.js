@@ -1,0 +1,70 @@
+// The title, issuer and file name of a document.
+import {formatContact} from '../contacts.js';
+import {getPayeeName} from '../paymentQr.js';
+import {getInitials} from '../text.js';
+import {joinParts} from './context.js';
+
+// File systems allow 255 bytes, and a character of this pattern's complement takes at most three.
+const MAX_FILE_STEM_LENGTH = 80;
+const UNSAFE_FILE_NAME_PATTERN = /[^0-9A-Za-zÀ-ɏЀ-ӿ№²³«»(),._-]+/g;
+
+function buildFileName(title, subject) {
+  const stem = `${title.replace('/', '-')} ${subject}`
+    .replace(UNSAFE_FILE_NAME_PATTERN, ' ')
+    .slice(0, MAX_FILE_STEM_LENGTH)
+    .replace(/[ ,.]+$/, '');
+  return `${stem}.pdf`;
+}
+
+/** Returns "Смета № 24". An order has no `number` until its first sync. */
+export function formatNumberedName({texts}, name, number) {
+  return number === null ? name : `${name} ${texts.numberSign} ${number}`;
+}
+
+/** Returns «по договору № 24 от …» once the contract has a date, otherwise «по заказу № 24». */
+export function formatOrderReference(context) {
+  const {order, texts, formatLongDate} = context;
+  if (order.contract_date === null) {
+    return formatNumberedName(context, texts.underOrder, order.order_number);
+  }
+  return [
+    formatNumberedName(context, texts.underContract, order.order_number),
+    texts.formatDated(formatLongDate(order.contract_date)),
+  ].join(' ');
+}
+
+/**
+ * Adds the header to `blocks`, dropping the falsy ones.
+ * @returns {import('./model.js').DocumentModel}
+ */
+export function assembleDocument(
+  context,
+  {
+    name,
+    number = context.order.order_number,
+    date = context.today,
+    subject = context.order.title,
+    reference,
+    blocks,
+  },
+) {
+  const {account, texts, language, isPro, formatLongDate} = context;
+  const title = formatNumberedName(context, name, number);
+  const issuerName = account.business_name || getPayeeName(account);
+  return {
+    language,
+    title,
+    subtitle: joinParts(
+      [texts.formatDated(formatLongDate(date)), reference],
+      ' · ',
+    ),
+    fileName: buildFileName(title, subject),
+    issuer: {
+      name: issuerName,
+      phone: formatContact(account.business_phone ?? ''),
+      initials: isPro ? getInitials(issuerName) : '',
+      logoPath: account.logo_path,
+    },
+    blocks: blocks.filter(Boolean),
+  };
+}

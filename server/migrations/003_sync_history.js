@@ -1,0 +1,51 @@
+// What the server remembers of past sync requests.
+
+export async function up(knex) {
+  await knex.raw(`
+    -- Entry ids, so that a replayed entry changes nothing.
+    CREATE TABLE acknowledged_entries (
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      id uuid NOT NULL,
+      PRIMARY KEY (account_id, id)
+    );
+
+    -- One random id per writing transaction. A cursor with an unknown id reveals a restored backup.
+    CREATE TABLE commits (
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      id uuid NOT NULL,
+      PRIMARY KEY (account_id, id)
+    );
+
+    -- One row per delete entry. The record and its descendants carry its id as deletion_id.
+    CREATE TABLE deletions (
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      id uuid NOT NULL,
+      table_name text NOT NULL,
+      record_id uuid NOT NULL,
+      deleted_at timestamptz NOT NULL DEFAULT now(),
+      PRIMARY KEY (account_id, id)
+    );
+    CREATE INDEX ON deletions (deleted_at);
+
+    -- One row per deleted record. It outlives the record's content.
+    CREATE TABLE tombstones (
+      account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+      id uuid NOT NULL,
+      table_name text NOT NULL,
+      sync_version bigint NOT NULL,
+      PRIMARY KEY (account_id, id, table_name)
+    );
+    CREATE INDEX ON tombstones (account_id, sync_version);
+
+    -- The format of Date.prototype.toISOString.
+    CREATE FUNCTION format_timestamp(value timestamptz) RETURNS text LANGUAGE sql STABLE
+      AS $$SELECT to_char(value AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')$$;
+  `);
+}
+
+export async function down(knex) {
+  await knex.raw(`
+    DROP FUNCTION format_timestamp;
+    DROP TABLE tombstones, deletions, commits, acknowledged_entries;
+  `);
+}

@@ -1,0 +1,4 @@
+sessions: {}
+session: {}
+account: {}
+export: {}

@@ -1,0 +1,3 @@
+plans: {}
+invoices: {}
+invoicePdf: {}

@@ -1,0 +1,7 @@
+links: {}
+link: {}
+sharePage: {}
+sharePdf: {}
+shareLogo: {}
+sharePhoto: {}
+shareApproval: {}

@@ -1,0 +1,2 @@
+deletions: {}
+restore: {}

@@ -1,0 +1,79 @@
+// A session has one refresh token that never rotates, and any number of short-lived session tokens.
+import {createHash, randomBytes} from 'node:crypto';
+import {DAY_MS, MINUTE_MS} from '@smetka/domain/dates';
+import {ApiError} from '../http/errors.js';
+
+const SESSION_TOKEN_LIFETIME_MS = 60 * MINUTE_MS;
+export const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
+
+const generateToken = () => randomBytes(32).toString('base64url');
+const hashToken = token => createHash('sha256').update(token).digest('hex');
+const getExpiry = lifetimeMs => new Date(Date.now() + lifetimeMs);
+
+async function issueSessionToken(database, sessionId) {
+  const sessionToken = generateToken();
+  await database('session_tokens').insert({
+    token_hash: hashToken(sessionToken),
+    session_id: sessionId,
+    expires_at: getExpiry(SESSION_TOKEN_LIFETIME_MS),
+  });
+  return sessionToken;
+}
+
+export async function createSession(
+  database,
+  {accountId, deviceName, platform},
+) {
+  const refreshToken = generateToken();
+  const [{id}] = await database('sessions')
+    .insert({
+      account_id: accountId,
+      refresh_token_hash: hashToken(refreshToken),
+      device_name: deviceName,
+      platform,
+      expires_at: getExpiry(REFRESH_TOKEN_LIFETIME_MS),
+    })
+    .returning('id');
+  return {
+    sessionId: id,
+    refreshToken,
+    sessionToken: await issueSessionToken(database, id),
+  };
+}
+
+/** Extends the session of `refreshToken` and returns a new session token. */
+export function refreshSession(database, refreshToken) {
+  return database.transaction(async transaction => {
+    const [session] = await transaction('sessions')
+      .where({refresh_token_hash: hashToken(refreshToken)})
+      .where('expires_at', '>', new Date())
+      .update({
+        last_used_at: new Date(),
+        expires_at: getExpiry(REFRESH_TOKEN_LIFETIME_MS),
+      })
+      .returning('id');
+    if (!session) {
+      throw new ApiError(
+        401,
+        'session_expired',
+        'refresh_token is unknown, revoked or expired',
+      );
+    }
+    return issueSessionToken(transaction, session.id);
+  });
+}
+
+export async function revokeSession(database, refreshToken) {
+  await database('sessions')
+    .where({refresh_token_hash: hashToken(refreshToken)})
+    .delete();
+}
+
+/** Returns `{id, accountId}` for a valid `sessionToken`, otherwise undefined. */
+export function findSession(database, sessionToken) {
+  return database('session_tokens')
+    .join('sessions', 'sessions.id', 'session_id')
+    .where({token_hash: hashToken(sessionToken)})
+    .where('session_tokens.expires_at', '>', new Date())
+    .first('sessions.id', 'account_id as accountId');
+}

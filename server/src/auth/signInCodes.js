@@ -1,0 +1,78 @@
+// Single-use sign-in codes. Both the contact and the code are stored only as an HMAC.
+import {createHmac, randomInt} from 'node:crypto';
+import {ApiError} from '../http/errors.js';
+
+const CODE_LIFETIME_MS = 10 * 60_000;
+
+/** Every `failureCount`-th consecutive failure locks the contact. The first matching rule applies. */
+const LOCK_RULES = [
+  {failureCount: 30, durationSeconds: 24 * 60 * 60},
+  {failureCount: 5, durationSeconds: 60},
+];
+
+const findLockRule = failureCount =>
+  LOCK_RULES.find(rule => failureCount % rule.failureCount === 0);
+
+const computeHmac = (config, text) =>
+  createHmac('sha256', config.AUTH_SECRET).update(text).digest('hex');
+
+export function generateRandomCode() {
+  return String(randomInt(1_000_000)).padStart(6, '0');
+}
+
+/** Replaces the code of `contact`. The failure count stays, so a resend gives no extra attempts. */
+export async function storeSignInCode({config, database}, contact, code) {
+  await database('sign_in_codes')
+    .insert({
+      contact_hash: computeHmac(config, contact),
+      code_hash: computeHmac(config, `${contact}:${code}`),
+      expires_at: new Date(Date.now() + CODE_LIFETIME_MS),
+      updated_at: new Date(),
+    })
+    .onConflict('contact_hash')
+    .merge();
+}
+
+/** Uses up the code of `contact`. Throws a 401 ApiError for a wrong code, and 429 while the contact is locked. */
+export async function consumeSignInCode({config, database}, contact, code) {
+  const key = {contact_hash: computeHmac(config, contact)};
+  const isAccepted = await database.transaction(async transaction => {
+    // The upsert locks the row, so parallel attempts are counted one by one.
+    const [row] = await transaction('sign_in_codes')
+      .insert({...key, updated_at: new Date()})
+      .onConflict('contact_hash')
+      .merge()
+      .returning('*');
+    if (Date.parse(row.locked_until) > Date.now()) {
+      throw new ApiError(
+        429,
+        'too_many_attempts',
+        `Sign-in is locked after ${row.failure_count} wrong codes`,
+        {
+          retryAfterSeconds: findLockRule(row.failure_count).durationSeconds,
+        },
+      );
+    }
+    const updateRow = values =>
+      transaction('sign_in_codes').where(key).update(values);
+    if (
+      row.code_hash === computeHmac(config, `${contact}:${code}`) &&
+      Date.parse(row.expires_at) > Date.now()
+    ) {
+      await updateRow({code_hash: null, failure_count: 0});
+      return true;
+    }
+    const failureCount = row.failure_count + 1;
+    const lockRule = findLockRule(failureCount);
+    await updateRow({
+      failure_count: failureCount,
+      locked_until: lockRule
+        ? new Date(Date.now() + lockRule.durationSeconds * 1000)
+        : null,
+    });
+    return false;
+  });
+  if (!isAccepted) {
+    throw new ApiError(401, 'invalid_code', 'Invalid code', {field: 'code'});
+  }
+}

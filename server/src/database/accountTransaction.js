@@ -1,0 +1,68 @@
+// The account's row lock orders all writes to its records, so sync versions become visible in order.
+import {randomUUID} from 'node:crypto';
+import {ApiError} from '../http/errors.js';
+
+/** The PostgreSQL notification channel on which commits are announced. */
+export const CHANGE_CHANNEL = 'account_changed';
+
+function recordCommit(transaction, account, sourceSessionId) {
+  return transaction.raw(
+    `WITH new_commit AS (INSERT INTO commits (account_id, id) VALUES (:id, :last_commit_id))
+     UPDATE accounts
+     SET last_commit_id = :last_commit_id,
+         last_sync_version = :last_sync_version,
+         last_order_number = :last_order_number
+     WHERE id = :id
+     RETURNING pg_notify('${CHANGE_CHANNEL}', :notification)`,
+    {
+      ...account,
+      notification: JSON.stringify({accountId: account.id, sourceSessionId}),
+    },
+  );
+}
+
+async function requireAccount(query) {
+  const account = await query.first();
+  if (!account) {
+    throw new ApiError(401, 'unauthorized', 'The account no longer exists');
+  }
+  return account;
+}
+
+/** Runs `readRecords({transaction, account})` while no other transaction can change the account's records. */
+export function readAccountRecords({database}, accountId, readRecords) {
+  return database.transaction(async transaction => {
+    const account = await requireAccount(
+      transaction('accounts').where({id: accountId}).forShare(),
+    );
+    return readRecords({transaction, account});
+  });
+}
+
+/**
+ * Runs `changeRecords({transaction, account, takeSyncVersion})` as the account's only writer.
+ * Each changed row must store `takeSyncVersion()` as its `sync_version`, or clients will not receive it.
+ * After the commit, the account's open clients other than `sourceSessionId` are told to sync.
+ */
+export function changeAccountRecords(
+  {database},
+  accountId,
+  changeRecords,
+  sourceSessionId,
+) {
+  return database.transaction(async transaction => {
+    const account = await requireAccount(
+      transaction('accounts').where({id: accountId}).forNoKeyUpdate(),
+    );
+    const commitId = randomUUID();
+    const takeSyncVersion = () => {
+      account.last_commit_id = commitId;
+      return ++account.last_sync_version;
+    };
+    const result = await changeRecords({transaction, account, takeSyncVersion});
+    if (account.last_commit_id === commitId) {
+      await recordCommit(transaction, account, sourceSessionId);
+    }
+    return result;
+  });
+}

@@ -1,0 +1,18 @@
+// Loads openapi.yaml with its references resolved.
+import {fileURLToPath} from 'node:url';
+import {dereference} from '@apidevtools/json-schema-ref-parser';
+
+export const API_CONTRACT = await dereference(
+  fileURLToPath(new URL('../../openapi.yaml', import.meta.url)),
+);
+
+const syncResponseSchema =
+  API_CONTRACT.paths['/sync'].post.responses[200].content['application/json']
+    .schema;
+
+/** The JSON schema of one record, by table name. */
+export const RECORD_SCHEMAS = Object.fromEntries(
+  Object.entries(syncResponseSchema.properties.records.properties).map(
+    ([table, {items}]) => [table, items],
+  ),
+);

@@ -1,0 +1,73 @@
+import {getSlotDelta} from '@smetka/domain/plan';
+import {TABLES, TABLE_NAMES, getChildTables} from '@smetka/domain/tables';
+
+const createByTable = createValue =>
+  Object.fromEntries(TABLE_NAMES.map(table => [table, createValue()]));
+
+/** The rows that one request touches. Entries change them in memory, and writeBatch stores the result. */
+export class Batch {
+  /** Rows by table and id, including those that this batch deletes. */
+  rows = createByTable(() => new Map());
+  /** Ids of the rows that this batch inserts, updates or deletes. */
+  changedIds = createByTable(() => new Set());
+  /** Ids that are deleted, by this batch or before it. */
+  deletedIds = createByTable(() => new Set());
+  /** Counts of live rows by table and order id. */
+  rowCounts = createByTable(() => new Map());
+  deletions = [];
+
+  /** @param {{isPro: boolean, usage: {clients: number, orders: number}}} plan */
+  constructor(account, plan) {
+    this.lastOrderNumber = account.last_order_number;
+    this.plan = plan;
+    this.rows.accounts.set(account.id, account);
+  }
+
+  findRow(table, id) {
+    return this.deletedIds[table].has(id)
+      ? undefined
+      : this.rows[table].get(id);
+  }
+
+  findChildren(table, parentId) {
+    const {field} = TABLES[table].parent;
+    return [...this.rows[table].values()].filter(
+      row => row[field] === parentId && !row.deletion_id,
+    );
+  }
+
+  /** Returns `{table, row}` for `row` and all of its live descendants. */
+  collectSubtree(table, row) {
+    const descendants = getChildTables(table).flatMap(childTable =>
+      this.findChildren(childTable, row.id).flatMap(child =>
+        this.collectSubtree(childTable, child),
+      ),
+    );
+    return [{table, row}, ...descendants];
+  }
+
+  countOrderRows(table, orderId) {
+    return this.rowCounts[table].get(orderId) ?? 0;
+  }
+
+  /** Stores a new, updated or deleted `row`, and keeps the plan usage and the row counts current. */
+  putRow(table, row) {
+    const previous = this.findRow(table, row.id);
+    const next = row.deletion_id ? undefined : row;
+    if (table in this.plan.usage) {
+      this.plan.usage[table] += getSlotDelta(table, previous, next);
+    }
+    if (row.order_id) {
+      const countDelta = Number(Boolean(next)) - Number(Boolean(previous));
+      this.rowCounts[table].set(
+        row.order_id,
+        this.countOrderRows(table, row.order_id) + countDelta,
+      );
+    }
+    if (!next) {
+      this.deletedIds[table].add(row.id);
+    }
+    this.rows[table].set(row.id, row);
+    this.changedIds[table].add(row.id);
+  }
+}

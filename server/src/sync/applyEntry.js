@@ -1,0 +1,128 @@
+// Applies one validated entry to a Batch. An entry that throws leaves the batch unchanged.
+import {randomUUID} from 'node:crypto';
+import {mergeFields} from '@smetka/domain/fieldMerge';
+import {MAX_ROWS_PER_ORDER} from '@smetka/domain/limits';
+import {canArchiveClient} from '@smetka/domain/orderStatus';
+import {assertPlanAllowsChange} from '@smetka/domain/plan';
+import {assertRecordRules} from '@smetka/domain/recordRules';
+import {TABLES, buildRecord} from '@smetka/domain/tables';
+import {ApiError} from '../http/errors.js';
+
+function requireRow(batch, table, id) {
+  const row = batch.findRow(table, id);
+  if (!row) {
+    throw new ApiError(
+      404,
+      'record_not_found',
+      `${table} has no record with id ${id}`,
+    );
+  }
+  return row;
+}
+
+/** Returns the parent that `next` is being attached to, or undefined when its parent does not change. */
+function requireNewParent(batch, table, previous, next) {
+  const {table: parentTable, field} = TABLES[table].parent ?? {};
+  if (!field || next[field] === (previous?.[field] ?? null)) {
+    return undefined;
+  }
+  if (previous && field === 'order_id') {
+    throw new ApiError(
+      400,
+      'invalid_value',
+      `${table}.order_id cannot change`,
+      {field},
+    );
+  }
+  const parent = batch.findRow(parentTable, next[field]);
+  if (!parent) {
+    throw new ApiError(
+      404,
+      'parent_not_found',
+      `${parentTable} has no record with id ${next[field]}`,
+      {field},
+    );
+  }
+  return parent;
+}
+
+function saveRow(batch, table, previous, next) {
+  const parent = requireNewParent(batch, table, previous, next);
+  assertRecordRules(table, next);
+  assertPlanAllowsChange({table, previous, next, parent}, batch.plan);
+  batch.putRow(table, next);
+}
+
+function applyInsert(batch, table, {id, fields, timestamp}) {
+  if (batch.rows[table].has(id) || batch.deletedIds[table].has(id)) {
+    return;
+  }
+  if (batch.countOrderRows(table, fields.order_id) >= MAX_ROWS_PER_ORDER) {
+    throw new ApiError(
+      400,
+      'row_limit_reached',
+      `An order can have at most ${MAX_ROWS_PER_ORDER} ${table}`,
+    );
+  }
+  const row = buildRecord(table, {...fields, id, updated_at: timestamp});
+  saveRow(batch, table, undefined, row);
+  if (table === 'orders') {
+    row.order_number = ++batch.lastOrderNumber;
+  }
+}
+
+function applyUpdate(batch, table, {id, fields, timestamp}) {
+  const previous = requireRow(batch, table, id);
+  const next = mergeFields(previous, fields, timestamp);
+  if (next === previous) {
+    return;
+  }
+  const isArchivingClient =
+    table === 'clients' && next.archived && !previous.archived;
+  if (
+    isArchivingClient &&
+    !canArchiveClient(batch.findChildren('orders', id))
+  ) {
+    throw new ApiError(
+      409,
+      'client_has_active_orders',
+      `Client ${id} has active orders`,
+      {field: 'archived'},
+    );
+  }
+  saveRow(batch, table, previous, next);
+}
+
+function applyDelete(batch, table, {id, timestamp}) {
+  if (batch.deletedIds[table].has(id)) {
+    return;
+  }
+  const subtree = batch.collectSubtree(table, requireRow(batch, table, id));
+  if (subtree.some(({row}) => row.updated_at > timestamp)) {
+    throw new ApiError(
+      409,
+      'delete_conflict',
+      `${table} record ${id} or a descendant changed after ${timestamp}`,
+    );
+  }
+  const deletionId = randomUUID();
+  batch.deletions.push({id: deletionId, table_name: table, record_id: id});
+  for (const node of subtree) {
+    batch.putRow(node.table, {...node.row, deletion_id: deletionId});
+  }
+}
+
+const OPERATIONS = {
+  insert: applyInsert,
+  update: applyUpdate,
+  delete: applyDelete,
+};
+
+/** @param {number} serverTimeMs A later `updated_at` is clamped to it, so a fast clock cannot block later edits. */
+export function applyEntry(batch, {table, op, payload}, serverTimeMs) {
+  const {id, updated_at: updatedAt, ...fields} = payload;
+  const timestamp = new Date(
+    Math.min(Date.parse(updatedAt), serverTimeMs),
+  ).toISOString();
+  OPERATIONS[op](batch, table, {id, fields, timestamp});
+}

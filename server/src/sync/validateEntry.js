@@ -1,0 +1,91 @@
+// Checks one sync entry against its table's OpenAPI schema.
+import {getDateInTimeZone} from '@smetka/domain/dates';
+import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
+import Ajv from 'ajv';
+import addFormats from 'ajv-formats';
+import {isPossiblePhoneNumber} from 'libphonenumber-js';
+import {RECORD_SCHEMAS} from '../http/apiContract.js';
+import {ApiError} from '../http/errors.js';
+
+const ajv = addFormats(new Ajv());
+
+export const isRecordId = ajv.compile(RECORD_SCHEMAS.orders.properties.id);
+
+function getAllowedOperations(table) {
+  if (TABLES[table].isPullOnly) {
+    return [];
+  }
+  return table === 'accounts' ? ['update'] : ['insert', 'update', 'delete'];
+}
+
+function compilePayloadValidator(table) {
+  const schema = RECORD_SCHEMAS[table];
+  const writableProperties = Object.entries(schema.properties).filter(
+    ([, {readOnly}]) => !readOnly,
+  );
+  return ajv.compile({
+    ...schema,
+    required: ['id', 'updated_at'],
+    properties: Object.fromEntries(writableProperties),
+  });
+}
+
+const PAYLOAD_VALIDATORS = new Map(
+  TABLE_NAMES.map(table => [table, compilePayloadValidator(table)]),
+);
+
+function isTimeZone(name) {
+  try {
+    return Boolean(getDateInTimeZone(0, name));
+  } catch {
+    return false;
+  }
+}
+
+/** Checks that a JSON schema cannot express, by field name. */
+const FIELD_CHECKS = Object.entries({
+  phone: {
+    isValid: isPossiblePhoneNumber,
+    expectation: 'must be an E.164 number',
+  },
+  business_phone: {
+    isValid: isPossiblePhoneNumber,
+    expectation: 'must be an E.164 number',
+  },
+  time_zone: {isValid: isTimeZone, expectation: 'must be an IANA time zone'},
+});
+
+/** @throws {ApiError} With the `field` at fault, unless `entry` is well formed. */
+export function validateEntry({table, op, payload}) {
+  const validatePayload = PAYLOAD_VALIDATORS.get(table);
+  if (!validatePayload || !getAllowedOperations(table).includes(op)) {
+    throw new ApiError(
+      400,
+      'operation_not_allowed',
+      `op "${op}" is not allowed on table "${table}"`,
+    );
+  }
+  const createFieldError = (field, expectation) =>
+    new ApiError(400, 'invalid_value', `${table}.${field} ${expectation}`, {
+      field,
+    });
+
+  if (!validatePayload(payload)) {
+    const [{instancePath, params, message}] = validatePayload.errors;
+    const field = instancePath.split('/')[1] ?? params.missingProperty;
+    throw field
+      ? createFieldError(field, message)
+      : createFieldError(params.additionalProperty, 'is not a writable field');
+  }
+  const missingField =
+    op === 'insert' &&
+    TABLES[table].requiredFields.find(field => !(field in payload));
+  if (missingField) {
+    throw createFieldError(missingField, 'is required');
+  }
+  for (const [field, {isValid, expectation}] of FIELD_CHECKS) {
+    if (typeof payload[field] === 'string' && !isValid(payload[field])) {
+      throw createFieldError(field, expectation);
+    }
+  }
+}

@@ -1,0 +1,49 @@
+// Builders of sync entries. Each fills in the fields that a test does not name.
+import {randomUUID} from 'node:crypto';
+import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
+
+function buildEntry(table, op, payload) {
+  return {
+    id: randomUUID(),
+    table,
+    op,
+    payload: {updated_at: new Date().toISOString(), ...payload},
+  };
+}
+
+export const buildInsert = (table, fields) =>
+  buildEntry(table, 'insert', {
+    id: randomUUID(),
+    ...SAMPLE_FIELDS[table],
+    ...fields,
+  });
+
+export const buildUpdate = (table, id, fields) =>
+  buildEntry(table, 'update', {id, ...fields});
+
+export const buildDelete = (table, id, fields) =>
+  buildEntry(table, 'delete', {id, ...fields});
+
+/**
+ * Returns the inserts of a client, an order and its children, with their ids.
+ * Example: `buildOrderEntries({order: {title: 'Кухня'}, receipts: [{amount_kopecks: 500}]})`.
+ * With `order.client_id`, no client is inserted.
+ */
+export function buildOrderEntries({client, order, ...childrenByTable} = {}) {
+  const clientInserts = order?.client_id
+    ? []
+    : [buildInsert('clients', client)];
+  const clientId = order?.client_id ?? clientInserts[0].payload.id;
+  const orderInsert = buildInsert('orders', {client_id: clientId, ...order});
+  const orderId = orderInsert.payload.id;
+  const entries = [...clientInserts, orderInsert];
+  const childIds = {};
+  for (const [table, children] of Object.entries(childrenByTable)) {
+    const inserts = children.map(fields =>
+      buildInsert(table, {order_id: orderId, ...fields}),
+    );
+    childIds[table] = inserts.map(({payload}) => payload.id);
+    entries.push(...inserts);
+  }
+  return {entries, clientId, orderId, childIds};
+}

@@ -4,6 +4,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
+import * as hermesParser from 'hermes-eslint';
 import aliases from './aliases.js';
 
 const DEV_IMPORTS = {
@@ -67,7 +68,7 @@ export default [
     settings: {
       react: {version: 'detect'},
       'import-x/extensions': ['.js', '.jsx', '.mjs'],
-      'import-x/ignore': ['node_modules'],
+      'import-x/ignore': ['node_modules', 'src/native/specs'],
       'import-x/resolver-next': [
         createNodeResolver({
           extensions: ['.js', '.jsx', '.mjs', '.json'],
@@ -134,6 +135,8 @@ export default [
     languageOptions: {globals: globals.browser},
   },
   {files: ['test/**'], languageOptions: {globals: globals.jest}},
+  // A Codegen spec has Flow annotations.
+  {files: ['src/native/specs/**'], languageOptions: {parser: hermesParser}},
   restrictImports(['index.js', 'server/src/**'], []),
   restrictImports(['packages/domain/src/**'], [PACKAGE_IMPORTS]),
   restrictImports(['packages/core/src/**'], [PLATFORM_IMPORTS]),

@@ -1,6 +1,6 @@
 // Dates as people read them, in Russian and English.
 
-const LOCALES = {ru: 'ru-RU', en: 'en-GB'};
+export const LOCALES = {ru: 'ru-RU', en: 'en-GB'};
 
 const OPTIONS_BY_STYLE = {
   dayMonth: {day: 'numeric', month: 'long'},

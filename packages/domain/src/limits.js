@@ -31,3 +31,10 @@ export const MAX_ROWS_PER_ORDER = 3000;
 
 export const MAX_SYNC_ENTRY_COUNT = 500;
 export const MAX_SYNC_BODY_BYTES = 4 * 1024 * 1024;
+
+/** Bounds on an uploaded photo or logo. */
+export const MAX_IMAGE_BYTES = 25 * 1024 * 1024;
+export const MAX_IMAGE_PIXELS = 65_000_000;
+
+/** How long a deleted record and its files can be restored. */
+export const DELETION_RETENTION_DAYS = 30;

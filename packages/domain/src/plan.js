@@ -65,6 +65,11 @@ export function hasFreeSlot(table, {isPro, usage}) {
   return isPro || usage[table] < SLOT_RULES[table].limit;
 }
 
+/** Returns whether the plan allows one more photo in an order that has `photoCount`. */
+export function hasFreePhotoSlot(photoCount, {isPro}) {
+  return isPro || photoCount < FREE_PHOTO_LIMIT;
+}
+
 /** Returns whether a change that failed with the error `code` would now pass the rules of `plan`. */
 export function isPlanErrorResolved(code, plan) {
   const table = Object.keys(SLOT_RULES).find(

@@ -4,9 +4,12 @@ import {FakePermission} from './FakePermission.js';
 /** Records scheduled notifications in `scheduled` and never displays them. */
 export class FakeNotifications extends FakePermission {
   scheduled = [];
+  allowsExactAlarms = true;
   settingsOpenCount = 0;
   pendingPress = null;
   pressEmitter = new FakeEmitter();
+
+  canScheduleExactly = async () => this.allowsExactAlarms;
 
   listScheduled = async () => [...this.scheduled];
 
@@ -33,6 +36,8 @@ export class FakeNotifications extends FakePermission {
   openSettings = async () => {
     this.settingsOpenCount += 1;
   };
+
+  openAlarmSettings = this.openSettings;
 
   addPressListener = listener => {
     if (this.pendingPress) {

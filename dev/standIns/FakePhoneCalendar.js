@@ -1,28 +1,28 @@
 import {FakePermission} from './FakePermission.js';
 
-const CALENDAR_ID = 'calendar-1';
-
 /** The app's dedicated calendar, with its contents in `events`. */
 export class FakePhoneCalendar extends FakePermission {
   hasCalendar = false;
   events = [];
   addedEventCount = 0;
 
-  openCalendar = async () => {
+  listEvents = async () => {
+    this.assertPermission();
+    return [...this.events];
+  };
+
+  addEvents = async events => {
     this.assertPermission();
     this.hasCalendar = true;
-    return CALENDAR_ID;
+    for (const event of events) {
+      this.addedEventCount += 1;
+      this.events.push({...event, id: `event-${this.addedEventCount}`});
+    }
   };
 
-  listEvents = async () => [...this.events];
-
-  addEvent = async (_calendarId, event) => {
-    this.addedEventCount += 1;
-    this.events.push({...event, id: `event-${this.addedEventCount}`});
-  };
-
-  removeEvent = async eventId => {
-    this.events = this.events.filter(({id}) => id !== eventId);
+  removeEvents = async eventIds => {
+    this.assertPermission();
+    this.events = this.events.filter(({id}) => !eventIds.includes(id));
   };
 
   removeCalendar = async () => {

@@ -1,4 +1,5 @@
 // The app's dedicated calendar on the phone. No other calendar's events are read or changed.
+/* global require */
 import {Platform} from 'react-native';
 import {
   PERMISSIONS,
@@ -48,8 +49,7 @@ const ALL_DAY_FORMAT = Platform.select({
 });
 
 // Loading the library creates its iOS event store, which sees no calendars if it predates the grant.
-const loadLibrary = async () =>
-  (await import('react-native-calendar-events')).default;
+const loadLibrary = () => require('react-native-calendar-events').default;
 
 const combineResults = results =>
   Object.values(results).find(result => result !== RESULTS.GRANTED) ??
@@ -73,7 +73,7 @@ function createCalendar(library) {
 }
 
 async function removeCalendar() {
-  const library = await loadLibrary();
+  const library = loadLibrary();
   const calendarId = await findCalendarId(library);
   // Android resolves false on failure.
   if (calendarId && !(await library.removeCalendar(calendarId))) {
@@ -108,7 +108,7 @@ export const phoneCalendar = {
   }),
 
   async listEvents({startDate, endDate}) {
-    const library = await loadLibrary();
+    const library = loadLibrary();
     const calendarId = await findCalendarId(library);
     if (!calendarId) {
       return [];
@@ -128,7 +128,7 @@ export const phoneCalendar = {
   },
 
   async addEvents(events) {
-    const library = await loadLibrary();
+    const library = loadLibrary();
     const calendarId =
       (await findCalendarId(library)) ?? (await createCalendar(library));
     for (const event of events) {
@@ -146,7 +146,7 @@ export const phoneCalendar = {
   },
 
   async removeEvents(eventIds) {
-    const library = await loadLibrary();
+    const library = loadLibrary();
     for (const eventId of eventIds) {
       await library.removeEvent(eventId, WRITE_OPTIONS);
     }

@@ -1,0 +1,62 @@
+// Creates everything that the phone app and the web version share, from their platform's adapters.
+import {MINUTE_MS, getLocalDate} from '@smetka/domain/dates';
+import {Mutex} from 'async-mutex';
+import {persistStore} from 'redux-persist';
+import {selectSettings} from './redux/reducers/settingsSlice.js';
+import {setToday} from './redux/reducers/todaySlice.js';
+import {createAppStore} from './redux/store.js';
+import {
+  closeAccount,
+  handleTabChange,
+  restoreSession,
+} from './redux/thunks/sessionThunks.js';
+import {createI18n, resolveLanguage} from './translations/i18n.js';
+
+/** Returns `{store, i18n, adapters, startCore, stopCore}`. `startCore` opens the stored session. */
+export function createCore(adapters) {
+  const store = createAppStore(adapters);
+  const getLanguage = () =>
+    resolveLanguage(
+      selectSettings(store.getState()).language,
+      adapters.device.getLanguage(),
+    );
+  const i18n = createI18n(getLanguage());
+  const tabChangeMutex = new Mutex();
+  let cleanups = [];
+  let appliedSettings;
+
+  const updateToday = () => store.dispatch(setToday(getLocalDate()));
+
+  function applyLanguageSetting() {
+    const settings = selectSettings(store.getState());
+    if (settings !== appliedSettings && getLanguage() !== i18n.language) {
+      i18n.changeLanguage(getLanguage());
+    }
+    appliedSettings = settings;
+  }
+
+  async function startCore() {
+    const todayTimer = setInterval(updateToday, MINUTE_MS);
+    cleanups = [
+      () => clearInterval(todayTimer),
+      adapters.lifecycle.addForegroundListener(updateToday),
+      store.subscribe(applyLanguageSetting),
+    ];
+    await new Promise(resolve => persistStore(store, null, resolve));
+    if (adapters.tabs) {
+      cleanups.push(
+        adapters.tabs.addChangeListener(() =>
+          tabChangeMutex.runExclusive(() => store.dispatch(handleTabChange())),
+        ),
+      );
+    }
+    await tabChangeMutex.runExclusive(() => store.dispatch(restoreSession()));
+  }
+
+  function stopCore() {
+    cleanups.forEach(runCleanup => runCleanup());
+    return store.dispatch(closeAccount());
+  }
+
+  return {store, i18n, adapters, startCore, stopCore};
+}

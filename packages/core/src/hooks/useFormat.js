@@ -1,0 +1,55 @@
+import {formatDate, formatNearDate} from '@smetka/domain/dateFormats';
+import {countDaysBetween} from '@smetka/domain/dates';
+import {formatDecimal} from '@smetka/domain/decimals';
+import {formatAmount} from '@smetka/domain/money';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {selectToday} from '../redux/reducers/todaySlice.js';
+
+const DAY_KEYS_BY_OFFSET = {
+  [-1]: 'common.yesterday',
+  0: 'common.today',
+  1: 'common.tomorrow',
+};
+
+/** Returns formatters for the app's language, with `language` and `today`. */
+export function useFormat() {
+  const {t, i18n} = useTranslation();
+  const {language} = i18n;
+  const today = useSelector(selectToday);
+
+  return useMemo(() => {
+    const getDayName = date => {
+      const key = DAY_KEYS_BY_OFFSET[countDaysBetween(today, date)];
+      return key && t(key);
+    };
+    return {
+      language,
+      today,
+      /** "186 400 ₽" */
+      formatAmount: (kopecks, options) =>
+        formatAmount(kopecks, {language, ...options}),
+      /** The text of an amount field: "186 400", or empty for null. */
+      formatAmountInput: kopecks =>
+        Number.isInteger(kopecks)
+          ? formatAmount(kopecks, {language, hasCurrency: false})
+          : '',
+      /** "22,5" */
+      formatDecimal: value => formatDecimal(value, language),
+      /** "18 января", with the year when it is not the current one, or a `style` of @smetka/domain/dateFormats. */
+      formatDate: (date, style) =>
+        style
+          ? formatDate(date, style, language)
+          : formatNearDate(date, today, language),
+      /** "Сегодня", "Вчера", "Завтра" or "18 января" */
+      formatRelativeDate: date =>
+        getDayName(date) ?? formatNearDate(date, today, language),
+      /** "Сегодня, 18 января" */
+      formatDateWithDayName: date =>
+        [getDayName(date), formatNearDate(date, today, language)]
+          .filter(Boolean)
+          .join(', '),
+    };
+  }, [language, t, today]);
+}

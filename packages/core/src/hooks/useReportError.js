@@ -1,0 +1,26 @@
+import {DomainError} from '@smetka/domain/errors';
+import {isPlanErrorCode} from '@smetka/domain/plan';
+import {useCallback} from 'react';
+import {useAdapters} from './useAdapters.js';
+import {useErrorText} from './useErrorText.js';
+import {useFeedback} from './useFeedback.js';
+
+/** Returns `reportError(error)`, which shows the upsell for a plan error and a message for any other. */
+export function useReportError() {
+  const {crashReporter} = useAdapters();
+  const {showMessage, showUpsell} = useFeedback();
+  const getErrorText = useErrorText();
+  return useCallback(
+    error => {
+      if (!(error instanceof DomainError)) {
+        crashReporter?.reportError(error);
+      }
+      if (isPlanErrorCode(error.code)) {
+        showUpsell(error.code);
+      } else {
+        showMessage({text: getErrorText(error.code), isError: true});
+      }
+    },
+    [crashReporter, getErrorText, showMessage, showUpsell],
+  );
+}

@@ -1,0 +1,22 @@
+// Preferences of this device. This is the only slice that redux-persist stores.
+import {createSlice} from '@reduxjs/toolkit';
+
+const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: {
+    /** @type {'system' | 'light' | 'dark'} */
+    theme: 'system',
+    /** @type {'system' | 'ru' | 'en'} */
+    language: 'system',
+    isProfitHidden: false,
+    isPhoneCalendarEnabled: false,
+    isCallerLabelEnabled: false,
+  },
+  reducers: {
+    updateSettings: (state, {payload}) => ({...state, ...payload}),
+  },
+});
+
+export const {updateSettings} = settingsSlice.actions;
+export const selectSettings = state => state.settings;
+export default settingsSlice.reducer;

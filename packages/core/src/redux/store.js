@@ -1,0 +1,45 @@
+import {configureStore} from '@reduxjs/toolkit';
+import {persistReducer} from 'redux-persist';
+import replicaReducer from './reducers/replicaSlice.js';
+import sessionReducer from './reducers/sessionSlice.js';
+import settingsReducer from './reducers/settingsSlice.js';
+import syncReducer from './reducers/syncSlice.js';
+import todayReducer from './reducers/todaySlice.js';
+
+function createPersistConfig(storage) {
+  return {
+    key: 'settings',
+    version: 1,
+    // After its default timeout, redux-persist would overwrite the stored settings.
+    timeout: 0,
+    storage: {
+      getItem: async key => (await storage.getMany([key]))[key],
+      setItem: (key, value) => storage.setMany({[key]: value}),
+      removeItem: key => storage.removeMany([key]),
+    },
+  };
+}
+
+/** Thunks receive `{adapters, account}`. `account` is `{id, api, replica, requestSync}` while signed in. */
+export function createAppStore(adapters) {
+  return configureStore({
+    reducer: {
+      session: sessionReducer,
+      replica: replicaReducer,
+      sync: syncReducer,
+      today: todayReducer,
+      settings: persistReducer(
+        createPersistConfig(adapters.openStorage('settings')),
+        settingsReducer,
+      ),
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: {adapters, account: null}},
+        // Both checks visit every record on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }),
+    devTools: false,
+  });
+}

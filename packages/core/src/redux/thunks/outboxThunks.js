@@ -1,0 +1,65 @@
+// Every write of user data goes through these thunks.
+import {DomainError} from '@smetka/domain/errors';
+import {buildOutboxUpdate} from '../../sync/buildOutboxUpdate.js';
+import {collectDiscardedEntries} from '../../sync/outbox.js';
+import {selectOutbox} from '../reducers/replicaSlice.js';
+import {selectFailedEntries} from '../selectors/outboxSelectors.js';
+
+const updateOutbox =
+  buildUpdate =>
+  async (_dispatch, getState, {account, adapters}) => {
+    if (!account) {
+      throw new DomainError('signed_out', 'No account is open on this device');
+    }
+    await account.replica.updateOutbox(() => buildUpdate(getState()));
+    adapters.tabs?.notifyChange();
+    account.requestSync();
+  };
+
+/** Does nothing when the entry is no longer failed, because it may then be in flight. */
+const updateFailedEntry = (entryId, buildUpdate) =>
+  updateOutbox(state => {
+    const entry = selectFailedEntries(state).find(({id}) => id === entryId);
+    return entry ? buildUpdate(entry, selectOutbox(state)) : {};
+  });
+
+/**
+ * Stores `changes` (see changes.js) on the device, all or none, and starts a sync.
+ * Rejects with a DomainError when a rule, a plan limit or storage refuses them.
+ */
+export const saveChanges = changes =>
+  updateOutbox(state => buildOutboxUpdate(state, changes));
+
+export const retryFailedEntry = entryId =>
+  updateFailedEntry(entryId, entry => ({
+    entries: [{...entry, rejection: null}],
+  }));
+
+/** Removes a failed entry and the entries that wait for it. */
+export const discardFailedEntry = entryId =>
+  updateFailedEntry(entryId, (entry, outbox) => ({
+    removedIds: collectDiscardedEntries(outbox, entry).map(({id}) => id),
+  }));
+
+/** Attaches a failed insert, such as a receipt whose order was deleted elsewhere, to the order `orderId`. */
+export const moveFailedEntry = (entryId, orderId) =>
+  updateFailedEntry(entryId, (failedEntry, outbox) => ({
+    entries: collectDiscardedEntries(outbox, failedEntry).map(
+      (entry, index) => ({
+        ...entry,
+        sequence: outbox[outbox.length - 1].sequence + index + 1,
+        group_id: orderId,
+        payload:
+          entry.op === 'insert'
+            ? {...entry.payload, order_id: orderId}
+            : entry.payload,
+        rejection: null,
+      }),
+    ),
+  }));
+
+/** Resolves when a sync cycle has ended. Its outcome is in the `sync` slice. */
+export const requestSync =
+  () =>
+  async (_dispatch, _getState, {account}) =>
+    account?.requestSync();

@@ -1,0 +1,92 @@
+// After the server is restored from a backup, a device uploads what it has and the backup lacks.
+import {
+  groupBy,
+  indexById,
+  isEqualValue,
+  sortBy,
+} from '@smetka/domain/collections';
+import {getFieldTimestamp} from '@smetka/domain/fieldMerge';
+import {TABLES, TABLE_NAMES, getWritableFields} from '@smetka/domain/tables';
+import {createId} from '../changes.js';
+import {getGroupId, listTableRecords} from './buckets.js';
+
+function buildEntry(table, op, record, fieldNames, timestamp) {
+  const fields = Object.fromEntries(
+    fieldNames.map(name => [name, record[name]]),
+  );
+  return {
+    id: createId(),
+    table,
+    op,
+    payload: {...fields, id: record.id, updated_at: timestamp},
+    group_id: getGroupId(table, record),
+    rejection: null,
+  };
+}
+
+/**
+ * Returns one update per original write time, so that the server's merge gives the same result
+ * whichever device recovers first, and an edit that is still pending elsewhere is not overruled.
+ */
+function buildUpdates(table, record, serverRecord) {
+  const isLost = field => {
+    const timestamp = record.field_timestamps?.[field];
+    if (!timestamp || !serverRecord) {
+      return Boolean(timestamp);
+    }
+    const serverTimestamp = getFieldTimestamp(serverRecord, field);
+    return timestamp === serverTimestamp
+      ? !isEqualValue(record[field], serverRecord[field])
+      : timestamp > serverTimestamp;
+  };
+  const fieldsByTimestamp = groupBy(
+    getWritableFields(table).filter(isLost),
+    field => getFieldTimestamp(record, field),
+  );
+  return [...fieldsByTimestamp].map(([timestamp, fields]) =>
+    buildEntry(table, 'update', record, fields, timestamp),
+  );
+}
+
+/**
+ * Returns the entries that restore `localBuckets` on the server, numbered to precede `outbox`.
+ * @param {{buckets: object, deletedIds: Set<string>}} download Everything that the server has now.
+ */
+export function buildRecoveryEntries(localBuckets, outbox, download) {
+  const inserts = [];
+  const updates = [];
+  for (const table of TABLE_NAMES.filter(name => !TABLES[name].isPullOnly)) {
+    const serverRecords = indexById(listTableRecords(download.buckets, table));
+    // The server numbers orders as they arrive, so they are sent in their original order.
+    const records = sortBy(
+      listTableRecords(localBuckets, table),
+      record => record.order_number ?? 0,
+    );
+    for (const record of records.filter(
+      ({id}) => !download.deletedIds.has(id),
+    )) {
+      const serverRecord = serverRecords.get(record.id);
+      if (!serverRecord) {
+        inserts.push(
+          buildEntry(
+            table,
+            'insert',
+            record,
+            getWritableFields(table),
+            getFieldTimestamp(record, 'id'),
+          ),
+        );
+      }
+      updates.push(...buildUpdates(table, record, serverRecord));
+    }
+  }
+  const entries = [
+    ...inserts,
+    ...sortBy(updates, entry => entry.payload.updated_at),
+  ];
+  const firstSequence = (outbox[0]?.sequence ?? 0) - entries.length;
+  return entries.map((entry, index) => ({
+    ...entry,
+    sequence: firstSequence + index,
+  }));
+}

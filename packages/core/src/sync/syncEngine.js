@@ -1,0 +1,63 @@
+// Connects the sync cycle to its triggers: a reconnect, a return to the foreground and a push message.
+import {
+  failSync,
+  finishSync,
+  markOffline,
+  startSync,
+} from '../redux/reducers/syncSlice.js';
+import {selectRetriableEntries} from '../redux/selectors/outboxSelectors.js';
+import {SyncScheduler} from './SyncScheduler.js';
+import {runSyncCycle} from './syncCycle.js';
+
+/** Starts syncing `account` (`{id, api, replica}`), and returns `{requestSync, stopEngine}`. */
+export function startSyncEngine(
+  account,
+  store,
+  {connectivity, lifecycle, pushGateway, tabs},
+) {
+  const runCycle = () =>
+    runSyncCycle(account, () => selectRetriableEntries(store.getState()));
+
+  // Browser tabs share one storage, so one tab syncs at a time and starts from what the others wrote.
+  const runTabCycle = () =>
+    tabs.runExclusive(async () => {
+      await account.replica.loadChanges();
+      await runCycle().finally(tabs.notifyChange);
+    });
+
+  const scheduler = new SyncScheduler(async () => {
+    store.dispatch(startSync());
+    try {
+      await (tabs ? runTabCycle() : runCycle());
+      store.dispatch(finishSync(Date.now()));
+    } catch (error) {
+      account.replica.assertOpen();
+      store.dispatch(failSync(error.code ?? 'unknown'));
+      throw error;
+    }
+  });
+  const requestSync = () => scheduler.requestSync();
+
+  const handleConnectivityChange = isOnline => {
+    if (isOnline) {
+      scheduler.resetBackoff();
+      requestSync();
+    } else {
+      store.dispatch(markOffline());
+    }
+  };
+
+  const cleanups = [
+    connectivity.addListener(handleConnectivityChange),
+    lifecycle.addForegroundListener(requestSync),
+    pushGateway.onMessage(requestSync),
+    pushGateway.register({getSessionToken: account.api.getSessionToken}),
+    () => scheduler.stopScheduler(),
+  ];
+  requestSync();
+
+  return {
+    requestSync,
+    stopEngine: () => cleanups.forEach(runCleanup => runCleanup()),
+  };
+}

@@ -22,7 +22,8 @@ export async function up(knex) {
       id uuid NOT NULL,
       table_name text NOT NULL,
       record_id uuid NOT NULL,
-      deleted_at timestamptz NOT NULL DEFAULT now(),
+      -- Unlike now(), this is read under the account's lock, so a child never expires after its parent.
+      deleted_at timestamptz NOT NULL DEFAULT statement_timestamp(),
       PRIMARY KEY (account_id, id)
     );
     CREATE INDEX ON deletions (deleted_at);

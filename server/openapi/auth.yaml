@@ -72,7 +72,7 @@ SignInRequest:
   properties:
     contact: {$ref: '#/Contact'}
     code: {type: string, pattern: '^\d{6}$'}
-    device_name: {type: string, maxLength: 200}
+    device_name: {type: string, maxLength: 200, pattern: '^[^\x00]*$'}
     platform:
       type: string
       enum: [android, ios, web]

@@ -113,8 +113,18 @@ Order:
     variant_names:
       type: object
       description: Names by variant number.
-      maxProperties: 10
-      additionalProperties: {$ref: 'common.yaml#/Label'}
+      additionalProperties: false
+      properties:
+        '1': {$ref: 'common.yaml#/Label'}
+        '2': {$ref: 'common.yaml#/Label'}
+        '3': {$ref: 'common.yaml#/Label'}
+        '4': {$ref: 'common.yaml#/Label'}
+        '5': {$ref: 'common.yaml#/Label'}
+        '6': {$ref: 'common.yaml#/Label'}
+        '7': {$ref: 'common.yaml#/Label'}
+        '8': {$ref: 'common.yaml#/Label'}
+        '9': {$ref: 'common.yaml#/Label'}
+        '10': {$ref: 'common.yaml#/Label'}
     discount_percent: {$ref: 'common.yaml#/NullablePercent'}
     discount_kopecks: {$ref: 'common.yaml#/NullableKopecks'}
     agreed_advance_kopecks: {$ref: 'common.yaml#/NullableKopecks'}

@@ -1,19 +1,52 @@
 // Reads and validates the server's settings. docs/deployment.md describes each one.
-import {cleanEnv, host, makeValidator, num, port, str, url} from 'envalid';
+import {cleanEnv, host, makeValidator, port, str} from 'envalid';
 
 const MIN_SECRET_LENGTH = 32;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+const HTTP_PROTOCOLS = ['https', 'http'];
 const OPTIONAL = {default: undefined};
 const EMPTY = {default: ''};
 
-const validatePublicUrl = makeValidator(value => {
-  const {protocol, hostname, origin} = new URL(value);
-  if (protocol !== 'https:' && !LOOPBACK_HOSTNAMES.includes(hostname)) {
+// The message leaves out the value, because a URL can hold a password.
+function parseUrl(value, protocols) {
+  if (
+    !URL.canParse(value) ||
+    !protocols.some(protocol => value.startsWith(`${protocol}://`))
+  ) {
     throw new Error(
-      `must use https unless the host is loopback, received ${value}`,
+      `must be a URL with the protocol ${protocols.join(' or ')}`,
     );
   }
+  return new URL(value);
+}
+
+const createUrlValidator = protocols =>
+  makeValidator(value => parseUrl(value, protocols).href);
+
+const validateHttpUrl = createUrlValidator(HTTP_PROTOCOLS);
+const validateSmtpUrl = createUrlValidator(['smtps', 'smtp']);
+
+const validatePublicUrl = makeValidator(value => {
+  const {protocol, hostname, pathname, origin} = parseUrl(
+    value,
+    HTTP_PROTOCOLS,
+  );
+  if (protocol !== 'https:' && !LOOPBACK_HOSTNAMES.includes(hostname)) {
+    throw new Error(
+      `must use https unless the host is loopback, received ${origin}`,
+    );
+  }
+  if (pathname !== '/') {
+    throw new Error(`must have no path, received ${pathname}`);
+  }
   return origin;
+});
+
+const validatePrice = makeValidator(value => {
+  if (!/^[1-9]\d{0,9}$/.test(value)) {
+    throw new Error(`must be a positive integer, received ${value}`);
+  }
+  return Number(value);
 });
 
 const validateSecret = makeValidator(value => {
@@ -29,7 +62,7 @@ const SETTINGS = {
   DATABASE_URL: str(),
   PUBLIC_URL: validatePublicUrl(),
   AUTH_SECRET: validateSecret(),
-  SMTP_URL: url(),
+  SMTP_URL: validateSmtpUrl(),
   MAIL_FROM: str(),
   HOST: host({default: '127.0.0.1'}),
   PORT: port({default: 3000}),
@@ -38,8 +71,8 @@ const SETTINGS = {
     default: 'info',
     choices: ['debug', 'info', 'warn', 'error', 'silent'],
   }),
-  PRO_MONTH_PRICE_KOPECKS: num({default: 490_00}),
-  PRO_YEAR_PRICE_KOPECKS: num({default: 3900_00}),
+  PRO_MONTH_PRICE_KOPECKS: validatePrice({default: 490_00}),
+  PRO_YEAR_PRICE_KOPECKS: validatePrice({default: 3900_00}),
   OPERATOR_NAME: str(EMPTY),
   OPERATOR_ADDRESS: str(EMPTY),
   OPERATOR_EMAIL: str(EMPTY),
@@ -53,14 +86,14 @@ const SETTINGS = {
 };
 
 const S3_SETTINGS = {
-  S3_BUCKET_URL: url(),
+  S3_BUCKET_URL: validateHttpUrl(),
   S3_REGION: str({default: 'us-east-1'}),
   S3_ACCESS_KEY_ID: str(),
   S3_SECRET_ACCESS_KEY: str(),
 };
 
 const KANNEL_SETTINGS = {
-  KANNEL_URL: url(),
+  KANNEL_URL: validateHttpUrl(),
   KANNEL_USERNAME: str(),
   KANNEL_PASSWORD: str(),
   KANNEL_FROM: str(),
@@ -83,5 +116,9 @@ export function readConfig(environment) {
     ...(environment.S3_BUCKET_URL ? S3_SETTINGS : {MEDIA_DIRECTORY: str()}),
     ...(environment.KANNEL_URL && KANNEL_SETTINGS),
   };
-  return {...cleanEnv(environment, settings, {reporter: reportErrors})};
+  // A line such as `MEDIA_DIRECTORY=` leaves the setting unset.
+  const values = Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+  return {...cleanEnv(values, settings, {reporter: reportErrors})};
 }

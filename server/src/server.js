@@ -8,8 +8,9 @@ import {startPushServer} from './push/pushServer.js';
 // Longer than the idle timeout of common proxies, so a proxy never reuses a connection that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 75_000;
 const SHUTDOWN_POLL_INTERVAL_MS = 50;
+const SHUTDOWN_TIMEOUT_MS = 20_000;
 
-/** Starts listening. `stopServer` lets the requests in progress finish, and leaves the database open. */
+/** Starts listening. `stopServer` gives the requests in progress SHUTDOWN_TIMEOUT_MS, and leaves the database open. */
 export async function startServer(dependencies) {
   const {HOST, PORT} = dependencies.config;
   const httpServer = createServer(
@@ -28,8 +29,13 @@ export async function startServer(dependencies) {
         () => httpServer.closeIdleConnections(),
         SHUTDOWN_POLL_INTERVAL_MS,
       );
+      const shutdownTimer = setTimeout(
+        () => httpServer.closeAllConnections(),
+        SHUTDOWN_TIMEOUT_MS,
+      );
       await Promise.all([stopCleanup(), closeServers()]);
       clearInterval(idleTimer);
+      clearTimeout(shutdownTimer);
     },
   };
 }

@@ -7,7 +7,7 @@ import {
   REFRESH_TOKEN_LIFETIME_MS,
   createSession,
   refreshSession,
-  revokeSession,
+  revokeRefreshToken,
 } from './sessions.js';
 import {
   consumeSignInCode,
@@ -17,8 +17,11 @@ import {
 
 const COOKIE_NAME = 'refresh_token';
 
-const getRefreshToken = request =>
-  String(request.body.refresh_token ?? request.cookies[COOKIE_NAME] ?? '');
+function getRefreshToken({body, cookies}) {
+  const token = body.refresh_token ?? cookies[COOKIE_NAME];
+  // cookie-parser turns a value that starts with "j:" into an object.
+  return typeof token === 'string' ? token : '';
+}
 
 export function createAuthRoutes(context) {
   const {
@@ -39,7 +42,7 @@ export function createAuthRoutes(context) {
 
   router.post('/auth/code', async (request, response) => {
     const contact = normalizeContact(request.body.contact, parsePhoneNumber);
-    await rateLimiter.consumeLimit('codesPerAddress', request.ip);
+    await rateLimiter.consumeLimit('codesPerAddress', request.clientAddress);
     await rateLimiter.consumeLimit('hourlyCodesPerContact', contact);
     await rateLimiter.consumeLimit('dailyCodesPerContact', contact);
     const code = generateSignInCode(contact);
@@ -55,7 +58,10 @@ export function createAuthRoutes(context) {
   router.post('/auth/verify', async (request, response) => {
     const {code, device_name: deviceName, platform} = request.body;
     const contact = normalizeContact(request.body.contact, parsePhoneNumber);
-    await rateLimiter.consumeLimit('signInAttemptsPerAddress', request.ip);
+    await rateLimiter.consumeLimit(
+      'signInAttemptsPerAddress',
+      request.clientAddress,
+    );
     await consumeSignInCode(context, contact, code);
     const account = await findOrCreateAccount(database, contact);
     const {sessionToken, refreshToken} = await createSession(database, {
@@ -86,7 +92,7 @@ export function createAuthRoutes(context) {
   });
 
   router.post('/auth/sign-out', async (request, response) => {
-    await revokeSession(database, getRefreshToken(request));
+    await revokeRefreshToken(database, getRefreshToken(request));
     response.clearCookie(COOKIE_NAME, cookieOptions).status(204).end();
   });
 

@@ -6,6 +6,9 @@ import {ApiError} from '../http/errors.js';
 const SESSION_TOKEN_LIFETIME_MS = 60 * MINUTE_MS;
 export const REFRESH_TOKEN_LIFETIME_MS = 180 * DAY_MS;
 
+/** The PostgreSQL notification channel on which the ids of revoked sessions are announced. */
+export const REVOCATION_CHANNEL = 'session_revoked';
+
 const generateToken = () => randomBytes(32).toString('base64url');
 const hashToken = token => createHash('sha256').update(token).digest('hex');
 const getExpiry = lifetimeMs => new Date(Date.now() + lifetimeMs);
@@ -63,10 +66,32 @@ export function refreshSession(database, refreshToken) {
   });
 }
 
-export async function revokeSession(database, refreshToken) {
-  await database('sessions')
-    .where({refresh_token_hash: hashToken(refreshToken)})
-    .delete();
+/** Deletes the sessions whose columns equal `conditions`, and returns their count. */
+export async function revokeSessions(database, conditions) {
+  const sessions = await database('sessions')
+    .where(conditions)
+    .delete()
+    .returning(
+      database.raw('pg_notify(?, CAST(id AS text))', [REVOCATION_CHANNEL]),
+    );
+  return sessions.length;
+}
+
+export function revokeRefreshToken(database, refreshToken) {
+  return revokeSessions(database, {
+    refresh_token_hash: hashToken(refreshToken),
+  });
+}
+
+/** Returns the sessions of the account of `currentSession`, with that one first. */
+export function listSessions(database, currentSession) {
+  return database('sessions')
+    .where({account_id: currentSession.accountId})
+    .where('expires_at', '>', new Date())
+    .select('id', 'device_name', 'platform', 'created_at', 'last_used_at')
+    .select(database.raw('id = ? AS is_current', [currentSession.id]))
+    .orderBy('is_current', 'desc')
+    .orderBy('last_used_at', 'desc');
 }
 
 /** Returns `{id, accountId}` for a valid `sessionToken`, otherwise undefined. */

@@ -1,13 +1,14 @@
 // Single-use sign-in codes. Both the contact and the code are stored only as an HMAC.
 import {createHmac, randomInt} from 'node:crypto';
+import {DAY_MS, MINUTE_MS} from '@smetka/domain/dates';
 import {ApiError} from '../http/errors.js';
 
-const CODE_LIFETIME_MS = 10 * 60_000;
+const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 
 /** Every `failureCount`-th consecutive failure locks the contact. The first matching rule applies. */
 const LOCK_RULES = [
-  {failureCount: 30, durationSeconds: 24 * 60 * 60},
-  {failureCount: 5, durationSeconds: 60},
+  {failureCount: 30, durationMs: DAY_MS},
+  {failureCount: 5, durationMs: MINUTE_MS},
 ];
 
 const findLockRule = failureCount =>
@@ -43,13 +44,14 @@ export async function consumeSignInCode({config, database}, contact, code) {
       .onConflict('contact_hash')
       .merge()
       .returning('*');
-    if (Date.parse(row.locked_until) > Date.now()) {
+    const remainingLockMs = Date.parse(row.locked_until) - Date.now();
+    if (remainingLockMs > 0) {
       throw new ApiError(
         429,
         'too_many_attempts',
         `Sign-in is locked after ${row.failure_count} wrong codes`,
         {
-          retryAfterSeconds: findLockRule(row.failure_count).durationSeconds,
+          retryAfterSeconds: Math.ceil(remainingLockMs / MINUTE_MS) * 60,
         },
       );
     }
@@ -67,7 +69,7 @@ export async function consumeSignInCode({config, database}, contact, code) {
     await updateRow({
       failure_count: failureCount,
       locked_until: lockRule
-        ? new Date(Date.now() + lockRule.durationSeconds * 1000)
+        ? new Date(Date.now() + lockRule.durationMs)
         : null,
     });
     return false;

@@ -7,6 +7,7 @@ const MIGRATIONS_DIRECTORY = fileURLToPath(
   new URL('../../migrations', import.meta.url),
 );
 const CONNECTION_TIMEOUT_MS = 10_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 const {builtins, getTypeParser, setTypeParser} = pg.types;
 const parseTimestamp = getTypeParser(builtins.TIMESTAMPTZ);
@@ -17,10 +18,20 @@ setTypeParser(builtins.TIMESTAMPTZ, text =>
 setTypeParser(builtins.INT8, Number);
 setTypeParser(builtins.NUMERIC, Number);
 
+export function getConnectionOptions(databaseUrl) {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    // Releases an account's lock when the host of the process that holds it has stopped answering.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+  };
+}
+
 export function connectDatabase(databaseUrl) {
   return knex({
     client: 'pg',
-    connection: {connectionString: databaseUrl},
+    connection: getConnectionOptions(databaseUrl),
     pool: {min: 0, max: 10},
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     // Keeps bound values out of error messages, and so out of the log.

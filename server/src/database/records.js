@@ -3,7 +3,13 @@ import {
   EMPTY_ORDER_GROUP,
   GROUP_KEYS_BY_TABLE,
 } from '@smetka/domain/orderGroup';
+import {TABLE_NAMES} from '@smetka/domain/tables';
 import {RECORD_SCHEMAS} from '../http/apiContract.js';
+
+/** The synced tables that have an account_id column, parents first. */
+export const RECORD_TABLE_NAMES = TABLE_NAMES.filter(
+  table => table !== 'accounts',
+);
 
 export function getRecordFields(table) {
   return Object.keys(RECORD_SCHEMAS[table].properties);

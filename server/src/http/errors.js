@@ -1,4 +1,5 @@
 // Maps every failure to an HTTP status and a `{code, message, field?}` body.
+import {STATUS_CODES} from 'node:http';
 import {DomainError} from '@smetka/domain/errors';
 import {isPlanErrorCode} from '@smetka/domain/plan';
 import {isRefusedValueError} from '../database/connection.js';
@@ -21,6 +22,33 @@ export class ApiError extends DomainError {
   }
 }
 
+export function createRecordNotFoundError(table, id) {
+  return new ApiError(
+    404,
+    'record_not_found',
+    `${table} has no record with id ${id}`,
+  );
+}
+
+function describeHttpError({status, message, limit, expose, errors}) {
+  const description = {
+    status,
+    code: CODES_BY_STATUS[status] ?? 'invalid_request',
+  };
+  if (limit) {
+    return {
+      ...description,
+      message: `The request body must be at most ${limit} bytes`,
+    };
+  }
+  return {
+    ...description,
+    // The message of a failed file read holds a path on the server.
+    message: expose === false ? STATUS_CODES[status] : message,
+    field: status === 400 ? errors?.[0]?.path.split('/').pop() : undefined,
+  };
+}
+
 /** Returns `{status, code, message, field}` for `error`. An unexpected error gets 500 and no details. */
 export function describeError(error) {
   const {status, code, message, field} = error;
@@ -41,15 +69,7 @@ export function describeError(error) {
   }
   // Express, its body parsers and the OpenAPI validator set `status`.
   if (status >= 400 && status < 500) {
-    return {
-      status,
-      code: CODES_BY_STATUS[status] ?? 'invalid_request',
-      message: error.limit
-        ? `The request body must be at most ${error.limit} bytes`
-        : message,
-      field:
-        status === 400 ? error.errors?.[0]?.path.split('/').pop() : undefined,
-    };
+    return describeHttpError(error);
   }
   return {
     status: 500,
@@ -60,7 +80,8 @@ export function describeError(error) {
 
 export function handleError(error, request, response, _next) {
   const {status, ...body} = describeError(error);
-  if (status >= 500) {
+  const isCancelledDownload = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (status >= 500 && !isCancelledDownload) {
     request.log.error({error}, 'request failed');
   }
   if (response.headersSent) {

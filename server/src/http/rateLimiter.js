@@ -15,6 +15,7 @@ export const RATE_LIMITS = {
   dailyCodesPerContact: {points: 20, duration: DAY_SECONDS},
   codesPerAddress: {points: 200, duration: HOUR_SECONDS},
   signInAttemptsPerAddress: {points: 300, duration: HOUR_SECONDS},
+  exportsPerAccount: {points: 10, duration: HOUR_SECONDS},
 };
 
 export function createRateLimiter({config, database, rateLimits}) {
@@ -51,7 +52,10 @@ export function createRateLimiter({config, database, rateLimits}) {
           'rate_limited',
           `${name} is limited to ${limiter.points} in ${limiter.duration} s`,
           {
-            retryAfterSeconds: Math.ceil(result.msBeforeNext / 1000),
+            retryAfterSeconds: Math.max(
+              Math.ceil(result.msBeforeNext / 1000),
+              1,
+            ),
           },
         );
       }

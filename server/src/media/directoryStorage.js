@@ -1,7 +1,8 @@
 // Media storage in a local directory.
-import {randomUUID} from 'node:crypto';
-import {mkdir, readFile, rename, rm, writeFile} from 'node:fs/promises';
+import {mkdir, readFile, rm, writeFile} from 'node:fs/promises';
 import path from 'node:path';
+
+const OWNER_ONLY_MODE = 0o700;
 
 /** @returns {import('./mediaStorage.js').MediaStorage} */
 export function createDirectoryStorage(rootDirectory) {
@@ -9,11 +10,11 @@ export function createDirectoryStorage(rootDirectory) {
   return {
     async writeObject(key, bytes) {
       const filePath = getFilePath(key);
-      // A rename is atomic, so a reader never sees a partial file.
-      const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
-      await mkdir(path.dirname(filePath), {recursive: true});
-      await writeFile(temporaryPath, bytes, {flush: true});
-      await rename(temporaryPath, filePath);
+      await mkdir(path.dirname(filePath), {
+        recursive: true,
+        mode: OWNER_ONLY_MODE,
+      });
+      await writeFile(filePath, bytes, {flush: true});
     },
     readObject: key =>
       readFile(getFilePath(key)).catch(error =>

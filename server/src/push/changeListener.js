@@ -1,16 +1,19 @@
 // Receives the notification that each writing transaction sends, from any process on the same database.
 import pg from 'pg';
+import {REVOCATION_CHANNEL} from '../auth/sessions.js';
 import {CHANGE_CHANNEL} from '../database/accountTransaction.js';
+import {getConnectionOptions} from '../database/connection.js';
 
 const RECONNECT_DELAY_MS = 1000;
 
 /**
- * Calls `onChange({accountId, sourceSessionId})` after each commit. Calls `onReconnect` after an
- * interruption, during which notifications were lost. Returns a function that stops listening.
+ * Calls `onChange({accountId, sourceSessionId})` after each commit, `onRevocation(sessionId)` for each
+ * revoked session, and `onReconnect` after an interruption, during which notifications were lost.
+ * Returns a function that stops listening.
  */
 export async function listenForChanges(
   {config, logger},
-  {onChange, onReconnect},
+  {onChange, onRevocation, onReconnect},
 ) {
   let client;
   let reconnectTimer;
@@ -19,11 +22,12 @@ export async function listenForChanges(
     logger.warn({error}, 'change listener lost its database connection');
 
   async function connectClient() {
-    client = new pg.Client({
-      connectionString: config.DATABASE_URL,
-      keepAlive: true,
-    });
-    client.on('notification', ({payload}) => onChange(JSON.parse(payload)));
+    client = new pg.Client(getConnectionOptions(config.DATABASE_URL));
+    client.on('notification', ({channel, payload}) =>
+      channel === CHANGE_CHANNEL
+        ? onChange(JSON.parse(payload))
+        : onRevocation(payload),
+    );
     client.on('error', logFailure);
     client.once('end', () => {
       if (!isStopped) {
@@ -34,7 +38,9 @@ export async function listenForChanges(
       }
     });
     await client.connect();
-    await client.query(`LISTEN ${CHANGE_CHANNEL}`);
+    await client.query(
+      `LISTEN ${CHANGE_CHANNEL}; LISTEN ${REVOCATION_CHANNEL}`,
+    );
   }
 
   await connectClient();

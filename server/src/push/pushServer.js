@@ -16,10 +16,10 @@ export async function startPushServer(context, httpServer) {
 
   io.use(async (socket, next) => {
     try {
-      const session = await findSession(
-        context.database,
-        String(socket.handshake.auth.token),
-      );
+      const {token} = socket.handshake.auth;
+      const session =
+        typeof token === 'string' &&
+        (await findSession(context.database, token));
       if (!session) {
         next(new Error('unauthorized'));
         return;
@@ -38,6 +38,11 @@ export async function startPushServer(context, httpServer) {
         .to(`account:${accountId}`)
         .except(`session:${sourceSessionId}`)
         .emit('sync'),
+    onRevocation: sessionId => {
+      // The sync that follows gets a 401, which tells the client that its session has ended.
+      io.to(`session:${sessionId}`).emit('sync');
+      io.to(`session:${sessionId}`).disconnectSockets();
+    },
     onReconnect: () => io.emit('sync'),
   });
 

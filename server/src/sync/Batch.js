@@ -29,21 +29,20 @@ export class Batch {
       : this.rows[table].get(id);
   }
 
-  findChildren(table, parentId) {
+  findChildren(table, parents) {
     const {field} = TABLES[table].parent;
+    const parentIds = new Set(parents.map(parent => parent.id));
     return [...this.rows[table].values()].filter(
-      row => row[field] === parentId && !row.deletion_id,
+      row => !row.deletion_id && parentIds.has(row[field]),
     );
   }
 
-  /** Returns `{table, row}` for `row` and all of its live descendants. */
-  collectSubtree(table, row) {
+  /** Returns `{table, row}` for each of `rows` and all of their live descendants. */
+  collectSubtrees(table, rows) {
     const descendants = getChildTables(table).flatMap(childTable =>
-      this.findChildren(childTable, row.id).flatMap(child =>
-        this.collectSubtree(childTable, child),
-      ),
+      this.collectSubtrees(childTable, this.findChildren(childTable, rows)),
     );
-    return [{table, row}, ...descendants];
+    return [...rows.map(row => ({table, row})), ...descendants];
   }
 
   countOrderRows(table, orderId) {

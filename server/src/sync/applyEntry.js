@@ -6,16 +6,12 @@ import {canArchiveClient} from '@smetka/domain/orderStatus';
 import {assertPlanAllowsChange} from '@smetka/domain/plan';
 import {assertRecordRules} from '@smetka/domain/recordRules';
 import {TABLES, buildRecord} from '@smetka/domain/tables';
-import {ApiError} from '../http/errors.js';
+import {ApiError, createRecordNotFoundError} from '../http/errors.js';
 
 function requireRow(batch, table, id) {
   const row = batch.findRow(table, id);
   if (!row) {
-    throw new ApiError(
-      404,
-      'record_not_found',
-      `${table} has no record with id ${id}`,
-    );
+    throw createRecordNotFoundError(table, id);
   }
   return row;
 }
@@ -81,7 +77,7 @@ function applyUpdate(batch, table, {id, fields, timestamp}) {
     table === 'clients' && next.archived && !previous.archived;
   if (
     isArchivingClient &&
-    !canArchiveClient(batch.findChildren('orders', id))
+    !canArchiveClient(batch.findChildren('orders', [previous]))
   ) {
     throw new ApiError(
       409,
@@ -97,7 +93,7 @@ function applyDelete(batch, table, {id, timestamp}) {
   if (batch.deletedIds[table].has(id)) {
     return;
   }
-  const subtree = batch.collectSubtree(table, requireRow(batch, table, id));
+  const subtree = batch.collectSubtrees(table, [requireRow(batch, table, id)]);
   if (subtree.some(({row}) => row.updated_at > timestamp)) {
     throw new ApiError(
       409,

@@ -1,12 +1,10 @@
 // Loads everything that applying a list of entries needs, with one query per table.
 import {groupBy} from '@smetka/domain/collections';
-import {ACTIVE_ORDER_STATUSES} from '@smetka/domain/enums';
 import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
 import {hasProPlan} from '../accounts/accountService.js';
-import {queryLiveRows} from '../database/records.js';
+import {loadPlanUsage} from '../accounts/planUsage.js';
+import {RECORD_TABLE_NAMES, queryLiveRows} from '../database/records.js';
 import {Batch} from './Batch.js';
-
-const RECORD_TABLES = TABLE_NAMES.filter(table => table !== 'accounts');
 
 /** Returns a Map from each table to the ids that `entries` name in it, as a target or as a parent. */
 function collectReferencedIds(entries) {
@@ -48,25 +46,20 @@ function collectExpandedIds(parentTable, entries, batch) {
   ];
 }
 
-async function loadPlan({transaction, account}, entries) {
-  const plan = {isPro: hasProPlan(account), usage: {clients: 0, orders: 0}};
+async function loadPlan(scope, entries) {
+  const plan = {
+    isPro: hasProPlan(scope.account),
+    usage: {clients: 0, orders: 0},
+  };
   if (!plan.isPro && entries.some(({table}) => table in plan.usage)) {
-    const countRows = table =>
-      queryLiveRows(transaction, table, account.id)
-        .where({archived: false})
-        .count()
-        .first();
-    plan.usage.clients = (await countRows('clients')).count;
-    plan.usage.orders = (
-      await countRows('orders').whereIn('status', ACTIVE_ORDER_STATUSES)
-    ).count;
+    plan.usage = await loadPlanUsage(scope);
   }
   return plan;
 }
 
 async function loadRows({transaction, account}, entries, batch) {
   const referencedIds = collectReferencedIds(entries);
-  for (const table of RECORD_TABLES) {
+  for (const table of RECORD_TABLE_NAMES) {
     const {parent} = TABLES[table];
     const loadMatchingRows = async (column, values) => {
       if (values.length > 0) {

@@ -1,5 +1,4 @@
 // Checks one sync entry against its table's OpenAPI schema.
-import {getDateInTimeZone} from '@smetka/domain/dates';
 import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
@@ -10,6 +9,7 @@ import {ApiError} from '../http/errors.js';
 const ajv = addFormats(new Ajv());
 
 export const isRecordId = ajv.compile(RECORD_SCHEMAS.orders.properties.id);
+const isTimestamp = ajv.compile(RECORD_SCHEMAS.orders.properties.updated_at);
 
 function getAllowedOperations(table) {
   if (TABLES[table].isPullOnly) {
@@ -34,26 +34,41 @@ const PAYLOAD_VALIDATORS = new Map(
   TABLE_NAMES.map(table => [table, compilePayloadValidator(table)]),
 );
 
-function isTimeZone(name) {
+function isTimeZone(timeZone) {
   try {
-    return Boolean(getDateInTimeZone(0, name));
+    return Boolean(new Intl.DateTimeFormat('en', {timeZone}));
   } catch {
     return false;
   }
 }
 
+/** Returns whether every string in the JSON `value` is one that PostgreSQL can store. */
+function isStorableValue(value) {
+  return typeof value === 'string'
+    ? value.isWellFormed() && !value.includes('\0')
+    : Object.values(value ?? {}).every(isStorableValue);
+}
+
+const PHONE_CHECK = {
+  isValid: isPossiblePhoneNumber,
+  expectation: 'must be an E.164 number',
+};
+const TIMESTAMP_CHECK = {
+  isValid: timestamp => isTimestamp(new Date(timestamp).toJSON()),
+  expectation: 'must be in the years 1970 to 2999 in UTC',
+};
+
 /** Checks that a JSON schema cannot express, by field name. */
-const FIELD_CHECKS = Object.entries({
-  phone: {
-    isValid: isPossiblePhoneNumber,
-    expectation: 'must be an E.164 number',
-  },
-  business_phone: {
-    isValid: isPossiblePhoneNumber,
-    expectation: 'must be an E.164 number',
-  },
+const FIELD_CHECKS = {
+  phone: PHONE_CHECK,
+  business_phone: PHONE_CHECK,
   time_zone: {isValid: isTimeZone, expectation: 'must be an IANA time zone'},
-});
+  created_at: TIMESTAMP_CHECK,
+  updated_at: TIMESTAMP_CHECK,
+  taken_at: TIMESTAMP_CHECK,
+  starts_at: TIMESTAMP_CHECK,
+  ends_at: TIMESTAMP_CHECK,
+};
 
 /** @throws {ApiError} With the `field` at fault, unless `entry` is well formed. */
 export function validateEntry({table, op, payload}) {
@@ -83,9 +98,13 @@ export function validateEntry({table, op, payload}) {
   if (missingField) {
     throw createFieldError(missingField, 'is required');
   }
-  for (const [field, {isValid, expectation}] of FIELD_CHECKS) {
-    if (typeof payload[field] === 'string' && !isValid(payload[field])) {
-      throw createFieldError(field, expectation);
+  for (const [field, value] of Object.entries(payload)) {
+    if (!isStorableValue(value)) {
+      throw createFieldError(field, 'must be well-formed Unicode without NUL');
+    }
+    const check = FIELD_CHECKS[field];
+    if (check && value !== null && !check.isValid(value)) {
+      throw createFieldError(field, check.expectation);
     }
   }
 }

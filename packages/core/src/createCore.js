@@ -2,6 +2,7 @@
 import {MINUTE_MS, getLocalDate} from '@smetka/domain/dates';
 import {Mutex} from 'async-mutex';
 import {persistStore} from 'redux-persist';
+import {startDeviceReconciler} from './device/deviceReconciler.js';
 import {selectSettings} from './redux/reducers/settingsSlice.js';
 import {setToday} from './redux/reducers/todaySlice.js';
 import {createAppStore} from './redux/store.js';
@@ -43,6 +44,9 @@ export function createCore(adapters) {
       store.subscribe(applyLanguageSetting),
     ];
     await new Promise(resolve => persistStore(store, null, resolve));
+    if (adapters.notifications) {
+      cleanups.push(startDeviceReconciler({store, i18n, adapters}));
+    }
     if (adapters.tabs) {
       cleanups.push(
         adapters.tabs.addChangeListener(() =>

@@ -11,6 +11,10 @@ const settingsSlice = createSlice({
     isProfitHidden: false,
     isPhoneCalendarEnabled: false,
     isCallerLabelEnabled: false,
+    /** The account whose notifications, calendar events and caller labels are on the phone. */
+    deviceAccountId: null,
+    /** Whether this device has written the phone calendar and has not yet removed it. */
+    hasPhoneCalendar: false,
   },
   reducers: {
     updateSettings: (state, {payload}) => ({...state, ...payload}),

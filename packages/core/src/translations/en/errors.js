@@ -42,5 +42,7 @@ export default {
   order_limit_reached: 'The free plan allows 5 active orders',
   photo_limit_reached: 'The free plan allows 10 photos per order',
   pro_required: 'This needs the Pro plan',
+  camera_unavailable: 'The camera is not available',
+  file_unreadable: 'Could not open the file. Choose another',
   permission_denied: 'Permission is missing. You can grant it in settings',
 };

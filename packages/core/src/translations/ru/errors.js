@@ -43,5 +43,7 @@ export default {
   order_limit_reached: 'На бесплатном тарифе до 5 активных заказов',
   photo_limit_reached: 'На бесплатном тарифе до 10 фото в заказе',
   pro_required: 'Нужен тариф Pro',
+  camera_unavailable: 'Камера недоступна',
+  file_unreadable: 'Не удалось открыть файл. Выберите другой',
   permission_denied: 'Нет разрешения. Его можно дать в настройках',
 };

@@ -23,6 +23,22 @@ function detectMapping(columns, titleMapping = {}) {
   };
 }
 
+/** Lists each column that has a title or a value. */
+function describeColumns(columns, headerRow = []) {
+  const columnCount = Math.max(
+    headerRow.length,
+    ...columns.map(({index}) => index + 1),
+  );
+  return Array.from({length: columnCount}, (_, index) => {
+    const cells = columns.find(column => column.index === index)?.cells ?? [];
+    return {
+      index,
+      title: getShortText(headerRow[index]),
+      sample_cells: cells.slice(0, SAMPLE_CELL_COUNT).map(getShortText),
+    };
+  }).filter(column => column.title !== '' || column.sample_cells.length > 0);
+}
+
 function createMappingError(rows, {headerRowIndex, mapping}) {
   const firstRowIndex = rows.findIndex(row => row.some(isFilledCell));
   return {
@@ -51,11 +67,7 @@ export function buildImportPreview(rows, correctedMapping) {
     price_items: priceItems,
     row_errors: rowErrors,
     header_row_number: header ? headerRowIndex + 1 : null,
-    columns: columns.map(({index, cells}) => ({
-      index,
-      title: getShortText(rows[headerRowIndex]?.[index]),
-      sample_cells: cells.slice(0, SAMPLE_CELL_COUNT).map(getShortText),
-    })),
+    columns: describeColumns(columns, rows[headerRowIndex]),
     mapping: {
       name_column: mapping.name,
       unit_column: mapping.unit,

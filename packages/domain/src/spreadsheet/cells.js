@@ -13,6 +13,7 @@ const LETTER_PATTERN = /[a-zа-яё]/i;
 
 const MAX_AMOUNT_TEXT_LENGTH = 50;
 const CURRENCY_PREFIX_PATTERN = /^(₽|руб\.?|р\.|rub)/i;
+const EXPONENT_PATTERN = /^\d([.,]\d+)?e[+-]\d{1,2}$/i;
 const AMBIGUOUS_SEPARATOR_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // "1,200.50", "1.200,50" or "1'200". The capture is the group separator.
 const GROUPED_NUMBER_PATTERN =
@@ -52,6 +53,15 @@ function getNumberText(cell) {
     .replace(CURRENCY_PREFIX_PATTERN, '')
     .trim()
     .replace(/[.,][-–—]$/, '');
+  if (cellText !== '' && !/\d/.test(text)) {
+    throw new DomainError(
+      'number_invalid',
+      `cell must be a number, received "${cellText}"`,
+    );
+  }
+  if (EXPONENT_PATTERN.test(text)) {
+    return Number(text.replace(',', '.')).toFixed(NUMERIC_CELL_DECIMAL_COUNT);
+  }
   if (AMBIGUOUS_SEPARATOR_PATTERN.test(text)) {
     throw new DomainError(
       'number_ambiguous',

@@ -1,10 +1,12 @@
 // Describes the columns of a table, and tells them apart by content when their titles do not.
 import {sortBy, sumBy} from '../collections.js';
+import {UNITS} from '../industries/units.js';
 import {getCellText, isFilledCell, isNumericCell, isTextCell} from './cells.js';
 
 const SAMPLE_ROW_COUNT = 200;
 const UNIT_PATTERN =
-  /^((кв|куб|пог|п)[. /]*м|м[. /]*(кв|куб|пог|п)?|[мm][23²³]|шт|ед|ч|час|кг|т|л|км|компл(ект)?|усл|точка|рейс|смена|m|h|hour|pcs?|kg|job)\.?$/i;
+  /^((кв|куб|пог|п)[. /]*м|м[. /]*(кв|куб|пог|п)?|[мm][23²³]|шт|ед|час|кг|л|компл(ект)?|услуга|точка|сотка|m|hour|pcs|kg)\.?$/i;
+const STARTER_UNITS = Object.values(UNITS).flatMap(unit => Object.values(unit));
 
 /** Returns the filled cells of each column, from the first rows that have more than one. */
 export function sampleColumns(rows) {
@@ -21,7 +23,10 @@ export function sampleColumns(rows) {
 const hasMajority = (cells, predicate) =>
   cells.filter(predicate).length * 2 >= cells.length;
 
-const isUnitCell = cell => UNIT_PATTERN.test(getCellText(cell));
+function isUnitCell(cell) {
+  const text = getCellText(cell);
+  return UNIT_PATTERN.test(text) || STARTER_UNITS.includes(text);
+}
 
 function isRowNumberColumn({cells}) {
   return cells

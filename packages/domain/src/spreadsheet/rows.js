@@ -12,16 +12,23 @@ const TOTAL_PATTERN =
  * @param {Partial<import('./header.js').ColumnMapping>} mapping
  */
 export function getSectionName(row, mapping) {
-  const mappedCells = Object.values(mapping)
-    .map(columnIndex => row[columnIndex])
-    .filter(isFilledCell);
+  const mappedIndexes = Object.values(mapping).filter(index =>
+    isFilledCell(row[index]),
+  );
   // A title that is merged across the table is stored in its first column, which may be unmapped.
-  const cells = mappedCells.length > 0 ? mappedCells : row.filter(isTextCell);
-  return cells.length === 1 && isTextCell(cells[0])
-    ? getCellText(cells[0])
-        .replace(SECTION_NUMBER_PATTERN, '')
-        .replace(/:$/, '')
-    : null;
+  const titleIndex = mappedIndexes[0] ?? row.findIndex(isTextCell);
+  const isTitleColumn =
+    titleIndex <= mapping.name || titleIndex === mapping.workType;
+  if (
+    mappedIndexes.length > 1 ||
+    !isTitleColumn ||
+    !isTextCell(row[titleIndex])
+  ) {
+    return null;
+  }
+  return getCellText(row[titleIndex])
+    .replace(SECTION_NUMBER_PATTERN, '')
+    .replace(/:$/, '');
 }
 
 /** Returns whether `row` sums other rows, as «Итого по разделу» does. */

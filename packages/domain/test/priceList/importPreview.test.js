@@ -107,6 +107,7 @@ describe('row errors', () => {
   test.each([
     ['price_missing', ['Откосы', 'пог. м', '']],
     ['name_missing', ['', 'м²', '100']],
+    ['name_missing', ['', '', 'руб.']],
     ['number_invalid', ['Откосы', 'пог. м', 'договорная']],
     ['number_ambiguous', ['Откосы', 'пог. м', '1.100']],
     ['too_many_cells', ['Откосы', 'пог. м', '1100', '50']],
@@ -159,6 +160,12 @@ describe('column mapping', () => {
       {index: 1, title: 'Ед. изм.', sample_cells: ['м²', 'пог. м']},
       {index: 2, title: 'Цена', sample_cells: ['90', '1100']},
     ]);
+  });
+
+  test('lists a titled column that has no values', () => {
+    expect(
+      buildImportPreview([HEADER_ROW, ['Замер', '', '500']]).columns[1],
+    ).toEqual({index: 1, title: 'Ед. изм.', sample_cells: []});
   });
 
   test('does not choose between two untitled numeric columns', () => {

@@ -14,6 +14,7 @@ describe('parseAmountCell', () => {
     ["1'200", 120_000],
     ['1200,-', 120_000],
     ['191,5', 19_150],
+    ['9,05E+01', 9050],
     ['0', 0],
     [21.99, 2199],
   ])('reads %j as %i kopecks', (cell, expectedKopecks) => {
@@ -39,6 +40,7 @@ describe('parseAmountCell', () => {
     ['мар.50', 'number_invalid'],
     ['09.01.2027', 'number_invalid'],
     ['$15', 'number_invalid'],
+    ['руб.', 'number_invalid'],
     ['15%', 'number_invalid'],
     ['12 50', 'number_invalid'],
     [new Date('2027-03-01'), 'number_invalid'],

@@ -51,4 +51,15 @@ StageCertificate:
     number: {type: integer, minimum: 1, maximum: 1000}
     date: {$ref: 'common.yaml#/Date'}
     sections: {type: array, maxItems: 200, items: {$ref: 'common.yaml#/Label'}}
-Approval: {type: object, nullable: true}
+Approval:
+  type: object
+  nullable: true
+  additionalProperties: false
+  required: [approved_at, estimate, previous_agreement_key]
+  properties:
+    approved_at: {$ref: 'common.yaml#/Timestamp'}
+    estimate: {$ref: '#/AgreedEstimate'}
+    previous_agreement_key:
+      type: string
+      nullable: true
+      description: Identifies the order's agreed estimate at `approved_at`.

@@ -28,6 +28,45 @@
   --border: #e2e8f0;
   --text: #10375c;
   --secondary-text: #5b6b82;
+  --header-border: rgb(255 255 255 / 30%);
+  --accent-text: #10375c;
+  --primary: #10375c;
+  --primary-text: #fff;
+  --control-border: #8494ab;
+  --neutral-background: #eef2f7;
+  --info: #1d4ed8;
+  --info-background: #dbeafe;
+  --warning: #a85410;
+  --warning-background: #fdf0e1;
+  --success: #15803d;
+  --success-background: #dcfce7;
+  --success-fill: #3bb273;
+  --danger: #b91c1c;
+  --danger-background: #fee2e2;
+  color-scheme: light dark;
+}
+
+@media screen and (prefers-color-scheme: dark) {
+  :root {
+    --header: #12304f;
+    --background: #0f172a;
+    --surface: #1e293b;
+    --border: #334155;
+    --text: #f8fafc;
+    --secondary-text: #a9b6c8;
+    --primary: #f2a154;
+    --primary-text: #10375c;
+    --control-border: #7787a0;
+    --neutral-background: #273449;
+    --info: #93c5fd;
+    --info-background: #1d3557;
+    --warning: #f6b877;
+    --warning-background: #3a2e22;
+    --success: #5fd497;
+    --success-background: #153a2b;
+    --danger: #fca5a5;
+    --danger-background: #44222a;
+  }
 }
 
 * {

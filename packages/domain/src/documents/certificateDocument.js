@@ -37,7 +37,7 @@ function getStageScope(context, stageNumber) {
   );
   if (!stage) {
     throw new DomainError(
-      'not_found',
+      'record_not_found',
       `order.stage_certificates has no entry with number ${stageNumber}`,
     );
   }

@@ -25,7 +25,8 @@ export function buildTermsBlock(
   ]);
 }
 
-function buildAdvanceBlock(context, snapshot) {
+/** Returns the block that requests the unpaid part of the agreed advance. */
+export function buildAdvanceBlock(context, snapshot) {
   const {group, order, texts} = context;
   const advanceKopecks = Math.min(
     order.agreed_advance_kopecks ?? 0,

@@ -1,10 +1,9 @@
 // The title, issuer and file name of a document.
 import {formatContact} from '../contacts.js';
-import {getPayeeName} from '../paymentQr.js';
 import {getInitials} from '../text.js';
 import {joinParts} from './context.js';
 
-// File systems allow 255 bytes, and a character of this pattern's complement takes at most three.
+// File systems allow 255 bytes, and a permitted character takes at most three.
 const MAX_FILE_STEM_LENGTH = 80;
 const UNSAFE_FILE_NAME_PATTERN = /[^0-9A-Za-zÀ-ɏЀ-ӿ№²³«»(),._-]+/g;
 
@@ -33,6 +32,16 @@ export function formatOrderReference(context) {
   ].join(' ');
 }
 
+export function buildIssuer({account, isPro}) {
+  const name = account.business_name || account.legal_name;
+  return {
+    name,
+    phone: formatContact(account.business_phone ?? ''),
+    initials: isPro ? getInitials(name) : '',
+    logoPath: account.logo_path,
+  };
+}
+
 /**
  * Adds the header to `blocks`, dropping the falsy ones.
  * @returns {import('./model.js').DocumentModel}
@@ -48,9 +57,8 @@ export function assembleDocument(
     blocks,
   },
 ) {
-  const {account, texts, language, isPro, formatLongDate} = context;
+  const {texts, language, formatLongDate} = context;
   const title = formatNumberedName(context, name, number);
-  const issuerName = account.business_name || getPayeeName(account);
   return {
     language,
     title,
@@ -59,12 +67,7 @@ export function assembleDocument(
       ' · ',
     ),
     fileName: buildFileName(title, subject),
-    issuer: {
-      name: issuerName,
-      phone: formatContact(account.business_phone ?? ''),
-      initials: isPro ? getInitials(issuerName) : '',
-      logoPath: account.logo_path,
-    },
+    issuer: buildIssuer(context),
     blocks: blocks.filter(Boolean),
   };
 }

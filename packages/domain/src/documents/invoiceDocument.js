@@ -51,7 +51,10 @@ export function buildInvoiceDocument(context) {
       buildPartiesBlock(context),
       buildOrderBlock(context),
       ...buildEstimateBlocks(context, snapshot),
-      buildPaymentBlock(context, {amountKopecks}),
+      buildPaymentBlock(context, {
+        amountKopecks,
+        label: texts.invoice.amountDue,
+      }),
       {type: 'signatures', items: [contractorSignature]},
     ],
   });
@@ -80,7 +83,7 @@ export function buildStandaloneInvoice({
     spellAmount,
     isPro: true,
   });
-  const {name, underInvoice} = context.texts.invoice;
+  const {name, amountDue, underInvoice} = context.texts.invoice;
   return assembleDocument(context, {
     name,
     number,
@@ -93,6 +96,7 @@ export function buildStandaloneInvoice({
       ),
       buildPaymentBlock(context, {
         amountKopecks,
+        label: amountDue,
         reference: formatNumberedName(context, underInvoice, number),
       }),
     ],

@@ -61,7 +61,7 @@ function buildReceiptsTable({group, texts, language, formatNumber}) {
   );
 }
 
-export const isPublishedPhoto = photo =>
+const isPublishedPhoto = photo =>
   photo.is_client_visible && photo.storage_path !== null;
 
 function buildPhotosBlock({group, texts}) {
@@ -78,14 +78,19 @@ function buildPhotosBlock({group, texts}) {
 
 /** Returns the report's blocks by name, null where empty. The PDF and the public page arrange them differently. */
 export function buildReportBlocks(context) {
-  const {group} = context;
+  const {group, subjectTexts} = context;
+  const snapshot = buildEstimateSnapshot(group);
   const [lines, totals] = buildEstimateBlocks(
     context,
-    buildEstimateSnapshot(group),
+    snapshot,
     buildBalanceRows(context),
   );
   return {
     checklist: buildChecklistBlock(context),
+    linesTitle:
+      snapshot.materials.length > 0
+        ? subjectTexts.itemsAndMaterials
+        : subjectTexts.items,
     lines: lines.sections.length > 0 ? lines : null,
     receipts: buildReceiptsTable(context),
     totals,
@@ -98,8 +103,8 @@ const addHeading = (text, block) =>
   block ? [{type: 'heading', text}, block] : [];
 
 export function buildReportDocument(context) {
-  const {order, texts, subjectTexts, formatLongDate} = context;
-  const {checklist, lines, receipts, totals, payment, photos} =
+  const {order, texts, formatLongDate} = context;
+  const {checklist, linesTitle, lines, receipts, totals, payment, photos} =
     buildReportBlocks(context);
   return assembleDocument(context, {
     name: texts.report.name,
@@ -111,7 +116,7 @@ export function buildReportDocument(context) {
         [texts.deadline, order.deadline && formatLongDate(order.deadline)],
       ]),
       ...addHeading(texts.report.progress, checklist),
-      ...addHeading(subjectTexts.items, lines),
+      ...addHeading(linesTitle, lines),
       ...addHeading(texts.report.receipts, receipts),
       totals,
       payment,

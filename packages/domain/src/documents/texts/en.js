@@ -19,6 +19,7 @@ export const EN_TEXTS = {
     site: 'Site',
     items: 'Work',
     otherItems: 'Other work',
+    itemsAndMaterials: 'Work and materials',
     certificateName: 'Completion certificate',
     noClaims:
       'The work listed above has been completed in full and accepted. The Client has no claims as to its scope, quality or timing.',
@@ -27,6 +28,7 @@ export const EN_TEXTS = {
     site: 'Address',
     items: 'Services',
     otherItems: 'Other services',
+    itemsAndMaterials: 'Services and materials',
     certificateName: 'Completion certificate',
     noClaims:
       'The services listed above have been provided in full and accepted. The Client has no claims as to their scope, quality or timing.',
@@ -109,7 +111,11 @@ export const EN_TEXTS = {
       dispute: 'Disputed area',
     },
   },
-  invoice: {name: 'Invoice', underInvoice: 'of invoice'},
+  invoice: {
+    name: 'Invoice',
+    amountDue: 'Amount due',
+    underInvoice: 'of invoice',
+  },
   changeOrder: {
     name: 'Supplementary agreement',
     previous: 'Before',
@@ -127,7 +133,7 @@ export const EN_TEXTS = {
     formatStartDate: date => `The new start date is ${date}.`,
     formatDeadline: date => `The new completion date is ${date}.`,
     closing:
-      'All other terms of the contract remain unchanged. This agreement takes effect when signed, forms part of the contract and is made in two copies.',
+      'All other terms of the contract remain unchanged. This agreement includes every change to that estimate, takes effect when signed, forms part of the contract and is made in two copies.',
   },
   reminder: {
     formatRequest: (title, amount) =>

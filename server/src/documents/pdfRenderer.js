@@ -1,0 +1,60 @@
+// Renders document models in worker threads, and keeps recent PDFs by the hash of their model.
+import {LRUCache} from 'lru-cache';
+import {Piscina} from 'piscina';
+import {ApiError} from '../http/errors.js';
+import {hashContent} from './contentHash.js';
+import {loadDocumentImages} from './documentImages.js';
+
+/** Part of every ETag. Increment it when a change in pdf/ alters the output for the same model. */
+const LAYOUT_VERSION = 1;
+
+const MAX_CACHE_BYTES = 16 * 1024 * 1024;
+const MAX_QUEUED_DOCUMENT_COUNT = 100;
+
+const POOL_OPTIONS = {
+  filename: new URL('./pdf/worker.js', import.meta.url).href,
+  minThreads: 0,
+  // The second thread serves short documents while the first renders a long one.
+  maxThreads: 2,
+  idleTimeout: 10 * 60_000,
+  resourceLimits: {maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256},
+};
+
+export function getDocumentKey(model) {
+  return hashContent([LAYOUT_VERSION, model]);
+}
+
+/** Idle workers do not keep the process alive, so the renderer needs no shutdown. */
+export function createPdfRenderer({logger, mediaStorage}) {
+  const pool = new Piscina(POOL_OPTIONS);
+  pool.on('error', error => logger.error({error}, 'PDF worker failed'));
+
+  async function renderInWorker(model) {
+    if (pool.queueSize >= MAX_QUEUED_DOCUMENT_COUNT) {
+      throw new ApiError(
+        429,
+        'rate_limited',
+        `${MAX_QUEUED_DOCUMENT_COUNT} documents are already queued`,
+        {
+          retryAfterSeconds: 5,
+        },
+      );
+    }
+    const images = await loadDocumentImages(mediaStorage, model);
+    return Buffer.from(await pool.run({model, images}));
+  }
+
+  const cache = new LRUCache({
+    maxSize: MAX_CACHE_BYTES,
+    sizeCalculation: bytes => bytes.length,
+    // An entry that is evicted while it renders must still resolve.
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _staleValue, {context}) => renderInWorker(context),
+  });
+
+  return {
+    /** Returns the PDF of `model`. Concurrent calls with equal models share one rendering. */
+    renderPdf: (model, key = getDocumentKey(model)) =>
+      cache.fetch(key, {context: model}),
+  };
+}

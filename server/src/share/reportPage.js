@@ -1,0 +1,15 @@
+// The values of the public report page, from the same blocks as the PDF.
+import {buildReportBlocks} from '@smetka/domain/documents/reportDocument';
+import {buildPageFrame, createPageContext} from './pageFrame.js';
+
+export function buildReportPage({link, ...input}) {
+  const context = createPageContext(input);
+  const blocks = buildReportBlocks(context);
+  return {
+    ...buildPageFrame(context, link),
+    ...blocks,
+    status: context.order.status,
+    reportTexts: context.texts.report,
+    doneTaskCount: blocks.checklist?.items.filter(item => item.isDone).length,
+  };
+}

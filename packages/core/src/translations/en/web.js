@@ -1,1 +1,51 @@
-export default {};
+export default {
+  navigation: {
+    label: 'Menu',
+    tabsLabel: 'Main sections',
+    skip: 'Skip to content',
+    today: 'Today',
+    orders: 'Orders',
+    calendar: 'Calendar',
+    clients: 'Clients',
+    finances: 'Finances',
+    priceList: 'Price list',
+    templates: 'Task templates',
+    profile: 'Profile',
+  },
+  plan: {
+    free: 'Upgrade to Pro',
+    pro: 'Pro plan',
+    proUntil: 'Pro until {{date}}',
+  },
+  sync: {
+    synced: 'Everything sent',
+    pending: 'Waiting to send: {{entryCount}}',
+    failed: 'Not sent: {{entryCount}}',
+    offline:
+      'No connection. Entries are saved in this browser and will be sent later',
+    interrupted: 'Your data was not updated. {{reason}}',
+    downloading: 'Downloading your data: {{percent}}%',
+    details: 'Details',
+  },
+  update: {message: 'A new version of Smetka is ready', action: 'Update'},
+  notFound: {
+    pageTitle: 'Page not found',
+    title: 'There is nothing at this address',
+    message: 'The link may be mistyped or out of date',
+    action: 'Go to Today',
+  },
+  features: {
+    documents: 'Estimate, contract and certificate from one order',
+    money: 'Payments, debts and profit, to the kopeck',
+    devices: 'The same data on your phone and computer',
+  },
+  codeDigit: 'Digit {{number}}',
+  chooseAction: 'Choose an action',
+  datePicker: {
+    open: 'Pick from the calendar',
+    previous: 'Earlier',
+    next: 'Later',
+  },
+  datePlaceholder: 'DD.MM.YYYY',
+  timePlaceholder: 'HH:MM',
+};

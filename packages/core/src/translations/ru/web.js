@@ -1,1 +1,42 @@
-export default {};
+export default {
+  navigation: {
+    label: 'Меню',
+    tabsLabel: 'Основные разделы',
+    skip: 'Перейти к содержимому',
+    today: 'Сегодня',
+    orders: 'Заказы',
+    calendar: 'Календарь',
+    clients: 'Клиенты',
+    finances: 'Финансы',
+    priceList: 'Прайс',
+    templates: 'Шаблоны задач',
+    profile: 'Профиль',
+  },
+  plan: {free: 'Перейти на Pro', pro: 'Тариф Pro', proUntil: 'Pro до {{date}}'},
+  sync: {
+    synced: 'Всё отправлено',
+    pending: 'Ждут отправки: {{entryCount}}',
+    failed: 'Не отправлено: {{entryCount}}',
+    offline: 'Нет связи. Записи сохраняются в браузере и отправятся позже',
+    interrupted: 'Данные не обновились. {{reason}}',
+    downloading: 'Загружаем ваши данные: {{percent}}%',
+    details: 'Подробнее',
+  },
+  update: {message: 'Вышла новая версия Сметки', action: 'Обновить'},
+  notFound: {
+    pageTitle: 'Страница не найдена',
+    title: 'По этому адресу ничего нет',
+    message: 'Возможно, в ссылке опечатка или она устарела',
+    action: 'На главную',
+  },
+  features: {
+    documents: 'Смета, договор и акт из одного заказа',
+    money: 'Оплаты, долги и прибыль до копейки',
+    devices: 'Одни и те же данные на телефоне и компьютере',
+  },
+  codeDigit: 'Цифра {{number}}',
+  chooseAction: 'Выберите действие',
+  datePicker: {open: 'Выбрать в календаре', previous: 'Раньше', next: 'Позже'},
+  datePlaceholder: 'ДД.ММ.ГГГГ',
+  timePlaceholder: 'ЧЧ:ММ',
+};

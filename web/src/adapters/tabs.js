@@ -1,0 +1,14 @@
+// Coordinates the browser tabs that share one storage. Web Locks need HTTPS or a loopback address.
+
+export function createTabs() {
+  const channel = new BroadcastChannel('smetka-changes');
+  return {
+    runExclusive: runTask =>
+      navigator.locks.request('smetka-sync', () => runTask()),
+    notifyChange: () => channel.postMessage(null),
+    addChangeListener(listener) {
+      channel.addEventListener('message', listener);
+      return () => channel.removeEventListener('message', listener);
+    },
+  };
+}

@@ -1,0 +1,24 @@
+.strip {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 0.75rem 1rem;
+}
+
+.strip > * {
+  flex: 1 1 7rem;
+}
+
+.value {
+  font: var(--font-title);
+  white-space: nowrap;
+}
+
+@media (width < 48em) {
+  .strip > * {
+    flex-basis: 40%;
+  }
+
+  .value {
+    font: var(--font-metric);
+  }
+}

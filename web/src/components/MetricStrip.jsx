@@ -1,0 +1,8 @@
+import Card from './Card';
+import classes from './Metric.module.css';
+
+const MetricStrip = ({children}) => (
+  <Card className={classes.strip}>{children}</Card>
+);
+
+export default MetricStrip;

@@ -2,6 +2,7 @@
 import {findOrCreateAccount} from '../src/accounts/accountService.js';
 import {generateRandomCode} from '../src/auth/signInCodes.js';
 import {runCommand} from '../src/commands/runCommand.js';
+import {omitEmptyValues} from '../src/config.js';
 import {createLogger} from '../src/logger.js';
 import {createMediaStorage} from '../src/media/mediaStorage.js';
 import {startServer} from '../src/server.js';
@@ -17,7 +18,7 @@ const isTestLogin = contact =>
 await runCommand(async () => {
   const config = readDevelopmentConfig({
     DATABASE_URL: getDevelopmentDatabaseUrl(),
-    ...process.env,
+    ...omitEmptyValues(process.env),
   });
   const dependencies = {
     config,

@@ -19,7 +19,7 @@ export function getDevelopmentDatabaseUrl() {
     PGHOST ??
     (existsSync(DEBIAN_SOCKET_DIRECTORY) ? DEBIAN_SOCKET_DIRECTORY : '/tmp');
   return (
-    DATABASE_URL ??
+    DATABASE_URL ||
     `postgresql:///smetka_dev?host=${host}&user=${PGUSER ?? userInfo().username}`
   );
 }

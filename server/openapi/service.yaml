@@ -5,9 +5,16 @@ health:
     responses:
       '204': {description: The database answers.}
       default: {$ref: 'common.yaml#/ErrorResponse'}
+  head:
+    operationId: checkHealthWithHead
+    security: []
+    responses:
+      '204': {description: The database answers.}
+      default: {$ref: 'common.yaml#/ErrorResponse'}
 legalPage:
   get:
     operationId: getLegalPage
+    x-eov-allow-unknown-query-parameters: true
     security: []
     parameters:
       - name: page

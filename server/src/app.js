@@ -3,7 +3,6 @@ import {MAX_SYNC_BODY_BYTES} from '@smetka/domain/limits';
 import compression from 'compression';
 import express from 'express';
 import {middleware as createValidator} from 'express-openapi-validator';
-import helmet from 'helmet';
 import {createAccountRoutes} from './accounts/accountRoutes.js';
 import {createAuthRoutes} from './auth/authRoutes.js';
 import {
@@ -12,12 +11,14 @@ import {
 } from './auth/sessionMiddleware.js';
 import {createBillingRoutes} from './billing/billingRoutes.js';
 import {createDocumentRoutes} from './documents/documentRoutes.js';
+import {createPdfRenderer} from './documents/pdfRenderer.js';
 import {API_CONTRACT} from './http/apiContract.js';
 import {handleError} from './http/errors.js';
 import {createHealthRoutes} from './http/healthRoutes.js';
 import {createAssetRoutes} from './http/pages.js';
 import {createRateLimiter} from './http/rateLimiter.js';
 import {createRequestLogger} from './http/requestLogger.js';
+import {createSecurityHeaders} from './http/securityHeaders.js';
 import {createWebAppRoutes} from './http/webAppRoutes.js';
 import {createImportRoutes} from './imports/importRoutes.js';
 import {createLegalRoutes} from './legal/legalRoutes.js';
@@ -28,19 +29,6 @@ import {createSyncRoutes} from './sync/syncRoutes.js';
 import {createTrashRoutes} from './trash/trashRoutes.js';
 
 const MAX_JSON_BODY_BYTES = 16 * 1024;
-
-const CONTENT_SECURITY_POLICY = {
-  useDefaults: false,
-  directives: {
-    defaultSrc: ["'self'"],
-    imgSrc: ["'self'", 'data:', 'blob:'],
-    frameSrc: ["'self'", 'blob:'],
-    baseUri: ["'none'"],
-    objectSrc: ["'none'"],
-    formAction: ["'self'"],
-    frameAncestors: ["'none'"],
-  },
-};
 
 const ROUTE_FACTORIES = [
   createSyncRoutes,
@@ -69,6 +57,7 @@ function forbidCaching(_request, response, next) {
 export function createApp(dependencies) {
   const context = {
     ...dependencies,
+    pdfRenderer: createPdfRenderer(dependencies),
     rateLimiter: createRateLimiter(dependencies),
   };
   const app = express();
@@ -76,7 +65,7 @@ export function createApp(dependencies) {
   app.set('etag', false);
 
   app.use(createRequestLogger(context.logger));
-  app.use(helmet({contentSecurityPolicy: CONTENT_SECURITY_POLICY}));
+  app.use(createSecurityHeaders());
   app.use(compression());
   app.use(createAssetRoutes(), createWebAppRoutes(context));
 

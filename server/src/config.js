@@ -42,6 +42,16 @@ const validatePublicUrl = makeValidator(value => {
   return origin;
 });
 
+// Express would read a hop count such as "1" as the address 0.0.0.1, and trust no proxy.
+const validateProxyList = makeValidator(value => {
+  if (/^(\d+|true|false)$/.test(value)) {
+    throw new Error(
+      `must list addresses, subnets or "loopback", received ${value}`,
+    );
+  }
+  return value;
+});
+
 const validatePrice = makeValidator(value => {
   if (!/^[1-9]\d{0,9}$/.test(value)) {
     throw new Error(`must be a positive integer, received ${value}`);
@@ -66,7 +76,7 @@ const SETTINGS = {
   MAIL_FROM: str(),
   HOST: host({default: '127.0.0.1'}),
   PORT: port({default: 3000}),
-  TRUSTED_PROXIES: str(OPTIONAL),
+  TRUSTED_PROXIES: validateProxyList(OPTIONAL),
   LOG_LEVEL: str({
     default: 'info',
     choices: ['debug', 'info', 'warn', 'error', 'silent'],
@@ -109,16 +119,20 @@ function reportErrors({errors}) {
   }
 }
 
-/** @throws {Error} That names every missing or invalid setting of `environment`. */
-export function readConfig(environment) {
-  const settings = {
-    ...SETTINGS,
-    ...(environment.S3_BUCKET_URL ? S3_SETTINGS : {MEDIA_DIRECTORY: str()}),
-    ...(environment.KANNEL_URL && KANNEL_SETTINGS),
-  };
-  // A line such as `MEDIA_DIRECTORY=` leaves the setting unset.
-  const values = Object.fromEntries(
+/** A line such as `MEDIA_DIRECTORY=` leaves its setting unset. */
+export function omitEmptyValues(environment) {
+  return Object.fromEntries(
     Object.entries(environment).filter(([, value]) => value !== ''),
   );
+}
+
+/** @throws {Error} That names every missing or invalid setting of `environment`. */
+export function readConfig(environment) {
+  const values = omitEmptyValues(environment);
+  const settings = {
+    ...SETTINGS,
+    ...(values.S3_BUCKET_URL ? S3_SETTINGS : {MEDIA_DIRECTORY: str()}),
+    ...(values.KANNEL_URL && KANNEL_SETTINGS),
+  };
   return {...cleanEnv(values, settings, {reporter: reportErrors})};
 }

@@ -18,8 +18,10 @@ export async function listenForChanges(
   let client;
   let reconnectTimer;
   let isStopped = false;
-  const logFailure = error =>
-    logger.warn({error}, 'change listener lost its database connection');
+  const reconnectClient = () =>
+    connectClient().then(onReconnect, error =>
+      logger.warn({error}, 'change listener failed to reconnect'),
+    );
 
   async function connectClient() {
     client = new pg.Client(getConnectionOptions(config.DATABASE_URL));
@@ -28,13 +30,12 @@ export async function listenForChanges(
         ? onChange(JSON.parse(payload))
         : onRevocation(payload),
     );
-    client.on('error', logFailure);
+    client.on('error', error =>
+      logger.warn({error}, 'change listener lost its database connection'),
+    );
     client.once('end', () => {
       if (!isStopped) {
-        reconnectTimer = setTimeout(
-          () => connectClient().then(onReconnect, logFailure),
-          RECONNECT_DELAY_MS,
-        );
+        reconnectTimer = setTimeout(reconnectClient, RECONNECT_DELAY_MS);
       }
     });
     await client.connect();

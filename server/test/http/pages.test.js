@@ -1,0 +1,82 @@
+import {mkdirSync, mkdtempSync, rmSync, writeFileSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+import supertest from 'supertest';
+import {afterAll, beforeAll, describe, expect, test} from 'vitest';
+import {useTestServer} from '../support/useTestServer.js';
+
+const webDirectory = mkdtempSync(path.join(tmpdir(), 'smetka-web-'));
+const server = useTestServer({
+  webDirectory,
+  settings: {OPERATOR_NAME: 'ООО <b>Сметка</b>'},
+});
+
+const getPage = url => supertest(server.url).get(url);
+
+afterAll(() => rmSync(webDirectory, {recursive: true}));
+
+describe('a legal page', () => {
+  test.each([
+    ['/legal/consent', 'ru', 'Согласие на обработку персональных данных'],
+    ['/legal/privacy', 'de', 'Privacy policy'],
+    ['/legal/privacy?language=en', 'ru', 'Privacy policy'],
+  ])(
+    '%s with Accept-Language %s has the title %j',
+    async (url, language, expectedTitle) => {
+      const {text} = await getPage(url)
+        .set('Accept-Language', language)
+        .expect(200);
+
+      expect(text).toContain(`<h1>${expectedTitle}</h1>`);
+    },
+  );
+
+  test('shows the name of the operator as text', async () => {
+    expect((await getPage('/legal/consent')).text).toContain(
+      'ООО &lt;b&gt;Сметка&lt;/b&gt;',
+    );
+  });
+
+  test('opens with a tracking parameter in its URL', async () => {
+    await getPage('/legal/privacy?utm_source=store').expect(200);
+  });
+});
+
+describe('the web version', () => {
+  beforeAll(() => {
+    mkdirSync(path.join(webDirectory, 'assets'));
+    writeFileSync(path.join(webDirectory, 'index.html'), 'index');
+    writeFileSync(path.join(webDirectory, 'assets/main.js'), 'script');
+  });
+
+  test('is the target of the root URL', async () => {
+    await getPage('/').expect('Location', '/app/');
+  });
+
+  test('answers a client-side route with index.html', async () => {
+    await getPage('/app/orders/1').expect(200, 'index');
+  });
+
+  test('may use inline styles but no inline scripts', async () => {
+    const policy = (await getPage('/app/')).get('Content-Security-Policy');
+
+    expect(
+      policy.split(';').filter(directive => directive.includes('unsafe')),
+    ).toEqual(["style-src 'self' 'unsafe-inline'"]);
+  });
+
+  test('has immutable assets', async () => {
+    await getPage('/app/assets/main.js').expect('Cache-Control', /immutable/);
+  });
+
+  test('answers a missing asset without a server path', async () => {
+    await getPage('/app/assets/missing.js').expect(404, {
+      code: 'not_found',
+      message: 'Not Found',
+    });
+  });
+});
+
+test('answers a HEAD request to /health', async () => {
+  await supertest(server.url).head('/health').expect(204);
+});

@@ -1,0 +1,102 @@
+import supertest from 'supertest';
+import {expect, onTestFinished, test} from 'vitest';
+import {TEST_LOGINS, TEST_LOGIN_CODE} from '../../dev/testLogins.js';
+import {changeAccountRecords} from '../../src/database/accountTransaction.js';
+import {buildInsert} from '../support/entries.js';
+import {startMailServer} from '../support/mailServer.js';
+import {connectPushClient} from '../support/pushClient.js';
+import {runScript, startServerProcess} from '../support/serverProcess.js';
+import {createTestAccount} from '../support/testAccount.js';
+import {useTestServer} from '../support/useTestServer.js';
+
+const server = useTestServer();
+
+async function startProduction() {
+  const mailServer = await startMailServer();
+  onTestFinished(mailServer.stopServer);
+  const production = await startServerProcess({
+    DATABASE_URL: server.config.DATABASE_URL,
+    SMTP_URL: mailServer.url,
+  });
+  return {
+    ...production,
+    mailServer,
+    api: supertest(production.url),
+    database: server.database,
+  };
+}
+
+const countLockWaiters = async () =>
+  (
+    await server
+      .database('pg_stat_activity')
+      .whereRaw("datname = current_database() AND wait_event_type = 'Lock'")
+  ).length;
+
+test('names every missing setting', async () => {
+  expect(await runScript(['src/index.js'], {})).toEqual({
+    exitCode: 1,
+    output:
+      'Invalid configuration. DATABASE_URL: is required; PUBLIC_URL: is required; AUTH_SECRET: is required; ' +
+      'SMTP_URL: is required; MAIL_FROM: is required; MEDIA_DIRECTORY: is required',
+  });
+});
+
+test('signs in by e-mail with only the required settings', async () => {
+  const {api, mailServer} = await startProduction();
+  const contact = 'anna@smetka.test';
+  await api.post('/auth/code').send({contact}).expect(204);
+
+  await api
+    .post('/auth/verify')
+    .send({contact, code: mailServer.getCode(contact), platform: 'web'})
+    .expect('Set-Cookie', /; Secure/)
+    .expect(200);
+});
+
+test('refuses the test logins', async () => {
+  const {api} = await startProduction();
+
+  for (const {contact} of TEST_LOGINS) {
+    await api.post('/auth/code').send({contact}).expect(204);
+    await api
+      .post('/auth/verify')
+      .send({contact, code: TEST_LOGIN_CODE})
+      .expect(401);
+  }
+});
+
+test('finishes a request in progress on SIGTERM and exits with code 0', async () => {
+  const production = await startProduction();
+  const account = await createTestAccount(production);
+  await connectPushClient(production.url, account.sessionToken);
+  const entry = buildInsert('clients');
+
+  const {response, exit} = await changeAccountRecords(
+    server,
+    account.id,
+    async () => {
+      const pendingResponse = account.syncEntries([entry]);
+      await expect.poll(countLockWaiters).toBe(1);
+      const pendingExit = production.stopProcess('SIGTERM');
+      await expect
+        .poll(() => production.logMessages)
+        .toContain('server stopping');
+      return {response: pendingResponse, exit: pendingExit};
+    },
+  );
+
+  expect(await response).toMatchObject({acknowledged_ids: [entry.id]});
+  expect(await exit).toBe(0);
+});
+
+test('pushes a change that another server process committed', async () => {
+  const production = await startProduction();
+  const phone = await createTestAccount(server);
+  const browser = await createTestAccount(production, {contact: phone.contact});
+  const events = await connectPushClient(production.url, browser.sessionToken);
+
+  await phone.syncEntries([buildInsert('clients')]);
+
+  await expect.poll(() => events).toEqual(['sync']);
+});

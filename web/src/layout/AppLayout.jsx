@@ -4,7 +4,7 @@ import {Outlet, ScrollRestoration, useNavigation} from 'react-router';
 import classes from './AppLayout.module.css';
 import BottomBar from './BottomBar';
 import Sidebar from './Sidebar';
-import StatusNotices from './StatusNotices';
+import SyncNotice from './SyncNotice';
 import UpdateNotice from './UpdateNotice';
 
 // A change of filters or sections in the query string keeps the scroll position.
@@ -23,7 +23,7 @@ const AppLayout = () => {
       </Box>
       <main id="content" className={classes.content} aria-busy={isLoadingPage}>
         <UpdateNotice />
-        <StatusNotices />
+        <SyncNotice />
         <Outlet />
       </main>
       <BottomBar />

@@ -1,45 +1,11 @@
 import {useFormat} from '@smetka/core/hooks/useFormat';
-import {selectIsOffline} from '@smetka/core/redux/reducers/syncSlice';
-import {
-  selectFailedEntries,
-  selectPendingEntries,
-} from '@smetka/core/redux/selectors/outboxSelectors';
+import {useSyncStatus} from '@smetka/core/hooks/useSyncStatus';
 import {selectIsPro} from '@smetka/core/redux/selectors/planSelectors';
 import {selectAccount} from '@smetka/core/redux/selectors/recordSelectors';
-import {
-  CloudAlert,
-  CloudCheck,
-  CloudOff,
-  CloudUpload,
-  Crown,
-  Settings,
-} from 'lucide-react';
+import {Crown, Settings} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-
-function useSyncItem() {
-  const {t} = useTranslation();
-  const failedCount = useSelector(selectFailedEntries).length;
-  const pendingCount = useSelector(selectPendingEntries).length;
-  const isOffline = useSelector(selectIsOffline);
-
-  if (failedCount > 0) {
-    return {
-      icon: CloudAlert,
-      label: t('web.sync.failed', {entryCount: failedCount}),
-      isHighlighted: true,
-    };
-  }
-  if (pendingCount > 0) {
-    return {
-      icon: CloudUpload,
-      label: t('web.sync.pending', {entryCount: pendingCount}),
-    };
-  }
-  return isOffline
-    ? {icon: CloudOff, label: t('errors.network_unavailable')}
-    : {icon: CloudCheck, label: t('web.sync.synced')};
-}
+import {SYNC_ICONS_BY_KIND} from './syncIcons';
 
 function usePlanLabel({pro_until: proUntil}) {
   const {t} = useTranslation();
@@ -57,10 +23,15 @@ function usePlanLabel({pro_until: proUntil}) {
 export function useAccountItems() {
   const {t} = useTranslation();
   const account = useSelector(selectAccount);
-  const syncItem = useSyncItem();
+  const {kind, text} = useSyncStatus();
   const planLabel = usePlanLabel(account);
   return [
-    {to: '/sync', ...syncItem},
+    {
+      to: '/sync',
+      icon: SYNC_ICONS_BY_KIND[kind],
+      label: kind === 'offline' ? t('errors.network_unavailable') : text,
+      isHighlighted: kind === 'failed',
+    },
     {to: '/pro', icon: Crown, label: planLabel},
     {
       to: '/profile',

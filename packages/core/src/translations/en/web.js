@@ -17,16 +17,7 @@ export default {
     pro: 'Pro plan',
     proUntil: 'Pro until {{date}}',
   },
-  sync: {
-    synced: 'Everything sent',
-    pending: 'Waiting to send: {{entryCount}}',
-    failed: 'Not sent: {{entryCount}}',
-    offline:
-      'No connection. Entries are saved in this browser and will be sent later',
-    interrupted: 'Your data was not updated. {{reason}}',
-    downloading: 'Downloading your data: {{percent}}%',
-    details: 'Details',
-  },
+  syncDetails: 'Details',
   update: {message: 'A new version of Smetka is ready', action: 'Update'},
   notFound: {
     pageTitle: 'Page not found',

@@ -13,15 +13,7 @@ export default {
     profile: 'Профиль',
   },
   plan: {free: 'Перейти на Pro', pro: 'Тариф Pro', proUntil: 'Pro до {{date}}'},
-  sync: {
-    synced: 'Всё отправлено',
-    pending: 'Ждут отправки: {{entryCount}}',
-    failed: 'Не отправлено: {{entryCount}}',
-    offline: 'Нет связи. Записи сохраняются в браузере и отправятся позже',
-    interrupted: 'Данные не обновились. {{reason}}',
-    downloading: 'Загружаем ваши данные: {{percent}}%',
-    details: 'Подробнее',
-  },
+  syncDetails: 'Подробнее',
   update: {message: 'Вышла новая версия Сметки', action: 'Обновить'},
   notFound: {
     pageTitle: 'Страница не найдена',

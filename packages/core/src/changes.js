@@ -4,6 +4,7 @@ import {v7 as generateUuid} from 'uuid';
 
 /** Fields that a record rule relates. They are sent together, so a merge cannot split them. */
 const COUPLED_FIELDS = {
+  accounts: [['bank_bik', 'bank_account', 'bank_correspondent_account']],
   orders: [
     ['status', 'archived'],
     ['discount_percent', 'discount_kopecks'],
@@ -21,9 +22,21 @@ export function getEntryFields({payload: {id, updated_at, ...fields}}) {
   return fields;
 }
 
+// JSON drops an undefined value, so the record on screen would differ from the stored one.
+function omitUndefined(fields) {
+  return Object.fromEntries(
+    Object.entries(fields).filter(([, value]) => value !== undefined),
+  );
+}
+
 /** `fields.id` defaults to a new id. Inserting an id that exists changes nothing. */
 export function createInsert(table, {id = createId(), ...fields}) {
-  return {table, op: 'insert', record: {id, order_id: fields.order_id}, fields};
+  return {
+    table,
+    op: 'insert',
+    record: {id, order_id: fields.order_id},
+    fields: omitUndefined(fields),
+  };
 }
 
 /**
@@ -31,16 +44,17 @@ export function createInsert(table, {id = createId(), ...fields}) {
  * another device's edit of any other field survives. It replaces a failed update of the same fields.
  */
 export function createUpdate(table, record, fields) {
+  const definedFields = omitUndefined(fields);
   const addCoupledNames = names =>
     names.flatMap(
       name =>
         COUPLED_FIELDS[table]?.find(group => group.includes(name)) ?? name,
     );
-  const changedNames = Object.keys(fields).filter(
+  const changedNames = Object.keys(definedFields).filter(
     name => !isEqualValue(fields[name], record[name]),
   );
-  const writtenNames = addCoupledNames(Object.keys(fields));
-  const values = {...record, ...fields};
+  const writtenNames = addCoupledNames(Object.keys(definedFields));
+  const values = {...record, ...definedFields};
   const failedEntry = record.failed_entry;
   const isCorrection =
     failedEntry?.op === 'update' &&

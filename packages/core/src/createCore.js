@@ -1,13 +1,12 @@
 // Creates everything that the phone app and the web version share, from their platform's adapters.
 import {MINUTE_MS, getLocalDate} from '@smetka/domain/dates';
-import {Mutex} from 'async-mutex';
 import {persistStore} from 'redux-persist';
 import {startDeviceReconciler} from './device/deviceReconciler.js';
 import {selectSettings} from './redux/reducers/settingsSlice.js';
 import {setToday} from './redux/reducers/todaySlice.js';
 import {createAppStore} from './redux/store.js';
 import {
-  closeAccount,
+  closeSession,
   handleTabChange,
   restoreSession,
 } from './redux/thunks/sessionThunks.js';
@@ -22,8 +21,8 @@ export function createCore(adapters) {
       adapters.device.getLanguage(),
     );
   const i18n = createI18n(getLanguage());
-  const tabChangeMutex = new Mutex();
   let cleanups = [];
+  let settingsLoad;
   let appliedSettings;
 
   const updateToday = () => store.dispatch(setToday(getLocalDate()));
@@ -37,29 +36,34 @@ export function createCore(adapters) {
   }
 
   async function startCore() {
+    // redux-persist calls back only the first time, and React's strict mode starts the core twice.
+    settingsLoad ??= new Promise(resolve => persistStore(store, null, resolve));
+    await settingsLoad;
+    applyLanguageSetting();
     const todayTimer = setInterval(updateToday, MINUTE_MS);
     cleanups = [
       () => clearInterval(todayTimer),
       adapters.lifecycle.addForegroundListener(updateToday),
       store.subscribe(applyLanguageSetting),
     ];
-    await new Promise(resolve => persistStore(store, null, resolve));
     if (adapters.notifications) {
       cleanups.push(startDeviceReconciler({store, i18n, adapters}));
     }
     if (adapters.tabs) {
       cleanups.push(
         adapters.tabs.addChangeListener(() =>
-          tabChangeMutex.runExclusive(() => store.dispatch(handleTabChange())),
+          store.dispatch(handleTabChange()),
         ),
       );
     }
-    await tabChangeMutex.runExclusive(() => store.dispatch(restoreSession()));
+    await store.dispatch(restoreSession());
   }
 
-  function stopCore() {
-    cleanups.forEach(runCleanup => runCleanup());
-    return store.dispatch(closeAccount());
+  async function stopCore() {
+    // A start that is still waiting for the settings continues first.
+    await settingsLoad;
+    cleanups.splice(0).forEach(runCleanup => runCleanup());
+    await store.dispatch(closeSession());
   }
 
   return {store, i18n, adapters, startCore, stopCore};

@@ -1,4 +1,5 @@
 import {configureStore} from '@reduxjs/toolkit';
+import {Mutex} from 'async-mutex';
 import {persistReducer} from 'redux-persist';
 import replicaReducer from './reducers/replicaSlice.js';
 import sessionReducer from './reducers/sessionSlice.js';
@@ -35,7 +36,9 @@ export function createAppStore(adapters) {
     },
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
-        thunk: {extraArgument: {adapters, account: null}},
+        thunk: {
+          extraArgument: {adapters, account: null, sessionMutex: new Mutex()},
+        },
         // Both checks visit every record on each action.
         immutableCheck: false,
         serializableCheck: false,

@@ -8,11 +8,17 @@ const REQUEST_TIMEOUT_MS = 20_000;
 export const createNetworkError = cause =>
   new DomainError('network_unavailable', 'The server did not answer', {cause});
 
-/** Returns the error for a failed response. A body without `code` comes from a proxy or a captive portal. */
+/** Returns the code for a response without one, which comes from a proxy or a captive portal. */
+function getProxyErrorCode(status) {
+  if (status === 413) {
+    return 'body_too_large';
+  }
+  return status >= 500 ? 'server_error' : 'network_unavailable';
+}
+
 export function createResponseError({status, headers, body}) {
-  const fallbackCode = status >= 500 ? 'server_error' : 'network_unavailable';
   const {
-    code = fallbackCode,
+    code = getProxyErrorCode(status),
     message = `Unexpected response with status ${status}`,
     field,
   } = body ?? {};

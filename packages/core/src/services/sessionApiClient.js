@@ -1,4 +1,5 @@
 // API access on behalf of one session. It adds the session token and renews it when it expires.
+import {DomainError} from '@smetka/domain/errors';
 import {
   createApiClient,
   createNetworkError,
@@ -13,8 +14,12 @@ const TOKEN_MAX_AGE_MS = 50 * 60_000;
  * @param {object} session
  * @param {string} [session.refreshToken] Absent in a browser, where a cookie holds it.
  * @param {() => void} session.onExpired Called only when the server refuses the refresh token.
+ * @param {() => boolean} session.isOpen False once the account is closed on this device.
  */
-export function createSessionApiClient(adapters, {refreshToken, onExpired}) {
+export function createSessionApiClient(
+  adapters,
+  {refreshToken, onExpired, isOpen},
+) {
   const client = createApiClient(adapters);
   // A promise, so that concurrent requests share one refresh.
   let tokenPromise = null;
@@ -87,6 +92,14 @@ export function createSessionApiClient(adapters, {refreshToken, onExpired}) {
     /** Stores the response at `options.path`, and resolves with `{status, headers}`. */
     async downloadFile(options) {
       const response = await transferFile('downloadFile', options);
+      // Sign-out may already have removed the account's other files.
+      if (!isOpen()) {
+        await adapters.files.removeFile(options.path);
+        throw new DomainError(
+          'signed_out',
+          `The account was closed during the download of ${options.url}`,
+        );
+      }
       // A captive portal answers 200 with its own page.
       if (response.headers['content-type']?.startsWith('text/html')) {
         await adapters.files.removeFile(options.path);

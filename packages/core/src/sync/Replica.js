@@ -25,12 +25,15 @@ import {
 export class Replica {
   #storage;
   #store;
+  #onStorageCleared;
   #mutex = new Mutex();
   #isClosed = false;
 
-  constructor(storage, store) {
+  /** @param {() => void} onStorageCleared Called when another tab or the browser has cleared `storage`. */
+  constructor(storage, store, onStorageCleared) {
     this.#storage = storage;
     this.#store = store;
+    this.#onStorageCleared = onStorageCleared;
   }
 
   get state() {
@@ -65,12 +68,26 @@ export class Replica {
     }
   }
 
+  /** A write to cleared storage would leave a cursor without the records that precede it. */
+  async #readOwnCheckpoint() {
+    const checkpoint = await readCheckpoint(this.#storage);
+    const {storageId} = this.state.checkpoint;
+    if (storageId && storageId !== checkpoint.storageId) {
+      this.#onStorageCleared();
+      throw new DomainError(
+        'signed_out',
+        `Storage with storageId ${storageId} was cleared`,
+      );
+    }
+    return checkpoint;
+  }
+
   /** Loads whatever storage has that the store lacks: everything at start, later another tab's writes. */
   loadChanges() {
     return this.#runExclusive('storage_read_failed', async () => {
       // Read first: a writer stores a record before it removes the record's entry.
       const outbox = await readOutbox(this.#storage);
-      const checkpoint = await readCheckpoint(this.#storage);
+      const checkpoint = await this.#readOwnCheckpoint();
       const missedWriteCount =
         checkpoint.revision - this.state.checkpoint.revision;
       if (missedWriteCount > 0) {
@@ -109,6 +126,7 @@ export class Replica {
 
   updateRecords(changedBuckets, checkpointFields) {
     return this.#runExclusive('storage_write_failed', async () => {
+      await this.#readOwnCheckpoint();
       const checkpoint = await writeBuckets(this.#storage, changedBuckets, {
         ...this.state.checkpoint,
         ...checkpointFields,

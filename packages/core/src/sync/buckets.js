@@ -1,7 +1,10 @@
 // Confirmed records, split into hash buckets so that a change rewrites only a small part of storage.
 // The shape is `{[collection]: {[bucketKey]: {[id]: value}}}`. The `orderGroups` collection holds an
-// OrderGroup per order id. Every other collection is a table, and holds the records without an order.
+// OrderGroup per order id, and `tombstones` holds the time at which each recent deletion arrived.
+// Every other collection is a table, and holds the records without an order.
 import {groupBy} from '@smetka/domain/collections';
+import {DAY_MS} from '@smetka/domain/dates';
+import {DELETION_RETENTION_DAYS} from '@smetka/domain/limits';
 import {
   EMPTY_ORDER_GROUP,
   GROUP_KEYS_BY_TABLE,
@@ -14,6 +17,7 @@ export const EMPTY_BUCKETS = Object.freeze({
   expenses: {},
   task_templates: {},
   price_items: {},
+  tombstones: {},
 });
 
 /** Returns the id's last hexadecimal digits: 256 buckets of orders, and 16 of each other collection. */
@@ -80,11 +84,23 @@ function isEmptyGroup({order, ...children}) {
   );
 }
 
+function removeExpiredTombstones(bucket, serverTimeMs) {
+  const thresholdMs = serverTimeMs - DELETION_RETENTION_DAYS * DAY_MS;
+  Object.keys(bucket)
+    .filter(id => bucket[id] < thresholdMs)
+    .forEach(id => delete bucket[id]);
+}
+
 /** Returns new versions of only those buckets that the `records` and `deleted_ids` of a sync response change. */
 export function applyPage(
   buckets,
-  {records: recordsByTable, deleted_ids: deletedIdsByTable},
+  {
+    records: recordsByTable,
+    deleted_ids: deletedIdsByTable,
+    server_time: serverTime,
+  },
 ) {
+  const serverTimeMs = Date.parse(serverTime);
   const changedBuckets = {};
 
   function copyBucket(collection, id) {
@@ -92,6 +108,10 @@ export function applyPage(
     changedBuckets[collection] ??= {};
     changedBuckets[collection][key] ??= {...buckets[collection][key]};
     return changedBuckets[collection][key];
+  }
+
+  function addTombstone(id) {
+    copyBucket('tombstones', id)[id] = serverTimeMs;
   }
 
   function updateGroup(groupId, table, updateRecords) {
@@ -108,6 +128,10 @@ export function applyPage(
   }
 
   for (const [table, tableRecords] of Object.entries(recordsByTable)) {
+    // A record with a tombstone was restored from Recently deleted.
+    tableRecords
+      .filter(({id}) => findBucketValue(buckets, 'tombstones', id))
+      .forEach(({id}) => delete copyBucket('tombstones', id)[id]);
     for (const [groupId, records] of groupBy(tableRecords, record =>
       getGroupId(table, record),
     )) {
@@ -125,18 +149,27 @@ export function applyPage(
 
   for (const [table, ids] of Object.entries(deletedIdsByTable)) {
     const deletedIds = new Set(ids);
+    const isDeleted = record => deletedIds.has(record.id);
     for (const bucket of Object.values(buckets.orderGroups)) {
       for (const [groupId, group] of Object.entries(bucket)) {
-        if (getGroupRecords(group, table).some(({id}) => deletedIds.has(id))) {
+        const groupRecords = getGroupRecords(group, table);
+        if (groupRecords.some(isDeleted)) {
           updateGroup(groupId, table, records =>
-            records.filter(({id}) => !deletedIds.has(id)),
+            records.filter(record => !isDeleted(record)),
           );
+          groupRecords.filter(isDeleted).forEach(({id}) => addTombstone(id));
         }
       }
     }
-    ids
-      .filter(id => table in buckets && findBucketValue(buckets, table, id))
-      .forEach(id => delete copyBucket(table, id)[id]);
+    for (const id of ids) {
+      if (table in buckets && findBucketValue(buckets, table, id)) {
+        delete copyBucket(table, id)[id];
+        addTombstone(id);
+      }
+    }
   }
+  Object.values(changedBuckets.tombstones ?? {}).forEach(bucket =>
+    removeExpiredTombstones(bucket, serverTimeMs),
+  );
   return changedBuckets;
 }

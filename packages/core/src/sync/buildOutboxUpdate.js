@@ -4,7 +4,7 @@ import {MAX_ROWS_PER_ORDER} from '@smetka/domain/limits';
 import {assertPlanAllowsChange, getSlotDelta} from '@smetka/domain/plan';
 import {assertRecordRules} from '@smetka/domain/recordRules';
 import {TABLES, buildRecord, getChildTables} from '@smetka/domain/tables';
-import {createId} from '../changes.js';
+import {createId, getEntryFields} from '../changes.js';
 import {selectPlan} from '../redux/selectors/planSelectors.js';
 import {
   selectListedOrderGroups,
@@ -12,7 +12,7 @@ import {
   selectRecord,
 } from '../redux/selectors/recordSelectors.js';
 import {getGroupId, getGroupRecords} from './buckets.js';
-import {collectDiscardedEntries} from './outbox.js';
+import {collectDiscardedEntries, estimateServerTimeMs} from './outbox.js';
 import {isRejectedInsert} from './overlay.js';
 
 /** Returns the records that deleting `record` also removes. */
@@ -31,7 +31,8 @@ function listDescendants(state, table, record) {
 
 /** Collects the entries of one save. Each change sees the records as the earlier changes left them. */
 class OutboxUpdateBuilder {
-  entries = [];
+  /** New and rewritten entries by id, in queue order. */
+  entries = new Map();
   removedIds = [];
   #savedRecords = new Map();
   #insertCounts = new Map();
@@ -41,7 +42,7 @@ class OutboxUpdateBuilder {
     const {outbox, checkpoint} = state.replica;
     this.state = state;
     this.plan = {isPro, usage: {...usage}};
-    this.serverTimeMs = Date.now() + checkpoint.clockOffsetMs;
+    this.serverTimeMs = estimateServerTimeMs(checkpoint);
     this.lastSequence = outbox[outbox.length - 1]?.sequence ?? 0;
   }
 
@@ -121,29 +122,48 @@ class OutboxUpdateBuilder {
     }
   }
 
-  /** The insert and its dependents move to the end of the queue, because `fields` may name a newer parent. */
-  #mergeIntoFailedInsert(failedEntry, fields) {
-    const [, ...dependents] = collectDiscardedEntries(
-      this.state.replica.outbox,
-      failedEntry,
+  /** Returns `failedInsert` and the entries that wait for it, including those of this save. */
+  #collectBlockedEntries(failedInsert) {
+    const unchangedEntries = this.state.replica.outbox.filter(
+      ({id}) => !this.entries.has(id),
     );
-    const merged = {
-      ...failedEntry,
-      payload: {...failedEntry.payload, ...fields},
-      rejection: null,
-    };
-    for (const entry of [merged, ...dependents]) {
-      this.entries.push({...entry, sequence: ++this.lastSequence});
-    }
+    return collectDiscardedEntries(
+      [...unchangedEntries, ...this.entries.values()],
+      failedInsert,
+    );
+  }
+
+  /**
+   * The insert takes the values that the user sees. It moves to the end of the queue with its
+   * dependents, because `fields` may name a newer parent.
+   */
+  #mergeIntoFailedInsert(failedInsert, fields) {
+    const [, ...dependents] = this.#collectBlockedEntries(failedInsert);
+    const waitingFields = dependents
+      .filter(
+        ({op, payload}) =>
+          op === 'update' && payload.id === failedInsert.payload.id,
+      )
+      .map(getEntryFields);
+    const payload = Object.assign(
+      {},
+      failedInsert.payload,
+      ...waitingFields,
+      fields,
+    );
+    this.#enqueueEntry({...failedInsert, payload, rejection: null});
+    dependents.forEach(entry => this.#enqueueEntry(entry));
+  }
+
+  #enqueueEntry(entry) {
+    this.entries.delete(entry.id);
+    this.entries.set(entry.id, {...entry, sequence: ++this.lastSequence});
   }
 
   #addDelete(change, previous) {
     if (isRejectedInsert(previous)) {
-      const discardedEntries = collectDiscardedEntries(
-        this.state.replica.outbox,
-        previous.failed_entry,
-      );
-      this.removedIds.push(...discardedEntries.map(entry => entry.id));
+      const blockedEntries = this.#collectBlockedEntries(previous.failed_entry);
+      this.removedIds.push(...blockedEntries.map(entry => entry.id));
     } else if (previous.failed_entry) {
       this.removedIds.push(previous.failed_entry.id);
     }
@@ -162,7 +182,6 @@ class OutboxUpdateBuilder {
     );
     const entry = {
       id: createId(),
-      sequence: ++this.lastSequence,
       table,
       op,
       payload: {
@@ -173,7 +192,7 @@ class OutboxUpdateBuilder {
       group_id: getGroupId(table, record),
       rejection: null,
     };
-    this.entries.push(entry);
+    this.#enqueueEntry(entry);
     return entry;
   }
 
@@ -194,5 +213,8 @@ class OutboxUpdateBuilder {
 export function buildOutboxUpdate(state, changes) {
   const builder = new OutboxUpdateBuilder(state);
   changes.forEach(change => builder.addChange(change));
-  return {entries: builder.entries, removedIds: builder.removedIds};
+  return {
+    entries: [...builder.entries.values()],
+    removedIds: builder.removedIds,
+  };
 }

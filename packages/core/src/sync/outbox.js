@@ -1,5 +1,6 @@
 // Rules of the outbox: which entries can be sent, and what a response does to them.
 import {MAX_SYNC_ENTRY_COUNT} from '@smetka/domain/limits';
+import {findBucketValue} from './buckets.js';
 
 /**
  * @typedef {object} OutboxEntry
@@ -14,6 +15,15 @@ import {MAX_SYNC_ENTRY_COUNT} from '@smetka/domain/limits';
 
 // A character is at most 3 bytes in UTF-8, so a request stays under 1 MB and suits a slow connection.
 const MAX_BATCH_CHARACTER_COUNT = 300_000;
+
+/** Never earlier than the last response, also when the device's clock has since been set back. */
+export function estimateServerTimeMs({clockOffsetMs, serverTimeMs}) {
+  return Math.max(Date.now() + clockOffsetMs, serverTimeMs);
+}
+
+const isClientDelete = ({table, op}) => table === 'clients' && op === 'delete';
+const isClientChange = ({op, payload}) =>
+  op === 'update' && 'client_id' in payload;
 
 /** Returns the entries of `outbox` that need a record from one of the `inserts`, directly or through another insert. */
 export function findDependentEntries(outbox, inserts) {
@@ -40,22 +50,56 @@ export function collectDiscardedEntries(outbox, entry) {
   ];
 }
 
-/** Returns the entries of the next request: neither failed nor waiting for a failed insert. */
-export function takeNextBatch(outbox) {
+/** Returns the entries that are neither failed nor waiting for a failed insert. */
+function listSendableEntries(outbox) {
   const failedInserts = outbox.filter(
     entry => entry.rejection && entry.op === 'insert',
   );
   const waitingEntries = new Set(findDependentEntries(outbox, failedInserts));
+  return outbox.filter(entry => !entry.rejection && !waitingEntries.has(entry));
+}
+
+/**
+ * Returns the outbox update that fails a client's delete when it would also remove an order
+ * that the user has moved to another client, because that move is failed or waiting.
+ */
+export function rejectUnsafeDeletes({outbox, buckets}) {
+  const sendableEntries = listSendableEntries(outbox);
+  const protectedClientIds = outbox
+    .filter(entry => isClientChange(entry) && !sendableEntries.includes(entry))
+    .map(
+      entry =>
+        findBucketValue(buckets, 'orderGroups', entry.group_id)?.order
+          ?.client_id,
+    );
+  return {
+    entries: sendableEntries
+      .filter(
+        entry =>
+          isClientDelete(entry) &&
+          protectedClientIds.includes(entry.payload.id),
+      )
+      .map(entry => ({
+        ...entry,
+        rejection: {
+          code: 'delete_conflict',
+          message: `Client ${entry.payload.id} has an order whose client_id update was not applied`,
+        },
+      })),
+  };
+}
+
+/** Returns the entries of the next request. */
+export function takeNextBatch(outbox) {
   const batch = [];
   let characterCount = 0;
-  for (const entry of outbox) {
-    if (entry.rejection || waitingEntries.has(entry)) {
-      continue;
-    }
+  for (const entry of listSendableEntries(outbox)) {
     characterCount += JSON.stringify(entry.payload).length;
     if (
       batch.length === MAX_SYNC_ENTRY_COUNT ||
-      (batch.length > 0 && characterCount > MAX_BATCH_CHARACTER_COUNT)
+      (batch.length > 0 && characterCount > MAX_BATCH_CHARACTER_COUNT) ||
+      // rejectUnsafeDeletes needs the result of the move first.
+      (isClientDelete(entry) && batch.some(isClientChange))
     ) {
       break;
     }
@@ -64,8 +108,9 @@ export function takeNextBatch(outbox) {
   return batch;
 }
 
-/** Returns the outbox update for the server's verdict on `batch`. */
+/** Returns the update of `outbox` for the server's response to `batch`. */
 export function resolveBatch(
+  outbox,
   batch,
   {acknowledged_ids: acknowledgedIds, rejections},
 ) {
@@ -75,6 +120,7 @@ export function resolveBatch(
       {code, message, field},
     ]),
   );
+  const currentEntries = new Set(outbox);
   const removedIds = [...acknowledgedIds];
   const entries = [];
   const waitingEntries = new Set();
@@ -87,7 +133,10 @@ export function resolveBatch(
       removedIds.push(entry.id);
       continue;
     }
-    entries.push({...entry, rejection});
+    // Another browser tab can correct or discard an entry that is in flight.
+    if (currentEntries.has(entry)) {
+      entries.push({...entry, rejection});
+    }
     if (entry.op === 'insert') {
       findDependentEntries(batch, [entry]).forEach(dependent =>
         waitingEntries.add(dependent),

@@ -8,7 +8,7 @@ import {
 import {getFieldTimestamp} from '@smetka/domain/fieldMerge';
 import {TABLES, TABLE_NAMES, getWritableFields} from '@smetka/domain/tables';
 import {createId} from '../changes.js';
-import {getGroupId, listTableRecords} from './buckets.js';
+import {findBucketValue, getGroupId, listTableRecords} from './buckets.js';
 
 function buildEntry(table, op, record, fieldNames, timestamp) {
   const fields = Object.fromEntries(
@@ -48,6 +48,28 @@ function buildUpdates(table, record, serverRecord) {
   );
 }
 
+/** Returns a delete for each of `serverRecords` whose deletion this device received. A parent's delete covers its children. */
+function buildDeletes(table, serverRecords, localBuckets) {
+  const findDeletionTimeMs = id =>
+    id && findBucketValue(localBuckets, 'tombstones', id);
+  const parentField = TABLES[table].parent?.field;
+  return serverRecords
+    .filter(
+      record =>
+        findDeletionTimeMs(record.id) &&
+        !findDeletionTimeMs(record[parentField]),
+    )
+    .map(record =>
+      buildEntry(
+        table,
+        'delete',
+        record,
+        [],
+        new Date(findDeletionTimeMs(record.id)).toISOString(),
+      ),
+    );
+}
+
 /**
  * Returns the entries that restore `localBuckets` on the server, numbered to precede `outbox`.
  * @param {{buckets: object, deletedIds: Set<string>}} download Everything that the server has now.
@@ -55,6 +77,7 @@ function buildUpdates(table, record, serverRecord) {
 export function buildRecoveryEntries(localBuckets, outbox, download) {
   const inserts = [];
   const updates = [];
+  const deletes = [];
   for (const table of TABLE_NAMES.filter(name => !TABLES[name].isPullOnly)) {
     const serverRecords = indexById(listTableRecords(download.buckets, table));
     // The server numbers orders as they arrive, so they are sent in their original order.
@@ -79,10 +102,14 @@ export function buildRecoveryEntries(localBuckets, outbox, download) {
       }
       updates.push(...buildUpdates(table, record, serverRecord));
     }
+    deletes.push(
+      buildDeletes(table, [...serverRecords.values()], localBuckets),
+    );
   }
   const entries = [
     ...inserts,
     ...sortBy(updates, entry => entry.payload.updated_at),
+    ...deletes.flat(),
   ];
   const firstSequence = (outbox[0]?.sequence ?? 0) - entries.length;
   return entries.map((entry, index) => ({

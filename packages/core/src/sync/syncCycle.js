@@ -1,7 +1,7 @@
 // One sync cycle: sends the outbox and stores pages until nothing is left in either direction.
 import {postSync} from '../services/syncService.js';
 import {EMPTY_BUCKETS, applyPage, mergeBuckets} from './buckets.js';
-import {resolveBatch, takeNextBatch} from './outbox.js';
+import {rejectUnsafeDeletes, resolveBatch, takeNextBatch} from './outbox.js';
 import {buildRecoveryEntries} from './recovery.js';
 
 async function downloadAllRecords({id, api}) {
@@ -63,18 +63,21 @@ async function recoverFromRestore(account) {
 
 async function storeResponse(replica, batch, response) {
   const {buckets, checkpoint} = replica.state;
+  const serverTimeMs = Date.parse(response.server_time);
   await replica.updateRecords(applyPage(buckets, response), {
     cursor: response.cursor,
-    clockOffsetMs: Date.parse(response.server_time) - Date.now(),
+    serverTimeMs,
+    clockOffsetMs: serverTimeMs - Date.now(),
     downloadProgress: Math.max(checkpoint.downloadProgress, response.progress),
   });
-  await replica.updateOutbox(() => resolveBatch(batch, response));
+  await replica.updateOutbox(() =>
+    resolveBatch(replica.state.outbox, batch, response),
+  );
 }
 
 /** Sends one request. Returns whether the server has more changes. */
-async function exchangeBatch(account) {
-  const {id, api, replica} = account;
-  replica.assertOpen();
+async function exchangeBatch({id, api, replica}) {
+  await replica.updateOutbox(() => rejectUnsafeDeletes(replica.state));
   const batch = takeNextBatch(replica.state.outbox);
   try {
     const response = await postSync(api, {
@@ -86,15 +89,12 @@ async function exchangeBatch(account) {
     return response.has_more;
   } catch (error) {
     const {code, message} = error;
-    if (code === 'history_diverged') {
-      await recoverFromRestore(account);
-    } else if (code === 'body_too_large' && batch.length === 1) {
-      await replica.updateOutbox(() => ({
-        entries: [{...batch[0], rejection: {code, message}}],
-      }));
-    } else {
+    if (code !== 'body_too_large' || batch.length !== 1) {
       throw error;
     }
+    await replica.updateOutbox(() => ({
+      entries: [{...batch[0], rejection: {code, message}}],
+    }));
     return true;
   }
 }
@@ -111,7 +111,15 @@ async function drainOutbox(account) {
  * @param {() => object[]} findRetriableEntries Returns the failed entries whose cause has gone.
  */
 export async function runSyncCycle(account, findRetriableEntries) {
-  await drainOutbox(account);
+  try {
+    await drainOutbox(account);
+  } catch (error) {
+    if (error.code !== 'history_diverged') {
+      throw error;
+    }
+    await recoverFromRestore(account);
+    await drainOutbox(account);
+  }
   // After the drain, because a later entry may be the one that frees a slot. Once, so a cycle always ends.
   if (findRetriableEntries().length > 0) {
     await account.replica.updateOutbox(() => ({

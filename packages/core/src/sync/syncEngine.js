@@ -9,11 +9,11 @@ import {selectRetriableEntries} from '../redux/selectors/outboxSelectors.js';
 import {SyncScheduler} from './SyncScheduler.js';
 import {runSyncCycle} from './syncCycle.js';
 
-/** Starts syncing `account` (`{id, api, replica}`), and returns `{requestSync, stopEngine}`. */
+/** Starts syncing `account` (`{id, api, replica, onExpired}`), and returns `{requestSync, stopEngine}`. */
 export function startSyncEngine(
   account,
   store,
-  {connectivity, lifecycle, pushGateway, tabs},
+  {connectivity, crashReporter, lifecycle, pushGateway, tabs},
 ) {
   const runCycle = () =>
     runSyncCycle(account, () => selectRetriableEntries(store.getState()));
@@ -32,6 +32,13 @@ export function startSyncEngine(
       store.dispatch(finishSync(Date.now()));
     } catch (error) {
       account.replica.assertOpen();
+      // The browser's cookie now belongs to another account.
+      if (error.code === 'account_mismatch') {
+        account.onExpired();
+      }
+      if (!error.code) {
+        crashReporter?.reportError(error);
+      }
       store.dispatch(failSync(error.code ?? 'unknown'));
       throw error;
     }

@@ -1,9 +1,13 @@
 // Every write of user data goes through these thunks.
 import {DomainError} from '@smetka/domain/errors';
 import {buildOutboxUpdate} from '../../sync/buildOutboxUpdate.js';
-import {collectDiscardedEntries} from '../../sync/outbox.js';
+import {
+  collectDiscardedEntries,
+  estimateServerTimeMs,
+} from '../../sync/outbox.js';
 import {selectOutbox} from '../reducers/replicaSlice.js';
 import {selectFailedEntries} from '../selectors/outboxSelectors.js';
+import {selectOrderGroup} from '../selectors/recordSelectors.js';
 
 const updateOutbox =
   buildUpdate =>
@@ -20,7 +24,7 @@ const updateOutbox =
 const updateFailedEntry = (entryId, buildUpdate) =>
   updateOutbox(state => {
     const entry = selectFailedEntries(state).find(({id}) => id === entryId);
-    return entry ? buildUpdate(entry, selectOutbox(state)) : {};
+    return entry ? buildUpdate(entry, state) : {};
   });
 
 /**
@@ -30,6 +34,7 @@ const updateFailedEntry = (entryId, buildUpdate) =>
 export const saveChanges = changes =>
   updateOutbox(state => buildOutboxUpdate(state, changes));
 
+/** The entry keeps its time, so a `delete_conflict` fails again. A new `createDelete` overrides it. */
 export const retryFailedEntry = entryId =>
   updateFailedEntry(entryId, entry => ({
     entries: [{...entry, rejection: null}],
@@ -37,26 +42,46 @@ export const retryFailedEntry = entryId =>
 
 /** Removes a failed entry and the entries that wait for it. */
 export const discardFailedEntry = entryId =>
-  updateFailedEntry(entryId, (entry, outbox) => ({
-    removedIds: collectDiscardedEntries(outbox, entry).map(({id}) => id),
+  updateFailedEntry(entryId, (entry, state) => ({
+    removedIds: collectDiscardedEntries(selectOutbox(state), entry).map(
+      ({id}) => id,
+    ),
   }));
 
 /** Attaches a failed insert, such as a receipt whose order was deleted elsewhere, to the order `orderId`. */
 export const moveFailedEntry = (entryId, orderId) =>
-  updateFailedEntry(entryId, (failedEntry, outbox) => ({
-    entries: collectDiscardedEntries(outbox, failedEntry).map(
-      (entry, index) => ({
-        ...entry,
-        sequence: outbox[outbox.length - 1].sequence + index + 1,
-        group_id: orderId,
-        payload:
-          entry.op === 'insert'
-            ? {...entry.payload, order_id: orderId}
-            : entry.payload,
-        rejection: null,
-      }),
-    ),
-  }));
+  updateFailedEntry(entryId, (failedEntry, state) => {
+    if (failedEntry.op !== 'insert' || !failedEntry.payload.order_id) {
+      throw new DomainError(
+        'invalid_value',
+        `Entry ${entryId} is not an insert with an order_id`,
+      );
+    }
+    if (!selectOrderGroup(state, orderId)) {
+      throw new DomainError(
+        'parent_not_found',
+        `orders has no record with id ${orderId}`,
+      );
+    }
+    const {outbox, checkpoint} = state.replica;
+    // The move is a new edit, so an older delete of the order must not erase the record.
+    const movedAt = new Date(estimateServerTimeMs(checkpoint)).toISOString();
+    return {
+      entries: collectDiscardedEntries(outbox, failedEntry).map(
+        (entry, index) => ({
+          ...entry,
+          sequence: outbox[outbox.length - 1].sequence + index + 1,
+          group_id: orderId,
+          payload: {
+            ...entry.payload,
+            ...(entry.op === 'insert' && {order_id: orderId}),
+            updated_at: movedAt,
+          },
+          rejection: null,
+        }),
+      ),
+    };
+  });
 
 /** Resolves when a sync cycle has ended. Its outcome is in the `sync` slice. */
 export const requestSync =

@@ -1,5 +1,6 @@
 // Opens and closes an account on this device. The stored session is
 // `{status: 'active' | 'expired' | 'signed_out', account_id, contact, refresh_token?}`.
+import {isEqualValue} from '@smetka/domain/collections';
 import {DomainError} from '@smetka/domain/errors';
 import {createApiClient} from '../../services/apiClient.js';
 import {
@@ -16,12 +17,22 @@ import {
   markSignedOut,
   markStartFailed,
   resetSession,
+  selectSession,
 } from '../reducers/sessionSlice.js';
 
 const openAccountStorage = (adapters, accountId) =>
   adapters.openStorage(`account-${accountId}`);
 
-export const closeAccount = () => async (dispatch, _getState, extra) => {
+const getActiveAccountId = session =>
+  session?.status === 'active' ? session.account_id : undefined;
+
+/** Runs `thunk` after every earlier change of the session, so that two accounts never load into one store. */
+const runExclusive =
+  thunk =>
+  (dispatch, _getState, {sessionMutex}) =>
+    sessionMutex.runExclusive(() => dispatch(thunk));
+
+const closeAccount = () => async (dispatch, _getState, extra) => {
   const {account} = extra;
   extra.account = null;
   account?.stopEngine();
@@ -29,30 +40,60 @@ export const closeAccount = () => async (dispatch, _getState, extra) => {
   dispatch(resetSession());
 };
 
+/** Like runExclusive. When storage fails, nothing is overwritten and the status becomes `failed`. */
+const changeSession = thunk =>
+  runExclusive(async dispatch => {
+    try {
+      await dispatch(thunk);
+    } catch (error) {
+      await dispatch(closeAccount());
+      dispatch(
+        markStartFailed(
+          error instanceof DomainError ? error.code : 'storage_read_failed',
+        ),
+      );
+    }
+  });
+
 /** Keeps the account's data, so that its pending entries sync after the next sign-in. */
 const expireSession =
-  ({account_id, contact}) =>
+  accountId =>
   async (dispatch, _getState, {adapters}) => {
-    await dispatch(closeAccount());
-    dispatch(markSignedOut(contact));
-    await adapters.credentials.writeSession({
-      status: 'expired',
-      account_id,
-      contact,
-    });
+    const session = await adapters.credentials.readSession();
+    // Another browser tab may have signed out, or signed in to another account.
+    if (getActiveAccountId(session) === accountId) {
+      await adapters.credentials.writeSession({
+        status: 'expired',
+        account_id: accountId,
+        contact: session.contact,
+      });
+      adapters.tabs?.notifyChange();
+    }
+    await dispatch(openStoredSession());
   };
 
 /** @param {object} [accountRecord] From the sign-in response, so that the app opens before the first sync. */
 const openAccount =
-  (session, accountRecord) => async (dispatch, getState, extra) => {
+  ({account_id: id, refresh_token: refreshToken, contact}, accountRecord) =>
+  async (dispatch, getState, extra) => {
     const {adapters} = extra;
     const store = {dispatch, getState};
-    const replica = new Replica(
-      openAccountStorage(adapters, session.account_id),
-      store,
+    const isOpen = () => extra.account?.replica === replica;
+    const changeOpenSession = thunk =>
+      dispatch(changeSession(() => isOpen() && dispatch(thunk)));
+    const onExpired = () => changeOpenSession(expireSession(id));
+    const replica = new Replica(openAccountStorage(adapters, id), store, () =>
+      changeOpenSession(openStoredSession()),
     );
+
     await replica.loadChanges();
-    if (accountRecord) {
+    if (replica.state.checkpoint.revision === 0) {
+      // A browser can evict the account's storage and keep the session.
+      if (!accountRecord) {
+        dispatch(resetSession());
+        dispatch(markSignedOut(contact));
+        return;
+      }
       await replica.updateRecords(
         applyPage(replica.state.buckets, {
           records: {accounts: [accountRecord]},
@@ -60,75 +101,75 @@ const openAccount =
         }),
       );
     }
-    // A browser can evict the account's storage and keep the session.
-    if (replica.state.checkpoint.revision === 0) {
-      await dispatch(expireSession(session));
-      return;
-    }
     const api = createSessionApiClient(adapters, {
-      refreshToken: session.refresh_token,
-      onExpired: () =>
-        extra.account?.api === api && dispatch(expireSession(session)),
+      refreshToken,
+      onExpired,
+      isOpen,
     });
-    const account = {id: session.account_id, api, replica};
+    const account = {id, api, replica, onExpired};
     extra.account = {...account, ...startSyncEngine(account, store, adapters)};
-    dispatch(markSignedIn(account.id));
+    dispatch(markSignedIn(id));
   };
 
-/** Each step can be repeated, so a sign-out that was interrupted or offline finishes at the next start. */
-const finishSignOut =
-  session =>
-  async (dispatch, _getState, {adapters}) => {
-    await openAccountStorage(adapters, session.account_id).clear();
-    await adapters.files.removeDirectory(session.account_id);
-    dispatch(markSignedOut());
-    const isRevoked = await revokeRefreshToken(
-      createApiClient(adapters),
-      session.refresh_token,
-    ).then(
-      () => true,
-      () => false,
-    );
-    if (
-      isRevoked &&
-      (await adapters.credentials.readSession())?.status === 'signed_out'
-    ) {
-      await adapters.credentials.clearSession();
-    }
-  };
-
-/** Opens the stored session. When storage fails, nothing is overwritten and the status becomes `failed`. */
-export const restoreSession =
+const openStoredSession =
   accountRecord =>
   async (dispatch, _getState, {adapters}) => {
-    try {
-      await dispatch(closeAccount());
-      const session = await adapters.credentials.readSession();
-      if (session?.status === 'active') {
-        await dispatch(openAccount(session, accountRecord));
-      } else if (session?.status === 'signed_out') {
-        await dispatch(finishSignOut(session));
-      } else {
-        dispatch(markSignedOut(session?.contact));
-      }
-    } catch (error) {
-      dispatch(
-        markStartFailed(
-          error instanceof DomainError ? error.code : 'storage_read_failed',
-        ),
-      );
+    await dispatch(closeAccount());
+    const session = await adapters.credentials.readSession();
+    if (session?.status === 'active') {
+      await dispatch(openAccount(session, accountRecord));
+    } else if (session?.status === 'signed_out') {
+      await openAccountStorage(adapters, session.account_id).clear();
+      await adapters.files.removeDirectory(session.account_id);
+      dispatch(markSignedOut());
+    } else {
+      dispatch(markSignedOut(session?.contact));
     }
   };
 
-/** Follows what another browser tab did: a sign-in, a sign-out or a write. */
-export const handleTabChange = () => async (dispatch, _getState, extra) => {
-  const session = await extra.adapters.credentials.readSession();
-  const storedAccountId =
-    session?.status === 'active' ? session.account_id : undefined;
-  await (storedAccountId === extra.account?.id
-    ? extra.account?.replica.loadChanges()
-    : dispatch(restoreSession()));
+/** The session stays stored as `signed_out` until this succeeds, so the next start finishes an interrupted sign-out. */
+const revokeSignedOutSession =
+  () =>
+  async (dispatch, getState, {adapters}) => {
+    const {credentials} = adapters;
+    const session = await credentials.readSession();
+    const isDataRemoved = selectSession(getState()).status === 'signed_out';
+    if (session?.status !== 'signed_out' || !isDataRemoved) {
+      return;
+    }
+    await revokeRefreshToken(createApiClient(adapters), session.refresh_token);
+    await dispatch(
+      runExclusive(async () => {
+        if (isEqualValue(await credentials.readSession(), session)) {
+          await credentials.clearSession();
+        }
+      }),
+    );
+  };
+
+/** Opens the stored session. It never rejects: the outcome is in the `session` slice. */
+export const restoreSession = () => async dispatch => {
+  await dispatch(changeSession(openStoredSession()));
+  // Fails without a connection, and runs again at the next start.
+  await dispatch(revokeSignedOutSession()).catch(() => {});
 };
+
+/** Stops syncing and empties the store. Storage does not change. */
+export const closeSession = () => runExclusive(closeAccount());
+
+/** Follows what another browser tab did: a sign-in, a sign-out or a write. */
+export const handleTabChange = () =>
+  changeSession(async (dispatch, _getState, {adapters, account}) => {
+    const session = await adapters.credentials.readSession();
+    if (getActiveAccountId(session) !== account?.id) {
+      await dispatch(openStoredSession());
+      return;
+    }
+    // A failed read must not close the user's forms. The sync cycle reads again and reports the error.
+    await account?.replica.loadChanges().catch(() => {
+      account.requestSync();
+    });
+  });
 
 export const sendSignInCode =
   (contact, language) =>
@@ -148,25 +189,37 @@ export const signIn =
         platform: device.platform,
       },
     );
-    await credentials.writeSession({
+    const session = {
       status: 'active',
       account_id: account.id,
       contact: account.contact,
       refresh_token,
-    });
-    await dispatch(restoreSession(account));
+    };
+    await dispatch(runExclusive(() => credentials.writeSession(session)));
+    await dispatch(changeSession(openStoredSession(account)));
     tabs?.notifyChange();
   };
 
 /** Removes the account's records, unsent entries and files from this device, and revokes the session. */
-export const signOut =
-  () =>
-  async (dispatch, _getState, {adapters}) => {
-    const {credentials, tabs} = adapters;
-    await credentials.writeSession({
-      ...(await credentials.readSession()),
-      status: 'signed_out',
-    });
-    tabs?.notifyChange();
-    await dispatch(restoreSession());
-  };
+export const signOut = () => async dispatch => {
+  await dispatch(
+    runExclusive(async (_dispatch, _getState, {adapters, account}) => {
+      const session = {
+        account_id: account?.id,
+        ...(await adapters.credentials.readSession()),
+      };
+      // A browser tab that missed a sign-in must not remove the other account's data.
+      if (
+        session.account_id &&
+        (!account || account.id === session.account_id)
+      ) {
+        await adapters.credentials.writeSession({
+          ...session,
+          status: 'signed_out',
+        });
+        adapters.tabs?.notifyChange();
+      }
+    }),
+  );
+  await dispatch(restoreSession());
+};

@@ -27,12 +27,18 @@ export function createCore(adapters) {
 
   const updateToday = () => store.dispatch(setToday(getLocalDate()));
 
-  function applyLanguageSetting() {
-    const settings = selectSettings(store.getState());
-    if (settings !== appliedSettings && getLanguage() !== i18n.language) {
+  function updateLanguage() {
+    if (getLanguage() !== i18n.language) {
       i18n.changeLanguage(getLanguage());
     }
-    appliedSettings = settings;
+  }
+
+  function applyLanguageSetting() {
+    const settings = selectSettings(store.getState());
+    if (settings !== appliedSettings) {
+      appliedSettings = settings;
+      updateLanguage();
+    }
   }
 
   async function startCore() {
@@ -44,6 +50,7 @@ export function createCore(adapters) {
     cleanups = [
       () => clearInterval(todayTimer),
       adapters.lifecycle.addForegroundListener(updateToday),
+      adapters.lifecycle.addForegroundListener(updateLanguage),
       store.subscribe(applyLanguageSetting),
     ];
     if (adapters.notifications) {

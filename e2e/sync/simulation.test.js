@@ -1,0 +1,50 @@
+// SYNC_SEED_COUNT and SYNC_FIRST_SEED choose the seeds. A failure is shrunk to a short list of steps.
+import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
+import fc from 'fast-check';
+import {expect, test} from 'vitest';
+import {runSimulation} from './simulation/Simulation.js';
+import {EDITED_TABLES} from './simulation/fieldValues.js';
+import {stepList} from './simulation/steps.js';
+import {useSyncServer} from './support/devices.js';
+
+const {SYNC_SEED_COUNT = 30, SYNC_FIRST_SEED = 1} = process.env;
+const SEEDS = Array.from(
+  {length: Number(SYNC_SEED_COUNT)},
+  (_value, index) => Number(SYNC_FIRST_SEED) + index,
+);
+const SHRINK_TIME_LIMIT_MS = 30_000;
+
+const server = useSyncServer({shouldValidateResponses: false});
+
+test('the simulation edits every table that a client can write', () => {
+  expect(EDITED_TABLES).toEqual(
+    TABLE_NAMES.filter(table => !TABLES[table].isPullOnly),
+  );
+});
+
+test('the same steps give the same trace', async () => {
+  const steps = fc
+    .sample(stepList, {seed: 1, numRuns: 3, unbiased: true})
+    .flat();
+
+  const expectedTrace = await runSimulation(server, steps);
+
+  expect(expectedTrace.length).toBeGreaterThan(50);
+  expect(await runSimulation(server, steps)).toEqual(expectedTrace);
+});
+
+test.each(SEEDS)(
+  'seed %i: devices converge, and no saved edit is lost or doubled',
+  async seed => {
+    const property = fc.asyncProperty(stepList, async steps => {
+      await runSimulation(server, steps);
+    });
+
+    await fc.assert(property, {
+      seed,
+      numRuns: 1,
+      unbiased: true,
+      skipAllAfterTimeLimit: SHRINK_TIME_LIMIT_MS,
+    });
+  },
+);

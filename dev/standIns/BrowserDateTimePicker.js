@@ -80,7 +80,7 @@ const styles = {
     display: 'grid',
     gridTemplateColumns: 'repeat(auto-fit, minmax(110px, 1fr))',
     gap: 8,
-    marginTop: 8,
+    margin: '8px 0',
     padding: 8,
     borderRadius: RADII.card,
   },

@@ -51,7 +51,7 @@ const DateTimePicker = ({
 };
 
 const styles = StyleSheet.create({
-  container: {marginTop: 8, borderRadius: RADII.card, overflow: 'hidden'},
+  container: {marginVertical: 8, borderRadius: RADII.card, overflow: 'hidden'},
   picker: {alignSelf: 'center'},
   actions: {
     flexDirection: 'row',

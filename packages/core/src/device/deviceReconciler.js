@@ -3,7 +3,8 @@
 import {isEqualValue} from '@smetka/domain/collections';
 import {Mutex} from 'async-mutex';
 import {updateSettings} from '../redux/reducers/settingsSlice.js';
-import {buildDevicePlan, selectDeviceInputs} from './devicePlan.js';
+import {selectDeviceInputs} from '../redux/selectors/deviceSelectors.js';
+import {buildDevicePlan} from './devicePlan.js';
 import {
   reconcileNotifications,
   reconcilePhoneCalendar,

@@ -26,7 +26,6 @@ export default {
   callerLabels: 'Who is calling',
   callerLabelsHint: 'Numbers are matched on the phone',
   allow: 'Allow',
-  openSettings: 'Open Settings',
   notificationIssues: {
     denied: 'Notifications are off, so visit reminders will not arrive.',
     undetermined: 'Visit reminders need notifications.',

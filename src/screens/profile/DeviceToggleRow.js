@@ -1,0 +1,29 @@
+import {StyleSheet} from 'react-native';
+import {ListRow, Notice, StatusBadge} from '~components/Common';
+import SwitchMark from './SwitchMark';
+
+/** A Pro toggle, followed by what still keeps its feature from working. */
+const DeviceToggleRow = ({setting, ...rowProps}) => (
+  <>
+    <ListRow
+      {...rowProps}
+      role="switch"
+      aria-checked={setting.isEnabled}
+      onPress={setting.toggleSetting}
+      trailing={
+        setting.isLocked ? (
+          <StatusBadge tone="warning" label="Pro" />
+        ) : (
+          <SwitchMark isOn={setting.isEnabled} />
+        )
+      }
+    />
+    {setting.issues.map(issue => (
+      <Notice key={issue.text} {...issue} style={styles.issue} />
+    ))}
+  </>
+);
+
+const styles = StyleSheet.create({issue: {marginBottom: 12}});
+
+export default DeviceToggleRow;

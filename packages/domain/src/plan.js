@@ -101,6 +101,14 @@ function findNewProField({table, previous, next, parent}) {
   );
 }
 
+/** Returns whether the plan allows a new line in `variant` of `order`. */
+export function canInsertWorkLine(order, variant, {isPro}) {
+  return (
+    isPro ||
+    !findNewProField({table: 'work_lines', next: {variant}, parent: order})
+  );
+}
+
 /**
  * @param {{table: string, previous?: object, next: object, parent?: object}} change
  *   `previous` is absent for an insert. `parent` is the record that `next` belongs to.

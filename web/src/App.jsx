@@ -4,6 +4,7 @@ import {Suspense, lazy, useEffect} from 'react';
 import {ErrorBoundary} from 'react-error-boundary';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import SignInPage from './pages/auth/SignInPage';
 import CrashPage from './pages/status/CrashPage';
 import LoadingPage from './pages/status/LoadingPage';
 import StartFailedPage from './pages/status/StartFailedPage';
@@ -12,7 +13,7 @@ import ThemeProvider from './theme/ThemeProvider';
 const PAGES_BY_STATUS = {
   starting: LoadingPage,
   failed: StartFailedPage,
-  signed_out: lazy(() => import('./pages/auth/SignInPage')),
+  signed_out: SignInPage,
   signed_in: lazy(() => import('./SignedInApp')),
 };
 

@@ -3,10 +3,14 @@ import {useAdapters} from '@smetka/core/hooks/useAdapters';
 import {useEffect} from 'react';
 import {createBrowserRouter} from 'react-router';
 import {RouterProvider} from 'react-router/dom';
+import {config as configureZod} from 'zod';
 import {routes} from './routes';
 import '@mantine/charts/styles.layer.css';
 import '@mantine/dates/styles.layer.css';
 import '@mantine/notifications/styles.layer.css';
+
+// By default zod probes for `eval`, which violates the content security policy.
+configureZod({jitless: true});
 
 const router = createBrowserRouter(routes, {
   basename: import.meta.env.BASE_URL,

@@ -5,12 +5,11 @@ import classes from './AppLayout.module.css';
 import BottomBar from './BottomBar';
 import Sidebar from './Sidebar';
 import SyncNotice from './SyncNotice';
-import UpdateNotice from './UpdateNotice';
 
 // A change of filters or sections in the query string keeps the scroll position.
 const getScrollKey = ({pathname}) => pathname;
 
-const AppLayout = () => {
+const AppLayout = ({notice}) => {
   const {t} = useTranslation();
   const isLoadingPage = useNavigation().state === 'loading';
   return (
@@ -22,7 +21,7 @@ const AppLayout = () => {
         <Sidebar />
       </Box>
       <main id="content" className={classes.content} aria-busy={isLoadingPage}>
-        <UpdateNotice />
+        {notice}
         <SyncNotice />
         <Outlet />
       </main>

@@ -51,7 +51,7 @@
   box-shadow: inset 3px 0 var(--color-accent);
 }
 
-.link[data-highlighted]:not(:hover, [aria-current]) {
+.link[data-highlighted='true']:not(:hover, [aria-current]) {
   color: var(--color-accent);
 }
 

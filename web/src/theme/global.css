@@ -52,6 +52,14 @@ body {
   font: var(--font-body);
 }
 
+.mantine-DatePicker-day[data-outside] {
+  opacity: 1;
+}
+
+.mantine-Switch-input:not(:checked, :disabled) + .mantine-Switch-track {
+  background: var(--color-control-border);
+}
+
 /* The outline of a control needs a contrast of 3:1, which Mantine's dark border color lacks. */
 [data-mantine-color-scheme='dark'] {
   .mantine-Input-wrapper[data-variant='default']:not([data-error]) {

@@ -31,6 +31,7 @@ export default {
     devices: 'The same data on your phone and computer',
   },
   codeDigit: 'Digit {{number}}',
+  signOut: 'Sign out',
   chooseAction: 'Choose an action',
   datePicker: {
     open: 'Pick from the calendar',

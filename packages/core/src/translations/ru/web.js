@@ -27,6 +27,7 @@ export default {
     devices: 'Одни и те же данные на телефоне и компьютере',
   },
   codeDigit: 'Цифра {{number}}',
+  signOut: 'Выйти',
   chooseAction: 'Выберите действие',
   datePicker: {open: 'Выбрать в календаре', previous: 'Раньше', next: 'Позже'},
   datePlaceholder: 'ДД.ММ.ГГГГ',

@@ -9,7 +9,6 @@ import {ApiError} from '../http/errors.js';
 const ajv = addFormats(new Ajv());
 
 export const isRecordId = ajv.compile(RECORD_SCHEMAS.orders.properties.id);
-const isTimestamp = ajv.compile(RECORD_SCHEMAS.orders.properties.updated_at);
 
 function getAllowedOperations(table) {
   if (TABLES[table].isPullOnly) {
@@ -54,8 +53,8 @@ const PHONE_CHECK = {
   expectation: 'must be an E.164 number',
 };
 const TIMESTAMP_CHECK = {
-  isValid: timestamp => isTimestamp(new Date(timestamp).toJSON()),
-  expectation: 'must be in the years 1970 to 2999 in UTC',
+  isValid: text => Date.parse(text) >= 0 && Date.parse(text) < Date.UTC(2999),
+  expectation: 'must be between 1970-01-01 and 2999-01-01 in UTC',
 };
 
 /** Checks that a JSON schema cannot express, by field name. */

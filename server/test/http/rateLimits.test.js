@@ -1,5 +1,5 @@
 import supertest from 'supertest';
-import {beforeEach, expect, test} from 'vitest';
+import {beforeEach, test} from 'vitest';
 import {createApp} from '../../src/app.js';
 import {advanceClock} from '../support/clock.js';
 import {createTestAccount, createTestContact} from '../support/testAccount.js';

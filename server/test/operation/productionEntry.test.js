@@ -3,6 +3,7 @@ import {expect, onTestFinished, test} from 'vitest';
 import {TEST_LOGINS, TEST_LOGIN_CODE} from '../../dev/testLogins.js';
 import {changeAccountRecords} from '../../src/database/accountTransaction.js';
 import {buildInsert} from '../support/entries.js';
+import {waitForBlockedQueries} from '../support/locks.js';
 import {startMailServer} from '../support/mailServer.js';
 import {connectPushClient} from '../support/pushClient.js';
 import {runScript, startServerProcess} from '../support/serverProcess.js';
@@ -25,13 +26,6 @@ async function startProduction() {
     database: server.database,
   };
 }
-
-const countLockWaiters = async () =>
-  (
-    await server
-      .database('pg_stat_activity')
-      .whereRaw("datname = current_database() AND wait_event_type = 'Lock'")
-  ).length;
 
 test('names every missing setting', async () => {
   expect(await runScript(['src/index.js'], {})).toEqual({
@@ -77,7 +71,7 @@ test('finishes a request in progress on SIGTERM and exits with code 0', async ()
     account.id,
     async () => {
       const pendingResponse = account.syncEntries([entry]);
-      await expect.poll(countLockWaiters).toBe(1);
+      await waitForBlockedQueries(server, 1);
       const pendingExit = production.stopProcess('SIGTERM');
       await expect
         .poll(() => production.logMessages)

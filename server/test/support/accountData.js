@@ -23,10 +23,12 @@ export async function createPopulatedAccount(server) {
   await uploadImage(account, '/account/logo').expect(200);
   const link = await account.api
     .post('/links')
-    .send({order_id: orderId, kind: 'report'});
+    .send({order_id: orderId, kind: 'report'})
+    .expect(200);
   const invoice = await account.api
     .post('/billing/invoices')
-    .send({period: 'month'});
+    .send({period: 'month'})
+    .expect(200);
   const {records} = await account.syncEntries([
     buildInsert('price_items'),
     buildInsert('task_templates'),

@@ -1,5 +1,11 @@
 export default {
   appName: 'Smetka',
+  tabs: {
+    orders: 'Orders',
+    calendar: 'Calendar',
+    clients: 'Clients',
+    finances: 'Finances',
+  },
   add: 'Add',
   all: 'All',
   back: 'Back',
@@ -61,5 +67,16 @@ export default {
     tranche: 'Tranche',
     final: 'Final',
     refund: 'Refund',
+  },
+  syncStatus: {
+    failed_one: '{{count}} entry was not sent',
+    failed_other: '{{count}} entries were not sent',
+    pending_one: '{{count}} entry is waiting to be sent',
+    pending_other: '{{count}} entries are waiting to be sent',
+    offline: 'Offline. Everything is saved on this device',
+    downloadPaused: 'Offline. Your records will load when connected',
+    downloading: 'Loading your records',
+    sending: 'Sending…',
+    synced: 'Everything is sent',
   },
 };

@@ -45,4 +45,6 @@ export default {
   camera_unavailable: 'The camera is not available',
   file_unreadable: 'Could not open the file. Choose another',
   permission_denied: 'Permission is missing. You can grant it in settings',
+  consent_required: 'Tick the consent box to continue',
+  code_incomplete: 'Enter all 6 digits',
 };

@@ -1,5 +1,11 @@
 export default {
   appName: 'Сметка',
+  tabs: {
+    orders: 'Заказы',
+    calendar: 'Календарь',
+    clients: 'Клиенты',
+    finances: 'Финансы',
+  },
   add: 'Добавить',
   all: 'Все',
   back: 'Назад',
@@ -61,5 +67,20 @@ export default {
     tranche: 'За этап',
     final: 'Остаток',
     refund: 'Возврат',
+  },
+  syncStatus: {
+    failed_one: '{{count}} запись не отправилась',
+    failed_few: '{{count}} записи не отправились',
+    failed_many: '{{count}} записей не отправились',
+    failed_other: '{{count}} записи не отправились',
+    pending_one: '{{count}} запись ждёт отправки',
+    pending_few: '{{count}} записи ждут отправки',
+    pending_many: '{{count}} записей ждут отправки',
+    pending_other: '{{count}} записи ждут отправки',
+    offline: 'Нет связи. Всё сохраняется на устройстве',
+    downloadPaused: 'Нет связи. Записи загрузятся при подключении',
+    downloading: 'Загружаем ваши записи',
+    sending: 'Отправляем…',
+    synced: 'Всё отправлено',
   },
 };

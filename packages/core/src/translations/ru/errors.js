@@ -46,4 +46,6 @@ export default {
   camera_unavailable: 'Камера недоступна',
   file_unreadable: 'Не удалось открыть файл. Выберите другой',
   permission_denied: 'Нет разрешения. Его можно дать в настройках',
+  consent_required: 'Отметьте согласие, чтобы продолжить',
+  code_incomplete: 'Введите все 6 цифр',
 };

@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {selectDownloadProgress} from '../redux/reducers/replicaSlice.js';
+import {selectIsOffline, selectSyncState} from '../redux/reducers/syncSlice.js';
+import {
+  selectFailedEntries,
+  selectPendingEntries,
+} from '../redux/selectors/outboxSelectors.js';
+import {useErrorText} from './useErrorText.js';
+
+/**
+ * Returns the one thing that the user should know about sync: `{kind, tone, text}`. `kind` is `failed`,
+ * `pending`, `offline`, `error`, `downloading` (with `progress`), `sending` or `synced`.
+ */
+export function useSyncStatus() {
+  const {t} = useTranslation();
+  const getErrorText = useErrorText();
+  const failedCount = useSelector(state => selectFailedEntries(state).length);
+  const pendingCount = useSelector(state => selectPendingEntries(state).length);
+  const errorCode = useSelector(state => selectSyncState(state).errorCode);
+  const isOffline = useSelector(selectIsOffline);
+  const progress = useSelector(selectDownloadProgress);
+
+  if (failedCount > 0) {
+    return {
+      kind: 'failed',
+      tone: 'danger',
+      text: t('common.syncStatus.failed', {count: failedCount}),
+    };
+  }
+  if (errorCode && pendingCount > 0) {
+    return {
+      kind: 'pending',
+      tone: 'warning',
+      text: t('common.syncStatus.pending', {count: pendingCount}),
+    };
+  }
+  if (isOffline) {
+    return {
+      kind: 'offline',
+      tone: 'neutral',
+      text: t(
+        progress < 1
+          ? 'common.syncStatus.downloadPaused'
+          : 'common.syncStatus.offline',
+      ),
+    };
+  }
+  if (errorCode) {
+    return {kind: 'error', tone: 'neutral', text: getErrorText(errorCode)};
+  }
+  if (progress < 1) {
+    return {
+      kind: 'downloading',
+      tone: 'info',
+      progress,
+      text: t('common.syncStatus.downloading'),
+    };
+  }
+  return pendingCount > 0
+    ? {kind: 'sending', tone: 'neutral', text: t('common.syncStatus.sending')}
+    : {kind: 'synced', tone: 'success', text: t('common.syncStatus.synced')};
+}

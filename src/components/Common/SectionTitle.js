@@ -1,0 +1,28 @@
+import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
+import {StyleSheet, View} from 'react-native';
+import AppText from './AppText';
+import TextButton from './TextButton';
+
+/** A heading between cards. `action` is `{label, onPress}`. */
+const SectionTitle = ({title, action}) => (
+  <View style={styles.row}>
+    <AppText variant="heading" role="heading" style={styles.title}>
+      {title}
+    </AppText>
+    {action && <TextButton {...action} />}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginTop: -4,
+    marginBottom: -10,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+  },
+  title: {flex: 1},
+});
+
+export default SectionTitle;

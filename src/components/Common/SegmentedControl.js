@@ -1,0 +1,31 @@
+import {StyleSheet, View} from 'react-native';
+import Chip from './Chip';
+
+/** One choice among `options` (`{value, label}`). They share the width and wrap when they do not fit. */
+const SegmentedControl = ({options, value, onChange, label}) => (
+  <View role="radiogroup" aria-label={label} style={styles.row}>
+    {options.map(option => (
+      <Chip
+        key={String(option.value)}
+        role="radio"
+        aria-checked={option.value === value}
+        label={option.label}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+        style={styles.segment}
+      />
+    ))}
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 8,
+    marginVertical: -3,
+  },
+  segment: {flexGrow: 1},
+});
+
+export default SegmentedControl;

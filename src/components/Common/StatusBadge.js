@@ -1,0 +1,36 @@
+import {RADII} from '@smetka/core/tokens';
+import {StyleSheet, View} from 'react-native';
+import useTheme from '~theme/useTheme';
+import AppText from './AppText';
+
+const StatusBadge = ({
+  label,
+  tone = 'neutral',
+  icon: Icon,
+  trailingIcon: TrailingIcon,
+}) => {
+  const {colors} = useTheme();
+  return (
+    <View
+      style={[styles.badge, {backgroundColor: colors[`${tone}Background`]}]}>
+      {Icon && <Icon size={14} color={colors[tone]} />}
+      <AppText variant="pill" color={tone}>
+        {label}
+      </AppText>
+      {TrailingIcon && <TrailingIcon size={14} color={colors[tone]} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderRadius: RADII.pill,
+  },
+});
+
+export default StatusBadge;

@@ -1,0 +1,86 @@
+import {CONTROL_HEIGHT, RADII, SPACING} from '@smetka/core/tokens';
+import {useEffect} from 'react';
+import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FullWindowOverlay} from 'react-native-screens';
+import {AppText, TextButton} from '~components/Common';
+import useTheme from '~theme/useTheme';
+
+const SHORT_DURATION_MS = 3000;
+const LONG_DURATION_MS = 6000;
+// Clears the tab bar and a screen's footer.
+const BOTTOM_OFFSET = 88;
+
+const Snackbar = ({message, onHide}) => {
+  const {colors} = useTheme();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const {text, isError, action} = message;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(
+      onHide,
+      message.isError || message.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [message, onHide]);
+
+  const handleAction = () => {
+    onHide();
+    action.onPress();
+  };
+
+  const barStyle = {
+    bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
+    backgroundColor: isError ? colors.dangerBackground : colors.header,
+    borderColor: isError ? colors.danger : colors.headerBorder,
+  };
+  const bar = (
+    <View
+      role="alert"
+      style={[styles.bar, !action && styles.passive, barStyle]}>
+      <AppText
+        variant="chip"
+        color={isError ? 'danger' : 'headerText'}
+        style={styles.text}>
+        {text}
+      </AppText>
+      {action && (
+        <TextButton
+          label={action.label}
+          color={isError ? 'danger' : 'accent'}
+          onPress={handleAction}
+        />
+      )}
+    </View>
+  );
+  // On iOS a sheet route is drawn above the root view.
+  return Platform.OS === 'ios' ? (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {bar}
+    </FullWindowOverlay>
+  ) : (
+    bar
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: {
+    position: 'absolute',
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    minHeight: CONTROL_HEIGHT,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: 16,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+  },
+  passive: {pointerEvents: 'none'},
+  text: {flex: 1, paddingVertical: 10},
+});
+
+export default Snackbar;

@@ -1,0 +1,82 @@
+import {useState} from 'react';
+import {StyleSheet, TextInput} from 'react-native';
+import {AppText} from '~components/Common';
+import {MAX_FONT_SCALE, getInputTypography} from '~theme/typography';
+import useTheme from '~theme/useTheme';
+import FieldBox from './FieldBox';
+import FieldLayout from './FieldLayout';
+
+/** A text input that is not tied to a form. With `isLarge`, only a screen reader gets the label. */
+const LabeledInput = ({
+  label,
+  hint,
+  errorText,
+  suffix,
+  isLarge,
+  onFocus,
+  onBlur,
+  style,
+  ...inputProps
+}) => {
+  const {colors, isDark} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const variant = isLarge ? 'amount' : 'body';
+
+  const handleFocus = () => {
+    setIsFocused(true);
+    onFocus?.();
+  };
+  const handleBlur = () => {
+    setIsFocused(false);
+    onBlur?.();
+  };
+
+  return (
+    <FieldLayout
+      label={isLarge ? null : label}
+      hint={hint}
+      errorText={errorText}
+      style={style}>
+      <FieldBox isFocused={isFocused} hasError={Boolean(errorText)}>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.secondaryText}
+          selectionColor={colors.accent}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={isLarge ? 1 : MAX_FONT_SCALE}
+          {...inputProps}
+          onFocus={handleFocus}
+          onBlur={handleBlur}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            getInputTypography(variant),
+            {color: colors.text},
+          ]}
+        />
+        {suffix ? (
+          <AppText
+            variant={variant}
+            color="secondaryText"
+            style={styles.suffix}>
+            {suffix}
+          </AppText>
+        ) : null}
+      </FieldBox>
+    </FieldLayout>
+  );
+};
+
+const styles = StyleSheet.create({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    alignSelf: 'stretch',
+    paddingHorizontal: 12,
+    paddingVertical: 13,
+  },
+  multiline: {minHeight: 88, maxHeight: 180, textAlignVertical: 'top'},
+  suffix: {paddingRight: 12},
+});
+
+export default LabeledInput;

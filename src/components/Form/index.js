@@ -1,0 +1,17 @@
+export {default as AmountField} from './AmountField';
+export {default as CheckboxField} from './CheckboxField';
+export {default as ChoiceField} from './ChoiceField';
+export {default as DateField} from './DateField';
+export {default as DecimalField} from './DecimalField';
+export {default as FieldBox} from './FieldBox';
+export {default as FieldError} from './FieldError';
+export {default as FieldLayout} from './FieldLayout';
+export {default as FieldRow} from './FieldRow';
+export {default as FormScreen} from './FormScreen';
+export {default as FormSheet} from './FormSheet';
+export {default as LabeledInput} from './LabeledInput';
+export {default as PickerButton} from './PickerButton';
+export {default as TagsField} from './TagsField';
+export {default as TextField} from './TextField';
+export {default as TimeField} from './TimeField';
+export {default as useLeaveGuard} from './useLeaveGuard';

@@ -1,0 +1,93 @@
+import {useNavigation} from '@react-navigation/native';
+import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {AppText, IconButton} from '~components/Common';
+import useTheme from '~theme/useTheme';
+
+/** The navy header. `topContent` precedes the title row, `actions` end it, and `children` follow it. */
+const ScreenHeader = ({
+  title,
+  subtitle,
+  hasBackButton,
+  actions,
+  topContent,
+  children,
+}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.header,
+        {backgroundColor: colors.header, paddingTop: insets.top + 8},
+      ]}>
+      {topContent}
+      {title ? (
+        <View style={[styles.titleRow, hasBackButton && styles.wideRow]}>
+          {hasBackButton && (
+            <IconButton
+              icon={ArrowLeft}
+              label={t('common.back')}
+              variant="header"
+              onPress={() => navigation.goBack()}
+            />
+          )}
+          <View style={styles.titles}>
+            <AppText
+              variant={hasBackButton ? 'heading' : 'title'}
+              color="headerText"
+              role="heading"
+              numberOfLines={2}>
+              {title}
+            </AppText>
+            {typeof subtitle === 'string' ? (
+              <AppText
+                variant="caption"
+                color="headerSecondaryText"
+                numberOfLines={2}>
+                {subtitle}
+              </AppText>
+            ) : (
+              subtitle
+            )}
+          </View>
+          {actions && (
+            <View
+              style={[styles.actions, hasBackButton && styles.denseActions]}>
+              {actions}
+            </View>
+          )}
+        </View>
+      ) : null}
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {
+    gap: 12,
+    paddingHorizontal: 20,
+    paddingBottom: 16,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+    zIndex: 1,
+  },
+  titleRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  wideRow: {marginLeft: -10, marginRight: -8},
+  titles: {flex: 1},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  denseActions: {gap: 2},
+});
+
+export default ScreenHeader;

@@ -1,0 +1,9 @@
+export {default as BottomSheet} from './BottomSheet';
+export {default as HeaderSearch} from './HeaderSearch';
+export {default as Overlay} from './Overlay';
+export {default as OverlaySheet} from './OverlaySheet';
+export {default as Screen} from './Screen';
+export {default as ScreenFooter} from './ScreenFooter';
+export {default as ScreenHeader} from './ScreenHeader';
+export {default as ScreenList} from './ScreenList';
+export {default as ScreenScroll} from './ScreenScroll';

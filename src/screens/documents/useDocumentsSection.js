@@ -1,0 +1,9 @@
+const useDocumentsSection = () => ({
+  key: 'documents',
+  label: 'Documents',
+  count: 0,
+  rows: [],
+  renderRow: () => null,
+});
+
+export default useDocumentsSection;

@@ -1,0 +1,9 @@
+const useExpensesSection = () => ({
+  key: 'expenses',
+  label: 'Expenses',
+  count: 0,
+  rows: [],
+  renderRow: () => null,
+});
+
+export default useExpensesSection;

@@ -1,0 +1,91 @@
+import {CODE_LENGTH} from '@smetka/core/hooks/auth/useSignIn';
+import {RADII} from '@smetka/core/tokens';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {OtpInput} from 'react-native-otp-entry';
+import {ActionButton, AppText, Card, TextButton} from '~components/Common';
+import {FieldError} from '~components/Form';
+import {TYPOGRAPHY} from '~theme/typography';
+import useTheme from '~theme/useTheme';
+
+const CodeForm = ({step, isSubmitting}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const [code, setCode] = useState('');
+
+  const handleTextChange = text => {
+    setCode(text);
+    step.clearError();
+    if (text.length === CODE_LENGTH) {
+      step.submitCode(text);
+    }
+  };
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.titles}>
+        <AppText variant="heading" role="heading">
+          {step.title}
+        </AppText>
+        <View style={styles.sentRow}>
+          <AppText
+            variant="caption"
+            color="secondaryText"
+            style={styles.sentText}>
+            {step.sentText}
+          </AppText>
+          <TextButton
+            variant="captionStrong"
+            label={t('common.edit')}
+            onPress={step.editContact}
+          />
+        </View>
+      </View>
+      <OtpInput
+        numberOfDigits={CODE_LENGTH}
+        type="numeric"
+        focusColor={step.errorText ? colors.danger : colors.accent}
+        onTextChange={handleTextChange}
+        textInputProps={{
+          'aria-label': t('auth.code.label'),
+          autoComplete: 'one-time-code',
+          testID: 'code-input',
+        }}
+        theme={{
+          containerStyle: styles.digits,
+          pinCodeContainerStyle: {
+            ...styles.digit,
+            borderColor: step.errorText ? colors.danger : colors.controlBorder,
+          },
+          pinCodeTextStyle: {...TYPOGRAPHY.title, color: colors.text},
+        }}
+      />
+      <FieldError text={step.errorText} />
+      <ActionButton
+        label={t('auth.code.submit')}
+        isLoading={isSubmitting}
+        isDisabled={step.isLocked}
+        onPress={() => step.submitCode(code)}
+      />
+      {step.resendWaitText ? (
+        <AppText variant="caption" color="secondaryText" align="center">
+          {step.resendWaitText}
+        </AppText>
+      ) : (
+        <TextButton label={t('auth.code.resend')} onPress={step.resendCode} />
+      )}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: 16, padding: 20},
+  titles: {marginBottom: -12},
+  sentRow: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: -6},
+  sentText: {flexShrink: 1, paddingVertical: 8},
+  digits: {gap: 8},
+  digit: {flex: 1, width: 'auto', height: 56, borderRadius: RADII.control},
+});
+
+export default CodeForm;

@@ -1,0 +1,54 @@
+import {useSignIn} from '@smetka/core/hooks/auth/useSignIn';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
+import {AppText, LogoMark} from '~components/Common';
+import {Screen, ScreenHeader, ScreenScroll} from '~components/Layout';
+import CodeForm from './CodeForm';
+import ContactForm from './ContactForm';
+
+// With less height than this above the keyboard, the headline gives way to the form.
+const MIN_HEADLINE_HEIGHT = 620;
+
+const SignInScreen = () => {
+  const {t} = useTranslation();
+  const {height} = useWindowDimensions();
+  const keyboardHeight = useKeyboardState(state => state.height);
+  const {contactStep, codeStep, isSubmitting} = useSignIn();
+  const hasHeadline = height - keyboardHeight >= MIN_HEADLINE_HEIGHT;
+  return (
+    <Screen>
+      <ScreenHeader>
+        <View style={[styles.brand, hasHeadline && styles.spacedBrand]}>
+          <LogoMark size={44} />
+          <AppText variant="amount" color="headerText" role="heading">
+            {t('common.appName')}
+          </AppText>
+        </View>
+        {hasHeadline && (
+          <View style={styles.headline}>
+            <AppText variant="title" color="headerText">
+              {t('auth.headline')}
+            </AppText>
+            <AppText color="headerSecondaryText">{t('auth.tagline')}</AppText>
+          </View>
+        )}
+      </ScreenHeader>
+      <ScreenScroll canRefresh={false}>
+        {codeStep ? (
+          <CodeForm step={codeStep} isSubmitting={isSubmitting} />
+        ) : (
+          <ContactForm step={contactStep} isSubmitting={isSubmitting} />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  brand: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  spacedBrand: {marginTop: 20},
+  headline: {gap: 6, paddingTop: 6, paddingBottom: 14},
+});
+
+export default SignInScreen;

@@ -1,0 +1,3 @@
+const CameraButton = () => null;
+
+export default CameraButton;

@@ -1,0 +1,9 @@
+const usePhotosSection = () => ({
+  key: 'photos',
+  label: 'Photos',
+  count: 0,
+  rows: [],
+  renderRow: () => null,
+});
+
+export default usePhotosSection;

@@ -1,0 +1,13 @@
+// The mocks that the UI libraries ship for Jest. The app's own adapters are handed in by renderApp.
+import '@shopify/flash-list/jestSetup';
+import {configure} from '@testing-library/react-native';
+
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({asyncUtilTimeout: 15_000});

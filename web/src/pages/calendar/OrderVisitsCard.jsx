@@ -1,0 +1,3 @@
+const OrderVisitsCard = () => null;
+
+export default OrderVisitsCard;

@@ -1,0 +1,3 @@
+const VisitModal = () => null;
+
+export default VisitModal;

@@ -1,0 +1,3 @@
+const ClientModal = () => null;
+
+export default ClientModal;

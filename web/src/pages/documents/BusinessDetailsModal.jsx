@@ -1,0 +1,3 @@
+const BusinessDetailsModal = () => null;
+
+export default BusinessDetailsModal;

@@ -1,0 +1,3 @@
+const DocumentsDialog = () => null;
+
+export default DocumentsDialog;

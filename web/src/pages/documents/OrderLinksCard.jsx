@@ -1,0 +1,3 @@
+const OrderLinksCard = () => null;
+
+export default OrderLinksCard;

@@ -1,0 +1,3 @@
+const EstimatePanel = () => null;
+
+export default EstimatePanel;

@@ -1,0 +1,3 @@
+const WorkLineModal = () => null;
+
+export default WorkLineModal;

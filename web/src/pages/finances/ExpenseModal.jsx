@@ -1,0 +1,3 @@
+const ExpenseModal = () => null;
+
+export default ExpenseModal;

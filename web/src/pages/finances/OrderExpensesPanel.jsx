@@ -1,0 +1,3 @@
+const OrderExpensesPanel = () => null;
+
+export default OrderExpensesPanel;

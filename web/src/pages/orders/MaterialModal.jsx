@@ -1,0 +1,3 @@
+const MaterialModal = () => null;
+
+export default MaterialModal;

@@ -1,0 +1,3 @@
+const OrderModal = () => null;
+
+export default OrderModal;

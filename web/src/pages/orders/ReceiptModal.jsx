@@ -1,0 +1,3 @@
+const ReceiptModal = () => null;
+
+export default ReceiptModal;

@@ -1,0 +1,3 @@
+const PhotosPanel = () => null;
+
+export default PhotosPanel;

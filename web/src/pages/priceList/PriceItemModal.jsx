@@ -1,0 +1,3 @@
+const PriceItemModal = () => null;
+
+export default PriceItemModal;

@@ -1,0 +1,3 @@
+const TaskModal = () => null;
+
+export default TaskModal;

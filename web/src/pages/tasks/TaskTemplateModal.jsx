@@ -1,0 +1,3 @@
+const TaskTemplateModal = () => null;
+
+export default TaskTemplateModal;

@@ -1,0 +1,3 @@
+const TasksPanel = () => null;
+
+export default TasksPanel;

@@ -1,5 +1,6 @@
 // Runs a list of steps on three devices and the real server, then checks the result against the oracle.
 import {discardFailedEntry} from '@smetka/core/redux/thunks/outboxThunks';
+import {signIn} from '@smetka/core/redux/thunks/sessionThunks';
 import {sortBy} from '@smetka/domain/collections';
 import {DAY_MS} from '@smetka/domain/dates';
 import {isPlanErrorCode} from '@smetka/domain/plan';
@@ -9,7 +10,6 @@ import {expect, vi} from 'vitest';
 import {seedEntries} from '../../../server/dev/seedEntries.js';
 import {buildInsert} from '../../../server/test/support/entries.js';
 import {createTestAccount} from '../../../server/test/support/testAccount.js';
-import {signInDevice} from '../support/devices.js';
 import {EditLog} from './EditLog.js';
 import {ServerModel} from './ServerModel.js';
 import {SimulatedNetwork} from './SimulatedNetwork.js';
@@ -82,12 +82,14 @@ class Simulation {
 
   async startDevices() {
     for (let index = 0; index < DEVICE_COUNT; index++) {
-      const device = this.network.createDevice(this.server.url);
+      const device = this.network.createDevice(this.server.url, this.account);
       this.devices.push(device);
       await device.restartApp();
-      await signInDevice(this.server, device, this.account);
+      await this.network.runOnDevice(device, () =>
+        device.dispatch(signIn(this.account.contact)),
+      );
+      await this.network.completeSync(device);
     }
-    this.network.isControlled = true;
   }
 
   async runStep(step) {

@@ -5,6 +5,7 @@ import {
   indexById,
   isEqualValue,
 } from '@smetka/domain/collections';
+import {shallowEqual} from 'react-redux';
 import {EMPTY_BUCKETS, mergeBuckets} from '../../sync/buckets.js';
 import {INITIAL_CHECKPOINT} from '../../sync/recordStorage.js';
 import {resetSession} from './sessionSlice.js';
@@ -49,7 +50,10 @@ const replicaSlice = createSlice({
         const current = currentEntries.get(entry.id);
         return isEqualValue(current, entry) ? current : entry;
       };
-      state.outbox = sortEntries(entries.map(reuseEqualEntry));
+      const outbox = sortEntries(entries.map(reuseEqualEntry));
+      if (!shallowEqual(outbox, original(state).outbox)) {
+        state.outbox = outbox;
+      }
     },
   },
   extraReducers: builder => builder.addCase(resetSession, () => initialState),

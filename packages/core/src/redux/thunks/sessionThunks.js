@@ -180,6 +180,8 @@ export const signIn =
   (contact, code) =>
   async (dispatch, _getState, {adapters}) => {
     const {device, credentials, tabs} = adapters;
+    // The new session overwrites the refresh token of one that was signed out offline.
+    await dispatch(revokeSignedOutSession()).catch(() => {});
     const {account, refresh_token} = await verifySignInCode(
       createApiClient(adapters),
       {

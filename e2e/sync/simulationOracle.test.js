@@ -1,0 +1,58 @@
+// Shows that the simulation can fail: each test breaks one function, in this file only.
+import {resolveBatch} from '@smetka/core/sync/outbox';
+import {mergeFields} from '@smetka/domain/fieldMerge';
+import fc from 'fast-check';
+import {afterEach, expect, test, vi} from 'vitest';
+import {applyPage} from '@smetka/core/sync/buckets';
+import {runSimulation} from './simulation/Simulation.js';
+import {stepList} from './simulation/steps.js';
+import {useSyncServer} from './support/devices.js';
+
+vi.mock('@smetka/core/sync/buckets', {spy: true});
+vi.mock('@smetka/core/sync/outbox', {spy: true});
+vi.mock('@smetka/domain/fieldMerge', {spy: true});
+
+const server = useSyncServer({shouldValidateResponses: false});
+
+afterEach(() => vi.resetAllMocks());
+
+async function runSimulations() {
+  for (const steps of fc.sample(stepList, {
+    seed: 1,
+    numRuns: 40,
+    unbiased: true,
+  })) {
+    await runSimulation(server, steps);
+  }
+}
+
+test('the simulation detects a merge in which the last arrival wins', async () => {
+  const actual = await vi.importActual('@smetka/domain/fieldMerge');
+  mergeFields.mockImplementation((record, fields, timestamp) => ({
+    ...actual.mergeFields(record, fields, timestamp),
+    ...fields,
+  }));
+
+  await expect(runSimulations()).rejects.toThrow(
+    'The server differs from the model',
+  );
+});
+
+test('the simulation detects a client that drops rejected entries', async () => {
+  resolveBatch.mockImplementation((_outbox, batch) => ({
+    removedIds: batch.map(entry => entry.id),
+  }));
+
+  await expect(runSimulations()).rejects.toThrow('A saved edit was lost');
+});
+
+test('the simulation detects a client that ignores deletions', async () => {
+  const actual = await vi.importActual('@smetka/core/sync/buckets');
+  applyPage.mockImplementation((buckets, page) =>
+    actual.applyPage(buckets, {...page, deleted_ids: {}}),
+  );
+
+  await expect(runSimulations()).rejects.toThrow(
+    'A device differs from the server',
+  );
+});

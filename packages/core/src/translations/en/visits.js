@@ -1,1 +1,49 @@
-export default {};
+export default {
+  title: 'Visits',
+  add: 'Visit',
+  addLabel: 'Add a visit',
+  count_one: '{{count}} visit',
+  count_other: '{{count}} visits',
+  past: 'Past',
+  showPast: 'Past visits: {{count}}',
+  empty: {
+    title: 'No visits yet',
+    message: 'Book a visit to see it in the calendar and get a reminder',
+  },
+  editor: {
+    newTitle: 'New visit',
+    editTitle: 'Visit',
+    order: 'Order',
+    openOrder: 'Open the order',
+    date: 'Date',
+    start: 'Start',
+    end: 'End',
+    duration: 'Lasts {{duration}}',
+    durationUntil: 'Lasts {{duration}}, ends on {{date}}',
+    overlap: 'You already have a visit at this time: {{visits}}',
+    moreOverlaps: 'and {{count}} more',
+    cancelledOrder:
+      'The order is cancelled: the visit is not in the calendar and has no reminders',
+    archivedOrder: 'The order is archived: no reminders are sent',
+  },
+  reminders: {
+    label: 'Remind me',
+    phoneHint: 'Reminders arrive in the phone app',
+    before: '{{duration}} before',
+    atStart: 'At the start',
+    custom: 'Custom time',
+    customDate: 'Reminder day',
+    customTime: 'Reminder time',
+    elapsed:
+      'These reminders are already in the past. You can set a custom time',
+  },
+  duration: {
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    hours: '{{count}} h',
+    minutes: '{{count}} min',
+  },
+  deleteQuestion: 'Delete the visit?',
+  deleted: 'Visit deleted',
+  rescheduled: 'Visit rescheduled. {{time}}',
+};

@@ -1,0 +1,67 @@
+// Visits by time. A cancelled order's visits appear only in that order.
+import {createSelector} from '@reduxjs/toolkit';
+import {sortBy} from '@smetka/domain/collections';
+import {getDateRangeTimes} from '@smetka/domain/visits';
+import {memoizeByObject} from '../../memoize.js';
+import {getListedRecords, selectListedOrderGroups} from './recordSelectors.js';
+
+/**
+ * A row keeps its identity while its order group does.
+ * @typedef {{id: string, visit: object, group: object, startMs: number, endMs: number}} VisitRow
+ */
+
+const sortByStart = rows => sortBy(rows, row => row.startMs);
+
+/** Returns the VisitRows of one order group, in time order. */
+export const getVisitRows = memoizeByObject(group =>
+  sortByStart(
+    getListedRecords(group, 'visits').map(visit => ({
+      id: visit.id,
+      visit,
+      group,
+      startMs: Date.parse(visit.starts_at),
+      endMs: Date.parse(visit.ends_at),
+    })),
+  ),
+);
+
+const selectVisitRows = createSelector([selectListedOrderGroups], groups =>
+  groups
+    .filter(({order}) => order.status !== 'cancelled')
+    .flatMap(getVisitRows),
+);
+
+/** Returns the `rows` that share any time with `times`, in time order. */
+export function filterOverlappingRows(rows, times) {
+  const startMs = Date.parse(times.starts_at);
+  const endMs = Date.parse(times.ends_at);
+  return sortByStart(
+    rows.filter(row => row.startMs < endMs && row.endMs > startMs),
+  );
+}
+
+/** `(state, startsAt, endsAt)` returns the VisitRows that overlap the two ISO timestamps. */
+export const selectVisitsBetween = createSelector(
+  [
+    selectVisitRows,
+    (_state, startsAt) => startsAt,
+    (_state, _startsAt, endsAt) => endsAt,
+  ],
+  (rows, starts_at, ends_at) =>
+    filterOverlappingRows(rows, {starts_at, ends_at}),
+);
+
+/** Returns the VisitRows of the local `date`, including a visit that started on an earlier day. */
+export function selectVisitsOnDate(state, date) {
+  const times = getDateRangeTimes(date, date);
+  return selectVisitsBetween(state, times.starts_at, times.ends_at);
+}
+
+/** `(state, date)` returns the VisitRows that start after the local `date`, in time order. */
+export const selectVisitsAfterDate = createSelector(
+  [selectVisitRows, (_state, date) => date],
+  (rows, date) => {
+    const dayEndMs = Date.parse(getDateRangeTimes(date, date).ends_at);
+    return sortByStart(rows.filter(row => row.startMs >= dayEndMs));
+  },
+);

@@ -1,0 +1,75 @@
+// The times of a visit. `times` is `{starts_at, ends_at}`; a minute counts from local midnight.
+import {MINUTE_MS, addDays, createLocalInstant, getLocalDate} from './dates.js';
+
+export const HOUR_MINUTES = 60;
+export const DAY_MINUTES = 24 * HOUR_MINUTES;
+export const VISIT_STEP_MINUTES = 15;
+export const DEFAULT_VISIT_MINUTES = HOUR_MINUTES;
+
+const DEFAULT_START_MINUTE = 10 * HOUR_MINUTES;
+
+export function getMinuteOfDay(instant) {
+  const value = new Date(instant);
+  return value.getHours() * HOUR_MINUTES + value.getMinutes();
+}
+
+/** Returns the ISO timestamp at which the clock shows `minute` of `date`. `minute` may lie outside the day. */
+export function getTimestampAtMinute(date, minute) {
+  const instant = createLocalInstant(date, '12:00');
+  instant.setHours(0, minute);
+  return instant.toISOString();
+}
+
+/** Returns the start of a new visit on `date`: the next full hour today, and 10:00 on other days. */
+export function getDefaultVisitStart(date, now = Date.now()) {
+  const nextHour = Math.floor(getMinuteOfDay(now) / HOUR_MINUTES) + 1;
+  return getTimestampAtMinute(
+    date,
+    date === getLocalDate(now) ? nextHour * HOUR_MINUTES : DEFAULT_START_MINUTE,
+  );
+}
+
+export function buildVisitTimes(start, minuteCount = DEFAULT_VISIT_MINUTES) {
+  const startMs = new Date(start).getTime();
+  return {
+    starts_at: new Date(startMs).toISOString(),
+    ends_at: new Date(startMs + minuteCount * MINUTE_MS).toISOString(),
+  };
+}
+
+export function countVisitMinutes(times) {
+  return (Date.parse(times.ends_at) - Date.parse(times.starts_at)) / MINUTE_MS;
+}
+
+/** Moves the start by the local clock and keeps the duration. */
+export function moveVisitTimes(times, minuteCount) {
+  const start = getTimestampAtMinute(
+    getLocalDate(times.starts_at),
+    getMinuteOfDay(times.starts_at) + minuteCount,
+  );
+  return buildVisitTimes(start, countVisitMinutes(times));
+}
+
+/** Returns the times that cover the local dates `startDate` to `endDate`, both included. */
+export function getDateRangeTimes(startDate, endDate) {
+  return {
+    starts_at: getTimestampAtMinute(startDate, 0),
+    ends_at: getTimestampAtMinute(addDays(endDate, 1), 0),
+  };
+}
+
+/** Returns the part of `times` that lies on `date`. `hasEnd` is false when the visit continues on the next day. */
+export function getDaySegment(times, date) {
+  const dayEndMs = Date.parse(getDateRangeTimes(date, date).ends_at);
+  return {
+    startMinute:
+      getLocalDate(times.starts_at) < date
+        ? 0
+        : getMinuteOfDay(times.starts_at),
+    endMinute:
+      getLocalDate(times.ends_at) > date
+        ? DAY_MINUTES
+        : getMinuteOfDay(times.ends_at),
+    hasEnd: Date.parse(times.ends_at) <= dayEndMs,
+  };
+}

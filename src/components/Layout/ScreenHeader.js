@@ -7,11 +7,15 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {AppText, IconButton} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
-/** The navy header. `topContent` precedes the title row, `actions` end it, and `children` follow it. */
+/**
+ * The navy header. `topContent` precedes the title row, `actions` end it, and `children` follow it.
+ * `isCompact` limits the title and the subtitle to one line each.
+ */
 const ScreenHeader = ({
   title,
   subtitle,
   hasBackButton,
+  isCompact,
   actions,
   topContent,
   children,
@@ -24,6 +28,7 @@ const ScreenHeader = ({
     <View
       style={[
         styles.header,
+        isCompact && styles.compact,
         {backgroundColor: colors.header, paddingTop: insets.top + 8},
       ]}>
       {topContent}
@@ -42,14 +47,14 @@ const ScreenHeader = ({
               variant={hasBackButton ? 'heading' : 'title'}
               color="headerText"
               role="heading"
-              numberOfLines={2}>
+              numberOfLines={isCompact ? 1 : 2}>
               {title}
             </AppText>
             {typeof subtitle === 'string' ? (
               <AppText
                 variant="caption"
                 color="headerSecondaryText"
-                numberOfLines={2}>
+                numberOfLines={isCompact ? 1 : 2}>
                 {subtitle}
               </AppText>
             ) : (
@@ -78,6 +83,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADII.header,
     zIndex: 1,
   },
+  compact: {paddingBottom: 8},
   titleRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -1,9 +1,112 @@
-import {Screen, ScreenHeader} from '~components/Layout';
+import {
+  EMPTY_ORDER_FILTERS,
+  useOrderList,
+} from '@smetka/core/hooks/orders/useOrderList';
+import Plus from 'lucide-react-native/icons/plus';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import {ChipGroup, IconButton, SyncNotice} from '~components/Common';
+import {
+  HeaderSearch,
+  Screen,
+  ScreenHeader,
+  ScreenList,
+} from '~components/Layout';
+import AppliedFilters from './AppliedFilters';
+import OrderCard from './OrderCard';
+import OrderFilterSheet from './OrderFilterSheet';
+import OrdersPlaceholder from './OrdersPlaceholder';
 
-const OrdersScreen = ({route}) => (
-  <Screen>
-    <ScreenHeader title={route.name} />
-  </Screen>
-);
+const INITIAL_FILTERS = {...EMPTY_ORDER_FILTERS, tab: 'active'};
+
+const OrdersScreen = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const listRef = useRef(null);
+  const [filters, setFilters] = useState(INITIAL_FILTERS);
+  const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
+  const list = useOrderList(filters, {
+    onCreate: () => navigation.navigate('OrderEdit'),
+  });
+  const requestedFilter = route.params?.filter;
+
+  const changeFilters = useCallback(changes => {
+    setFilters(current => ({...current, ...changes}));
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, []);
+  const openOrder = useCallback(
+    orderId => navigation.navigate('Order', {orderId}),
+    [navigation],
+  );
+  const openFilterSheet = () => {
+    Keyboard.dismiss();
+    setIsFilterSheetOpen(true);
+  };
+
+  useEffect(() => {
+    if (requestedFilter) {
+      changeFilters({...INITIAL_FILTERS, filter: requestedFilter});
+      // Cleared, so that the same request applies again after the user removes the filter.
+      navigation.setParams({filter: undefined});
+    }
+  }, [changeFilters, navigation, requestedFilter]);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('common.tabs.orders')}
+        subtitle={list.usageText}
+        actions={
+          <IconButton
+            icon={Plus}
+            variant="accent"
+            label={t('orders.form.newTitle')}
+            onPress={list.createOrder}
+          />
+        }>
+        <HeaderSearch
+          value={filters.query}
+          placeholder={t('orders.list.search')}
+          onChangeText={query => changeFilters({query})}>
+          <IconButton
+            icon={SlidersHorizontal}
+            variant="headerSoft"
+            label={t('orders.filters.title')}
+            onPress={openFilterSheet}
+          />
+        </HeaderSearch>
+      </ScreenHeader>
+      <ScreenList
+        ref={listRef}
+        data={list.rows}
+        keyExtractor={row => row.id}
+        renderItem={({item}) => <OrderCard row={item} onPress={openOrder} />}
+        header={
+          <>
+            <SyncNotice />
+            <ChipGroup
+              options={list.tabOptions}
+              value={filters.tab}
+              onChange={tab => changeFilters({tab})}
+            />
+            <AppliedFilters filters={filters} onChange={changeFilters} />
+            {list.emptyState && (
+              <OrdersPlaceholder list={list} onChangeFilters={changeFilters} />
+            )}
+          </>
+        }
+      />
+      {isFilterSheetOpen && (
+        <OrderFilterSheet
+          filters={filters}
+          resultCount={list.rows.length}
+          onChange={changeFilters}
+          onClose={() => setIsFilterSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default OrdersScreen;

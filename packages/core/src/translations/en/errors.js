@@ -13,6 +13,10 @@ export default {
   date_invalid: 'Enter a date from 2000 to 2099',
   time_invalid: 'Enter a time, such as 09:30',
   end_before_start: 'The end must be after the start',
+  deadline_before_start: 'The deadline cannot be before the start date',
+  refund_exceeds_received: 'A refund cannot exceed the amount received',
+  receipts_below_refunds:
+    'Refunds would exceed payments. Change the refund first',
   phone_invalid: 'Check the number, such as +7 912 345-67-89',
   email_invalid: 'Check the e-mail address',
   invalid_code: 'Invalid code',

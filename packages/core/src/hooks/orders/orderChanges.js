@@ -1,0 +1,50 @@
+// Changes that accompany the save of an order.
+import {MINUTE_MS, createLocalInstant} from '@smetka/domain/dates';
+import {buildOrderCopy} from '@smetka/domain/orderCopy';
+import {createInsert, createUpdate} from '../../changes.js';
+
+const VISIT_DURATION_MS = 60 * MINUTE_MS;
+
+/** An archived client must have no active orders, so new work takes the client out of the archive. */
+export function buildClientUnarchiveChanges(client) {
+  return client?.archived
+    ? [createUpdate('clients', client, {archived: false})]
+    : [];
+}
+
+export function buildVisitChanges(
+  orderId,
+  {visit_date: date, visit_time: time},
+) {
+  if (!time) {
+    return [];
+  }
+  const start = createLocalInstant(date, time);
+  return [
+    createInsert('visits', {
+      order_id: orderId,
+      starts_at: start.toISOString(),
+      ends_at: new Date(start.getTime() + VISIT_DURATION_MS).toISOString(),
+    }),
+  ];
+}
+
+/** Returns `orderInsert` with the pricing of `sourceGroup`, followed by the inserts of the copied children. */
+export function buildCopyChanges(orderInsert, sourceGroup, {today, isPro}) {
+  const orderId = orderInsert.record.id;
+  const {orderFields, childrenByTable} = buildOrderCopy(sourceGroup, {
+    orderId,
+    today,
+    isPro,
+  });
+  return [
+    createInsert('orders', {
+      ...orderInsert.fields,
+      ...orderFields,
+      id: orderId,
+    }),
+    ...Object.entries(childrenByTable).flatMap(([table, records]) =>
+      records.map(fields => createInsert(table, fields)),
+    ),
+  ];
+}

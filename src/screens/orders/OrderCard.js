@@ -1,0 +1,81 @@
+import {useOrderSummary} from '@smetka/core/hooks/orders/useOrderSummary';
+import {SPACING} from '@smetka/core/tokens';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import User from 'lucide-react-native/icons/user';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Card,
+  IconLabel,
+  ProgressBar,
+  SyncStatusLabel,
+} from '~components/Common';
+import OrderStatusBadge from './OrderStatusBadge';
+
+/** An order in a list. `row` is an OrderRow. */
+const OrderCard = ({row: {group, client}, isClientHidden, onPress}) => {
+  const {order} = group;
+  const {totals, numberText, timing, balance, progressText} =
+    useOrderSummary(group);
+  return (
+    <Card
+      testID="order-card"
+      onPress={() => onPress(order.id)}
+      style={styles.card}>
+      <View style={styles.topRow}>
+        <AppText variant="caption" color="secondaryText" style={styles.caption}>
+          {numberText}
+          {numberText && timing.text ? ' · ' : ''}
+          <AppText
+            variant="caption"
+            color={timing.isOverdue ? 'danger' : 'secondaryText'}>
+            {timing.text}
+          </AppText>
+        </AppText>
+        <OrderStatusBadge status={order.status} />
+      </View>
+      <AppText variant="heading" numberOfLines={3}>
+        {order.title}
+      </AppText>
+      <View style={styles.details}>
+        {client && !isClientHidden && (
+          <IconLabel icon={User} text={client.name} numberOfLines={1} />
+        )}
+        {order.address !== '' && (
+          <IconLabel icon={MapPin} text={order.address} numberOfLines={1} />
+        )}
+      </View>
+      {totals.totalKopecks > 0 && (
+        <ProgressBar percent={totals.paidPercent} label={progressText} />
+      )}
+      <View style={styles.amounts}>
+        <AppText variant="caption" color="secondaryText">
+          {progressText}
+        </AppText>
+        {balance && (
+          <AppText variant="bodyStrong" color={balance.tone}>
+            {[balance.label, balance.amount].filter(Boolean).join(' ')}
+          </AppText>
+        )}
+      </View>
+      <SyncStatusLabel record={order} />
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {gap: 6, marginBottom: SPACING.cardGap},
+  topRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  caption: {flex: 1},
+  details: {gap: 3, marginBottom: 1},
+  amounts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 12,
+  },
+});
+
+export default memo(OrderCard);

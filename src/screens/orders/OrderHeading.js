@@ -1,0 +1,122 @@
+import {useNavigation} from '@react-navigation/native';
+import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
+import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
+import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
+import Calendar from 'lucide-react-native/icons/calendar';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import User from 'lucide-react-native/icons/user';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  IconButton,
+  IconLabel,
+  SyncStatusLabel,
+  Touchable,
+} from '~components/Common';
+import useTheme from '~theme/useTheme';
+
+const LONG_TITLE_LENGTH = 50;
+
+/** The part of the card's header that scrolls away. Its top lies under the rounded corners of OrderTopBar. */
+const OrderHeading = ({row}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const navigation = useNavigation();
+  const {callPhone, openDirections} = useLinkActions();
+  const {clientName, scheduleText} = useOrderDetails(row);
+  const {client} = row;
+  const {order} = row.group;
+  return (
+    <View style={[styles.heading, {backgroundColor: colors.header}]}>
+      <AppText
+        variant={order.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
+        color="headerText"
+        role="heading">
+        {order.title}
+      </AppText>
+      <View style={styles.row}>
+        <View style={styles.details}>
+          <Touchable
+            aria-label={`${t('orders.client.label')}: ${clientName}`}
+            disabled={!client}
+            onPress={() => navigation.navigate('Client', {clientId: client.id})}
+            style={styles.client}>
+            <View style={styles.clientName}>
+              <IconLabel
+                icon={User}
+                color="headerSecondaryText"
+                text={clientName}
+              />
+            </View>
+            {client && (
+              <ChevronRight size={14} color={colors.headerSecondaryText} />
+            )}
+          </Touchable>
+          <View style={styles.labels}>
+            {order.address !== '' && (
+              <IconLabel
+                icon={MapPin}
+                color="headerSecondaryText"
+                text={order.address}
+              />
+            )}
+            {scheduleText !== '' && (
+              <IconLabel
+                icon={Calendar}
+                color="headerSecondaryText"
+                text={scheduleText}
+              />
+            )}
+            {order.sync_status === 'pending' && (
+              <SyncStatusLabel record={order} color="accent" />
+            )}
+          </View>
+        </View>
+        {client?.phone && (
+          <IconButton
+            icon={Phone}
+            variant="headerRound"
+            label={t('common.call')}
+            onPress={() => callPhone(client.phone)}
+          />
+        )}
+        {order.address !== '' && (
+          <IconButton
+            icon={Navigation}
+            variant="headerRound"
+            label={t('common.directions')}
+            onPress={() => openDirections(order.address)}
+          />
+        )}
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingTop: RADII.header,
+    paddingHorizontal: 20,
+    paddingBottom: 8,
+    borderBottomLeftRadius: RADII.header,
+    borderBottomRightRadius: RADII.header,
+  },
+  row: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  details: {flex: 1, paddingBottom: 10},
+  client: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
+  clientName: {flexShrink: 1},
+  // Overlaps the client's touch target, so that all lines are evenly spaced.
+  labels: {gap: 3, marginTop: -10, pointerEvents: 'none'},
+});
+
+export default OrderHeading;

@@ -1,0 +1,109 @@
+import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
+import {useOrderSummary} from '@smetka/core/hooks/orders/useOrderSummary';
+import {useFeedback} from '@smetka/core/hooks/useFeedback';
+import {useFormat} from '@smetka/core/hooks/useFormat';
+import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Copy from 'lucide-react-native/icons/copy';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import Wallet from 'lucide-react-native/icons/wallet';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {IconButton, Touchable} from '~components/Common';
+import {ScreenHeader} from '~components/Layout';
+import OrderStatusBadge from './OrderStatusBadge';
+import useIsNarrow from './useIsNarrow';
+
+const MENU_ICONS = {
+  edit: Pencil,
+  expense: Wallet,
+  copy: Copy,
+  archive: Archive,
+  unarchive: ArchiveRestore,
+  delete: Trash,
+};
+
+/** The fixed part of the card's header. Once the rest scrolls away, it shows the title and the balance. */
+const OrderTopBar = ({row, actions, isCollapsed}) => {
+  const {t} = useTranslation();
+  const {formatAmount} = useFormat();
+  const {chooseOption} = useFeedback();
+  const isNarrow = useIsNarrow();
+  const {heading} = useOrderDetails(row);
+  const {totals, numberText, balance, progressText} = useOrderSummary(
+    row.group,
+  );
+  const {order} = row.group;
+  const expandedTitle = (isNarrow && numberText) || heading;
+  const balanceText =
+    balance && totals.owedKopecks > 0
+      ? t('orders.card.owedOfTotal', {
+          owed: balance.amount,
+          total: formatAmount(totals.totalKopecks),
+        })
+      : progressText;
+
+  const openStatusMenu = async () => {
+    const status = await chooseOption({
+      title: t('orders.form.status'),
+      options: actions.statusOptions,
+    });
+    if (status) {
+      actions.changeStatus(status);
+    }
+  };
+  const openActionMenu = async () => {
+    const chosenItem = await chooseOption({
+      title: heading,
+      options: actions.menuItems.map(item => ({
+        value: item,
+        label: item.label,
+        icon: MENU_ICONS[item.key],
+        isDestructive: item.isDestructive,
+      })),
+    });
+    chosenItem?.onPress();
+  };
+
+  return (
+    <ScreenHeader
+      hasBackButton
+      isCompact
+      title={isCollapsed ? order.title : expandedTitle}
+      subtitle={isCollapsed && balanceText}
+      actions={
+        <>
+          {!isCollapsed && (
+            <Touchable
+              aria-label={t('orders.card.status', {
+                status: t(`common.orderStatus.${order.status}`),
+              })}
+              onPress={openStatusMenu}
+              style={styles.status}>
+              <OrderStatusBadge
+                status={order.status}
+                trailingIcon={ChevronDown}
+              />
+            </Touchable>
+          )}
+          <IconButton
+            icon={EllipsisVertical}
+            variant="header"
+            label={t('orders.actions.title')}
+            onPress={openActionMenu}
+          />
+        </>
+      }
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  status: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+});
+
+export default OrderTopBar;

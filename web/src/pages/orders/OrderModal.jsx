@@ -1,3 +1,118 @@
-const OrderModal = () => null;
+import {useOrderForm} from '@smetka/core/hooks/orders/useOrderForm';
+import {Copy} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
+import FormModal from '../../components/FormModal';
+import Notice from '../../components/Notice';
+import AmountField from '../../components/fields/AmountField';
+import DateField from '../../components/fields/DateField';
+import FieldRow from '../../components/fields/FieldRow';
+import MultilineField from '../../components/fields/MultilineField';
+import SelectField from '../../components/fields/SelectField';
+import TagsField from '../../components/fields/TagsField';
+import TextField from '../../components/fields/TextField';
+import TimeField from '../../components/fields/TimeField';
+import OrderClientFields from './OrderClientFields';
+
+/** `formOptions` are `orderId`, `clientId` or `sourceOrderId`. A new order opens its page. */
+const OrderModal = ({onClose, ...formOptions}) => {
+  const {t} = useTranslation();
+  const navigate = useNavigate();
+  const handleSaved = orderId => {
+    onClose();
+    if (!formOptions.orderId) {
+      navigate(`/orders/${orderId}`);
+    }
+  };
+  const {form, title, statusOptions, tagSuggestions} = useOrderForm({
+    ...formOptions,
+    onSaved: handleSaved,
+  });
+  const {control} = form;
+
+  return (
+    <FormModal form={form} title={title} size={680} onClose={onClose}>
+      {formOptions.sourceOrderId && (
+        <Notice tone="info" icon={Copy}>
+          {t('orders.form.copyHint')}
+        </Notice>
+      )}
+      <TextField
+        control={control}
+        name="title"
+        label={t('orders.form.title')}
+        placeholder={t('orders.form.titlePlaceholder')}
+      />
+      <OrderClientFields form={form} />
+      <TextField
+        control={control}
+        name="address"
+        label={t('orders.form.address')}
+        placeholder={t('orders.form.addressPlaceholder')}
+      />
+      {form.isNew && (
+        <FieldRow>
+          <TimeField
+            control={control}
+            name="visit_time"
+            label={t('orders.form.visitTime')}
+            description={t('orders.form.visitHint')}
+          />
+          <DateField
+            control={control}
+            name="visit_date"
+            label={t('orders.form.visitDate')}
+          />
+        </FieldRow>
+      )}
+      <FieldRow>
+        <DateField
+          control={control}
+          name="start_date"
+          label={t('orders.form.startDate')}
+        />
+        <DateField
+          control={control}
+          name="deadline"
+          label={t('orders.form.deadline')}
+        />
+        <TimeField
+          control={control}
+          name="departure_time"
+          label={t('orders.form.departureTime')}
+        />
+      </FieldRow>
+      <FieldRow>
+        <AmountField
+          control={control}
+          name="agreed_advance_kopecks"
+          label={t('orders.form.agreedAdvance')}
+          description={t('orders.form.agreedAdvanceHint')}
+        />
+        <DateField
+          control={control}
+          name="payment_due"
+          label={t('orders.form.paymentDue')}
+          description={t('orders.form.paymentDueHint')}
+        />
+      </FieldRow>
+      <FieldRow>
+        <SelectField
+          control={control}
+          name="status"
+          label={t('orders.form.status')}
+          options={statusOptions}
+        />
+        <TagsField control={control} name="tags" suggestions={tagSuggestions} />
+      </FieldRow>
+      <MultilineField
+        control={control}
+        name="notes"
+        label={t('orders.form.notes')}
+        placeholder={t('orders.form.notesPlaceholder')}
+      />
+    </FormModal>
+  );
+};
 
 export default OrderModal;

@@ -1,9 +1,135 @@
+import {useOrder} from '@smetka/core/hooks/orders/useOrder';
+import {useOrderActions} from '@smetka/core/hooks/orders/useOrderActions';
+import {Trash} from 'lucide-react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useNavigate, useParams, useSearchParams} from 'react-router';
+import Card from '../../components/Card';
+import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
+import OrderVisitsCard from '../calendar/OrderVisitsCard';
+import DocumentsDialog from '../documents/DocumentsDialog';
+import OrderLinksCard from '../documents/OrderLinksCard';
+import ExpenseModal from '../finances/ExpenseModal';
+import MoneyStrip from './MoneyStrip';
+import OrderDetailsCard from './OrderDetailsCard';
+import OrderHeader from './OrderHeader';
+import OrderModal from './OrderModal';
+import OrderNotices from './OrderNotices';
+import OrderSections from './OrderSections';
+import PaymentDueModal from './PaymentDueModal';
+import ReceiptModal from './ReceiptModal';
+import classes from './orders.module.css';
+
+const OrderContent = ({row, onOpenEditor}) => {
+  const navigate = useNavigate();
+  const [searchParams, setSearchParams] = useSearchParams();
+  const [isDocumentsOpen, setIsDocumentsOpen] = useState(false);
+  const {id: orderId, group} = row;
+  const sectionKey = searchParams.get('section');
+
+  const openSection = section =>
+    setSearchParams({section}, {replace: true, preventScrollReset: true});
+  const openDocuments = () => setIsDocumentsOpen(true);
+  const closeDocuments = () =>
+    isDocumentsOpen ? setIsDocumentsOpen(false) : openSection('workLines');
+  const editOrder = () => onOpenEditor(OrderModal, {orderId});
+  const addReceipt = () => {
+    openSection('receipts');
+    onOpenEditor(ReceiptModal, {orderId});
+  };
+  const addExpense = () => {
+    openSection('expenses');
+    onOpenEditor(ExpenseModal, {orderId});
+  };
+  const actions = useOrderActions(row, {
+    onEdit: editOrder,
+    onCopy: () => onOpenEditor(OrderModal, {sourceOrderId: orderId}),
+    onAddExpense: addExpense,
+    onAddReceipt: addReceipt,
+    onSetPaymentDue: () => onOpenEditor(PaymentDueModal, {orderId}),
+    onLeave: () => navigate('/orders', {replace: true}),
+  });
+
+  return (
+    <>
+      <OrderHeader
+        row={row}
+        actions={actions}
+        onOpenDocuments={openDocuments}
+        onAddReceipt={addReceipt}
+      />
+      <OrderNotices
+        row={row}
+        onOpenDocuments={openDocuments}
+        onUnarchive={actions.unarchiveOrder}
+      />
+      <MoneyStrip group={group} />
+      <div className={classes.columns}>
+        <OrderSections
+          group={group}
+          sectionKey={sectionKey}
+          onSectionChange={openSection}
+        />
+        <div className={classes.side}>
+          <OrderDetailsCard row={row} onEdit={editOrder} />
+          <OrderVisitsCard group={group} />
+          <OrderLinksCard group={group} />
+        </div>
+      </div>
+      {(isDocumentsOpen || sectionKey === 'documents') && (
+        <DocumentsDialog group={group} onClose={closeDocuments} />
+      )}
+    </>
+  );
+};
+
+const MissingOrder = ({isDownloading}) => {
+  const {t} = useTranslation();
+  const navigate = useNavigate();
+  return (
+    <>
+      <PageHeader
+        title={t('orders.card.title')}
+        breadcrumbs={[{label: t('common.tabs.orders'), to: '/orders'}]}
+      />
+      {!isDownloading && (
+        <Card>
+          <EmptyPlaceholder
+            icon={Trash}
+            tone="neutral"
+            title={t('orders.missing.title')}
+            message={t('orders.missing.message')}
+            actionLabel={t('orders.missing.action')}
+            onAction={() => navigate('/deleted')}
+          />
+        </Card>
+      )}
+    </>
+  );
+};
+
+/** The editor is mounted here, so that it keeps its input when another device deletes the order. */
+const Order = ({orderId}) => {
+  const {row, isDownloading} = useOrder(orderId);
+  const [editor, setEditor] = useState(null);
+  const openEditor = (Modal, props) =>
+    setEditor(<Modal {...props} onClose={() => setEditor(null)} />);
+  return (
+    <>
+      {row ? (
+        <OrderContent row={row} onOpenEditor={openEditor} />
+      ) : (
+        <MissingOrder isDownloading={isDownloading} />
+      )}
+      {editor}
+    </>
+  );
+};
 
 const OrderPage = () => {
-  const {t} = useTranslation();
-  return <PageHeader title={t('web.navigation.orders')} />;
+  const {orderId} = useParams();
+  return <Order key={orderId} orderId={orderId} />;
 };
 
 export default OrderPage;

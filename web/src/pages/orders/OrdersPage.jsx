@@ -1,9 +1,58 @@
+import {Button, Group} from '@mantine/core';
+import {useOrderList} from '@smetka/core/hooks/orders/useOrderList';
+import {Plus} from 'lucide-react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import ChipGroup from '../../components/ChipGroup';
 import PageHeader from '../../components/PageHeader';
+import OrderFilterBar from './OrderFilterBar';
+import OrderModal from './OrderModal';
+import OrdersPlaceholder from './OrdersPlaceholder';
+import OrdersTable from './OrdersTable';
+import {useOrderFilters} from './useOrderFilters';
 
 const OrdersPage = () => {
   const {t} = useTranslation();
-  return <PageHeader title={t('web.navigation.orders')} />;
+  const [isCreating, setIsCreating] = useState(false);
+  const {filters, changeFilters, sort, changeSort} = useOrderFilters();
+  const list = useOrderList(filters, {onCreate: () => setIsCreating(true)});
+  return (
+    <>
+      <PageHeader
+        title={t('common.tabs.orders')}
+        subtitle={list.usageText}
+        actions={
+          <Button
+            color="accent"
+            leftSection={<Plus size={18} />}
+            onClick={list.createOrder}>
+            {t('orders.form.newTitle')}
+          </Button>
+        }
+      />
+      <Group gap="0.75rem 1.5rem">
+        <ChipGroup
+          label={t('orders.list.tabs')}
+          options={list.tabOptions}
+          value={filters.tab}
+          onChange={tab => changeFilters({tab})}
+        />
+        <OrderFilterBar filters={filters} onChange={changeFilters} />
+      </Group>
+      {list.emptyState && (
+        <Card>
+          <OrdersPlaceholder list={list} onChangeFilters={changeFilters} />
+        </Card>
+      )}
+      {list.rows.length > 0 && (
+        <Card isFlush>
+          <OrdersTable rows={list.rows} sort={sort} onSortChange={changeSort} />
+        </Card>
+      )}
+      {isCreating && <OrderModal onClose={() => setIsCreating(false)} />}
+    </>
+  );
 };
 
 export default OrdersPage;

@@ -1,3 +1,61 @@
-const ReceiptModal = () => null;
+import {Button, Group} from '@mantine/core';
+import {useReceiptForm} from '@smetka/core/hooks/orders/useReceiptForm';
+import {useTranslation} from 'react-i18next';
+import ChipGroup from '../../components/ChipGroup';
+import FormModal from '../../components/FormModal';
+import AmountField from '../../components/fields/AmountField';
+import DateField from '../../components/fields/DateField';
+import TextField from '../../components/fields/TextField';
+import SummaryLine from './SummaryLine';
+
+const ReceiptModal = ({orderId, receiptId, isRefund, onClose}) => {
+  const {t} = useTranslation();
+  const editor = useReceiptForm({orderId, receiptId, isRefund, onClose});
+  const {control} = editor.form;
+  return (
+    <FormModal
+      form={editor.form}
+      title={editor.title}
+      onClose={onClose}
+      onDelete={editor.deleteReceipt}>
+      <AmountField
+        control={control}
+        name="amount_kopecks"
+        label={t('orders.receipts.amount')}
+      />
+      {editor.shortcuts.length > 0 && (
+        <Group gap={6} mt={-6}>
+          {editor.shortcuts.map(({label, isSelected, onPress}) => (
+            <Button
+              key={label}
+              variant="light"
+              color={isSelected ? 'warning' : 'neutral'}
+              size="xs"
+              radius="xl"
+              onClick={onPress}>
+              {label}
+            </Button>
+          ))}
+        </Group>
+      )}
+      {!editor.isRefund && (
+        <ChipGroup
+          label={t('orders.receipts.kind')}
+          options={editor.kindOptions}
+          value={editor.kind}
+          onChange={editor.chooseKind}
+        />
+      )}
+      <DateField control={control} name="date" label={t('orders.form.date')} />
+      <TextField
+        control={control}
+        name="note"
+        label={t('orders.receipts.note')}
+        placeholder={t('orders.receipts.notePlaceholder')}
+      />
+      {editor.outcome && <SummaryLine {...editor.outcome} />}
+    </FormModal>
+  );
+};
 
 export default ReceiptModal;

@@ -4,39 +4,42 @@ import {useTranslation} from 'react-i18next';
 import {getOrderTotals} from '../../redux/selectors/orderTotals.js';
 import {useFormat} from '../useFormat.js';
 
-/** Returns the one date that matters most for `order` today. */
-function describeTiming(order, debt, t, {today, formatDate}) {
+/** Returns the one `date` that matters most for the order today, or null, with the key of its text. */
+export function getKeyDate(group, today) {
+  const {order} = group;
+  const debt = getOrderDebt(order, getOrderTotals(group).owedKopecks, today);
   if (debt?.overdueDayCount > 0) {
     return {
-      text: t('orders.summary.paymentOverdue', {count: debt.overdueDayCount}),
+      date: debt.dueDate,
+      textKey: 'orders.summary.paymentOverdue',
       isOverdue: true,
     };
   }
   if (isActiveOrder(order) && order.deadline) {
     const isOverdue = order.deadline < today;
-    const date = formatDate(order.deadline);
     return {
-      text: t(
-        isOverdue ? 'orders.summary.deadlinePassed' : 'orders.summary.deadline',
-        {date},
-      ),
+      date: order.deadline,
+      textKey: isOverdue
+        ? 'orders.summary.deadlinePassed'
+        : 'orders.summary.deadline',
       isOverdue,
     };
   }
   if (debt && order.payment_due) {
-    return {
-      text: t('orders.summary.paymentDue', {
-        date: formatDate(order.payment_due),
-      }),
-    };
+    return {date: order.payment_due, textKey: 'orders.summary.paymentDue'};
   }
-  if (order.deadline) {
-    return {text: formatDate(order.deadline)};
-  }
+  return order.deadline
+    ? {date: order.deadline, textKey: 'orders.summary.deadline'}
+    : {date: order.start_date, textKey: 'orders.summary.startDate'};
+}
+
+function describeTiming(group, debt, t, {today, formatDate}) {
+  const {date, textKey, isOverdue} = getKeyDate(group, today);
   return {
     text:
-      order.start_date &&
-      t('orders.summary.startDate', {date: formatDate(order.start_date)}),
+      date &&
+      t(textKey, {date: formatDate(date), count: debt?.overdueDayCount}),
+    isOverdue,
   };
 }
 
@@ -73,7 +76,7 @@ export function useOrderSummary(group) {
     numberText:
       order.order_number &&
       t('orders.summary.number', {number: order.order_number}),
-    timing: describeTiming(order, debt, t, format),
+    timing: describeTiming(group, debt, t, format),
     balance: describeBalance(order, totals, debt, t, format),
     progressText:
       totals.totalKopecks === 0

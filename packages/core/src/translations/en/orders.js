@@ -16,6 +16,8 @@ export default {
     remove: 'Remove filter “{{label}}”',
     show_one: 'Show {{count}} order',
     show_other: 'Show {{count}} orders',
+    subset: 'Which orders to show',
+    allOrders: 'All orders',
   },
   empty: {
     noOrders: 'No orders yet',

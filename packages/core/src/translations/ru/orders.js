@@ -20,6 +20,8 @@ export default {
     show_few: 'Показать {{count}} заказа',
     show_many: 'Показать {{count}} заказов',
     show_other: 'Показать {{count}} заказа',
+    subset: 'Какие заказы показывать',
+    allOrders: 'Все заказы',
   },
   empty: {
     noOrders: 'Заказов пока нет',

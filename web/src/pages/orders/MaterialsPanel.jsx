@@ -1,0 +1,109 @@
+import {ActionIcon, Button, Group, Text} from '@mantine/core';
+import {
+  listDatedRecords,
+  useMaterialRow,
+} from '@smetka/core/hooks/orders/useOrderRecords';
+import {Check, Package, Plus, ShoppingCart} from 'lucide-react';
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import ListRow from '../../components/ListRow';
+import SyncStatusLabel from '../../components/SyncStatusLabel';
+import MaterialModal from './MaterialModal';
+
+const MaterialRow = memo(({material, onEdit}) => {
+  const {t} = useTranslation();
+  const {subtitle, costText, billedText, markPurchased} =
+    useMaterialRow(material);
+  const isPlanned = !material.is_purchased;
+  const markLabel = t('orders.materials.markPurchased', {name: material.name});
+  return (
+    <ListRow
+      icon={isPlanned ? ShoppingCart : Package}
+      tone={isPlanned ? 'warning' : 'neutral'}
+      title={
+        <Group justify="space-between" gap="0 0.75rem">
+          {material.name}
+          <Text span inherit c={isPlanned ? 'dimmed' : undefined}>
+            {costText}
+          </Text>
+        </Group>
+      }
+      subtitle={
+        <Group justify="space-between" gap="0 0.75rem">
+          {subtitle}
+          {billedText && (
+            <Text span inherit c="info">
+              {t('orders.materials.billedTotal')} {billedText}
+            </Text>
+          )}
+        </Group>
+      }
+      actions={
+        isPlanned && (
+          <ActionIcon
+            variant="default"
+            aria-label={markLabel}
+            title={markLabel}
+            onClick={markPurchased}>
+            <Check size={18} />
+          </ActionIcon>
+        )
+      }
+      onClick={() => onEdit({materialId: material.id})}>
+      {isPlanned && (
+        <Text size="sm" c="warning">
+          {t('orders.materials.planned')}
+        </Text>
+      )}
+      <SyncStatusLabel record={material} />
+    </ListRow>
+  );
+});
+
+const MaterialsPanel = ({group}) => {
+  const {t} = useTranslation();
+  const [editorProps, setEditorProps] = useState(null);
+  const materials = listDatedRecords(group, 'materials');
+  const addMaterial = () => setEditorProps({});
+  return (
+    <Card isFlush>
+      {materials.map(material => (
+        <MaterialRow
+          key={material.id}
+          material={material}
+          onEdit={setEditorProps}
+        />
+      ))}
+      {materials.length === 0 ? (
+        <EmptyPlaceholder
+          icon={Package}
+          title={t('orders.materials.emptyTitle')}
+          message={t('orders.materials.emptyMessage')}
+          actionLabel={t('orders.materials.add')}
+          actionIcon={Plus}
+          onAction={addMaterial}
+        />
+      ) : (
+        <Button
+          variant="default"
+          mx="md"
+          my="xs"
+          leftSection={<Plus size={18} />}
+          onClick={addMaterial}>
+          {t('orders.materials.add')}
+        </Button>
+      )}
+      {editorProps && (
+        <MaterialModal
+          orderId={group.order.id}
+          {...editorProps}
+          onClose={() => setEditorProps(null)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default MaterialsPanel;

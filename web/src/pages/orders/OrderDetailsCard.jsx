@@ -1,0 +1,105 @@
+import {ActionIcon, Button, Center, Group, Stack, Text} from '@mantine/core';
+import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
+import {useOrderMoney} from '@smetka/core/hooks/orders/useOrderMoney';
+import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
+import {formatContact} from '@smetka/domain/contacts';
+import {
+  Calendar,
+  ChevronRight,
+  MapPin,
+  Navigation,
+  Pencil,
+  Phone,
+  StickyNote,
+  Tag,
+  Wallet,
+} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import Avatar from '../../components/Avatar';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import classes from './orders.module.css';
+
+const DetailLine = ({icon: Icon, text, color = 'dimmed'}) =>
+  text && (
+    <Group gap={8} wrap="nowrap" align="flex-start" c={color}>
+      <Center flex="none" mt={2}>
+        <Icon size={15} />
+      </Center>
+      <Text size="sm" miw={0} className={classes.notes}>
+        {text}
+      </Text>
+    </Group>
+  );
+
+const DetailButton = ({icon: Icon, label, onClick}) => (
+  <ActionIcon
+    variant="default"
+    size="input-sm"
+    aria-label={label}
+    title={label}
+    onClick={onClick}>
+    <Icon size={16} />
+  </ActionIcon>
+);
+
+const OrderDetailsCard = ({row, onEdit}) => {
+  const {t} = useTranslation();
+  const {callPhone, openDirections} = useLinkActions();
+  const {clientName, scheduleText} = useOrderDetails(row);
+  const {dueText, isOverdue, isProfitHidden} = useOrderMoney(row.group);
+  const {client} = row;
+  const {order} = row.group;
+  return (
+    <Card pt={6}>
+      <ListRow
+        leading={<Avatar name={clientName} />}
+        title={clientName}
+        subtitle={client?.phone && formatContact(client.phone)}
+        to={client && `/clients/${client.id}`}
+        trailing={client && <ChevronRight size={18} />}
+      />
+      <Stack gap={10} mt={4}>
+        <DetailLine icon={MapPin} text={order.address} />
+        <DetailLine icon={Calendar} text={scheduleText} />
+        <DetailLine
+          icon={Wallet}
+          text={dueText}
+          color={isOverdue ? 'danger' : 'dimmed'}
+        />
+        {!isProfitHidden && (
+          <>
+            <DetailLine icon={Tag} text={order.tags.join(', ')} />
+            <DetailLine icon={StickyNote} text={order.notes} />
+          </>
+        )}
+        <Group gap={8} mt={4}>
+          <Button
+            variant="default"
+            size="sm"
+            flex={1}
+            leftSection={<Pencil size={16} />}
+            onClick={onEdit}>
+            {t('orders.form.editTitle')}
+          </Button>
+          {client?.phone && (
+            <DetailButton
+              icon={Phone}
+              label={t('common.call')}
+              onClick={() => callPhone(client.phone)}
+            />
+          )}
+          {order.address && (
+            <DetailButton
+              icon={Navigation}
+              label={t('common.directions')}
+              onClick={() => openDirections(order.address)}
+            />
+          )}
+        </Group>
+      </Stack>
+    </Card>
+  );
+};
+
+export default OrderDetailsCard;

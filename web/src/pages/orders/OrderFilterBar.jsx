@@ -1,0 +1,68 @@
+import {Select} from '@mantine/core';
+import {getStatusOptions} from '@smetka/core/hooks/orders/useOrderList';
+import {selectOrderTags} from '@smetka/core/redux/selectors/orderSelectors';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import SearchField from '../../components/SearchField';
+import classes from './orders.module.css';
+
+const FilterSelect = ({label, ...selectProps}) => (
+  <Select
+    aria-label={label}
+    placeholder={label}
+    clearable
+    checkIconPosition="right"
+    {...selectProps}
+  />
+);
+
+const OrderFilterBar = ({filters, onChange}) => {
+  const {t} = useTranslation();
+  const orderTags = useSelector(selectOrderTags);
+  // The URL changes asynchronously, and an input that followed it would lose its caret position.
+  const [typedQuery, setTypedQuery] = useState(null);
+  const tags = [...new Set([...orderTags, filters.tag])].filter(Boolean);
+
+  const handleQueryChange = query => {
+    setTypedQuery(query);
+    onChange({query});
+  };
+
+  return (
+    <div className={classes.filters}>
+      <SearchField
+        label={t('orders.list.search')}
+        value={typedQuery ?? filters.query}
+        onChange={handleQueryChange}
+        onBlur={() => setTypedQuery(null)}
+      />
+      <FilterSelect
+        label={t('orders.form.status')}
+        data={getStatusOptions(t)}
+        value={filters.status}
+        onChange={status => onChange({status})}
+      />
+      {tags.length > 0 && (
+        <FilterSelect
+          label={t('orders.filters.tag')}
+          data={tags}
+          value={filters.tag}
+          onChange={tag => onChange({tag})}
+        />
+      )}
+      <FilterSelect
+        label={t('orders.filters.subset')}
+        placeholder={t('orders.filters.allOrders')}
+        data={[
+          {value: 'unpaid', label: t('orders.filters.unpaid')},
+          {value: 'active', label: t('orders.filters.unfinished')},
+        ]}
+        value={filters.filter}
+        onChange={filter => onChange({filter})}
+      />
+    </div>
+  );
+};
+
+export default OrderFilterBar;

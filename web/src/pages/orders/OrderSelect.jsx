@@ -1,0 +1,58 @@
+import {Select, Text} from '@mantine/core';
+import {useOrderPicker} from '@smetka/core/hooks/orders/useOrderPicker';
+import {getOrderSearchText} from '@smetka/core/redux/selectors/orderSelectors';
+import {createSearchPredicate} from '@smetka/domain/text';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+
+const MAX_OPTION_COUNT = 50;
+
+function filterOptions({options, search}) {
+  const isMatch = createSearchPredicate(search);
+  return options
+    .filter(({row}) => isMatch(getOrderSearchText(row)))
+    .slice(0, MAX_OPTION_COUNT);
+}
+
+/** A searchable choice of one order, with active orders first. `value` is its id. */
+const OrderSelect = selectProps => {
+  const {t} = useTranslation();
+  const rows = useOrderPicker();
+  const options = useMemo(
+    () => rows.map(row => ({value: row.id, label: row.group.order.title, row})),
+    [rows],
+  );
+
+  const renderOption = ({
+    option: {
+      row: {
+        group: {order},
+        client,
+      },
+    },
+  }) => (
+    <div>
+      <Text>{order.title}</Text>
+      <Text size="sm" opacity={0.8}>
+        {[t(`common.orderStatus.${order.status}`), client?.name, order.address]
+          .filter(Boolean)
+          .join(' · ')}
+      </Text>
+    </div>
+  );
+
+  return (
+    <Select
+      searchable
+      allowDeselect={false}
+      placeholder={t('orders.picker.title')}
+      nothingFoundMessage={t('common.noResults.title')}
+      data={options}
+      filter={filterOptions}
+      renderOption={renderOption}
+      {...selectProps}
+    />
+  );
+};
+
+export default OrderSelect;

@@ -1,0 +1,55 @@
+.filters {
+  display: flex;
+  flex: 1 1 46rem;
+  flex-wrap: wrap;
+  gap: 0.5rem;
+}
+
+.filters > * {
+  flex: 1 1 8.5rem;
+  min-width: 0;
+}
+
+.filters > :first-child {
+  flex: 2 1 16rem;
+}
+
+.table {
+  container-type: inline-size;
+}
+
+.titleLink {
+  color: inherit;
+  font: var(--font-body-strong);
+}
+
+/* The width from which OrdersTable gives the status and the balance their own columns. */
+@container (width >= 560px) {
+  .narrowDetails {
+    display: none;
+  }
+}
+
+.columns {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr);
+  align-items: start;
+  gap: 1rem;
+}
+
+.side {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(17rem, 100%), 1fr));
+  align-items: start;
+  gap: 1rem;
+}
+
+@media (width >= 80em) {
+  .columns {
+    grid-template-columns: minmax(0, 1fr) 20rem;
+  }
+}
+
+.notes {
+  white-space: pre-wrap;
+}

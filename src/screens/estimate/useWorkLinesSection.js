@@ -1,9 +1,130 @@
-const useWorkLinesSection = () => ({
-  key: 'workLines',
-  label: 'WorkLines',
-  count: 0,
-  rows: [],
-  renderRow: () => null,
-});
+// The work lines of the order card. The route parameter `variant` is the variant on screen.
+import {useNavigation, useRoute} from '@react-navigation/native';
+import {useEstimate} from '@smetka/core/hooks/estimate/useEstimate';
+import Check from 'lucide-react-native/icons/check';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Plus from 'lucide-react-native/icons/plus';
+import {useCallback, useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {EmptyPlaceholder} from '~components/Common';
+import AgreementNotice from './AgreementNotice';
+import SectionRow from './SectionRow';
+import TotalsCard from './TotalsCard';
+import VariantTiles from './VariantTiles';
+import WorkLineRow from './WorkLineRow';
+
+const ROUTES_BY_EDITOR_TYPE = {
+  addLines: 'WorkLinePicker',
+  agreement: 'EstimateAgreement',
+  discount: 'EstimateDiscount',
+  line: 'WorkLineEdit',
+  name: 'EstimateName',
+};
+
+const buildRow = type => ({key: type, type});
+
+const useWorkLinesSection = (group, {isOpen}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const [isReordering, setIsReordering] = useState(false);
+  const orderId = group.order.id;
+  const handleOpenEditor = useCallback(
+    ({type, ...params}) =>
+      navigation.navigate(ROUTES_BY_EDITOR_TYPE[type], {orderId, ...params}),
+    [navigation, orderId],
+  );
+  const handleView = useCallback(
+    variant => navigation.setParams({variant}),
+    [navigation],
+  );
+  const handleReorder = useCallback(() => setIsReordering(true), []);
+  const {rows, lineCount, variants, totals, actions, menus} = useEstimate(
+    group,
+    {
+      isOpen,
+      viewedVariant: useRoute().params.variant,
+      onOpenEditor: handleOpenEditor,
+    },
+  );
+  const hasVariants = variants.length > 1;
+  const isAgreed = Boolean(group.order.agreed_estimate);
+  const sectionRows = useMemo(
+    () =>
+      [
+        hasVariants && buildRow('variants'),
+        isAgreed && buildRow('agreement'),
+        ...rows,
+        buildRow(rows.length > 0 ? 'totals' : 'empty'),
+      ].filter(Boolean),
+    [hasVariants, isAgreed, rows],
+  );
+
+  const rowProps = {isReordering, actions, menus};
+  const renderersByType = {
+    variants: () => (
+      <VariantTiles
+        variants={variants}
+        actions={actions}
+        menus={menus}
+        onView={handleView}
+      />
+    ),
+    agreement: () => <AgreementNotice group={group} actions={actions} />,
+    section: row => (
+      <SectionRow
+        section={row.section}
+        subtotalKopecks={row.subtotalKopecks}
+        {...rowProps}
+      />
+    ),
+    line: row => (
+      <WorkLineRow
+        line={row.line}
+        isFirst={row.isFirst}
+        isLast={row.isLast}
+        {...rowProps}
+      />
+    ),
+    totals: () => (
+      <TotalsCard
+        order={group.order}
+        totals={totals}
+        actions={actions}
+        onReorder={handleReorder}
+      />
+    ),
+    empty: () => (
+      <EmptyPlaceholder
+        icon={ClipboardList}
+        title={t('estimate.empty.title')}
+        message={t('estimate.empty.message')}
+        action={{
+          label: t('estimate.addLines'),
+          variant: 'secondary',
+          onPress: () => actions.openAddLines(),
+        }}
+      />
+    ),
+  };
+
+  return {
+    key: 'workLines',
+    label: t('estimate.workLines'),
+    count: lineCount,
+    rows: sectionRows,
+    renderRow: row => renderersByType[row.type](row),
+    action: isReordering
+      ? {
+          label: t('common.done'),
+          icon: Check,
+          onPress: () => setIsReordering(false),
+        }
+      : {
+          label: t('estimate.line.title'),
+          icon: Plus,
+          onPress: () => actions.openAddLines(),
+        },
+  };
+};
 
 export default useWorkLinesSection;

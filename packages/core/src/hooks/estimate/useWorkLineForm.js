@@ -1,0 +1,151 @@
+import {getVariantName} from '@smetka/domain/estimate';
+import {
+  appendLines,
+  getLastSection,
+  getSectionNames,
+} from '@smetka/domain/estimateLayout';
+import {findFreeVariant} from '@smetka/domain/estimateVariants';
+import {calculateLineKopecks} from '@smetka/domain/money';
+import {useMemo} from 'react';
+import {useSelector} from 'react-redux';
+import {createUpdate} from '../../changes.js';
+import {buildPriceItemChange} from '../../estimateChanges.js';
+import {workLineSchema} from '../../forms/estimateSchemas.js';
+import {amountSchema, quantitySchema} from '../../forms/fieldSchemas.js';
+import {
+  getListedLines,
+  getListedVariants,
+} from '../../redux/selectors/estimateSelectors.js';
+import {selectIsPro} from '../../redux/selectors/planSelectors.js';
+import {
+  selectListedPriceItems,
+  selectRecord,
+} from '../../redux/selectors/recordSelectors.js';
+import {useFormat} from '../useFormat.js';
+import {useRecordForm} from '../useRecordForm.js';
+import {useEstimateActions} from './useEstimateActions.js';
+import {useEstimateGroup} from './useEstimateGroup.js';
+import {useUnitSuggestions} from './useUnitSuggestions.js';
+
+const addFields = (change, fields) => ({
+  ...change,
+  fields: {...change.fields, ...fields},
+});
+
+/** Puts the line of `change` last in `section`. Returns that change and those of any renumbered lines. */
+function placeLine(change, group, {variant, section}) {
+  const {id} = change.record;
+  const otherLines = getListedLines(group, variant).filter(
+    line => line.id !== id,
+  );
+  const nextLines = appendLines(otherLines, [{id, section}]);
+  return [
+    addFields(change, {sort: nextLines.find(line => line.id === id).sort}),
+    ...nextLines
+      .filter(line => line.id !== id)
+      .flatMap((line, index) =>
+        line === otherLines[index]
+          ? []
+          : createUpdate('work_lines', otherLines[index], {sort: line.sort}),
+      ),
+  ];
+}
+
+/** Pro can start a second variant from the editor. Further ones are added beside the existing variants. */
+function listVariantChoices(group, isPro) {
+  const variants = getListedVariants(group);
+  const freeVariant = isPro && variants.length === 1 && findFreeVariant(group);
+  return freeVariant ? [...variants, freeVariant] : variants;
+}
+
+/**
+ * The editor of the line `workLineId`, or of a new line that starts with `variant`, `section` and `name`.
+ * `onDone` runs after a save or a deletion.
+ */
+export function useWorkLineForm({
+  orderId,
+  workLineId,
+  variant,
+  section,
+  name = '',
+  onDone,
+}) {
+  const {formatAmountInput, formatDecimal, language} = useFormat();
+  const group = useEstimateGroup(orderId);
+  const isPro = useSelector(selectIsPro);
+  const priceItems = useSelector(selectListedPriceItems);
+  const line = useSelector(state =>
+    selectRecord(state, 'work_lines', {id: workLineId, order_id: orderId}),
+  );
+  const lineVariant = line?.variant ?? variant ?? group.order.selected_variant;
+  const lines = useMemo(
+    () => getListedLines(group, lineVariant),
+    [group, lineVariant],
+  );
+  const actions = useEstimateActions(orderId, lineVariant);
+
+  function extendChanges(change, fields) {
+    const itemChanges = fields.shouldSaveToPriceList
+      ? [buildPriceItemChange(priceItems, fields)]
+      : [];
+    const lineChange = fields.shouldSaveToPriceList
+      ? addFields(change, {price_item_id: itemChanges[0].record.id})
+      : change;
+    const isMoved = 'section' in change.fields || 'variant' in change.fields;
+    return [
+      ...itemChanges,
+      ...(isMoved ? placeLine(lineChange, group, fields) : [lineChange]),
+    ];
+  }
+
+  const form = useRecordForm({
+    table: 'work_lines',
+    record: line,
+    newFields: {order_id: orderId},
+    schema: workLineSchema,
+    getFormValues: record => ({
+      name: record?.name ?? name,
+      unit: record?.unit ?? '',
+      qty: formatDecimal(record?.qty ?? 1),
+      price_kopecks: formatAmountInput(record?.price_kopecks),
+      section: record?.section ?? section ?? getLastSection(lines),
+      variant: lineVariant,
+      shouldSaveToPriceList: false,
+    }),
+    extendChanges,
+    onSaved: () => onDone(),
+  });
+  const [qtyText, priceText] = form.watch(['qty', 'price_kopecks']);
+
+  async function deleteLine() {
+    if (await actions.deleteLine(line)) {
+      onDone();
+    }
+  }
+
+  function applyRoomResult({qty, unit}) {
+    const options = {shouldDirty: true, shouldValidate: true};
+    form.setValue('qty', formatDecimal(qty), options);
+    if (form.getValues('unit').trim() === '') {
+      form.setValue('unit', unit, options);
+    }
+  }
+
+  return {
+    form,
+    line,
+    amountKopecks: calculateLineKopecks(
+      quantitySchema.safeParse(qtyText).data ?? 0,
+      amountSchema.safeParse(priceText).data ?? 0,
+    ),
+    unitSuggestions: useUnitSuggestions(),
+    sectionSuggestions: getSectionNames(lines).filter(Boolean),
+    variantOptions: listVariantChoices(group, isPro).map(value => ({
+      value,
+      label: getVariantName(group.order, value, language),
+    })),
+    canSaveToPriceList: !line?.price_item_id,
+    applyRoomResult,
+    deleteLine: line && deleteLine,
+  };
+}

@@ -1,0 +1,93 @@
+import {useRoomCalculator} from '@smetka/core/hooks/estimate/useRoomCalculator';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import {Fragment} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  AppText,
+  Divider,
+  IconButton,
+  ListRow,
+  TextButton,
+} from '~components/Common';
+import {FieldError, LabeledInput} from '~components/Form';
+import {OverlaySheet} from '~components/Layout';
+
+/** The columns are too narrow for an error, so the first error goes under the row. */
+const DimensionRow = ({fields, children}) => (
+  <View style={styles.block}>
+    <View style={styles.row}>
+      {fields.map(({name, label, value, onChange}, index) => (
+        <LabeledInput
+          key={name}
+          label={label}
+          value={value}
+          onChangeText={onChange}
+          inputMode="decimal"
+          selectTextOnFocus
+          autoFocus={index === 0 && value === ''}
+          style={styles.field}
+        />
+      ))}
+      {children}
+    </View>
+    <FieldError text={fields.find(field => field.errorText)?.errorText} />
+  </View>
+);
+
+/** `onSelect` receives the chosen `{qty, unit}`. */
+const RoomCalculatorSheet = ({orderId, onSelect, onClose}) => {
+  const {t} = useTranslation();
+  const calculator = useRoomCalculator(orderId);
+  return (
+    <OverlaySheet title={t('estimate.room.title')} onClose={onClose}>
+      <DimensionRow fields={calculator.fields} />
+      {calculator.openings.map(({id, fields, removeOpening}) => (
+        <DimensionRow key={id} fields={fields}>
+          <IconButton
+            icon={X}
+            label={t('estimate.room.removeOpening')}
+            onPress={removeOpening}
+            style={styles.removeButton}
+          />
+        </DimensionRow>
+      ))}
+      <FieldError text={calculator.openingsErrorText} />
+      <TextButton
+        icon={Plus}
+        label={t('estimate.room.addOpening')}
+        onPress={calculator.addOpening}
+        style={styles.addButton}
+      />
+      <View>
+        <AppText variant="caption" color="secondaryText">
+          {t('estimate.room.hint')}
+        </AppText>
+        {calculator.results.map((result, index) => (
+          <Fragment key={result.key}>
+            {index > 0 && <Divider />}
+            <ListRow
+              hasChevron
+              title={result.label}
+              titleColor={result.qty ? 'text' : 'secondaryText'}
+              value={result.text}
+              disabled={!result.qty}
+              onPress={() => onSelect(result)}
+            />
+          </Fragment>
+        ))}
+      </View>
+    </OverlaySheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  block: {gap: 6},
+  row: {flexDirection: 'row', alignItems: 'flex-end', gap: 10},
+  field: {flex: 1},
+  removeButton: {marginBottom: 4},
+  addButton: {alignSelf: 'flex-start', marginVertical: -8},
+});
+
+export default RoomCalculatorSheet;

@@ -1,0 +1,140 @@
+import {useWorkLineForm} from '@smetka/core/hooks/estimate/useWorkLineForm';
+import {useFormat} from '@smetka/core/hooks/useFormat';
+import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import Ruler from 'lucide-react-native/icons/ruler';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard, StyleSheet, View} from 'react-native';
+import {SyncStatusLabel, TextButton} from '~components/Common';
+import {
+  AmountField,
+  CheckboxField,
+  ChoiceField,
+  DecimalField,
+  FieldRow,
+  FormSheet,
+  TextField,
+} from '~components/Form';
+import SuggestionChips from '~components/Form/SuggestionChips';
+import AmountRow from './AmountRow';
+import RoomCalculatorSheet from './RoomCalculatorSheet';
+
+const WorkLineEditSheet = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {formatAmount} = useFormat();
+  const editor = useWorkLineForm({
+    ...route.params,
+    onDone: () => navigation.goBack(),
+  });
+  const {form, line, sectionSuggestions, variantOptions} = editor;
+  const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
+  const [isSectionRequested, setIsSectionRequested] = useState(false);
+  const hasSectionField =
+    isSectionRequested ||
+    sectionSuggestions.length > 0 ||
+    Boolean(route.params.section);
+
+  const handleOpenCalculator = () => {
+    Keyboard.dismiss();
+    setIsCalculatorOpen(true);
+  };
+  const handleRoomResult = result => {
+    editor.applyRoomResult(result);
+    setIsCalculatorOpen(false);
+  };
+
+  return (
+    <>
+      <FormSheet
+        form={form}
+        title={form.isNew ? t('estimate.line.new') : t('estimate.line.title')}
+        summary={
+          <AmountRow
+            label={t('estimate.line.amount')}
+            value={formatAmount(editor.amountKopecks)}
+          />
+        }
+        onDelete={editor.deleteLine}>
+        {line?.failed_entry && <SyncStatusLabel record={line} />}
+        <TextField
+          name="name"
+          nextName="unit"
+          label={t('estimate.line.name')}
+          autoFocus={form.isNew}
+        />
+        <TextField
+          name="unit"
+          nextName="qty"
+          label={t('estimate.line.unit')}
+          autoCapitalize="none"
+        />
+        <SuggestionChips name="unit" suggestions={editor.unitSuggestions} />
+        <FieldRow>
+          <DecimalField
+            name="qty"
+            nextName="price_kopecks"
+            label={t('estimate.line.quantity')}
+          />
+          <AmountField name="price_kopecks" label={t('estimate.line.price')} />
+        </FieldRow>
+        <View style={styles.links}>
+          <TextButton
+            icon={Ruler}
+            label={t('estimate.room.open')}
+            onPress={handleOpenCalculator}
+          />
+          {!hasSectionField && (
+            <TextButton
+              icon={FolderPlus}
+              label={t('estimate.section.label')}
+              onPress={() => setIsSectionRequested(true)}
+            />
+          )}
+        </View>
+        {hasSectionField && (
+          <TextField
+            name="section"
+            label={t('estimate.section.label')}
+            placeholder={t('estimate.section.placeholder')}
+            autoFocus={isSectionRequested}
+          />
+        )}
+        {sectionSuggestions.length > 0 && (
+          <SuggestionChips name="section" suggestions={sectionSuggestions} />
+        )}
+        {variantOptions.length > 1 && (
+          <ChoiceField
+            name="variant"
+            label={t('estimate.variant.label')}
+            options={variantOptions}
+          />
+        )}
+        {editor.canSaveToPriceList && (
+          <CheckboxField
+            name="shouldSaveToPriceList"
+            label={t('estimate.line.saveToPriceList')}
+          />
+        )}
+      </FormSheet>
+      {isCalculatorOpen && (
+        <RoomCalculatorSheet
+          orderId={route.params.orderId}
+          onSelect={handleRoomResult}
+          onClose={() => setIsCalculatorOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: 16,
+    marginVertical: -8,
+  },
+});
+
+export default WorkLineEditSheet;

@@ -1,0 +1,39 @@
+import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
+import {getWorkLineKopecks} from '@smetka/domain/totals';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {CardSegment, ListRow, SyncStatusLabel} from '~components/Common';
+import MoveButtons from './MoveButtons';
+import useShowMenu from './useShowMenu';
+
+const WorkLineRow = ({line, isFirst, isLast, isReordering, actions, menus}) => {
+  const {t} = useTranslation();
+  const {formatAmount, formatCalculation} = useLineFormat();
+  const showMenu = useShowMenu();
+  const handleMenu = () => showMenu(line.name, menus.getLineItems(line));
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        testID="work-line"
+        title={line.name}
+        subtitle={formatCalculation(line)}
+        value={isReordering ? null : formatAmount(getWorkLineKopecks(line))}
+        control={
+          isReordering && (
+            <MoveButtons
+              name={line.name}
+              onMove={offset => actions.moveLine(line.id, offset)}
+            />
+          )
+        }
+        accessibilityActions={[{name: 'openMenu', label: t('common.more')}]}
+        onAccessibilityAction={handleMenu}
+        onLongPress={handleMenu}
+        onPress={() => actions.openEditor('line', {workLineId: line.id})}>
+        <SyncStatusLabel record={line} />
+      </ListRow>
+    </CardSegment>
+  );
+};
+
+export default memo(WorkLineRow);

@@ -1,0 +1,34 @@
+import {useFeedback} from '@smetka/core/hooks/useFeedback';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+
+const ICONS_BY_VALUE = {
+  add: Plus,
+  copy: Copy,
+  delete: Trash,
+  edit: Pencil,
+  moveDown: ArrowDown,
+  moveUp: ArrowUp,
+  saveToPriceList: BookmarkPlus,
+  select: CircleCheck,
+};
+
+/** Returns `showMenu(title, items)`, which runs the chosen one of `items` from useEstimateMenus. */
+const useShowMenu = () => {
+  const {chooseOption} = useFeedback();
+  return async (title, items) => {
+    const value = await chooseOption({
+      title,
+      options: items.map(item => ({icon: ICONS_BY_VALUE[item.value], ...item})),
+    });
+    items.find(item => item.value === value)?.onPress();
+  };
+};
+
+export default useShowMenu;

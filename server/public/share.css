@@ -104,8 +104,17 @@ summary::-webkit-details-marker {
   position: absolute;
 }
 
+.section-title .row-text {
+  display: block;
+  max-width: 100%;
+  overflow-wrap: break-word;
+}
 .section-title {
   cursor: pointer;
+  flex-wrap: wrap;
+  justify-content: end;
+  padding-block: 4px;
+  row-gap: 0;
   font-weight: 600;
   min-height: 44px;
 }

@@ -8,17 +8,23 @@ import {loadDocumentImages} from './documentImages.js';
 /** Part of every ETag. Increment it when a change in pdf/ alters the output for the same model. */
 const LAYOUT_VERSION = 1;
 
-const MAX_CACHE_BYTES = 16 * 1024 * 1024;
+const MAX_CACHE_BYTES = 8 * 1024 * 1024;
 const MAX_QUEUED_DOCUMENT_COUNT = 100;
 
-const POOL_OPTIONS = {
-  filename: new URL('./pdf/worker.js', import.meta.url).href,
-  minThreads: 0,
-  // The second thread serves short documents while the first renders a long one.
-  maxThreads: 2,
-  idleTimeout: 10 * 60_000,
-  resourceLimits: {maxYoungGenerationSizeMb: 24, maxOldGenerationSizeMb: 256},
-};
+// The JSON length of a model with about 300 lines.
+const LONG_MODEL_LENGTH = 40_000;
+const SHORT_POOL_IDLE_TIMEOUT_MS = 10 * 60_000;
+
+// A worker takes about 90 MB, and a larger young generation does not make it faster.
+function createPool(logger, idleTimeout) {
+  return new Piscina({
+    filename: new URL('./pdf/worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout,
+    resourceLimits: {maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512},
+  }).on('error', error => logger.error({error}, 'PDF worker failed'));
+}
 
 export function getDocumentKey(model) {
   return hashContent([LAYOUT_VERSION, model]);
@@ -26,10 +32,13 @@ export function getDocumentKey(model) {
 
 /** Idle workers do not keep the process alive, so the renderer needs no shutdown. */
 export function createPdfRenderer({logger, mediaStorage}) {
-  const pool = new Piscina(POOL_OPTIONS);
-  pool.on('error', error => logger.error({error}, 'PDF worker failed'));
+  const shortPool = createPool(logger, SHORT_POOL_IDLE_TIMEOUT_MS);
+  // A long document delays no short one, and its worker exits at once to release the memory.
+  const longPool = createPool(logger, 0);
 
   async function renderInWorker(model) {
+    const pool =
+      JSON.stringify(model).length > LONG_MODEL_LENGTH ? longPool : shortPool;
     if (pool.queueSize >= MAX_QUEUED_DOCUMENT_COUNT) {
       throw new ApiError(
         429,

@@ -72,6 +72,7 @@ export function buildEstimatePage({link, ...input}) {
   return {
     ...buildPageFrame(context, link),
     variants,
+    linesTitle: context.subjectTexts.items,
     terms,
     approval,
     payment: approval && buildAdvanceBlock(context, link.approval.estimate),

@@ -3,7 +3,7 @@ import {buildDocument} from '@smetka/domain/documents/buildDocument';
 import {Router} from 'express';
 import {renderQrCode} from '../documents/qrCode.js';
 import {sendDocument} from '../documents/sendDocument.js';
-import {getAcceptedLanguage, renderPage} from '../http/pages.js';
+import {renderPage} from '../http/pages.js';
 import {buildEstimatePage} from './estimatePage.js';
 import {PAGE_TEXTS} from './pageTexts.js';
 import {buildReportPage} from './reportPage.js';
@@ -44,7 +44,8 @@ function handleUnavailable(error, request, response, next) {
     next(error);
     return;
   }
-  const language = getAcceptedLanguage(request);
+  // English is first, so a request that states no preference gets it.
+  const language = request.acceptsLanguages('en', 'ru') || 'en';
   response.vary('Accept-Language').status(404);
   response.send(
     renderPage('share/templates/unavailable', {

@@ -146,6 +146,14 @@ describe('user text', () => {
     expect(text).toContain('1 000,00 1 000,00');
   });
 
+  test('line breaks in a variant name print as spaces', async () => {
+    const order = {variant_names: {1: `Под${'\n'.repeat(100)}ключ`}};
+
+    expect(await renderText('estimate', {order}, 'variants=1,2')).toContain(
+      'Под ключ',
+    );
+  });
+
   test('details longer than a page print in full', async () => {
     const details = Array.from(
       {length: 150},

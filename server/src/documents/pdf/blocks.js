@@ -42,12 +42,11 @@ function buildGrid(stacks, columnCount, marginTop) {
 }
 
 function buildHeading({text, isPageStart}) {
-  return [
-    buildText(
-      text,
-      isPageStart ? TEXT_STYLES.title : {...TEXT_STYLES.heading, marginTop: 12},
-    ),
-  ];
+  const style = isPageStart
+    ? TEXT_STYLES.title
+    : {...TEXT_STYLES.heading, marginTop: 12};
+  // A table repeats its heading on every page, so line breaks must not make it taller than one.
+  return [buildText(text.replace(/\s+/g, ' '), style)];
 }
 
 function buildParagraph({text}) {

@@ -7,7 +7,7 @@
       content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="%THEME_COLOR%" />
-    <link rel="icon" type="image/svg+xml" href="../assets/logo-mark.svg" />
+    <link rel="icon" type="image/svg+xml" href="/favicon.svg" />
     <title>Сметка</title>
   </head>
   <body>

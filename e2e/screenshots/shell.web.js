@@ -38,7 +38,8 @@ test('shell states', async ({page, context, server, createAccount}) => {
   await expect(page.getByRole('progressbar')).toHaveCount(0);
   await waitForServiceWorker(page);
   await context.setOffline(true);
-  await page.getByRole('link', {name: 'На главную'}).click();
+  await page.goto(getWebUrl(server));
+  await expect(page.getByRole('link', {name: 'Нет связи'})).toBeVisible();
   await expect(
     page.getByRole('heading', {name: 'Сегодня', level: 1}),
   ).toBeVisible();

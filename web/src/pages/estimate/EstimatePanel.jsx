@@ -1,3 +1,74 @@
-const EstimatePanel = () => null;
+import {Stack} from '@mantine/core';
+import {useEstimate} from '@smetka/core/hooks/estimate/useEstimate';
+import {useCallback, useState} from 'react';
+import Card from '../../components/Card';
+import AgreementNotice from './AgreementNotice';
+import DiscountModal from './DiscountModal';
+import EstimateFooter from './EstimateFooter';
+import EstimateNameModal from './EstimateNameModal';
+import EstimateToolbar from './EstimateToolbar';
+import WorkLineModal from './WorkLineModal';
+import EstimateTable from './table/EstimateTable';
+
+const OrderEstimate = ({group}) => {
+  const {order} = group;
+  const [viewedVariant, setViewedVariant] = useState();
+  const [editor, setEditor] = useState(null);
+  const [entryRequest, setEntryRequest] = useState(null);
+  const handleOpenEditor = useCallback(
+    request =>
+      request.type === 'addLines'
+        ? setEntryRequest(request)
+        : setEditor(request),
+    [],
+  );
+  const estimate = useEstimate(group, {
+    viewedVariant,
+    onOpenEditor: handleOpenEditor,
+  });
+  const editorProps = {
+    ...editor,
+    orderId: order.id,
+    onClose: () => setEditor(null),
+  };
+
+  const handleView = variant => {
+    setViewedVariant(variant);
+    setEntryRequest(null);
+  };
+
+  const handleNameSaved = ({name, variant}) => {
+    setEditor(null);
+    handleView(variant);
+    if (editor.operation === 'addSection') {
+      estimate.actions.openAddLines(name);
+    }
+  };
+
+  return (
+    <Card isFlush>
+      <Stack gap="xs" px="md" pt={6}>
+        <EstimateToolbar estimate={estimate} onView={handleView} />
+        {order.agreed_estimate && <AgreementNotice group={group} />}
+      </Stack>
+      <EstimateTable
+        estimate={estimate}
+        entryRequest={entryRequest}
+        onEntryRequest={setEntryRequest}
+      />
+      <EstimateFooter order={order} estimate={estimate} />
+      {editor?.type === 'line' && <WorkLineModal {...editorProps} />}
+      {editor?.type === 'discount' && <DiscountModal {...editorProps} />}
+      {editor?.type === 'name' && (
+        <EstimateNameModal {...editorProps} onSaved={handleNameSaved} />
+      )}
+    </Card>
+  );
+};
+
+// The key keeps one order's typed text and viewed variant from carrying over to the next order.
+const EstimatePanel = ({group}) => (
+  <OrderEstimate key={group.order.id} group={group} />
+);
 
 export default EstimatePanel;

@@ -98,6 +98,7 @@ export default {
     agree: 'Agreed',
     agreeHint: 'Record what you and the client agreed on',
     agreeAgain: 'Agree again',
+    details: 'Details',
     question: 'Has the client agreed to {{amount}}?',
     explanation:
       'The current lines, total, advance and dates are recorded. The contract prints from them, even if the estimate changes later.',

@@ -1,0 +1,55 @@
+import {Button, Text} from '@mantine/core';
+import {useTranslation} from 'react-i18next';
+import Dialog from '../../components/Dialog';
+import DialogFooter from '../../components/DialogFooter';
+import ListRow from '../../components/ListRow';
+import ProGate from '../../components/ProGate';
+
+const renderRow = ({key, title, description, value}) => (
+  <ListRow
+    key={key}
+    title={title}
+    subtitle={description}
+    trailing={<Text fw={600}>{value}</Text>}
+  />
+);
+
+/** The agreed estimate and, for Pro, what changed since. `agreement` comes from useAgreement. */
+const AgreementDialog = ({agreement, onOpenDocuments, onClose}) => {
+  const {t} = useTranslation();
+  return (
+    <Dialog title={t('estimate.agreement.title')} size={660} onClose={onClose}>
+      {renderRow(agreement.agreedRow)}
+      {agreement.hasChanges ? (
+        <ProGate
+          title={t('estimate.agreement.changed')}
+          message={t('estimate.agreement.proMessage')}>
+          {[...agreement.getChangeRows(), agreement.currentRow].map(renderRow)}
+        </ProGate>
+      ) : (
+        <Text c="dimmed">{t('estimate.agreement.unchanged')}</Text>
+      )}
+      <DialogFooter>
+        <Button
+          variant="subtle"
+          color="danger"
+          mr="auto"
+          onClick={agreement.revokeAgreement}>
+          {t('estimate.agreement.revoke')}
+        </Button>
+        {agreement.hasChanges && (
+          <Button variant="default" onClick={agreement.agreeAgain}>
+            {t('estimate.agreement.agreeAgain')}
+          </Button>
+        )}
+        {agreement.canOpenChangeOrder && (
+          <Button onClick={onOpenDocuments}>
+            {t('estimate.agreement.changeOrder')}
+          </Button>
+        )}
+      </DialogFooter>
+    </Dialog>
+  );
+};
+
+export default AgreementDialog;

@@ -1,0 +1,45 @@
+import {Button} from '@mantine/core';
+import {useAgreement} from '@smetka/core/hooks/estimate/useAgreement';
+import {BadgeCheck, FileDiff} from 'lucide-react';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import Notice from '../../components/Notice';
+import DocumentsDialog from '../documents/DocumentsDialog';
+import AgreementDialog from './AgreementDialog';
+
+/** The state of the agreed estimate, which the order of `group` must have. */
+const AgreementNotice = ({group}) => {
+  const {t} = useTranslation();
+  const agreement = useAgreement(group);
+  const [dialogName, setDialogName] = useState(null);
+  const handleClose = () => setDialogName(null);
+  return (
+    <>
+      <Notice
+        tone={agreement.hasChanges ? 'warning' : 'success'}
+        icon={agreement.hasChanges ? FileDiff : BadgeCheck}
+        action={
+          <Button
+            size="compact-sm"
+            variant="default"
+            onClick={() => setDialogName('agreement')}>
+            {t('estimate.agreement.details')}
+          </Button>
+        }>
+        {agreement.statusText}
+      </Notice>
+      {dialogName === 'agreement' && (
+        <AgreementDialog
+          agreement={agreement}
+          onOpenDocuments={() => setDialogName('documents')}
+          onClose={handleClose}
+        />
+      )}
+      {dialogName === 'documents' && (
+        <DocumentsDialog group={group} onClose={handleClose} />
+      )}
+    </>
+  );
+};
+
+export default AgreementNotice;

@@ -1,0 +1,58 @@
+import {Button, Group} from '@mantine/core';
+import {BadgeCheck, FolderPlus, Percent} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import TotalsBreakdown from './TotalsBreakdown';
+
+const renderButton = (Icon, label, onClick) => (
+  <Button
+    variant="subtle"
+    color="neutral"
+    size="compact-sm"
+    leftSection={<Icon size={15} />}
+    onClick={onClick}>
+    {label}
+  </Button>
+);
+
+const EstimateFooter = ({order, estimate: {totals, lineCount, actions}}) => {
+  const {t} = useTranslation();
+  const hasLines = lineCount > 0;
+  return (
+    <Group
+      justify="space-between"
+      align="start"
+      wrap="wrap-reverse"
+      gap="xs"
+      pl="xs"
+      pr="md"
+      pt="sm"
+      pb={6}>
+      <Group gap={4}>
+        {renderButton(
+          FolderPlus,
+          t('estimate.section.new'),
+          actions.openNewSection,
+        )}
+        {hasLines &&
+          renderButton(Percent, t('estimate.discount.title'), () =>
+            actions.openEditor('discount'),
+          )}
+        {hasLines &&
+          !order.agreed_estimate &&
+          renderButton(
+            BadgeCheck,
+            t('estimate.agreement.agree'),
+            actions.agreeEstimate,
+          )}
+      </Group>
+      <TotalsBreakdown
+        totals={totals}
+        discountPercent={order.discount_percent}
+        ml="auto"
+        data-testid="estimate-totals"
+      />
+    </Group>
+  );
+};
+
+export default EstimateFooter;

@@ -1,0 +1,193 @@
+// Shows how pasted rows were read, and lets the user correct the columns before any line is added.
+import {
+  Box,
+  Button,
+  NativeSelect,
+  SimpleGrid,
+  Stack,
+  Text,
+} from '@mantine/core';
+import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
+import {useErrorText} from '@smetka/core/hooks/useErrorText';
+import {sumBy} from '@smetka/domain/collections';
+import {
+  parsePastedRows,
+  proposePasteMapping,
+} from '@smetka/domain/estimatePaste';
+import {getCellText} from '@smetka/domain/spreadsheet/cells';
+import {sampleColumns} from '@smetka/domain/spreadsheet/columns';
+import {getWorkLineKopecks} from '@smetka/domain/totals';
+import {CircleAlert} from 'lucide-react';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import DataTable from '../../../components/DataTable';
+import Dialog from '../../../components/Dialog';
+import DialogFooter from '../../../components/DialogFooter';
+import Notice from '../../../components/Notice';
+
+const LABEL_KEYS = {
+  name: 'estimate.line.name',
+  qty: 'estimate.line.quantity',
+  unit: 'estimate.line.unit',
+  price: 'estimate.line.price',
+};
+const MAX_SAMPLE_LENGTH = 40;
+
+const RowErrorList = ({rowErrors}) => {
+  const {t} = useTranslation();
+  const getErrorText = useErrorText();
+  return (
+    <Notice tone="danger">
+      <Text fw={600}>
+        {t('estimate.paste.problems', {count: rowErrors.length})}
+      </Text>
+      <Box
+        component="ul"
+        tabIndex={0}
+        mah="9rem"
+        m={0}
+        pl="md"
+        style={{overflowY: 'auto'}}>
+        {rowErrors.map(({rowNumber, text, column, code}) => (
+          <Box component="li" key={rowNumber} mt={6}>
+            <Text size="sm" fw={600} truncate>
+              {t('estimate.paste.row', {rowNumber, text})}
+            </Text>
+            <Text size="sm">
+              {t(LABEL_KEYS[column])}: {getErrorText(code)}
+            </Text>
+          </Box>
+        ))}
+      </Box>
+    </Notice>
+  );
+};
+
+const LinePreview = ({lines}) => {
+  const {t} = useTranslation();
+  const {formatAmount, formatCalculation} = useLineFormat();
+  const columns = [
+    {
+      key: 'name',
+      title: t('estimate.line.title'),
+      renderCell: line => (
+        <>
+          <Text>{line.name}</Text>
+          <Text size="sm" c="dimmed">
+            {[line.section, formatCalculation(line)]
+              .filter(Boolean)
+              .join(' · ')}
+          </Text>
+        </>
+      ),
+    },
+    {
+      key: 'amount',
+      title: t('estimate.line.amount'),
+      width: 140,
+      align: 'right',
+      visibleFrom: 400,
+      renderCell: line => formatAmount(getWorkLineKopecks(line)),
+    },
+  ];
+  return (
+    <DataTable
+      label={t('estimate.workLines')}
+      rows={lines.map((line, id) => ({...line, id}))}
+      columns={columns}
+      maxHeight={280}
+    />
+  );
+};
+
+const PasteDialog = ({rows, section, actions, onClose}) => {
+  const {t} = useTranslation();
+  const {formatAmount, language} = useLineFormat();
+  const [{mapping, firstRowIndex}, setLayout] = useState(() =>
+    proposePasteMapping(rows),
+  );
+  const [isSaving, setIsSaving] = useState(false);
+  const isMapped = mapping.name !== null && mapping.price !== null;
+  const {lines, rowErrors} = useMemo(
+    () =>
+      isMapped
+        ? parsePastedRows(rows, {mapping, firstRowIndex, section, language})
+        : {lines: [], rowErrors: []},
+    [firstRowIndex, isMapped, language, mapping, rows, section],
+  );
+  const columnOptions = useMemo(
+    () =>
+      sampleColumns(rows).map(({index, cells}) => ({
+        value: String(index),
+        label: `${index + 1} · ${getCellText(cells[0]).slice(0, MAX_SAMPLE_LENGTH)}`,
+      })),
+    [rows],
+  );
+
+  // A column has one meaning, so the field that had it takes the previous column of `field`.
+  const handleColumnChange = (field, value) => {
+    const index = value === '' ? null : Number(value);
+    const otherField =
+      Object.keys(mapping).find(
+        key => index !== null && mapping[key] === index,
+      ) ?? field;
+    setLayout({
+      firstRowIndex,
+      mapping: {...mapping, [otherField]: mapping[field], [field]: index},
+    });
+  };
+
+  const handleAdd = async () => {
+    setIsSaving(true);
+    const errorCode = await actions.addLines(lines);
+    setIsSaving(false);
+    if (!errorCode) {
+      onClose();
+    }
+  };
+
+  return (
+    <Dialog title={t('estimate.paste.title')} size={720} onClose={onClose}>
+      <Stack gap="sm">
+        <Text c="dimmed">{t('estimate.paste.hint')}</Text>
+        <SimpleGrid cols={{base: 2, sm: 4}} spacing="xs">
+          {Object.entries(LABEL_KEYS).map(([field, labelKey]) => (
+            <NativeSelect
+              key={field}
+              size="md"
+              label={t(labelKey)}
+              data={[
+                {value: '', label: t('estimate.paste.noColumn')},
+                ...columnOptions,
+              ]}
+              value={String(mapping[field] ?? '')}
+              onChange={event => handleColumnChange(field, event.target.value)}
+            />
+          ))}
+        </SimpleGrid>
+        {!isMapped && (
+          <Notice tone="warning" icon={CircleAlert}>
+            {t('estimate.paste.chooseColumns')}
+          </Notice>
+        )}
+        {rowErrors.length > 0 && <RowErrorList rowErrors={rowErrors} />}
+        {lines.length > 0 && <LinePreview lines={lines} />}
+      </Stack>
+      <DialogFooter>
+        <Button variant="default" visibleFrom="xs" onClick={onClose}>
+          {t('common.cancel')}
+        </Button>
+        <Button
+          data-autofocus={lines.length > 0 || undefined}
+          disabled={lines.length === 0}
+          loading={isSaving}
+          onClick={handleAdd}>
+          {t('estimate.paste.submit', {count: lines.length})} ·{' '}
+          {formatAmount(sumBy(lines, getWorkLineKopecks))}
+        </Button>
+      </DialogFooter>
+    </Dialog>
+  );
+};
+
+export default PasteDialog;

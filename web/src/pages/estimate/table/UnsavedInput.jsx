@@ -1,0 +1,75 @@
+import {Button, Stack} from '@mantine/core';
+import {useFeedback} from '@smetka/core/hooks/useFeedback';
+import {CircleAlert} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import LeaveGuard from '../../../components/LeaveGuard';
+import Notice from '../../../components/Notice';
+
+const renderNotice = (text, actionLabel, onClick) => (
+  <Notice
+    tone="danger"
+    icon={CircleAlert}
+    action={
+      <Button size="compact-sm" variant="default" onClick={onClick}>
+        {actionLabel}
+      </Button>
+    }>
+    {text}
+  </Notice>
+);
+
+/** Points to input that the table could not save, which may be off screen, and asks before it is abandoned. */
+const UnsavedInput = ({rows, draftsByLineId, entry, onShowRow}) => {
+  const {t} = useTranslation();
+  const {confirmAction} = useFeedback();
+  const findRowByDraft = isMatch =>
+    rows.find(
+      ({key}) =>
+        key in draftsByLineId &&
+        Object.values(draftsByLineId[key]).some(
+          draft => draft && isMatch(draft),
+        ),
+    );
+  const invalidRow = findRowByDraft(draft => draft.errorCode);
+  const hasUnsavedLines = entry.unsavedNames.length > 0;
+  const form = {
+    formState: {isSubmitting: false},
+    isDirty:
+      entry.isDirty ||
+      hasUnsavedLines ||
+      Boolean(findRowByDraft(draft => !draft.isSaving)),
+    confirmLeave: () =>
+      confirmAction({
+        title: t('common.leaveForm.title'),
+        message: t('common.leaveForm.message'),
+        confirmLabel: t('common.leaveForm.confirm'),
+        cancelLabel: t('common.leaveForm.cancel'),
+        isDestructive: true,
+      }),
+  };
+  return (
+    <>
+      <LeaveGuard form={form} />
+      {(invalidRow || hasUnsavedLines) && (
+        <Stack gap="xs" px="md" py="xs">
+          {invalidRow &&
+            renderNotice(
+              t('estimate.table.invalidCells'),
+              t('estimate.table.showInvalidCell'),
+              () => onShowRow(invalidRow.key),
+            )}
+          {hasUnsavedLines &&
+            renderNotice(
+              t('estimate.table.unsavedLines', {
+                names: entry.unsavedNames.join(', '),
+              }),
+              t('common.retry'),
+              entry.retryUnsavedLines,
+            )}
+        </Stack>
+      )}
+    </>
+  );
+};
+
+export default UnsavedInput;

@@ -1,5 +1,7 @@
 // When an unpaid balance counts as a debt.
+import {compareValues, sumBy} from './collections.js';
 import {countDaysBetween} from './dates.js';
+import {MAX_DATE} from './limits.js';
 
 /**
  * Returns the debt of `order`, or null when it has none.
@@ -20,4 +22,27 @@ export function getOrderDebt(order, owedKopecks, today) {
     overdueDayCount,
     isDue: order.status === 'completed' || overdueDayCount > 0,
   };
+}
+
+/** Sums `debts` from getOrderDebt. `overdueKopecks` is the part of `dueKopecks` that is past its date. */
+export function summarizeDebts(debts) {
+  const dueKopecks = sumBy(debts, debt => (debt.isDue ? debt.owedKopecks : 0));
+  const owedKopecks = sumBy(debts, debt => debt.owedKopecks);
+  return {
+    owedKopecks,
+    dueKopecks,
+    expectedKopecks: owedKopecks - dueKopecks,
+    overdueKopecks: sumBy(debts, debt =>
+      debt.overdueDayCount > 0 ? debt.owedKopecks : 0,
+    ),
+  };
+}
+
+/** Orders due debts before expected ones, then by the earliest date, then by the largest amount. */
+export function compareDebts(left, right) {
+  return (
+    Number(right.isDue) - Number(left.isDue) ||
+    compareValues(left.dueDate ?? MAX_DATE, right.dueDate ?? MAX_DATE) ||
+    right.owedKopecks - left.owedKopecks
+  );
 }

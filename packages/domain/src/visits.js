@@ -8,9 +8,14 @@ export const DEFAULT_VISIT_MINUTES = HOUR_MINUTES;
 
 const DEFAULT_START_MINUTE = 10 * HOUR_MINUTES;
 
-export function getMinuteOfDay(instant) {
+/** Returns the minute of `date` at `instant`: negative on an earlier day, DAY_MINUTES or more on a later one. */
+export function getMinuteOfDay(instant, date = getLocalDate(instant)) {
   const value = new Date(instant);
-  return value.getHours() * HOUR_MINUTES + value.getMinutes();
+  return (
+    countDaysBetween(date, getLocalDate(value)) * DAY_MINUTES +
+    value.getHours() * HOUR_MINUTES +
+    value.getMinutes()
+  );
 }
 
 /** Returns the ISO timestamp at which the clock shows `minute` of `date`. `minute` may lie outside the day. */
@@ -55,21 +60,5 @@ export function getDateRangeTimes(startDate, endDate) {
   return {
     starts_at: getTimestampAtMinute(startDate, 0),
     ends_at: getTimestampAtMinute(addDays(endDate, 1), 0),
-  };
-}
-
-/** Returns the part of `times` that lies on `date`. `hasEnd` is false when the visit continues on the next day. */
-export function getDaySegment(times, date) {
-  const dayEndMs = Date.parse(getDateRangeTimes(date, date).ends_at);
-  return {
-    startMinute:
-      getLocalDate(times.starts_at) < date
-        ? 0
-        : getMinuteOfDay(times.starts_at),
-    endMinute:
-      getLocalDate(times.ends_at) > date
-        ? DAY_MINUTES
-        : getMinuteOfDay(times.ends_at),
-    hasEnd: Date.parse(times.ends_at) <= dayEndMs,
   };
 }

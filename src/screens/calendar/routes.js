@@ -1,1 +1,3 @@
-export default {screens: {}, sheets: {}};
+import VisitEditSheet from './VisitEditSheet';
+
+export default {screens: {}, sheets: {VisitEdit: VisitEditSheet}};

@@ -51,11 +51,14 @@ export const selectVisitsBetween = createSelector(
     filterOverlappingRows(rows, {starts_at, ends_at}),
 );
 
-/** Returns the VisitRows of the local `date`, including a visit that started on an earlier day. */
-export function selectVisitsOnDate(state, date) {
-  const times = getDateRangeTimes(date, date);
+/** Returns the VisitRows of the local dates `startDate` to `endDate`, including a visit that started earlier. */
+export function selectVisitsInRange(state, startDate, endDate) {
+  const times = getDateRangeTimes(startDate, endDate);
   return selectVisitsBetween(state, times.starts_at, times.ends_at);
 }
+
+export const selectVisitsOnDate = (state, date) =>
+  selectVisitsInRange(state, date, date);
 
 /** `(state, date)` returns the VisitRows that start after the local `date`, in time order. */
 export const selectVisitsAfterDate = createSelector(

@@ -13,6 +13,10 @@ export default {
   date_invalid: 'Enter a date from 2000 to 2099',
   time_invalid: 'Enter a time, such as 09:30',
   end_before_start: 'The end must be after the start',
+  reminder_after_start: 'The reminder cannot be after the start of the visit',
+  reminder_in_past: 'This time has already passed',
+  reminder_too_early:
+    'A reminder can be at most {{value}} days before the visit',
   deadline_before_start: 'The deadline cannot be before the start date',
   refund_exceeds_received: 'A refund cannot exceed the amount received',
   receipts_below_refunds:

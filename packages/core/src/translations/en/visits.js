@@ -19,9 +19,11 @@ export default {
     start: 'Start',
     end: 'End',
     duration: 'Lasts {{duration}}',
-    durationUntil: 'Lasts {{duration}}, ends on {{date}}',
-    overlap: 'You already have a visit at this time: {{visits}}',
-    moreOverlaps: 'and {{count}} more',
+    hasEndDate: 'Ends on another day',
+    endDate: 'End date',
+    overlap: 'Overlaps another visit: {{hours}}, {{order}}',
+    overlaps:
+      'Overlaps other visits: {{hours}}, {{order}} and {{otherCount}} more',
     cancelledOrder:
       'The order is cancelled: the visit is not in the calendar and has no reminders',
     archivedOrder: 'The order is archived: no reminders are sent',
@@ -44,6 +46,5 @@ export default {
     minutes: '{{count}} min',
   },
   deleteQuestion: 'Delete the visit?',
-  deleted: 'Visit deleted',
   rescheduled: 'Visit rescheduled. {{time}}',
 };

@@ -14,6 +14,9 @@ export default {
   date_invalid: 'Укажите дату с 2000 по 2099 год',
   time_invalid: 'Укажите время, например 09:30',
   end_before_start: 'Окончание должно быть позже начала',
+  reminder_after_start: 'Напоминание должно быть не позже начала выезда',
+  reminder_in_past: 'Это время уже прошло',
+  reminder_too_early: 'Напомнить можно не раньше чем за {{value}} дней',
   deadline_before_start: 'Срок сдачи не может быть раньше начала работ',
   refund_exceeds_received: 'Нельзя вернуть больше, чем получено',
   receipts_below_refunds:

@@ -21,9 +21,11 @@ export default {
     start: 'Начало',
     end: 'Окончание',
     duration: 'Длится {{duration}}',
-    durationUntil: 'Длится {{duration}}, закончится {{date}}',
-    overlap: 'На это время уже есть выезд: {{visits}}',
-    moreOverlaps: 'и ещё {{count}}',
+    hasEndDate: 'Закончится в другой день',
+    endDate: 'Дата окончания',
+    overlap: 'В это время уже есть выезд: {{hours}}, {{order}}',
+    overlaps:
+      'В это время уже есть выезды: {{hours}}, {{order}} и ещё {{otherCount}}',
     cancelledOrder:
       'Заказ отменён: выезда не будет в календаре, напоминания не придут',
     archivedOrder: 'Заказ в архиве: напоминания не придут',
@@ -47,6 +49,5 @@ export default {
     minutes: '{{count}} мин',
   },
   deleteQuestion: 'Удалить выезд?',
-  deleted: 'Выезд удалён',
   rescheduled: 'Выезд перенесён. {{time}}',
 };

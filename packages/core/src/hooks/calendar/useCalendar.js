@@ -1,0 +1,84 @@
+import {
+  CALENDAR_VIEWS,
+  addPeriods,
+  getPeriodRange,
+} from '@smetka/domain/calendar';
+import {getMonth, isValidDate} from '@smetka/domain/dates';
+import {capitalizeText} from '@smetka/domain/text';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectCalendarDays} from '../../redux/selectors/calendarSelectors.js';
+import {selectVisitsInRange} from '../../redux/selectors/visitSelectors.js';
+import {useFormat} from '../useFormat.js';
+
+/** Returns a CalendarDay for each date of the range. */
+export function useCalendarDays({startDate, endDate}) {
+  return useSelector(state => selectCalendarDays(state, startDate, endDate));
+}
+
+/**
+ * The calendar's headings and navigation. The caller stores `selection`.
+ * @param {{view: string, date: string | null}} selection A null `date` follows today.
+ */
+export function useCalendar(selection, setSelection) {
+  const {t} = useTranslation();
+  const {today, formatDate} = useFormat();
+  const {view} = selection;
+  const date = selection.date ?? today;
+  const {startDate, endDate} = getPeriodRange(view, date);
+  const visitCount = useSelector(
+    state => selectVisitsInRange(state, startDate, endDate).length,
+  );
+  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+
+  const year = date.slice(0, 4);
+  const monthName = capitalizeText(formatDate(date, 'month'));
+  const hasYear = view === 'month' || !today.startsWith(year);
+
+  function formatDays() {
+    if (view === 'day') {
+      return capitalizeText(formatDate(date, 'weekdayDayMonth'));
+    }
+    const endText = formatDate(endDate, 'dayMonth');
+    return getMonth(startDate) === getMonth(endDate)
+      ? `${Number(startDate.slice(8))}–${endText}`
+      : `${formatDate(startDate, 'dayMonth')} – ${endText}`;
+  }
+
+  /** Returns whether `nextDate` is within the supported dates, and so was selected. */
+  function selectDate(nextDate, nextView = view) {
+    const isSupported = isValidDate(nextDate);
+    if (isSupported) {
+      setSelection({
+        view: nextView,
+        date: nextDate === today ? null : nextDate,
+      });
+    }
+    return isSupported;
+  }
+
+  const countText =
+    visitCount > 0
+      ? t('visits.count', {count: visitCount})
+      : t('calendar.noVisits');
+  return {
+    view,
+    date,
+    isDownloading,
+    title: hasYear ? `${monthName} ${year}` : monthName,
+    subtitle: capitalizeText(
+      [view !== 'month' && formatDays(), !isDownloading && countText]
+        .filter(Boolean)
+        .join(' · '),
+    ),
+    viewOptions: CALENDAR_VIEWS.map(value => ({
+      value,
+      label: t(`calendar.views.${value}`),
+    })),
+    selectDate,
+    selectView: nextView => selectDate(date, nextView),
+    selectToday: () => selectDate(today),
+    shiftPeriod: periodCount => selectDate(addPeriods(view, date, periodCount)),
+  };
+}

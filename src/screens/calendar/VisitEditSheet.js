@@ -1,0 +1,71 @@
+import {useVisitForm} from '@smetka/core/hooks/calendar/useVisitForm';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Notice, SyncStatusLabel, TextButton} from '~components/Common';
+import {CheckboxField, DateField, FormSheet, TimeField} from '~components/Form';
+import OrderField from '~screens/orders/OrderField';
+import ReminderFields from './ReminderFields';
+
+const VisitEditSheet = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {hasDragHint, ...params} = route.params ?? {};
+  const editor = useVisitForm({...params, onClose: () => navigation.goBack()});
+
+  // popTo returns to the order card under the sheet, or replaces the sheet with a new card.
+  const openOrder = () =>
+    navigation.popTo('Order', {orderId: params.orderId, section: 'visits'});
+
+  return (
+    <FormSheet
+      form={editor.form}
+      title={editor.title}
+      onDelete={editor.deleteVisit}>
+      {editor.visit && <SyncStatusLabel record={editor.visit} />}
+      <View>
+        <OrderField name="order_id" label={t('visits.editor.order')} />
+        {editor.visit && (
+          <TextButton
+            icon={ArrowUpRight}
+            variant="chip"
+            label={t('visits.editor.openOrder')}
+            onPress={openOrder}
+            style={styles.orderLink}
+          />
+        )}
+      </View>
+      <DateField name="date" label={t('visits.editor.date')} />
+      <TimeField name="start_time" label={t('visits.editor.start')} />
+      <View>
+        <TimeField
+          name="end_time"
+          label={t('visits.editor.end')}
+          hint={editor.durationText}
+        />
+        <CheckboxField
+          name="has_end_date"
+          label={t('visits.editor.hasEndDate')}
+        />
+      </View>
+      {editor.hasEndDate && (
+        <DateField name="end_date" label={t('visits.editor.endDate')} />
+      )}
+      {editor.warningText && (
+        <Notice icon={TriangleAlert} text={editor.warningText} />
+      )}
+      <ReminderFields {...editor.reminders} />
+      {hasDragHint && (
+        <AppText variant="caption" color="secondaryText">
+          {t('calendar.dragHint')}
+        </AppText>
+      )}
+    </FormSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  orderLink: {alignSelf: 'flex-start', marginBottom: -12},
+});
+
+export default VisitEditSheet;

@@ -8,6 +8,15 @@ import {saveChanges} from '../redux/thunks/outboxThunks.js';
 import {useFeedback} from './useFeedback.js';
 import {useReportError} from './useReportError.js';
 
+/** Returns the argument of `confirmAction` that asks before input is discarded. */
+export const getLeaveQuestion = t => ({
+  title: t('common.leaveForm.title'),
+  message: t('common.leaveForm.message'),
+  confirmLabel: t('common.leaveForm.confirm'),
+  cancelLabel: t('common.leaveForm.cancel'),
+  isDestructive: true,
+});
+
 /**
  * A form that saves changes. A failure keeps the input, and a double tap saves once.
  * Returns the methods of react-hook-form, plus `submitForm`, `isDirty` and `confirmLeave`.
@@ -65,13 +74,7 @@ export function useChangesForm({schema, defaultValues, buildChanges, onSaved}) {
     if (!isDirty || isSaved()) {
       return true;
     }
-    return confirmAction({
-      title: t('common.leaveForm.title'),
-      message: t('common.leaveForm.message'),
-      confirmLabel: t('common.leaveForm.confirm'),
-      cancelLabel: t('common.leaveForm.cancel'),
-      isDestructive: true,
-    });
+    return confirmAction(getLeaveQuestion(t));
   }
 
   return {...form, isDirty, submitForm, confirmLeave};

@@ -34,7 +34,7 @@ export:
       '200':
         description: >-
           A streamed ZIP archive with `records/<table>.json`, `photos/<order_number>/<tag>-<id>.jpg`
-          and `logo.png`. Deleted records are left out.
+          and `logo.png`. Deleted records are left out. At most 10 exports an hour.
         content:
           application/zip:
             schema: {type: string, format: binary}

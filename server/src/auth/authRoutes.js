@@ -9,11 +9,7 @@ import {
   refreshSession,
   revokeRefreshToken,
 } from './sessions.js';
-import {
-  consumeSignInCode,
-  generateRandomCode,
-  storeSignInCode,
-} from './signInCodes.js';
+import {consumeSignInCode, sendSignInCode} from './signInCodes.js';
 
 const COOKIE_NAME = 'refresh_token';
 
@@ -24,13 +20,7 @@ function getRefreshToken({body, cookies}) {
 }
 
 export function createAuthRoutes(context) {
-  const {
-    config,
-    database,
-    codeSender,
-    rateLimiter,
-    generateSignInCode = generateRandomCode,
-  } = context;
+  const {config, database, rateLimiter} = context;
   const cookieOptions = {
     httpOnly: true,
     sameSite: 'strict',
@@ -43,15 +33,7 @@ export function createAuthRoutes(context) {
   router.post('/auth/code', async (request, response) => {
     const contact = normalizeContact(request.body.contact, parsePhoneNumber);
     await rateLimiter.consumeLimit('codesPerAddress', request.clientAddress);
-    await rateLimiter.consumeLimit('hourlyCodesPerContact', contact);
-    await rateLimiter.consumeLimit('dailyCodesPerContact', contact);
-    const code = generateSignInCode(contact);
-    await storeSignInCode(context, contact, code);
-    await codeSender.sendCode({
-      contact,
-      code,
-      language: request.body.language ?? 'ru',
-    });
+    await sendSignInCode(context, contact, request.body.language ?? 'ru');
     response.status(204).end();
   });
 

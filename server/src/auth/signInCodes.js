@@ -4,6 +4,7 @@ import {DAY_MS, MINUTE_MS} from '@smetka/domain/dates';
 import {ApiError} from '../http/errors.js';
 
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
+const CONTACT_LIMIT_NAMES = ['hourlyCodesPerContact', 'dailyCodesPerContact'];
 
 /** Every `failureCount`-th consecutive failure locks the contact. The first matching rule applies. */
 const LOCK_RULES = [
@@ -22,7 +23,7 @@ export function generateRandomCode() {
 }
 
 /** Replaces the code of `contact`. The failure count stays, so a resend gives no extra attempts. */
-export async function storeSignInCode({config, database}, contact, code) {
+async function storeSignInCode({config, database}, contact, code) {
   await database('sign_in_codes')
     .insert({
       contact_hash: computeHmac(config, contact),
@@ -32,6 +33,28 @@ export async function storeSignInCode({config, database}, contact, code) {
     })
     .onConflict('contact_hash')
     .merge();
+}
+
+/** Sends a new code to `contact`. A failed delivery does not count against the limits per contact. */
+export async function sendSignInCode(context, contact, language) {
+  const {
+    codeSender,
+    rateLimiter,
+    generateSignInCode = generateRandomCode,
+  } = context;
+  for (const name of CONTACT_LIMIT_NAMES) {
+    await rateLimiter.consumeLimit(name, contact);
+  }
+  const code = generateSignInCode(contact);
+  await storeSignInCode(context, contact, code);
+  try {
+    await codeSender.sendCode({contact, code, language});
+  } catch (error) {
+    for (const name of CONTACT_LIMIT_NAMES) {
+      await rateLimiter.refundLimit(name, contact);
+    }
+    throw error;
+  }
 }
 
 /** Uses up the code of `contact`. Throws a 401 ApiError for a wrong code, and 429 while the contact is locked. */

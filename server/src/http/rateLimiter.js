@@ -34,15 +34,21 @@ export function createRateLimiter({config, database, rateLimits}) {
     ]),
   );
 
+  const hashSubject = subject =>
+    createHmac('sha256', config.AUTH_SECRET)
+      .update(subject)
+      .digest('base64url');
+
   return {
+    /** Takes back one use that consumeLimit counted. */
+    refundLimit: (name, subject) =>
+      limiters.get(name).reward(hashSubject(subject)),
+
     /** Counts one use of the limit `name` by `subject`. Throws a 429 ApiError past the limit. */
     async consumeLimit(name, subject) {
-      const key = createHmac('sha256', config.AUTH_SECRET)
-        .update(subject)
-        .digest('base64url');
       const limiter = limiters.get(name);
       try {
-        await limiter.consume(key);
+        await limiter.consume(hashSubject(subject));
       } catch (result) {
         if (!(result instanceof RateLimiterRes)) {
           throw result;

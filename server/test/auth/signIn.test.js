@@ -1,5 +1,6 @@
 import supertest from 'supertest';
-import {beforeEach, describe, expect, test} from 'vitest';
+import {beforeEach, describe, expect, test, vi} from 'vitest';
+import {ApiError} from '../../src/http/errors.js';
 import {advanceClock} from '../support/clock.js';
 import {createTestContact} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
@@ -145,11 +146,37 @@ describe('the lockout', () => {
   });
 });
 
-test('sends at most 10 codes an hour to one contact', async () => {
-  await Promise.all(Array.from({length: 9}, () => requestCode().expect(204)));
+describe('the limits per contact', () => {
+  const requestCodes = (count, expectedStatus = 204) =>
+    Promise.all(
+      Array.from({length: count}, () => requestCode().expect(expectedStatus)),
+    );
 
-  expect(await requestCode()).toMatchObject({
-    status: 429,
-    body: {code: 'rate_limited'},
+  test('allow 10 codes an hour', async () => {
+    await requestCodes(9);
+
+    expect(await requestCode()).toMatchObject({
+      status: 429,
+      body: {code: 'rate_limited'},
+    });
+  });
+
+  test('allow 20 codes a day', async () => {
+    await requestCodes(9);
+    advanceClock({minutes: 61});
+    await requestCodes(10);
+    advanceClock({minutes: 61});
+
+    await requestCode().expect(429);
+  });
+
+  test('do not count a failed delivery', async () => {
+    const sendCode = vi
+      .spyOn(server.codeSender, 'sendCode')
+      .mockRejectedValue(new ApiError(400, 'email_invalid', 'refused'));
+    await requestCodes(9, 400);
+    sendCode.mockRestore();
+
+    await requestCode().expect(204);
   });
 });

@@ -1,7 +1,7 @@
 // No operation and no sync entry can read or change the data of another account.
 import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
-import {afterEach, beforeAll, describe, expect, test} from 'vitest';
+import {afterEach, beforeAll, beforeEach, describe, expect, test} from 'vitest';
 import {
   createPopulatedAccount,
   readAccountRows,
@@ -43,6 +43,9 @@ function findLeakedValues(responseText, request) {
 beforeAll(async () => {
   owner = await createPopulatedAccount(server);
   otherAccount = await createPopulatedAccount(server);
+});
+
+beforeEach(async () => {
   expectedOwnerData = await readOwnerData();
 });
 

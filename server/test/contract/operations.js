@@ -84,13 +84,11 @@ export const CASES_BY_OPERATION_ID = {
   },
   approveSharedEstimate: {
     async buildRequest({caller}) {
-      const link = await caller.api
-        .post('/links')
-        .send({
-          order_id: caller.ids.orders,
-          kind: 'estimate',
-          is_approval_requested: true,
-        });
+      const link = await caller.api.post('/links').send({
+        order_id: caller.ids.orders,
+        kind: 'estimate',
+        is_approval_requested: true,
+      });
       const page = await caller.api.get(`/share/${link.body.token}`);
       const [, fingerprint] = /name="fingerprint" value="([^"]+)"/.exec(
         page.text,

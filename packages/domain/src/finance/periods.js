@@ -19,6 +19,11 @@ export function buildRangePeriod({startDate, endDate}) {
   return {startDate, endDate, month: null};
 }
 
+/** Returns the month `monthCount` months after `period`, or null when `period` is a custom range. */
+export function shiftMonthPeriod({month}, monthCount) {
+  return month && buildMonthPeriod(addMonths(month, monthCount));
+}
+
 export function isMonthInPeriod(month, {startDate, endDate}) {
   return month >= getMonth(startDate) && month <= getMonth(endDate);
 }

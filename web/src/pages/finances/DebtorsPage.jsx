@@ -1,9 +1,123 @@
+import {useDebtors} from '@smetka/core/hooks/finances/useDebtors';
+import {CircleCheck} from 'lucide-react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
+import Card from '../../components/Card';
+import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import MetricStrip from '../../components/MetricStrip';
+import MetricTile from '../../components/MetricTile';
 import PageHeader from '../../components/PageHeader';
+import ProGate from '../../components/ProGate';
+import {useEditor} from '../../components/useEditor';
+import {ActionsCell, ClientCell, DueDateCell, OwedCell} from './DebtCells';
+import ExportButton from './ExportButton';
+import FinanceTable, {WIDE_TABLE_WIDTH} from './FinanceTable';
+
+const buildColumns = (t, onOpenEditor) => [
+  {
+    key: 'client',
+    title: t('finances.columns.client'),
+    getSortValue: row => row.client?.name ?? null,
+    renderCell: row => <ClientCell row={row} onOpenEditor={onOpenEditor} />,
+  },
+  {
+    key: 'dueDate',
+    title: t('finances.columns.dueDate'),
+    width: 172,
+    visibleFrom: WIDE_TABLE_WIDTH,
+    getSortValue: row => row.debt.dueDate,
+    renderCell: row => <DueDateCell row={row} />,
+  },
+  {
+    key: 'owed',
+    title: t('finances.columns.owed'),
+    width: 148,
+    align: 'right',
+    visibleFrom: WIDE_TABLE_WIDTH,
+    getSortValue: row => row.debt.owedKopecks,
+    renderCell: row => <OwedCell row={row} />,
+  },
+  {
+    key: 'actions',
+    title: t('finances.columns.actions'),
+    isTitleHidden: true,
+    width: 204,
+    visibleFrom: WIDE_TABLE_WIDTH,
+    renderCell: row => <ActionsCell row={row} onOpenEditor={onOpenEditor} />,
+  },
+];
+
+const DebtsCard = ({title, rows, onOpenEditor}) => {
+  const {t} = useTranslation();
+  const navigate = useNavigate();
+  const columns = useMemo(
+    () => buildColumns(t, onOpenEditor),
+    [t, onOpenEditor],
+  );
+  const openOrder = useCallback(
+    row => navigate(`/orders/${row.id}?section=receipts`),
+    [navigate],
+  );
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Card isFlush title={title}>
+      <FinanceTable
+        label={title}
+        rows={rows}
+        columns={columns}
+        onRowClick={openOrder}
+      />
+    </Card>
+  );
+};
 
 const DebtorsPage = () => {
   const {t} = useTranslation();
-  return <PageHeader title={t('web.navigation.finances')} />;
+  const [editor, openEditor] = useEditor();
+  const {rows, metrics, isEmpty, exportDebts} = useDebtors();
+  return (
+    <>
+      <PageHeader
+        title={t('finances.debtors.title')}
+        breadcrumbs={[{label: t('common.tabs.finances'), to: '/finances'}]}
+        actions={rows.length > 0 && <ExportButton onClick={exportDebts} />}
+      />
+      <ProGate
+        title={t('finances.debtors.lockedTitle')}
+        message={t('finances.debtors.lockedMessage')}>
+        {isEmpty ? (
+          <Card>
+            <EmptyPlaceholder
+              icon={CircleCheck}
+              tone="success"
+              title={t('finances.debtors.emptyTitle')}
+              message={t('finances.debtors.emptyMessage')}
+            />
+          </Card>
+        ) : (
+          <MetricStrip>
+            {metrics.map(({key, ...tileProps}) => (
+              <MetricTile key={key} {...tileProps} />
+            ))}
+          </MetricStrip>
+        )}
+        <DebtsCard
+          title={t('finances.debtors.due')}
+          rows={rows.filter(row => row.debt.isDue)}
+          onOpenEditor={openEditor}
+        />
+        <DebtsCard
+          title={t('finances.debtors.expected')}
+          rows={rows.filter(row => !row.debt.isDue)}
+          onOpenEditor={openEditor}
+        />
+      </ProGate>
+      {editor}
+    </>
+  );
 };
 
 export default DebtorsPage;

@@ -143,3 +143,10 @@ export const selectHasExpenses = createSelector(
       ({group}) => getListedRecords(group, 'expenses').length > 0,
     ),
 );
+
+/** Returns the transactions of an OrderGroup's expenses for a list, newest first. */
+export const listOrderExpenses = memoizeByObject(group =>
+  getListedRecords(group, 'expenses')
+    .map(TRANSACTION_GETTERS.expenses)
+    .sort(compareNewestFirst),
+);

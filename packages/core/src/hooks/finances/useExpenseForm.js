@@ -1,0 +1,71 @@
+import {EXPENSE_CATEGORIES} from '@smetka/domain/enums';
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {createDelete, createInsert} from '../../changes.js';
+import {expenseSchema} from '../../forms/financeSchemas.js';
+import {selectIsPro} from '../../redux/selectors/planSelectors.js';
+import {selectRecord} from '../../redux/selectors/recordSelectors.js';
+import {useEditorDelete} from '../orders/useEditorDelete.js';
+import {useFormat} from '../useFormat.js';
+import {useRecordForm} from '../useRecordForm.js';
+
+// `order_id` cannot change, so an expense moves to another order as a new record.
+function replaceMovedExpense(change, fields) {
+  return change.op === 'update' && fields.order_id !== change.record.order_id
+    ? [
+        createInsert('expenses', fields),
+        createDelete('expenses', change.record),
+      ]
+    : [change];
+}
+
+/** The editor of an expense. `orderId` is the order that it belongs to, if any. */
+export function useExpenseForm({orderId = null, expenseId, onClose}) {
+  const {t} = useTranslation();
+  const {today, formatAmount, formatAmountInput} = useFormat();
+  const isPro = useSelector(selectIsPro);
+  const expense = useSelector(state =>
+    selectRecord(state, 'expenses', {id: expenseId, order_id: orderId}),
+  );
+
+  const form = useRecordForm({
+    table: 'expenses',
+    record: expense,
+    schema: expenseSchema,
+    getFormValues: values => ({
+      amount_kopecks: formatAmountInput(values?.amount_kopecks),
+      category: values?.category ?? (orderId ? 'crew_pay' : 'fuel'),
+      date: values?.date ?? today,
+      note: values?.note ?? '',
+      order_id: orderId,
+    }),
+    extendChanges: replaceMovedExpense,
+    onSaved: () => onClose(),
+  });
+  const deleteRecord = useEditorDelete({
+    table: 'expenses',
+    orderId,
+    form,
+    onClose,
+  });
+  const deleteExpense = () =>
+    deleteRecord({
+      title: t('finances.expenses.deleteTitle', {
+        amount: formatAmount(expense.amount_kopecks),
+      }),
+    });
+
+  return {
+    form,
+    title: t(
+      form.isNew ? 'finances.expenses.newTitle' : 'finances.expenses.single',
+    ),
+    categoryOptions: EXPENSE_CATEGORIES.map(value => ({
+      value,
+      label: t(`finances.category.${value}`),
+    })),
+    // Moving inserts a record, which the free plan does not allow.
+    canChooseOrder: form.isNew ? orderId === null : isPro,
+    deleteExpense: expense && deleteExpense,
+  };
+}

@@ -1,0 +1,79 @@
+import {useNavigation} from '@react-navigation/native';
+import {
+  useDebtReminder,
+  useDebtRow,
+} from '@smetka/core/hooks/finances/useDebtors';
+import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
+import {SPACING} from '@smetka/core/tokens';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
+import Phone from 'lucide-react-native/icons/phone';
+import Send from 'lucide-react-native/icons/send';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {
+  ActionButton,
+  Card,
+  IconButton,
+  ListRow,
+  StatusBadge,
+} from '~components/Common';
+
+const DebtCard = ({row}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {callPhone} = useLinkActions();
+  const {title, subtitle, owedText, badge} = useDebtRow(row);
+  const {shareReminder} = useDebtReminder(row);
+  const phone = row.client?.phone;
+  return (
+    <Card testID="debt-card" style={styles.card}>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        value={owedText}
+        onPress={() =>
+          navigation.navigate('Order', {orderId: row.id, section: 'receipts'})
+        }>
+        <View style={styles.badge}>
+          <StatusBadge {...badge} />
+        </View>
+      </ListRow>
+      <View style={styles.actions}>
+        <ActionButton
+          isCompact
+          variant="secondary"
+          icon={Send}
+          label={t('finances.debtors.remind')}
+          onPress={shareReminder}
+          style={styles.remindButton}
+        />
+        {phone ? (
+          <IconButton
+            icon={Phone}
+            variant="soft"
+            color="text"
+            label={t('common.call')}
+            onPress={() => callPhone(phone)}
+          />
+        ) : null}
+        <IconButton
+          icon={HandCoins}
+          variant="soft"
+          color="text"
+          label={t('finances.debtors.recordPayment')}
+          onPress={() => navigation.navigate('ReceiptEdit', {orderId: row.id})}
+        />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {marginBottom: SPACING.cardGap, paddingTop: 2},
+  badge: {alignItems: 'flex-start', marginTop: 8},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
+  remindButton: {flexGrow: 1},
+});
+
+export default memo(DebtCard);

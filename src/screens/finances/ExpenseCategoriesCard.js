@@ -1,0 +1,28 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {AppText, Card, ProgressBar} from '~components/Common';
+import SummaryLine from '~screens/orders/SummaryLine';
+
+const ExpenseCategoriesCard = ({totalText, categories}) => {
+  const {t} = useTranslation();
+  return (
+    <Card style={styles.card}>
+      <View accessible testID="expenses-total">
+        <AppText variant="caption" color="secondaryText">
+          {t('finances.expenses.total')}
+        </AppText>
+        <AppText variant="title">{totalText}</AppText>
+      </View>
+      {categories.map(({key, label, value, fraction}) => (
+        <View key={key} style={styles.category}>
+          <SummaryLine label={label} value={value} />
+          <ProgressBar percent={fraction * 100} label={label} color="accent" />
+        </View>
+      ))}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({card: {gap: 12}, category: {gap: 4}});
+
+export default ExpenseCategoriesCard;

@@ -1,0 +1,67 @@
+import {useNavigation} from '@react-navigation/native';
+import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
+import {
+  getEditorProps,
+  useTransactionRow,
+} from '@smetka/core/hooks/finances/useTransactions';
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Fuel from 'lucide-react-native/icons/fuel';
+import HardHat from 'lucide-react-native/icons/hard-hat';
+import Package from 'lucide-react-native/icons/package';
+import Truck from 'lucide-react-native/icons/truck';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Warehouse from 'lucide-react-native/icons/warehouse';
+import Wrench from 'lucide-react-native/icons/wrench';
+import {memo} from 'react';
+import {
+  CardSegment,
+  IconTile,
+  ListRow,
+  SyncStatusLabel,
+} from '~components/Common';
+
+const ICONS = {
+  payment: ArrowDownLeft,
+  refund: ArrowUpRight,
+  material: Package,
+  fuel: Fuel,
+  tools: Wrench,
+  rent: Warehouse,
+  crew_pay: HardHat,
+  delivery: Truck,
+  other: Wallet,
+};
+const EDITOR_ROUTES = {
+  receipts: 'ReceiptEdit',
+  materials: 'MaterialEdit',
+  expenses: 'ExpenseEdit',
+};
+
+const TransactionRow = ({transaction, isOrderHidden, isFirst, isLast}) => {
+  const navigation = useNavigation();
+  const row = useTransactionRow(transaction);
+  const {table, record} = transaction;
+  const details =
+    table === 'receipts'
+      ? [row.clientName ?? row.orderTitle]
+      : [!isOrderHidden && row.orderTitle, record.note];
+  return (
+    <CardSegment isFirst={isFirst} isLast={isLast}>
+      <ListRow
+        testID="transaction"
+        leading={<IconTile icon={ICONS[row.iconKey]} tone={row.tone} />}
+        title={row.title}
+        subtitle={joinDetails([row.dateText, ...details])}
+        value={row.amountText}
+        valueColor={row.amountTone}
+        onPress={() =>
+          navigation.navigate(EDITOR_ROUTES[table], getEditorProps(transaction))
+        }>
+        <SyncStatusLabel record={record} />
+      </ListRow>
+    </CardSegment>
+  );
+};
+
+export default memo(TransactionRow);

@@ -1,0 +1,71 @@
+import {Group, Text} from '@mantine/core';
+import {useDebtorsLink} from '@smetka/core/hooks/finances/useDebtors';
+import {AlarmClock, ChevronRight, Crown, Wallet} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import ListRow from '../../components/ListRow';
+import StatusBadge from '../../components/StatusBadge';
+import classes from './finances.module.css';
+import {buildPeriodQuery} from './usePeriodParams';
+
+const LinkCard = ({title, value, isLocked, ...rowProps}) => {
+  const {t} = useTranslation();
+  return (
+    <Card isFlush>
+      <ListRow
+        title={
+          <Group justify="space-between" gap="0 0.75rem">
+            {title}
+            {!isLocked && <span>{value}</span>}
+          </Group>
+        }
+        trailing={
+          isLocked ? (
+            <StatusBadge
+              icon={Crown}
+              tone="warning"
+              label={t('finances.pro')}
+            />
+          ) : (
+            <ChevronRight size={18} color="var(--color-control-border)" />
+          )
+        }
+        {...rowProps}
+      />
+    </Card>
+  );
+};
+
+/** The cards that open Debtors and Expenses. */
+const FinanceLinks = ({finances, period}) => {
+  const {t} = useTranslation();
+  const debtors = useDebtorsLink();
+  return (
+    <div className={classes.links}>
+      <LinkCard
+        to="/finances/debtors"
+        icon={AlarmClock}
+        tone={debtors.tone}
+        title={t('finances.debtors.title')}
+        subtitle={
+          <Text span inherit c={debtors.tone}>
+            {debtors.caption}
+          </Text>
+        }
+        value={debtors.value}
+        isLocked={!finances.isPro}
+      />
+      <LinkCard
+        to={`/finances/expenses?${buildPeriodQuery(period)}`}
+        icon={Wallet}
+        tone="warning"
+        title={t('finances.expenses.title')}
+        subtitle={t('finances.expenses.hint')}
+        value={finances.metrics.expenses.value}
+        isLocked={!finances.areExpensesShown}
+      />
+    </div>
+  );
+};
+
+export default FinanceLinks;

@@ -1,0 +1,87 @@
+import {Text} from '@mantine/core';
+import {getTransactionTitle} from '@smetka/core/hooks/finances/financeTexts';
+import {getEditorProps} from '@smetka/core/hooks/finances/useTransactions';
+import {useFormat} from '@smetka/core/hooks/useFormat';
+import {useCallback, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import MaterialModal from '../orders/MaterialModal';
+import ReceiptModal from '../orders/ReceiptModal';
+import ExpenseModal from './ExpenseModal';
+import FinanceTable, {WIDE_TABLE_WIDTH} from './FinanceTable';
+import {AmountCell, OrderCell, TitleCell} from './TransactionCells';
+
+const MODALS_BY_TABLE = {
+  receipts: ReceiptModal,
+  materials: MaterialModal,
+  expenses: ExpenseModal,
+};
+
+const buildColumns = (t, {formatRelativeDate}, isOrderHidden) =>
+  [
+    {
+      key: 'title',
+      title: t('finances.columns.type'),
+      getSortValue: transaction => getTransactionTitle(transaction, t),
+      renderCell: transaction => (
+        <TitleCell transaction={transaction} isOrderHidden={isOrderHidden} />
+      ),
+    },
+    !isOrderHidden && {
+      key: 'order',
+      title: t('finances.columns.order'),
+      visibleFrom: WIDE_TABLE_WIDTH,
+      renderCell: transaction => <OrderCell transaction={transaction} />,
+    },
+    {
+      key: 'date',
+      title: t('finances.columns.date'),
+      width: 124,
+      visibleFrom: WIDE_TABLE_WIDTH,
+      getSortValue: transaction => transaction.date,
+      renderCell: transaction => (
+        <Text c="dimmed">{formatRelativeDate(transaction.date)}</Text>
+      ),
+    },
+    {
+      key: 'amount',
+      title: t('finances.columns.amount'),
+      width: 164,
+      align: 'right',
+      visibleFrom: WIDE_TABLE_WIDTH,
+      getSortValue: transaction => transaction.amountKopecks,
+      renderCell: transaction => <AmountCell transaction={transaction} />,
+    },
+  ].filter(Boolean);
+
+/** A row opens the editor of its record through `onOpenEditor(Modal, props)`. */
+const TransactionsTable = ({
+  label,
+  transactions,
+  isOrderHidden,
+  onOpenEditor,
+}) => {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const columns = useMemo(
+    () => buildColumns(t, format, isOrderHidden),
+    [t, format, isOrderHidden],
+  );
+  const openRecord = useCallback(
+    transaction =>
+      onOpenEditor(
+        MODALS_BY_TABLE[transaction.table],
+        getEditorProps(transaction),
+      ),
+    [onOpenEditor],
+  );
+  return (
+    <FinanceTable
+      label={label}
+      rows={transactions}
+      columns={columns}
+      onRowClick={openRecord}
+    />
+  );
+};
+
+export default TransactionsTable;

@@ -55,7 +55,7 @@ const OrderCard = ({row: {group, client}, isClientHidden, onPress}) => {
         </AppText>
         {balance && (
           <AppText variant="bodyStrong" color={balance.tone}>
-            {[balance.label, balance.amount].filter(Boolean).join(' ')}
+            {balance.text}
           </AppText>
         )}
       </View>

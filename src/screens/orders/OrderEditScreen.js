@@ -5,7 +5,6 @@ import {useTranslation} from 'react-i18next';
 import {Notice, SectionTitle} from '~components/Common';
 import {
   AmountField,
-  ChoiceField,
   DateField,
   FormScreen,
   TagsField,
@@ -13,6 +12,7 @@ import {
   TimeField,
 } from '~components/Form';
 import OrderClientFields from './OrderClientFields';
+import OrderStatusField from './OrderStatusField';
 
 const OrderEditScreen = ({navigation, route: {params}}) => {
   const {t} = useTranslation();
@@ -23,7 +23,10 @@ const OrderEditScreen = ({navigation, route: {params}}) => {
         ? navigation.goBack()
         : navigation.replace('Order', {orderId}),
   });
-  const visitTime = useWatch({control: form.control, name: 'visit_time'});
+  const [clientId, visitTime] = useWatch({
+    control: form.control,
+    name: ['client_id', 'visit_time'],
+  });
 
   return (
     <FormScreen form={form} title={title}>
@@ -32,7 +35,7 @@ const OrderEditScreen = ({navigation, route: {params}}) => {
       )}
       <TextField
         name="title"
-        nextName={form.watch('client_id') ? 'address' : 'client_name'}
+        nextName={clientId ? 'address' : 'client_name'}
         label={t('orders.form.title')}
         placeholder={t('orders.form.titlePlaceholder')}
         autoFocus={form.isNew}
@@ -54,11 +57,7 @@ const OrderEditScreen = ({navigation, route: {params}}) => {
       {visitTime && (
         <DateField name="visit_date" label={t('orders.form.visitDate')} />
       )}
-      <ChoiceField
-        name="status"
-        label={t('orders.form.status')}
-        options={statusOptions}
-      />
+      <OrderStatusField options={statusOptions} />
 
       <SectionTitle title={t('orders.form.scheduleSection')} />
       <DateField

@@ -18,6 +18,7 @@ import {
   Touchable,
 } from '~components/Common';
 import useTheme from '~theme/useTheme';
+import useIsNarrow from './useIsNarrow';
 
 const LONG_TITLE_LENGTH = 50;
 
@@ -28,6 +29,7 @@ const OrderHeading = ({row}) => {
   const navigation = useNavigation();
   const {callPhone, openDirections} = useLinkActions();
   const {clientName, scheduleText} = useOrderDetails(row);
+  const isNarrow = useIsNarrow();
   const {client} = row;
   const {order} = row.group;
   return (
@@ -50,10 +52,13 @@ const OrderHeading = ({row}) => {
                 icon={User}
                 color="headerSecondaryText"
                 text={clientName}
+                numberOfLines={2}
               />
             </View>
             {client && (
-              <ChevronRight size={14} color={colors.headerSecondaryText} />
+              <View>
+                <ChevronRight size={14} color={colors.headerSecondaryText} />
+              </View>
             )}
           </Touchable>
           <View style={styles.labels}>
@@ -76,22 +81,24 @@ const OrderHeading = ({row}) => {
             )}
           </View>
         </View>
-        {client?.phone && (
-          <IconButton
-            icon={Phone}
-            variant="headerRound"
-            label={t('common.call')}
-            onPress={() => callPhone(client.phone)}
-          />
-        )}
-        {order.address !== '' && (
-          <IconButton
-            icon={Navigation}
-            variant="headerRound"
-            label={t('common.directions')}
-            onPress={() => openDirections(order.address)}
-          />
-        )}
+        <View style={[styles.buttons, !isNarrow && styles.row]}>
+          {client?.phone && (
+            <IconButton
+              icon={Phone}
+              variant="headerRound"
+              label={t('common.call')}
+              onPress={() => callPhone(client.phone)}
+            />
+          )}
+          {order.address !== '' && (
+            <IconButton
+              icon={Navigation}
+              variant="headerRound"
+              label={t('common.directions')}
+              onPress={() => openDirections(order.address)}
+            />
+          )}
+        </View>
       </View>
     </View>
   );
@@ -106,6 +113,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADII.header,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: 10},
+  buttons: {gap: 8, paddingVertical: 8},
   details: {flex: 1, paddingBottom: 10},
   client: {
     minHeight: MIN_TOUCH_SIZE,

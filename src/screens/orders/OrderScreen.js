@@ -42,7 +42,12 @@ const OrderContent = ({row, sectionKey}) => {
 
   return (
     <Screen>
-      <OrderTopBar row={row} actions={actions} isCollapsed={isCollapsed} />
+      <OrderTopBar
+        row={row}
+        actions={actions}
+        isCollapsed={isCollapsed}
+        onAddReceipt={addReceipt}
+      />
       <OrderSectionList
         heading={<OrderHeading row={row} />}
         summary={

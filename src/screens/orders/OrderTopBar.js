@@ -8,6 +8,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import Wallet from 'lucide-react-native/icons/wallet';
@@ -28,7 +29,7 @@ const MENU_ICONS = {
 };
 
 /** The fixed part of the card's header. Once the rest scrolls away, it shows the title and the balance. */
-const OrderTopBar = ({row, actions, isCollapsed}) => {
+const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
   const {t} = useTranslation();
   const {formatAmount} = useFormat();
   const {chooseOption} = useFeedback();
@@ -40,12 +41,12 @@ const OrderTopBar = ({row, actions, isCollapsed}) => {
   const {order} = row.group;
   const expandedTitle = (isNarrow && numberText) || heading;
   const balanceText =
-    balance && totals.owedKopecks > 0
+    balance && totals.owedKopecks > 0 && !isNarrow
       ? t('orders.card.owedOfTotal', {
           owed: balance.amount,
           total: formatAmount(totals.totalKopecks),
         })
-      : progressText;
+      : (balance?.text ?? progressText);
 
   const openStatusMenu = async () => {
     const status = await chooseOption({
@@ -89,6 +90,14 @@ const OrderTopBar = ({row, actions, isCollapsed}) => {
                 trailingIcon={ChevronDown}
               />
             </Touchable>
+          )}
+          {isCollapsed && !isNarrow && (
+            <IconButton
+              icon={HandCoins}
+              variant="header"
+              label={t('orders.receipts.newTitle')}
+              onPress={onAddReceipt}
+            />
           )}
           <IconButton
             icon={EllipsisVertical}

@@ -5,6 +5,8 @@ import {Link} from 'react-router';
 import classes from './PageHeader.module.css';
 import SearchButton from './SearchButton';
 
+const LONG_TITLE_LENGTH = 50;
+
 const renderBreadcrumb = ({label, to}) =>
   to ? (
     <Anchor
@@ -35,7 +37,10 @@ const PageHeader = ({title, breadcrumbs, subtitle, badge, actions}) => {
             </Breadcrumbs>
           )}
           <Group gap="0.25rem 0.625rem">
-            <Title order={1} miw={0}>
+            <Title
+              order={1}
+              size={title.length > LONG_TITLE_LENGTH ? 'h2' : 'h1'}
+              miw={0}>
               {title}
             </Title>
             {badge}

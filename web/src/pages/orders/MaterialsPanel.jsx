@@ -4,7 +4,7 @@ import {
   useMaterialRow,
 } from '@smetka/core/hooks/orders/useOrderRecords';
 import {Check, Package, Plus, ShoppingCart} from 'lucide-react';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
@@ -12,7 +12,7 @@ import ListRow from '../../components/ListRow';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
 import MaterialModal from './MaterialModal';
 
-const MaterialRow = memo(({material, onEdit}) => {
+const MaterialRow = memo(({material, onOpenEditor}) => {
   const {t} = useTranslation();
   const {subtitle, costText, billedText, markPurchased} =
     useMaterialRow(material);
@@ -51,7 +51,12 @@ const MaterialRow = memo(({material, onEdit}) => {
           </ActionIcon>
         )
       }
-      onClick={() => onEdit({materialId: material.id})}>
+      onClick={() =>
+        onOpenEditor(MaterialModal, {
+          orderId: material.order_id,
+          materialId: material.id,
+        })
+      }>
       {isPlanned && (
         <Text size="sm" c="warning">
           {t('orders.materials.planned')}
@@ -62,18 +67,18 @@ const MaterialRow = memo(({material, onEdit}) => {
   );
 });
 
-const MaterialsPanel = ({group}) => {
+const MaterialsPanel = ({group, onOpenEditor}) => {
   const {t} = useTranslation();
-  const [editorProps, setEditorProps] = useState(null);
   const materials = listDatedRecords(group, 'materials');
-  const addMaterial = () => setEditorProps({});
+  const addMaterial = () =>
+    onOpenEditor(MaterialModal, {orderId: group.order.id});
   return (
     <Card isFlush>
       {materials.map(material => (
         <MaterialRow
           key={material.id}
           material={material}
-          onEdit={setEditorProps}
+          onOpenEditor={onOpenEditor}
         />
       ))}
       {materials.length === 0 ? (
@@ -94,13 +99,6 @@ const MaterialsPanel = ({group}) => {
           onClick={addMaterial}>
           {t('orders.materials.add')}
         </Button>
-      )}
-      {editorProps && (
-        <MaterialModal
-          orderId={group.order.id}
-          {...editorProps}
-          onClose={() => setEditorProps(null)}
-        />
       )}
     </Card>
   );

@@ -33,7 +33,7 @@ export const TitleCell = ({row: {group, client}, isClientHidden}) => {
         <StatusBadge status={order.status} />
         {balance && (
           <Text size="sm" fw={600} c={balance.tone}>
-            {balance.label} {balance.amount}
+            {balance.text}
           </Text>
         )}
       </Group>

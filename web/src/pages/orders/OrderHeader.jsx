@@ -16,6 +16,7 @@ import {useTranslation} from 'react-i18next';
 import PageHeader from '../../components/PageHeader';
 import StatusBadge from '../../components/StatusBadge';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
+import classes from './orders.module.css';
 
 const MENU_ICONS = {
   edit: Pencil,
@@ -70,7 +71,7 @@ const ActionMenu = ({items}) => {
           return (
             <Menu.Item
               key={key}
-              color={isDestructive && 'danger'}
+              color={isDestructive ? 'danger' : undefined}
               leftSection={<Icon size={16} />}
               onClick={onPress}>
               {label}
@@ -84,7 +85,7 @@ const ActionMenu = ({items}) => {
 
 const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
   const {t} = useTranslation();
-  const {heading} = useOrderDetails(row);
+  const {heading, clientName} = useOrderDetails(row);
   const {order} = row.group;
   return (
     <PageHeader
@@ -94,13 +95,29 @@ const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
         {label: heading},
       ]}
       subtitle={
-        order.sync_status === 'pending' && <SyncStatusLabel record={order} />
+        <>
+          <div className={classes.headerClient}>
+            {[clientName, order.address].filter(Boolean).join(' · ')}
+          </div>
+          {order.sync_status === 'pending' && (
+            <SyncStatusLabel record={order} />
+          )}
+        </>
       }
       badge={<StatusMenu status={order.status} actions={actions} />}
       actions={
         <>
+          <ActionIcon
+            variant="default"
+            size="input-md"
+            hiddenFrom="xs"
+            aria-label={t('orders.card.documents')}
+            onClick={onOpenDocuments}>
+            <FileText size={18} />
+          </ActionIcon>
           <Button
             variant="default"
+            visibleFrom="xs"
             leftSection={<FileText size={18} />}
             onClick={onOpenDocuments}>
             {t('orders.card.documents')}

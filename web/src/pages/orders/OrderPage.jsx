@@ -7,6 +7,7 @@ import {useNavigate, useParams, useSearchParams} from 'react-router';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
+import {useEditor} from '../../components/useEditor';
 import OrderVisitsCard from '../calendar/OrderVisitsCard';
 import DocumentsDialog from '../documents/DocumentsDialog';
 import OrderLinksCard from '../documents/OrderLinksCard';
@@ -70,6 +71,7 @@ const OrderContent = ({row, onOpenEditor}) => {
           group={group}
           sectionKey={sectionKey}
           onSectionChange={openSection}
+          onOpenEditor={onOpenEditor}
         />
         <div className={classes.side}>
           <OrderDetailsCard row={row} onEdit={editOrder} />
@@ -112,9 +114,7 @@ const MissingOrder = ({isDownloading}) => {
 /** The editor is mounted here, so that it keeps its input when another device deletes the order. */
 const Order = ({orderId}) => {
   const {row, isDownloading} = useOrder(orderId);
-  const [editor, setEditor] = useState(null);
-  const openEditor = (Modal, props) =>
-    setEditor(<Modal {...props} onClose={() => setEditor(null)} />);
+  const [editor, openEditor] = useEditor();
   return (
     <>
       {row ? (

@@ -11,7 +11,7 @@ import MaterialsPanel from './MaterialsPanel';
 import ReceiptsPanel from './ReceiptsPanel';
 
 /** The section chips and the open section: `sectionKey`, or the first when there is no such section. */
-const OrderSections = ({group, sectionKey, onSectionChange}) => {
+const OrderSections = ({group, sectionKey, onSectionChange, onOpenEditor}) => {
   const {t} = useTranslation();
   const {isProfitHidden} = useProfitVisibility();
   const countRecords = table => getListedRecords(group, table).length;
@@ -76,7 +76,7 @@ const OrderSections = ({group, sectionKey, onSectionChange}) => {
         value={section.value}
         onChange={onSectionChange}
       />
-      <section.Panel group={group} />
+      <section.Panel group={group} onOpenEditor={onOpenEditor} />
     </Stack>
   );
 };

@@ -23,7 +23,7 @@ const buildColumns = (t, today, isClientHidden) => [
     key: 'number',
     title: t('orders.table.number'),
     width: 76,
-    visibleFrom: 700,
+    visibleFrom: 1000,
     getSortValue: row => row.group.order.order_number,
     renderCell: row => <Text c="dimmed">{row.group.order.order_number}</Text>,
   },

@@ -11,7 +11,7 @@ import {
   Plus,
   Undo2,
 } from 'lucide-react';
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
@@ -19,7 +19,7 @@ import ListRow from '../../components/ListRow';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
 import ReceiptModal from './ReceiptModal';
 
-const ReceiptRow = memo(({receipt, onEdit}) => {
+const ReceiptRow = memo(({receipt, onOpenEditor}) => {
   const {isRefund, title, subtitle, amountText} = useReceiptRow(receipt);
   return (
     <ListRow
@@ -34,24 +34,29 @@ const ReceiptRow = memo(({receipt, onEdit}) => {
         </Group>
       }
       subtitle={subtitle}
-      onClick={() => onEdit({receiptId: receipt.id})}>
+      onClick={() =>
+        onOpenEditor(ReceiptModal, {
+          orderId: receipt.order_id,
+          receiptId: receipt.id,
+        })
+      }>
       <SyncStatusLabel record={receipt} />
     </ListRow>
   );
 });
 
-const ReceiptsPanel = ({group}) => {
+const ReceiptsPanel = ({group, onOpenEditor}) => {
   const {t} = useTranslation();
-  const [editorProps, setEditorProps] = useState(null);
+  const orderId = group.order.id;
   const receipts = listDatedRecords(group, 'receipts');
-  const addReceipt = () => setEditorProps({});
+  const addReceipt = () => onOpenEditor(ReceiptModal, {orderId});
   return (
     <Card isFlush>
       {receipts.map(receipt => (
         <ReceiptRow
           key={receipt.id}
           receipt={receipt}
-          onEdit={setEditorProps}
+          onOpenEditor={onOpenEditor}
         />
       ))}
       {receipts.length === 0 ? (
@@ -76,18 +81,13 @@ const ReceiptsPanel = ({group}) => {
               variant="subtle"
               color="neutral"
               leftSection={<Undo2 size={18} />}
-              onClick={() => setEditorProps({isRefund: true})}>
+              onClick={() =>
+                onOpenEditor(ReceiptModal, {orderId, isRefund: true})
+              }>
               {t('orders.receipts.recordRefund')}
             </Button>
           )}
         </Group>
-      )}
-      {editorProps && (
-        <ReceiptModal
-          orderId={group.order.id}
-          {...editorProps}
-          onClose={() => setEditorProps(null)}
-        />
       )}
     </Card>
   );

@@ -44,7 +44,16 @@
   gap: 1rem;
 }
 
+.headerClient {
+  margin-top: 0.25rem;
+}
+
 @media (width >= 80em) {
+  /* The side column shows the client. */
+  .headerClient {
+    display: none;
+  }
+
   .columns {
     grid-template-columns: minmax(0, 1fr) 20rem;
   }

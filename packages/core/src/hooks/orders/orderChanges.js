@@ -1,9 +1,8 @@
 // Changes that accompany the save of an order.
-import {MINUTE_MS, createLocalInstant} from '@smetka/domain/dates';
+import {createLocalInstant} from '@smetka/domain/dates';
 import {buildOrderCopy} from '@smetka/domain/orderCopy';
+import {buildVisitTimes} from '@smetka/domain/visits';
 import {createInsert, createUpdate} from '../../changes.js';
-
-const VISIT_DURATION_MS = 60 * MINUTE_MS;
 
 /** An archived client must have no active orders, so new work takes the client out of the archive. */
 export function buildClientUnarchiveChanges(client) {
@@ -23,8 +22,7 @@ export function buildVisitChanges(
   return [
     createInsert('visits', {
       order_id: orderId,
-      starts_at: start.toISOString(),
-      ends_at: new Date(start.getTime() + VISIT_DURATION_MS).toISOString(),
+      ...buildVisitTimes(start),
     }),
   ];
 }

@@ -1,6 +1,10 @@
 import {sortBy} from '@smetka/domain/collections';
 import {formatContact} from '@smetka/domain/contacts';
-import {buildSearchText, createSearchPredicate} from '@smetka/domain/text';
+import {
+  buildSearchText,
+  createSearchPredicate,
+  normalizeText,
+} from '@smetka/domain/text';
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -43,8 +47,13 @@ export function useOrderClientField(form) {
 
   function listSuggestions() {
     const isMatch = createSearchPredicate(name);
-    return sortedClients
-      .filter(client => isMatch(getClientSearchText(client)))
+    const wordPrefix = ` ${normalizeText(name)}`;
+    // "Ан" lists Анна before Светлана.
+    return sortBy(
+      sortedClients.filter(client => isMatch(getClientSearchText(client))),
+      client =>
+        ` ${getClientSearchText(client)}`.includes(wordPrefix) ? 0 : 1,
+    )
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(client => ({
         value: client.id,

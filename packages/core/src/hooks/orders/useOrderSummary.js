@@ -71,13 +71,17 @@ export function useOrderSummary(group) {
   const {order} = group;
   const totals = getOrderTotals(group);
   const debt = getOrderDebt(order, totals.owedKopecks, format.today);
+  const balance = describeBalance(order, totals, debt, t, format);
   return {
     totals,
     numberText:
       order.order_number &&
       t('orders.summary.number', {number: order.order_number}),
     timing: describeTiming(group, debt, t, format),
-    balance: describeBalance(order, totals, debt, t, format),
+    balance: balance && {
+      ...balance,
+      text: [balance.label, balance.amount].filter(Boolean).join(' '),
+    },
     progressText:
       totals.totalKopecks === 0
         ? t('orders.summary.noEstimate')

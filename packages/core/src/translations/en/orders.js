@@ -71,7 +71,7 @@ export default {
   },
   sections: {
     label: 'Order sections',
-    workLines: 'Work',
+    workLines: 'Work lines',
     receipts: 'Receipts',
     materials: 'Materials',
     expenses: 'Expenses',
@@ -187,7 +187,7 @@ export default {
     amount: 'Amount',
     kind: 'Kind of payment',
     note: 'Note',
-    notePlaceholder: 'For example, card transfer',
+    notePlaceholder: 'Cash, card transfer…',
     wholeBalance: 'Whole balance',
     wholeOverpayment: 'Whole overpayment',
     allReceived: 'Everything received',

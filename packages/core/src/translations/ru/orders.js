@@ -208,7 +208,7 @@ export default {
     amount: 'Сумма',
     kind: 'Вид оплаты',
     note: 'Заметка',
-    notePlaceholder: 'Например, перевод на карту',
+    notePlaceholder: 'Наличные, перевод…',
     wholeBalance: 'Весь остаток',
     wholeOverpayment: 'Всю переплату',
     allReceived: 'Всё полученное',

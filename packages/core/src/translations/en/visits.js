@@ -5,7 +5,7 @@ export default {
   count_one: '{{count}} visit',
   count_other: '{{count}} visits',
   past: 'Past',
-  showPast: 'Past visits: {{count}}',
+  showPast: 'Past visits: {{total}}',
   empty: {
     title: 'No visits yet',
     message: 'Book a visit to see it in the calendar and get a reminder',

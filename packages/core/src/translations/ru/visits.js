@@ -7,7 +7,7 @@ export default {
   count_many: '{{count}} выездов',
   count_other: '{{count}} выезда',
   past: 'Прошёл',
-  showPast: 'Прошедшие: {{count}}',
+  showPast: 'Прошедшие: {{total}}',
   empty: {
     title: 'Выездов пока нет',
     message: 'Назначьте выезд: он появится в календаре, а мы напомним заранее',

@@ -1,5 +1,11 @@
 // The times of a visit. `times` is `{starts_at, ends_at}`; a minute counts from local midnight.
-import {MINUTE_MS, addDays, createLocalInstant, getLocalDate} from './dates.js';
+import {
+  MINUTE_MS,
+  addDays,
+  countDaysBetween,
+  createLocalInstant,
+  getLocalDate,
+} from './dates.js';
 
 export const HOUR_MINUTES = 60;
 export const DAY_MINUTES = 24 * HOUR_MINUTES;

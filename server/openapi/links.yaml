@@ -49,7 +49,8 @@ sharePage:
     security: []
     parameters:
       - $ref: '#/TokenParameter'
-      - $ref: '#/TrackingParameters'
+    # Messengers append parameters such as utm_source to a link.
+    x-eov-allow-unknown-query-parameters: true
     responses:
       200: {$ref: '#/PageResponse'}
       404: {$ref: '#/UnavailableResponse'}
@@ -60,7 +61,7 @@ sharePdf:
     security: []
     parameters:
       - $ref: '#/TokenParameter'
-      - $ref: '#/TrackingParameters'
+    x-eov-allow-unknown-query-parameters: true
     responses:
       200: {$ref: 'documents.yaml#/PdfResponse'}
       304: {$ref: 'documents.yaml#/NotModifiedResponse'}
@@ -140,11 +141,6 @@ shareApproval:
 
 # No pattern, so that a malformed token gets the same answer as an unknown one.
 TokenParameter: {name: token, in: path, required: true, schema: {type: string}}
-TrackingParameters:
-  name: tracking
-  in: query
-  description: Messengers append parameters such as utm_source to a link. They are ignored.
-  schema: {type: object, additionalProperties: true}
 PageResponse:
   description: The public page.
   content:

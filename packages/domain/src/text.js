@@ -7,9 +7,11 @@ export function removeDirectionMarks(text) {
   return text.replace(DIRECTION_MARK_PATTERN, '');
 }
 
+const foldLetters = text => text.toLowerCase().replace(/ё/g, 'е');
+
 /** Returns the form of `text` that ignores case, ё/е and repeated white space. */
 export function normalizeText(text) {
-  return text.toLowerCase().replace(/ё/g, 'е').replace(/\s+/g, ' ').trim();
+  return foldLetters(text).replace(/\s+/g, ' ').trim();
 }
 
 export function capitalizeText(text) {
@@ -28,7 +30,8 @@ export function getInitials(name) {
 
 /** Joins the searchable `values` of a record into the text that a search predicate receives. */
 export function buildSearchText(values) {
-  return normalizeText(values.filter(Boolean).join(' '));
+  // A query matches word by word, so white space stays: collapsing it is the slowest step.
+  return foldLetters(values.filter(Boolean).join(' '));
 }
 
 /**

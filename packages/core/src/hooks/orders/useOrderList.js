@@ -7,6 +7,7 @@ import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
 import {selectToday} from '../../redux/reducers/todaySlice.js';
 import {
   filterOrderRows,
+  searchOrderRows,
   selectOrderRows,
 } from '../../redux/selectors/orderSelectors.js';
 import {usePlan} from '../usePlan.js';
@@ -36,13 +37,17 @@ export function useOrderList({tab, query, status, tag, filter}, {onCreate}) {
   const today = useSelector(selectToday);
   const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
 
+  const filteredRows = useMemo(
+    () => filterOrderRows(allRows, {status, tag, filter}, today),
+    [allRows, filter, status, tag, today],
+  );
   const rowsByTab = useMemo(() => {
-    const rows = filterOrderRows(allRows, {query, status, tag, filter}, today);
+    const rows = searchOrderRows(filteredRows, query);
     return {
       active: rows.filter(row => !row.group.order.archived),
       archive: rows.filter(row => row.group.order.archived),
     };
-  }, [allRows, filter, query, status, tag, today]);
+  }, [filteredRows, query]);
   const tabOptions = [
     {
       value: 'active',

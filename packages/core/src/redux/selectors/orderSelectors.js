@@ -1,6 +1,6 @@
 // Orders as lists, searches and pickers show them.
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {sortBy} from '@smetka/domain/collections';
+import {createSelector} from '@reduxjs/toolkit';
+import {compareValues, sortBy} from '@smetka/domain/collections';
 import {getOrderDebt} from '@smetka/domain/debts';
 import {isActiveOrder} from '@smetka/domain/orderStatus';
 import {
@@ -21,7 +21,10 @@ import {
  * @property {string} id
  * @property {import('@smetka/domain/orderGroup').OrderGroup} group
  * @property {object} [client]
+ * @property {number} createdAtMs
  */
+
+const MAX_PATCHED_ROW_COUNT = 10;
 
 const rowsByGroup = new WeakMap();
 
@@ -29,38 +32,75 @@ function getOrderRow(group, clientsById) {
   const client = clientsById.get(group.order.client_id);
   let row = rowsByGroup.get(group);
   if (!row || row.client !== client) {
-    row = {id: group.order.id, group, client};
+    row = {
+      id: group.order.id,
+      group,
+      client,
+      createdAtMs: Date.parse(group.order.created_at),
+    };
     rowsByGroup.set(group, row);
   }
   return row;
 }
 
-const hasSameItems = (left, right) =>
-  left.length === right.length &&
-  left.every((item, index) => item === right[index]);
+const compareRows = (left, right) =>
+  right.createdAtMs - left.createdAtMs || compareValues(right.id, left.id);
 
-// Keeps its identity through an edit, so the list is sorted only when an order is added or removed.
-const selectCreationTimes = createSelector(
-  [selectListedOrderGroups],
-  groups => groups.map(group => group.order.created_at),
-  {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: hasSameItems}},
-);
+/** Returns the groups that only `previous` has and those that only `next` has. An edit changes one short range. */
+function diffGroups(previous, next) {
+  let start = 0;
+  let previousEnd = previous.length;
+  let nextEnd = next.length;
+  while (start < nextEnd && previous[start] === next[start]) {
+    start++;
+  }
+  while (
+    previousEnd > start &&
+    nextEnd > start &&
+    previous[previousEnd - 1] === next[nextEnd - 1]
+  ) {
+    previousEnd--;
+    nextEnd--;
+  }
+  const removedGroups = new Set(previous.slice(start, previousEnd));
+  const addedGroups = next
+    .slice(start, nextEnd)
+    .filter(group => !removedGroups.delete(group));
+  return {removedGroups, addedGroups};
+}
 
-const selectSortedIndexes = createSelector(
-  [selectCreationTimes],
-  timestamps => {
-    const timesMs = timestamps.map(Date.parse);
-    return Array.from(timesMs.keys()).sort(
-      (left, right) => timesMs[right] - timesMs[left],
-    );
-  },
-);
+/** Returns `previous.rows` with the changed groups replaced, or null when sorting again is cheaper. */
+function patchRows(previous, groups) {
+  const {removedGroups, addedGroups} = diffGroups(previous.groups, groups);
+  if (addedGroups.length > MAX_PATCHED_ROW_COUNT) {
+    return null;
+  }
+  const rows = previous.rows.filter(row => !removedGroups.has(row.group));
+  for (const group of addedGroups) {
+    const addedRow = getOrderRow(group, previous.clientsById);
+    const index = rows.findIndex(row => compareRows(addedRow, row) < 0);
+    rows.splice(index === -1 ? rows.length : index, 0, addedRow);
+  }
+  return rows;
+}
+
+let latestList = null;
 
 /** Returns the OrderRow of every order, archived ones included, newest first. */
 export const selectOrderRows = createSelector(
-  [selectListedOrderGroups, selectSortedIndexes, selectClientsById],
-  (groups, indexes, clientsById) =>
-    indexes.map(index => getOrderRow(groups[index], clientsById)),
+  [selectListedOrderGroups, selectClientsById],
+  (groups, clientsById) => {
+    // Sorting thousands of rows after each edit would take longer than a frame.
+    const patchedRows =
+      latestList?.clientsById === clientsById
+        ? patchRows(latestList, groups)
+        : null;
+    const rows =
+      patchedRows ??
+      groups.map(group => getOrderRow(group, clientsById)).sort(compareRows);
+    latestList = {groups, clientsById, rows};
+    return rows;
+  },
 );
 
 /** Returns the OrderRow of `orderId`, or null when the order does not exist. */
@@ -100,18 +140,15 @@ export function searchOrderRows(rows, query) {
 
 /**
  * Returns the rows that pass every given filter.
- * @param {{query: string, status?: string, tag?: string, filter?: 'unpaid' | 'active'}} filters
+ * @param {{status?: string, tag?: string, filter?: 'unpaid' | 'active'}} filters
  *   `unpaid` keeps the orders that Debtors counts, and `active` those that take a free-plan slot.
  */
-export function filterOrderRows(rows, {query, status, tag, filter}, today) {
+export function filterOrderRows(rows, {status, tag, filter}, today) {
   const isMatch = ({group, group: {order}}) =>
     (!status || order.status === status) &&
     (!tag || order.tags.includes(tag)) &&
     (filter !== 'active' || isActiveOrder(order)) &&
     (filter !== 'unpaid' ||
       getOrderDebt(order, getOrderTotals(group).owedKopecks, today) !== null);
-  return searchOrderRows(
-    status || tag || filter ? rows.filter(isMatch) : rows,
-    query,
-  );
+  return status || tag || filter ? rows.filter(isMatch) : rows;
 }

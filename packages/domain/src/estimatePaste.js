@@ -117,7 +117,11 @@ export function parsePastedRows(
 ) {
   const dataRows = rows
     .map((row, index) => ({row, rowNumber: index + 1}))
-    .slice(firstRowIndex)
+    // A long estimate repeats its header, so a priced row above the header is a line too.
+    .filter(
+      ({row}, index) =>
+        index >= firstRowIndex || isNumericCell(row[mapping.price]),
+    )
     .filter(({row}) => row.some(isFilledCell) && !isTotalRow(row, mapping));
   const titles = dataRows.map(({row}) => getSectionName(row, mapping));
   const lines = [];

@@ -1,9 +1,7 @@
 import {useDiscountForm} from '@smetka/core/hooks/estimate/useDiscountForm';
-import {useTotalsBreakdown} from '@smetka/core/hooks/estimate/useTotalsBreakdown';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {ChoiceField, DecimalField, FormSheet} from '~components/Form';
-import AmountRow from './AmountRow';
+import TotalsBreakdown from './TotalsBreakdown';
 
 const DiscountSheet = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -11,7 +9,7 @@ const DiscountSheet = ({navigation, route}) => {
     ...route.params,
     onSaved: () => navigation.goBack(),
   });
-  const breakdown = useTotalsBreakdown(discount.totals);
+
   return (
     <FormSheet
       form={discount.form}
@@ -32,15 +30,9 @@ const DiscountSheet = ({navigation, route}) => {
         label={t('estimate.discount.kind')}
         options={discount.kindOptions}
       />
-      <View style={styles.breakdown}>
-        {breakdown.map(({key, ...row}) => (
-          <AmountRow key={key} {...row} />
-        ))}
-      </View>
+      <TotalsBreakdown totals={discount.totals} />
     </FormSheet>
   );
 };
-
-const styles = StyleSheet.create({breakdown: {gap: 6}});
 
 export default DiscountSheet;

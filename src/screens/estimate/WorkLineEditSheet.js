@@ -62,13 +62,18 @@ const WorkLineEditSheet = ({navigation, route}) => {
           label={t('estimate.line.name')}
           autoFocus={form.isNew}
         />
-        <TextField
-          name="unit"
-          nextName="qty"
-          label={t('estimate.line.unit')}
-          autoCapitalize="none"
-        />
-        <SuggestionChips name="unit" suggestions={editor.unitSuggestions} />
+        <View style={styles.unitRow}>
+          <TextField
+            name="unit"
+            nextName="qty"
+            label={t('estimate.line.unit')}
+            autoCapitalize="none"
+            style={styles.unitField}
+          />
+          <View style={styles.unitChips}>
+            <SuggestionChips name="unit" suggestions={editor.unitSuggestions} />
+          </View>
+        </View>
         <FieldRow>
           <DecimalField
             name="qty"
@@ -128,6 +133,9 @@ const WorkLineEditSheet = ({navigation, route}) => {
 };
 
 const styles = StyleSheet.create({
+  unitRow: {flexDirection: 'row', alignItems: 'flex-end', gap: 10},
+  unitField: {width: 96},
+  unitChips: {flex: 1, paddingBottom: 7},
   links: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -3,6 +3,7 @@ import {useFormat} from '@smetka/core/hooks/useFormat';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -30,7 +31,13 @@ const WorkLinePickerScreen = ({navigation, route}) => {
   });
   const {items, quantitiesById, section, variantName} = picker;
   const hasSelection = quantitiesById.size > 0;
+  const listRef = useRef(null);
   useLeaveGuard(picker.form);
+
+  const handleSearch = query => {
+    picker.setQuery(query);
+    listRef.current.scrollToOffset({offset: 0, animated: false});
+  };
 
   // With nothing picked, saving the free entry returns straight to the order.
   const handleFreeEntry = () => {
@@ -62,7 +69,7 @@ const WorkLinePickerScreen = ({navigation, route}) => {
         subtitle={subtitle || null}>
         <HeaderSearch
           value={picker.query}
-          onChangeText={picker.setQuery}
+          onChangeText={handleSearch}
           placeholder={t('estimate.picker.search')}>
           {picker.hasSections && (
             <IconButton
@@ -75,6 +82,7 @@ const WorkLinePickerScreen = ({navigation, route}) => {
         </HeaderSearch>
       </ScreenHeader>
       <ScreenList
+        ref={listRef}
         canRefresh={false}
         header={
           picker.workTypes.length > 0 && (

@@ -1,15 +1,18 @@
 // The work lines of the order card. The route parameter `variant` is the variant on screen.
 import {useNavigation, useRoute} from '@react-navigation/native';
 import {useEstimate} from '@smetka/core/hooks/estimate/useEstimate';
+import {SPACING} from '@smetka/core/tokens';
 import Check from 'lucide-react-native/icons/check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyPlaceholder} from '~components/Common';
+import {StyleSheet} from 'react-native';
+import {Card, EmptyPlaceholder} from '~components/Common';
 import AgreementNotice from './AgreementNotice';
+import EstimateMenuButton from './EstimateMenuButton';
 import SectionRow from './SectionRow';
-import TotalsCard from './TotalsCard';
+import TotalsBreakdown from './TotalsBreakdown';
 import VariantTiles from './VariantTiles';
 import WorkLineRow from './WorkLineRow';
 
@@ -20,6 +23,9 @@ const ROUTES_BY_EDITOR_TYPE = {
   line: 'WorkLineEdit',
   name: 'EstimateName',
 };
+
+// Past this, the menu under the total is several screens away, so it also precedes the lines.
+const LONG_ESTIMATE_ROW_COUNT = 20;
 
 const buildRow = type => ({key: type, type});
 
@@ -37,7 +43,6 @@ const useWorkLinesSection = (group, {isOpen}) => {
     variant => navigation.setParams({variant}),
     [navigation],
   );
-  const handleReorder = useCallback(() => setIsReordering(true), []);
   const {rows, lineCount, variants, totals, actions, menus} = useEstimate(
     group,
     {
@@ -53,6 +58,7 @@ const useWorkLinesSection = (group, {isOpen}) => {
       [
         hasVariants && buildRow('variants'),
         isAgreed && buildRow('agreement'),
+        rows.length > LONG_ESTIMATE_ROW_COUNT && buildRow('menu'),
         ...rows,
         buildRow(rows.length > 0 ? 'totals' : 'empty'),
       ].filter(Boolean),
@@ -60,6 +66,14 @@ const useWorkLinesSection = (group, {isOpen}) => {
   );
 
   const rowProps = {isReordering, actions, menus};
+  const renderMenuButton = style => (
+    <EstimateMenuButton
+      isAgreed={isAgreed}
+      actions={actions}
+      onReorder={() => setIsReordering(true)}
+      style={style}
+    />
+  );
   const renderersByType = {
     variants: () => (
       <VariantTiles
@@ -85,13 +99,15 @@ const useWorkLinesSection = (group, {isOpen}) => {
         {...rowProps}
       />
     ),
+    menu: () => renderMenuButton(styles.topMenu),
     totals: () => (
-      <TotalsCard
-        order={group.order}
-        totals={totals}
-        actions={actions}
-        onReorder={handleReorder}
-      />
+      <Card style={styles.totals}>
+        <TotalsBreakdown
+          totals={totals}
+          discountPercent={group.order.discount_percent}
+        />
+        {renderMenuButton()}
+      </Card>
     ),
     empty: () => (
       <EmptyPlaceholder
@@ -126,5 +142,10 @@ const useWorkLinesSection = (group, {isOpen}) => {
         },
   };
 };
+
+const styles = StyleSheet.create({
+  topMenu: {marginBottom: SPACING.cardGap},
+  totals: {gap: SPACING.cardGap},
+});
 
 export default useWorkLinesSection;

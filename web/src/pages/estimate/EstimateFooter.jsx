@@ -3,6 +3,8 @@ import {BadgeCheck, FolderPlus, Percent} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import TotalsBreakdown from './TotalsBreakdown';
 
+const AMOUNT_COLUMN_INSET = 46;
+
 const renderButton = (Icon, label, onClick) => (
   <Button
     variant="subtle"
@@ -24,7 +26,7 @@ const EstimateFooter = ({order, estimate: {totals, lineCount, actions}}) => {
       wrap="wrap-reverse"
       gap="xs"
       pl="xs"
-      pr="md"
+      pr={{base: 'md', sm: AMOUNT_COLUMN_INSET}}
       pt="sm"
       pb={6}>
       <Group gap={4}>

@@ -20,13 +20,14 @@ const renderError = text =>
   );
 
 /** The columns are too narrow for an error, so the first error goes under the row. */
-const DimensionRow = ({fields, children}) => (
+const DimensionRow = ({fields, isOpening, children}) => (
   <Stack gap={6}>
     <Group gap="xs" align="end" wrap="nowrap">
-      {fields.map(({name, label, value, errorText, onChange}) => (
+      {fields.map(({name, label, value, errorText, onChange}, index) => (
         <TextInput
           key={name}
           data-autofocus
+          autoFocus={isOpening && index === 0 && value === ''}
           flex={1}
           label={label}
           inputMode="decimal"
@@ -51,7 +52,7 @@ const RoomCalculatorDialog = ({orderId, onSelect, onClose}) => {
       <Stack gap="sm">
         <DimensionRow fields={calculator.fields} />
         {calculator.openings.map(({id, fields, removeOpening}) => (
-          <DimensionRow key={id} fields={fields}>
+          <DimensionRow key={id} isOpening fields={fields}>
             <CloseButton
               size={42}
               iconSize={20}

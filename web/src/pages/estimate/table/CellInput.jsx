@@ -33,22 +33,26 @@ const CellInput = ({
   }, [isTyped, value]);
 
   return (
-    <Element
-      ref={inputRef}
-      className={classes.input}
-      data-column={field}
-      aria-label={`${t(LABEL_KEYS[field])}: ${rowName}`}
-      aria-invalid={Boolean(errorId)}
-      aria-describedby={errorId}
-      autoComplete="off"
-      spellCheck={false}
-      rows={isName ? 1 : undefined}
-      inputMode={NUMERIC_FIELDS.includes(field) ? 'decimal' : undefined}
-      value={value}
-      onChange={event => onChangeText(event.target.value.replaceAll('\n', ' '))}
-      onFocus={isName ? undefined : event => event.target.select()}
-      {...inputProps}
-    />
+    <div className={classes.growingText} data-text={value}>
+      <Element
+        ref={inputRef}
+        className={classes.input}
+        data-column={field}
+        aria-label={`${t(LABEL_KEYS[field])}: ${rowName}`}
+        aria-invalid={Boolean(errorId)}
+        aria-describedby={errorId}
+        autoComplete="off"
+        spellCheck={false}
+        rows={isName ? 1 : undefined}
+        inputMode={NUMERIC_FIELDS.includes(field) ? 'decimal' : undefined}
+        value={value}
+        onChange={event =>
+          onChangeText(event.target.value.replaceAll('\n', ' '))
+        }
+        onFocus={isName ? undefined : event => event.target.select()}
+        {...inputProps}
+      />
+    </div>
   );
 };
 

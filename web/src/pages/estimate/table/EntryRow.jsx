@@ -84,11 +84,12 @@ const EntryRow = ({entry, focusRequest}) => {
     errorId: errorCodes[field] && errorId,
     onChangeText: text => entry.setText(field, text),
   });
-  const renderCell = (field, className) => (
+  const renderCell = (field, className, placeholder) => (
     <div role="cell" className={className}>
       <CellInput
         isTyped
         field={field}
+        placeholder={placeholder}
         rowName={t('estimate.line.new')}
         {...getInputProps(field)}
       />
@@ -110,9 +111,13 @@ const EntryRow = ({entry, focusRequest}) => {
       </div>
       {entry.isDirty && (
         <>
-          {renderCell('qty', classes.quantity)}
-          {renderCell('unit', classes.unit)}
-          {renderCell('price_kopecks', classes.price)}
+          {renderCell('qty', classes.quantity, t('estimate.table.quantity'))}
+          {renderCell('unit', classes.unit, t('estimate.table.unit'))}
+          {renderCell(
+            'price_kopecks',
+            classes.price,
+            t('estimate.table.price'),
+          )}
           <div role="cell" className={classes.amount}>
             {entry.fields &&
               formatAmount(

@@ -2,6 +2,7 @@
   --cell-height: 2.5rem;
   --menu-width: 1.875rem;
   --cell-padding: calc((var(--cell-height) - 1.25rem) / 2) 0.5rem;
+  --last-column: minmax(calc(7.25rem - var(--menu-width)), max-content);
   container-type: inline-size;
   padding-inline: 0.5rem;
   overflow-anchor: none;
@@ -18,7 +19,8 @@
   display: grid;
   grid-template:
     'name quantity unit price amount menu' /
-    minmax(0, 1fr) 5rem 4.5rem 7rem minmax(7.25rem, max-content) auto;
+    minmax(0, 1fr) minmax(5rem, max-content) 4.75rem minmax(7rem, max-content)
+    minmax(7.25rem, max-content) auto;
   align-items: start;
   padding-left: 0.625rem;
   border-bottom: 1px solid var(--color-border);
@@ -156,12 +158,13 @@
   background: var(--color-danger-background);
 }
 
-/* An invisible copy of the text gives the textarea its height. */
+/* An invisible copy of the text gives a name its height and a number its width. */
 .growingText {
   position: relative;
   flex: 1;
   min-width: 0;
 }
+
 .growingText::after {
   content: attr(data-text) ' ';
   display: block;
@@ -169,8 +172,16 @@
   white-space: pre-wrap;
   visibility: hidden;
 }
+
+.growingText:has(input)::after {
+  max-width: 10rem;
+  overflow: hidden;
+  white-space: pre;
+}
+
 .growingText > .input {
   position: absolute;
+  left: 0;
   height: 100%;
   overflow: hidden;
   resize: none;
@@ -228,9 +239,7 @@
     grid-template:
       'name name name name menu'
       'quantity unit price amount amount' /
-      minmax(0, 2fr) minmax(0, 2fr) minmax(0, 3fr) calc(
-        7.25rem - var(--menu-width)
-      ) var(--menu-width);
+      2fr minmax(0, 2fr) 3fr var(--last-column) var(--menu-width);
   }
   .header {
     padding-right: 0;
@@ -254,9 +263,7 @@
       'name name name menu'
       'quantity unit price price'
       'amount amount amount amount' /
-      minmax(0, 1fr) minmax(0, 1fr) calc(7.25rem - var(--menu-width)) var(
-        --menu-width
-      );
+      1fr minmax(0, 1fr) var(--last-column) var(--menu-width);
   }
   .header > .amount {
     display: none;

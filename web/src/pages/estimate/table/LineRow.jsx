@@ -13,7 +13,6 @@ const LineRow = ({line, lineNumber, drafts = {}, draftActions, menus}) => {
   const format = useFormat();
   const errorId = useId();
   const savedTexts = formatCells(line, format);
-  const getText = field => drafts[field]?.text ?? savedTexts[field];
 
   const renderInput = field => {
     const draft = drafts[field];
@@ -21,7 +20,7 @@ const LineRow = ({line, lineNumber, drafts = {}, draftActions, menus}) => {
       <CellInput
         field={field}
         rowName={line.name}
-        value={getText(field)}
+        value={draft?.text ?? savedTexts[field]}
         isTyped={Boolean(draft)}
         errorId={draft?.errorCode && errorId}
         onChangeText={text => draftActions.setDraftText(line.id, field, text)}
@@ -39,9 +38,7 @@ const LineRow = ({line, lineNumber, drafts = {}, draftActions, menus}) => {
     <>
       <div role="cell" className={classes.name}>
         <span className={classes.prefix}>{lineNumber}.</span>
-        <div className={classes.growingText} data-text={getText('name')}>
-          {renderInput('name')}
-        </div>
+        {renderInput('name')}
         <span className={classes.status}>
           {line.sync_status === 'pending' && (
             <SyncStatusLabel record={line} isCompact />

@@ -1,4 +1,5 @@
 import {Button, Stack} from '@mantine/core';
+import {getLeaveQuestion} from '@smetka/core/hooks/useChangesForm';
 import {useFeedback} from '@smetka/core/hooks/useFeedback';
 import {CircleAlert} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
@@ -38,14 +39,7 @@ const UnsavedInput = ({rows, draftsByLineId, entry, onShowRow}) => {
       entry.isDirty ||
       hasUnsavedLines ||
       Boolean(findRowByDraft(draft => !draft.isSaving)),
-    confirmLeave: () =>
-      confirmAction({
-        title: t('common.leaveForm.title'),
-        message: t('common.leaveForm.message'),
-        confirmLabel: t('common.leaveForm.confirm'),
-        cancelLabel: t('common.leaveForm.cancel'),
-        isDestructive: true,
-      }),
+    confirmLeave: () => confirmAction(getLeaveQuestion(t)),
   };
   return (
     <>

@@ -15,6 +15,7 @@ const RETAINED_OFFSETS = [-3, -2, -1, 0, 1, 2, 3];
  */
 export function useTableVirtualizer(rows, activeKey) {
   const bodyRef = useRef(null);
+  const previousActiveIndexRef = useRef(-1);
   const [scrollMargin, setScrollMargin] = useState(0);
   const activeIndex = rows.findIndex(row => row.key === activeKey);
   const entryIndex = rows.findIndex(row => row.type === 'entry');
@@ -58,16 +59,26 @@ export function useTableVirtualizer(rows, activeKey) {
       ?.scrollIntoView({block: 'nearest'});
   }, [activeIndex]);
 
+  // Deleting the focused row would otherwise send the keyboard back to the top of the page.
+  useLayoutEffect(() => {
+    if (activeIndex === -1 && document.activeElement === document.body) {
+      bodyRef.current
+        .querySelector(
+          `[data-index="${previousActiveIndexRef.current}"] [data-column="menu"]`,
+        )
+        ?.focus({preventScroll: true});
+    }
+    previousActiveIndexRef.current = activeIndex;
+  }, [activeIndex]);
+
   return {
     bodyRef,
     bodyHeight: virtualizer.getTotalSize(),
     measureRow: virtualizer.measureElement,
-    items: virtualizer
-      .getVirtualItems()
-      .map(({index, start}) => ({
-        index,
-        row: rows[index],
-        top: start - scrollMargin,
-      })),
+    items: virtualizer.getVirtualItems().map(({index, start}) => ({
+      index,
+      row: rows[index],
+      top: start - scrollMargin,
+    })),
   };
 }

@@ -1,0 +1,61 @@
+import {expect, test} from 'vitest';
+import {
+  buildVariantRemovalFields,
+  findFreeVariant,
+} from '../src/estimateVariants.js';
+import {canInsertWorkLine} from '../src/plan.js';
+import {buildOrder, buildOrderGroup, buildWorkLine} from './builders.js';
+
+const buildVariantLines = variants =>
+  variants.map(variant => buildWorkLine({variant}));
+
+test('a new variant skips a number that has lines but no name', () => {
+  expect(
+    findFreeVariant(buildOrderGroup({workLines: buildVariantLines([2])})),
+  ).toBe(3);
+});
+
+test('a new variant skips a number that an active link shows', () => {
+  const shareLinks = [
+    {variants: [1, 2], revoked: false},
+    {variants: [3], revoked: true},
+  ];
+
+  expect(findFreeVariant(buildOrderGroup({shareLinks}))).toBe(3);
+});
+
+test('no variant is free after the tenth', () => {
+  expect(
+    findFreeVariant(
+      buildOrderGroup({
+        workLines: buildVariantLines([2, 3, 4, 5, 6, 7, 8, 9, 10]),
+      }),
+    ),
+  ).toBeNull();
+});
+
+test('removing the selected variant selects the first remaining one', () => {
+  const group = buildOrderGroup({
+    order: {variant_names: {1: 'Standard', 3: 'Budget'}},
+  });
+
+  expect(buildVariantRemovalFields(group, 1)).toEqual({
+    variant_names: {3: 'Budget'},
+    selected_variant: 3,
+  });
+});
+
+test.each([
+  [1, true],
+  [2, true],
+  [3, false],
+])(
+  'after a downgrade with variant 2 selected, variant %i takes new lines: %s',
+  (variant, isExpected) => {
+    expect(
+      canInsertWorkLine(buildOrder({selected_variant: 2}), variant, {
+        isPro: false,
+      }),
+    ).toBe(isExpected);
+  },
+);

@@ -1,0 +1,224 @@
+import {
+  buildClient,
+  buildOrder,
+  buildPriceItem,
+  buildWorkLine,
+} from '@smetka/domain/test/builders';
+import {
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import SyncStatusLabel from '~components/Common/SyncStatusLabel';
+import {renderApp} from '../support/renderApp';
+
+// Every work line row renders this label, so its calls count the renders of rows.
+jest.mock('../../src/components/Common/SyncStatusLabel', () =>
+  jest.fn(
+    jest.requireActual('../../src/components/Common/SyncStatusLabel').default,
+  ),
+);
+
+const LINES = [
+  {name: 'Priming', qty: 10, price_kopecks: 10_000},
+  {name: 'Tiling', qty: 2, price_kopecks: 100_000},
+  {name: 'Grouting', qty: 1, price_kopecks: 50_000},
+];
+
+function renderEstimate({
+  plan = 'free',
+  order: orderFields,
+  lines = LINES,
+} = {}) {
+  const client = buildClient();
+  const order = buildOrder({client_id: client.id, ...orderFields});
+  return renderApp({
+    account: {plan},
+    records: {
+      clients: [client],
+      orders: [order],
+      work_lines: lines.map((line, sort) =>
+        buildWorkLine({order_id: order.id, sort, ...line}),
+      ),
+      price_items: [
+        buildPriceItem({name: 'Painting', unit: 'm²', price_kopecks: 38_000}),
+      ],
+    },
+    route: ['Order', {orderId: order.id, section: 'workLines'}],
+  });
+}
+
+const pressButton = async name =>
+  userEvent.press((await screen.findAllByRole('button', {name})).at(-1));
+const fillField = async (label, text) =>
+  userEvent.paste((await screen.findAllByLabelText(label)).at(-1), text);
+const expectLineNames = expectedNames =>
+  waitFor(() =>
+    expect(
+      screen
+        .queryAllByTestId('work-line')
+        .map(row => within(row).getAllByText(/./)[0].props.children)
+        .sort(),
+    ).toEqual(expectedNames),
+  );
+const listPayloads = async readOutbox =>
+  (await readOutbox()).map(entry => entry.payload);
+
+describe('work lines', () => {
+  test('editing one line renders only its row', async () => {
+    await renderEstimate();
+    await screen.findByText('Grouting');
+    SyncStatusLabel.mockClear();
+
+    await pressButton(/Tiling/);
+    await fillField('Quantity', '3');
+    await pressButton('Save');
+    await screen.findByText('3 × 1 000 ₽');
+
+    const renderedLines = SyncStatusLabel.mock.calls
+      .map(([{record}]) => record)
+      .filter(record => 'variant' in record);
+    expect([...new Set(renderedLines.map(line => line.name))]).toEqual([
+      'Tiling',
+    ]);
+  });
+
+  test('undo restores a deleted line at its position', async () => {
+    const {readOutbox} = await renderEstimate();
+    await pressButton(/Tiling/);
+    await pressButton('Delete');
+    await expectLineNames(['Grouting', 'Priming']);
+
+    await pressButton('Undo');
+
+    await expectLineNames(['Grouting', 'Priming', 'Tiling']);
+    expect((await listPayloads(readOutbox)).at(-1)).toMatchObject({
+      name: 'Tiling',
+      qty: 2,
+      sort: 1,
+    });
+  });
+
+  test('a screen reader action moves a line', async () => {
+    const {readOutbox} = await renderEstimate();
+
+    fireEvent(
+      await screen.findByRole('button', {name: /Grouting/}),
+      'accessibilityAction',
+    );
+    await pressButton('Move up');
+
+    expect(await listPayloads(readOutbox)).toMatchObject([{sort: 0.5}]);
+  });
+
+  test('a free line is saved to the price list and refers to the new item', async () => {
+    const {readOutbox} = await renderEstimate();
+    await pressButton('Work');
+    await pressButton('Manually');
+    await fillField('Name', 'Skirting');
+    await pressButton('lin. m');
+    await fillField('Price', '150');
+    await userEvent.press(screen.getByRole('checkbox'));
+
+    await pressButton('Save');
+
+    const [item, line] = await listPayloads(readOutbox);
+    expect(item).toMatchObject({
+      name: 'Skirting',
+      unit: 'lin. m',
+      price_kopecks: 15_000,
+    });
+    expect(line).toMatchObject({
+      name: 'Skirting',
+      qty: 1,
+      sort: 3,
+      price_item_id: item.id,
+    });
+  });
+
+  test('an invalid quantity in the picker keeps its text and adds nothing', async () => {
+    const {readOutbox} = await renderEstimate();
+    await pressButton('Work');
+    await pressButton('Add “Painting”');
+    await fillField('Quantity: Painting', '2,,5');
+
+    await pressButton(/^Add · /);
+
+    expect(
+      await screen.findByText('Check the quantity: Painting'),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Quantity: Painting')).toHaveDisplayValue(
+      '2,,5',
+    );
+    expect(await readOutbox()).toEqual([]);
+  });
+});
+
+test('a discount above the subtotal gets a message and is not saved', async () => {
+  const {readOutbox} = await renderEstimate();
+  await pressButton('Estimate actions');
+  await pressButton('Discount');
+  await userEvent.press(await screen.findByRole('radio', {name: 'In roubles'}));
+  await fillField('Discount', '3501');
+
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('The discount cannot exceed the cost of the work'),
+  ).toBeOnTheScreen();
+  expect(await readOutbox()).toEqual([]);
+});
+
+test.each([
+  ['pro', 'Since it was agreed: +1 000 ₽'],
+  ['free', 'The estimate changed after it was agreed'],
+])(
+  'on the %s plan, a change after the agreement shows "%s"',
+  async (plan, expectedText) => {
+    await renderEstimate({plan});
+    await pressButton('Estimate actions');
+    await pressButton(/^Agreed/);
+    await screen.findByText('Has the client agreed to 3 500 ₽?');
+    await pressButton('Agreed');
+
+    await pressButton(/Tiling/);
+    await fillField('Quantity', '3');
+    await pressButton('Save');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);
+
+describe('after a downgrade', () => {
+  async function openUnselectedVariant() {
+    const app = await renderEstimate({
+      order: {variant_names: {2: 'Budget'}},
+      lines: [...LINES, {name: 'Panels', variant: 2}],
+    });
+    await userEvent.press(await screen.findByRole('tab', {name: /^Budget/}));
+    return app;
+  }
+
+  test('another variant can be chosen and then takes new lines', async () => {
+    await openUnselectedVariant();
+
+    await pressButton(/Choose this variant/);
+    await pressButton('Work');
+    await pressButton('Add “Painting”');
+    await pressButton(/^Add · /);
+
+    await expectLineNames(['Painting', 'Panels']);
+  });
+
+  test('deleting a line that could not be restored asks first', async () => {
+    const {readOutbox} = await openUnselectedVariant();
+
+    await pressButton(/Panels/);
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Delete “Panels”?')).toBeOnTheScreen();
+    expect(await readOutbox()).toEqual([]);
+  });
+});

@@ -15,6 +15,7 @@ const ListRow = ({
   titleColor = 'text',
   subtitle,
   subtitleColor = 'secondaryText',
+  subtitleLineCount,
   value,
   valueColor = 'text',
   detail,
@@ -40,7 +41,10 @@ const ListRow = ({
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="caption" color={subtitleColor}>
+                <AppText
+                  variant="caption"
+                  color={subtitleColor}
+                  numberOfLines={subtitleLineCount}>
                   {subtitle}
                 </AppText>
               ) : null}

@@ -11,6 +11,7 @@ export default {
   number_too_precise: 'Too many decimals. Separate thousands with a space',
   line_amount_too_large: 'A line must total less than a billion roubles',
   date_invalid: 'Enter a date from 2000 to 2099',
+  date_range_reversed: 'The last day cannot be before the first',
   time_invalid: 'Enter a time, such as 09:30',
   end_before_start: 'The end must be after the start',
   reminder_after_start: 'The reminder cannot be after the start of the visit',

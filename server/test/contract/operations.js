@@ -144,10 +144,8 @@ export function sendOperation(
   const path = operation.path.replace(/{(\w+)}/g, (_match, name) =>
     encodeURIComponent(params[name]),
   );
-  const request = supertest(server.url)
-    [operation.method](path)
-    .query(query)
-    .responseType('blob');
+  const api = supertest(server.url);
+  const request = api[operation.method](path).query(query).responseType('blob');
   if (sessionToken) {
     request.auth(sessionToken, {type: 'bearer'});
   }

@@ -1,31 +1,37 @@
 import supertest from 'supertest';
-import {expect, onTestFinished, test} from 'vitest';
+import {afterAll, beforeAll, expect, test} from 'vitest';
 import {TEST_LOGINS, TEST_LOGIN_CODE} from '../../dev/testLogins.js';
 import {changeAccountRecords} from '../../src/database/accountTransaction.js';
 import {buildInsert} from '../support/entries.js';
 import {waitForBlockedQueries} from '../support/locks.js';
 import {startMailServer} from '../support/mailServer.js';
 import {connectPushClient} from '../support/pushClient.js';
-import {runScript, startServerProcess} from '../support/serverProcess.js';
+import {
+  runScript,
+  spawnServerProcess,
+  startServerProcess,
+} from '../support/serverProcess.js';
 import {createTestAccount} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
 
 const server = useTestServer();
+let mailServer;
+let production;
+let api;
 
-async function startProduction() {
-  const mailServer = await startMailServer();
-  onTestFinished(mailServer.stopServer);
-  const production = await startServerProcess({
+beforeAll(async () => {
+  mailServer = await startMailServer();
+  production = await spawnServerProcess({
     DATABASE_URL: server.config.DATABASE_URL,
     SMTP_URL: mailServer.url,
   });
-  return {
-    ...production,
-    mailServer,
-    api: supertest(production.url),
-    database: server.database,
-  };
-}
+  api = supertest(production.url);
+});
+
+afterAll(async () => {
+  await production?.stopProcess('SIGKILL');
+  await mailServer.stopServer();
+});
 
 test('names every missing setting', async () => {
   expect(await runScript(['src/index.js'], {})).toEqual({
@@ -37,7 +43,6 @@ test('names every missing setting', async () => {
 });
 
 test('signs in by e-mail with only the required settings', async () => {
-  const {api, mailServer} = await startProduction();
   const contact = 'anna@smetka.test';
   await api.post('/auth/code').send({contact}).expect(204);
 
@@ -49,8 +54,6 @@ test('signs in by e-mail with only the required settings', async () => {
 });
 
 test('refuses the test logins', async () => {
-  const {api} = await startProduction();
-
   for (const {contact} of TEST_LOGINS) {
     await api.post('/auth/code').send({contact}).expect(204);
     await api
@@ -61,9 +64,11 @@ test('refuses the test logins', async () => {
 });
 
 test('finishes a request in progress on SIGTERM and exits with code 0', async () => {
-  const production = await startProduction();
-  const account = await createTestAccount(production);
-  await connectPushClient(production.url, account.sessionToken);
+  const {url, logMessages, stopProcess} = await startServerProcess({
+    DATABASE_URL: server.config.DATABASE_URL,
+  });
+  const account = await createTestAccount({...server, url});
+  await connectPushClient(url, account.sessionToken);
   const entry = buildInsert('clients');
 
   const {response, exit} = await changeAccountRecords(
@@ -72,10 +77,8 @@ test('finishes a request in progress on SIGTERM and exits with code 0', async ()
     async () => {
       const pendingResponse = account.syncEntries([entry]);
       await waitForBlockedQueries(server, 1);
-      const pendingExit = production.stopProcess('SIGTERM');
-      await expect
-        .poll(() => production.logMessages)
-        .toContain('server stopping');
+      const pendingExit = stopProcess('SIGTERM');
+      await expect.poll(() => logMessages).toContain('server stopping');
       return {response: pendingResponse, exit: pendingExit};
     },
   );
@@ -85,9 +88,8 @@ test('finishes a request in progress on SIGTERM and exits with code 0', async ()
 });
 
 test('pushes a change that another server process committed', async () => {
-  const production = await startProduction();
   const phone = await createTestAccount(server);
-  const browser = await createTestAccount(production, {contact: phone.contact});
+  const browser = await createTestAccount(server, {contact: phone.contact});
   const events = await connectPushClient(production.url, browser.sessionToken);
 
   await phone.syncEntries([buildInsert('clients')]);

@@ -1,11 +1,14 @@
 // Crashes and a restore, with the production entry on a cluster of this file's own.
 import supertest from 'supertest';
-import {afterAll, beforeAll, expect, test, vi} from 'vitest';
+import {afterAll, beforeAll, describe, expect, test, vi} from 'vitest';
 import {prepareDatabase} from '../../dev/localDatabase.js';
 import {buildInsert, buildUpdate} from '../support/entries.js';
 import {createPrivateCluster} from '../support/privateCluster.js';
 import {connectPushClient} from '../support/pushClient.js';
-import {startServerProcess} from '../support/serverProcess.js';
+import {
+  spawnServerProcess,
+  startServerProcess,
+} from '../support/serverProcess.js';
 import {createTestAccount} from '../support/testAccount.js';
 
 const WRITER_COUNT = 4;
@@ -120,37 +123,48 @@ test('applies every entry exactly once when the server process is killed', async
   });
 });
 
-test('applies every entry exactly once when PostgreSQL crashes', async () => {
-  const {url} = await startProduction();
+describe('when PostgreSQL crashes', () => {
+  let url;
+  let logMessages;
 
-  await expectExactlyOnceWrites(url, restartCluster);
-});
+  beforeAll(async () => {
+    const production = await spawnServerProcess({
+      DATABASE_URL: cluster.getDatabaseUrl('smetka'),
+    });
+    ({url, logMessages} = production);
+    return () => production.stopProcess('SIGKILL');
+  });
 
-test('reports 503 on /health only while PostgreSQL is down', async () => {
-  const api = supertest((await startProduction()).url);
+  test('applies every entry exactly once', async () => {
+    await expectExactlyOnceWrites(url, restartCluster);
+  });
 
-  await cluster.crashCluster();
-  const {status} = await api.get('/health');
-  await cluster.startCluster();
+  test('reports 503 on /health only while it is down', async () => {
+    const api = supertest(url);
 
-  expect(status).toBe(503);
-  await api.get('/health').expect(204);
-});
+    await cluster.crashCluster();
+    const {status} = await api.get('/health');
+    await cluster.startCluster();
 
-test('resumes push after PostgreSQL restarts', async () => {
-  const {url, logMessages} = await startProduction();
-  const account = await createTestAccount({url, database});
-  const events = await connectPushClient(url, account.sessionToken);
+    expect(status).toBe(503);
+    await api.get('/health').expect(204);
+  });
 
-  await cluster.crashCluster();
-  await expect
-    .poll(() => logMessages)
-    .toContain('change listener failed to reconnect');
-  await cluster.startCluster();
-  await expect.poll(() => events).toEqual(['sync']);
-  await account.createOrder();
+  test('resumes push after it restarts', async () => {
+    logMessages.length = 0;
+    const account = await createTestAccount({url, database});
+    const events = await connectPushClient(url, account.sessionToken);
 
-  await expect.poll(() => events).toEqual(['sync', 'sync']);
+    await cluster.crashCluster();
+    await expect
+      .poll(() => logMessages)
+      .toContain('change listener failed to reconnect');
+    await cluster.startCluster();
+    await expect.poll(() => events).toEqual(['sync']);
+    await account.createOrder();
+
+    await expect.poll(() => events).toEqual(['sync', 'sync']);
+  });
 });
 
 test('after a restore, refuses only the cursors that are newer than the backup', async () => {

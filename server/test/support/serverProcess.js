@@ -57,8 +57,8 @@ export function runScript(args, environment) {
   );
 }
 
-/** Starts the production entry for the rest of the current test. `stopProcess` returns its exit code. */
-export async function startServerProcess(settings) {
+/** Starts the production entry. `stopProcess(signal)` returns its exit code. */
+export async function spawnServerProcess(settings) {
   const child = spawn(process.execPath, ['src/index.js'], {
     ...getProcessOptions(
       buildEnvironment({PORT: await findFreePort(), ...settings}),
@@ -71,7 +71,6 @@ export async function startServerProcess(settings) {
     const [exitCode] = await exit;
     return exitCode;
   };
-  onTestFinished(() => stopProcess('SIGKILL'));
 
   const logMessages = [];
   const url = await new Promise((resolve, reject) => {
@@ -87,4 +86,11 @@ export async function startServerProcess(settings) {
     });
   });
   return {url, logMessages, stopProcess};
+}
+
+/** Runs spawnServerProcess for the rest of the current test. */
+export async function startServerProcess(settings) {
+  const serverProcess = await spawnServerProcess(settings);
+  onTestFinished(() => serverProcess.stopProcess('SIGKILL'));
+  return serverProcess;
 }

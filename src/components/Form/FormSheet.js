@@ -7,7 +7,15 @@ import {BottomSheet} from '~components/Layout';
 import useLeaveGuard from './useLeaveGuard';
 
 /** The root of a short editor's sheet route. `form` comes from useChangesForm; `summary` precedes Save. */
-const FormSheet = ({form, title, submitLabel, summary, onDelete, children}) => {
+const FormSheet = ({
+  form,
+  title,
+  submitLabel,
+  summary,
+  onDelete,
+  scrollRef,
+  children,
+}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   useLeaveGuard(form);
@@ -15,6 +23,7 @@ const FormSheet = ({form, title, submitLabel, summary, onDelete, children}) => {
     <FormProvider {...form}>
       <BottomSheet
         title={title}
+        scrollRef={scrollRef}
         headerAction={
           onDelete && (
             <IconButton

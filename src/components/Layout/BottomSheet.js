@@ -24,7 +24,14 @@ const TIMING = {duration: 180};
  * A sheet over a dimmed screen: the root of a sheet route, or the child of an Overlay.
  * `children` scroll, and `footer` stays above the keyboard. `headerAction` precedes the close button.
  */
-const BottomSheet = ({title, headerAction, footer, onClose, children}) => {
+const BottomSheet = ({
+  title,
+  headerAction,
+  footer,
+  onClose,
+  scrollRef,
+  children,
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
@@ -94,6 +101,7 @@ const BottomSheet = ({title, headerAction, footer, onClose, children}) => {
           </View>
         </GestureDetector>
         <ScrollView
+          ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           bounces={false}
           contentContainerStyle={styles.content}>

@@ -58,7 +58,7 @@ const AllDayRow = ({date, onPressItem}) => {
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center', paddingBottom: 4},
-  label: {width: HOUR_LABEL_WIDTH, paddingRight: 5},
+  label: {width: HOUR_LABEL_WIDTH, paddingHorizontal: 5},
   chips: {gap: 6, paddingRight: SPACING.gutter},
   target: {minHeight: MIN_TOUCH_SIZE, maxWidth: 240, justifyContent: 'center'},
   chip: {

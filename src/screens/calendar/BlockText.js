@@ -5,8 +5,11 @@ import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
 import GridText from './GridText';
 
 const MIN_SENTENCE_WIDTH = 90;
-const MIN_TIME_WIDTH = 36;
-const RESERVED_HEIGHT = 6;
+const MIN_WORD_WIDTH = 36;
+const RESERVED_HEIGHT = 8;
+const MAX_WORD_COUNT = 2;
+// A preposition stays with the word after it.
+const WORD_PATTERN = /(\S{1,2}\s+)?\S+/g;
 
 const countLines = (height, lineHeight) =>
   Math.max(Math.floor((height - RESERVED_HEIGHT) / lineHeight), 1);
@@ -32,11 +35,14 @@ const BlockText = ({order, startText, hoursText, color, width, height}) => {
   }
 
   // One word a line: wrapping would break the words of a narrow column in the middle.
-  const words = order.title.split(/\s+/);
-  return (
-    width >= MIN_TIME_WIDTH ? [startText, ...words] : [getInitials(order.title)]
-  )
-    .slice(0, countLines(height, TYPOGRAPHY.tab.lineHeight))
+  const words = (order.title.match(WORD_PATTERN) ?? []).slice(
+    0,
+    MAX_WORD_COUNT,
+  );
+  const lineCount = countLines(height, TYPOGRAPHY.tab.lineHeight);
+  const lines = lineCount > 1 ? [startText, ...words] : words;
+  return (width >= MIN_WORD_WIDTH ? lines : [getInitials(order.title)])
+    .slice(0, lineCount)
     .map((line, lineIndex) => (
       <GridText key={lineIndex} isStrong color={color}>
         {line}

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
-const CIRCLE_SIZE = 32;
+const CIRCLE_SIZE = 30;
 const MAX_DOT_COUNT = 3;
 const MAX_CELL_FONT_SCALE = 1.3;
 
@@ -97,7 +97,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
-    gap: 2,
+    gap: 1,
   },
   circle: {
     width: CIRCLE_SIZE,

@@ -29,7 +29,7 @@ const buildTheme = colors => ({
   textSectionTitleColor: colors.secondaryText,
   textDayHeaderFontFamily: TYPOGRAPHY.caption.fontFamily,
   textDayHeaderFontSize: TYPOGRAPHY.caption.fontSize,
-  weekVerticalMargin: 1,
+  weekVerticalMargin: 3,
   arrowStyle: {padding: 0},
 });
 

@@ -1,12 +1,46 @@
 import Check from 'lucide-react-native/icons/check';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '~components/Common';
 import {DateField, FieldLayout, TimeField} from '~components/Form';
 
-/** The props are the result of useVisitReminders. */
-const ReminderFields = ({options, hasCustomReminder, hint, errorText}) => {
+const CustomReminderFields = ({onExpand}) => {
   const {t} = useTranslation();
+  const heightRef = useRef(0);
+
+  const handleLayout = ({nativeEvent}) => {
+    const height = Math.round(nativeEvent.layout.height);
+    if (height > heightRef.current) {
+      onExpand();
+    }
+    heightRef.current = height;
+  };
+
+  return (
+    <View onLayout={handleLayout} style={styles.customFields}>
+      <DateField
+        name="reminder_date"
+        label={t('visits.reminders.customDate')}
+      />
+      <TimeField
+        name="reminder_time"
+        label={t('visits.reminders.customTime')}
+      />
+    </View>
+  );
+};
+
+/** The result of useVisitReminders. `onExpand` reports that the custom fields, or their error, have appeared. */
+const ReminderFields = ({
+  options,
+  hasCustomReminder,
+  hint,
+  errorText,
+  onExpand,
+}) => {
+  const {t} = useTranslation();
+
   return (
     <>
       <FieldLayout
@@ -27,23 +61,13 @@ const ReminderFields = ({options, hasCustomReminder, hint, errorText}) => {
           ))}
         </View>
       </FieldLayout>
-      {hasCustomReminder && (
-        <>
-          <DateField
-            name="reminder_date"
-            label={t('visits.reminders.customDate')}
-          />
-          <TimeField
-            name="reminder_time"
-            label={t('visits.reminders.customTime')}
-          />
-        </>
-      )}
+      {hasCustomReminder && <CustomReminderFields onExpand={onExpand} />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
+  customFields: {gap: 14},
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',

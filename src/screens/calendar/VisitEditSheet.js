@@ -1,15 +1,18 @@
 import {useVisitForm} from '@smetka/core/hooks/calendar/useVisitForm';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Notice, SyncStatusLabel, TextButton} from '~components/Common';
 import {CheckboxField, DateField, FormSheet, TimeField} from '~components/Form';
 import OrderField from '~screens/orders/OrderField';
+import PickerPair from './PickerPair';
 import ReminderFields from './ReminderFields';
 
 const VisitEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();
+  const scrollRef = useRef(null);
   const {hasDragHint, ...params} = route.params ?? {};
   const editor = useVisitForm({...params, onClose: () => navigation.goBack()});
 
@@ -21,6 +24,7 @@ const VisitEditSheet = ({navigation, route}) => {
     <FormSheet
       form={editor.form}
       title={editor.title}
+      scrollRef={scrollRef}
       onDelete={editor.deleteVisit}>
       {editor.visit && <SyncStatusLabel record={editor.visit} />}
       <View>
@@ -36,13 +40,15 @@ const VisitEditSheet = ({navigation, route}) => {
         )}
       </View>
       <DateField name="date" label={t('visits.editor.date')} />
-      <TimeField name="start_time" label={t('visits.editor.start')} />
       <View>
-        <TimeField
-          name="end_time"
-          label={t('visits.editor.end')}
-          hint={editor.durationText}
-        />
+        <PickerPair>
+          <TimeField name="start_time" label={t('visits.editor.start')} />
+          <TimeField
+            name="end_time"
+            label={t('visits.editor.end')}
+            hint={editor.durationText}
+          />
+        </PickerPair>
         <CheckboxField
           name="has_end_date"
           label={t('visits.editor.hasEndDate')}
@@ -54,7 +60,10 @@ const VisitEditSheet = ({navigation, route}) => {
       {editor.warningText && (
         <Notice icon={TriangleAlert} text={editor.warningText} />
       )}
-      <ReminderFields {...editor.reminders} />
+      <ReminderFields
+        {...editor.reminders}
+        onExpand={() => scrollRef.current.scrollToEnd()}
+      />
       {hasDragHint && (
         <AppText variant="caption" color="secondaryText">
           {t('calendar.dragHint')}

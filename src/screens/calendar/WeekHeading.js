@@ -18,7 +18,7 @@ const DueCell = ({day: {date, dueItems}, actions}) => {
   const [firstItem] = dueItems;
   const hasSeveral = dueItems.length > 1;
   const descriptions = dueItems.map(item => describeDueItem(item, t));
-  const [{title, tone}] = descriptions;
+  const [{tone}] = descriptions;
   const Icon = DUE_ITEM_ICONS[firstItem.kind];
   return (
     <Touchable
@@ -43,7 +43,9 @@ const DueCell = ({day: {date, dueItems}, actions}) => {
             </GridText>
           )}
         </View>
-        <GridText color={tone}>{title}</GridText>
+        <GridText color={tone}>
+          {(firstItem.task ?? firstItem.order).title}
+        </GridText>
       </View>
     </Touchable>
   );

@@ -34,7 +34,6 @@ export function useCalendar(selection, setSelection) {
 
   const year = date.slice(0, 4);
   const monthName = capitalizeText(formatDate(date, 'month'));
-  const hasYear = view === 'month' || !today.startsWith(year);
 
   function formatDays() {
     if (view === 'day') {
@@ -60,13 +59,13 @@ export function useCalendar(selection, setSelection) {
 
   const countText =
     visitCount > 0
-      ? t('visits.count', {count: visitCount})
+      ? t('visits.count', {count: visitCount}).replace(' ', '\u00A0')
       : t('calendar.noVisits');
   return {
     view,
     date,
     isDownloading,
-    title: hasYear ? `${monthName} ${year}` : monthName,
+    title: today.startsWith(year) ? monthName : `${monthName} ${year}`,
     subtitle: capitalizeText(
       [view !== 'month' && formatDays(), !isDownloading && countText]
         .filter(Boolean)

@@ -36,8 +36,7 @@ export default {
     custom: 'Custom time',
     customDate: 'Reminder day',
     customTime: 'Reminder time',
-    elapsed:
-      'These reminders are already in the past. You can set a custom time',
+    elapsed: 'These times have passed. Try a custom time',
   },
   duration: {
     days_one: '{{count}} day',
@@ -46,5 +45,5 @@ export default {
     minutes: '{{count}} min',
   },
   deleteQuestion: 'Delete the visit?',
-  rescheduled: 'Visit rescheduled. {{time}}',
+  rescheduled: 'Visit rescheduled.\n{{time}}',
 };

@@ -38,7 +38,7 @@ export default {
     custom: 'Своё время',
     customDate: 'День напоминания',
     customTime: 'Время напоминания',
-    elapsed: 'Время этих напоминаний уже прошло. Можно указать своё',
+    elapsed: 'Это время уже прошло. Можно указать своё',
   },
   duration: {
     days_one: '{{count}} день',
@@ -49,5 +49,5 @@ export default {
     minutes: '{{count}} мин',
   },
   deleteQuestion: 'Удалить выезд?',
-  rescheduled: 'Выезд перенесён. {{time}}',
+  rescheduled: 'Выезд перенесён.\n{{time}}',
 };

@@ -1,7 +1,70 @@
-import {OverlaySheet} from '~components/Layout';
+// Every step stays in one overlay and none navigates, so a form under it keeps its input.
+import {useUpsell} from '@smetka/core/hooks/plan/useUpsell';
+import Crown from 'lucide-react-native/icons/crown';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ActionButton, AppText, IconTile} from '~components/Common';
+import {BottomSheet, Overlay} from '~components/Layout';
+import FeatureList from './FeatureList';
+import ProOffer from './ProOffer';
+import PurchaseButton from './PurchaseButton';
+import SlotReleaseSheet from './SlotReleaseSheet';
 
-const UpsellSheet = ({code, onClose}) => (
-  <OverlaySheet title={code} onClose={onClose} />
-);
+const UpsellSheet = ({code, onClose}) => {
+  const {t} = useTranslation();
+  const {title, message, benefits, slotTable, releaseLabel} = useUpsell(
+    code,
+    onClose,
+  );
+  const [step, setStep] = useState('summary');
+
+  const buttons = (
+    <>
+      <ActionButton
+        variant="accent"
+        label={t('common.aboutPro')}
+        onPress={() => setStep('offer')}
+      />
+      <ActionButton
+        variant="secondary"
+        label={releaseLabel ?? t('common.close')}
+        onPress={() => (slotTable ? setStep('release') : onClose())}
+      />
+    </>
+  );
+
+  return (
+    <Overlay onClose={onClose}>
+      {step === 'summary' && (
+        <BottomSheet footer={buttons} onClose={onClose}>
+          <IconTile icon={Crown} tone="warning" isLarge />
+          <View style={styles.texts}>
+            <AppText variant="title" role="heading" align="center">
+              {title}
+            </AppText>
+            <AppText color="secondaryText" align="center">
+              {message}
+            </AppText>
+          </View>
+          <FeatureList features={benefits} />
+        </BottomSheet>
+      )}
+      {step === 'offer' && (
+        <BottomSheet
+          title={t('plan.offer.title')}
+          footer={<PurchaseButton />}
+          onClose={onClose}>
+          <ProOffer />
+        </BottomSheet>
+      )}
+      {step === 'release' && (
+        <SlotReleaseSheet table={slotTable} onClose={onClose} />
+      )}
+    </Overlay>
+  );
+};
+
+const styles = StyleSheet.create({texts: {gap: 4}});
 
 export default UpsellSheet;

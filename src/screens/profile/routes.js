@@ -1,1 +1,3 @@
-export default {screens: {}, sheets: {}};
+import PlanScreen from '~screens/plan/PlanScreen';
+
+export default {screens: {Plan: PlanScreen}};

@@ -1,0 +1,17 @@
+import {usePurchaseLink} from '@smetka/core/hooks/plan/useProOffer';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import {ActionButton} from '~components/Common';
+
+const PurchaseButton = () => {
+  const {label, openPurchasePage} = usePurchaseLink();
+  return (
+    <ActionButton
+      variant="accent"
+      icon={ExternalLink}
+      label={label}
+      onPress={openPurchasePage}
+    />
+  );
+};
+
+export default PurchaseButton;

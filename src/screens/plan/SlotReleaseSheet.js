@@ -1,0 +1,38 @@
+import {useSlotRelease} from '@smetka/core/hooks/plan/useSlotRelease';
+import {Fragment} from 'react';
+import {View} from 'react-native';
+import {ActionButton, AppText, Divider, ListRow} from '~components/Common';
+import {BottomSheet} from '~components/Layout';
+
+const SlotReleaseSheet = ({table, onClose}) => {
+  const {title, hint, actionLabel, rows, releaseSlot} = useSlotRelease(
+    table,
+    onClose,
+  );
+  return (
+    <BottomSheet title={title} onClose={onClose}>
+      <AppText color="secondaryText">{hint}</AppText>
+      <View>
+        {rows.map(({record, ...texts}) => (
+          <Fragment key={record.id}>
+            <Divider />
+            <ListRow
+              {...texts}
+              control={
+                <ActionButton
+                  isCompact
+                  variant="secondary"
+                  label={actionLabel}
+                  aria-label={`${actionLabel}: ${texts.title}`}
+                  onPress={() => releaseSlot(record)}
+                />
+              }
+            />
+          </Fragment>
+        ))}
+      </View>
+    </BottomSheet>
+  );
+};
+
+export default SlotReleaseSheet;

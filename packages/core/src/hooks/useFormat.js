@@ -1,5 +1,13 @@
-import {formatDate, formatNearDate} from '@smetka/domain/dateFormats';
-import {countDaysBetween} from '@smetka/domain/dates';
+import {
+  formatDate,
+  formatNearDate,
+  formatTime,
+} from '@smetka/domain/dateFormats';
+import {
+  countDaysBetween,
+  getLocalDate,
+  getLocalTime,
+} from '@smetka/domain/dates';
 import {formatDecimal} from '@smetka/domain/decimals';
 import {formatAmount} from '@smetka/domain/money';
 import {useMemo} from 'react';
@@ -45,6 +53,14 @@ export function useFormat() {
       /** "Сегодня", "Вчера", "Завтра" or "18 января" */
       formatRelativeDate: date =>
         getDayName(date) ?? formatNearDate(date, today, language),
+      /** "сегодня, 9:41" or "18 января, 9:41", in the device's time zone */
+      formatTimestamp: instant => {
+        const date = getLocalDate(instant);
+        const day =
+          getDayName(date)?.toLowerCase() ??
+          formatNearDate(date, today, language);
+        return `${day}, ${formatTime(getLocalTime(instant))}`;
+      },
       /** "Сегодня, 18 января" */
       formatDateWithDayName: date =>
         [getDayName(date), formatNearDate(date, today, language)]

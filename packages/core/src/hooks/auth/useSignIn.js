@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectSession} from '../../redux/reducers/sessionSlice.js';
 import {sendSignInCode, signIn} from '../../redux/thunks/sessionThunks.js';
-import {useAdapters} from '../useAdapters.js';
+import {useLegalUrls} from '../useLegalUrls.js';
 import {useCountdown} from '../useCountdown.js';
 import {useErrorText} from '../useErrorText.js';
 
@@ -26,7 +26,7 @@ function formatDuration(seconds) {
 export function useSignIn() {
   const {t, i18n} = useTranslation();
   const dispatch = useDispatch();
-  const {apiUrl} = useAdapters();
+  const legalUrls = useLegalUrls();
   const getErrorText = useErrorText();
   const {expiredContact} = useSelector(selectSession);
   const [contactText, setContactText] = useState(
@@ -104,8 +104,7 @@ export function useSignIn() {
       hasConsent,
       setHasConsent: clearErrorOnChange(setHasConsent),
       consentErrorText: isConsentError ? errorText : null,
-      consentUrl: `${apiUrl}/legal/consent?language=${i18n.language}`,
-      privacyUrl: `${apiUrl}/legal/privacy?language=${i18n.language}`,
+      ...legalUrls,
       sendCode,
     },
     codeStep: sentContact && {

@@ -13,13 +13,17 @@ export const selectPendingEntries = createSelector([selectOutbox], outbox =>
   outbox.filter(entry => !entry.rejection),
 );
 
-function isRecordConfirmed(buckets, {table, payload, group_id: groupId}) {
+/** Returns the server's version of the record that an entry writes, or undefined. */
+export function findConfirmedRecord(
+  buckets,
+  {table, payload, group_id: groupId},
+) {
   if (!groupId) {
-    return Boolean(findBucketValue(buckets, table, payload.id));
+    return findBucketValue(buckets, table, payload.id);
   }
   const group =
     findBucketValue(buckets, 'orderGroups', groupId) ?? EMPTY_ORDER_GROUP;
-  return getGroupRecords(group, table).some(record => record.id === payload.id);
+  return getGroupRecords(group, table).find(record => record.id === payload.id);
 }
 
 /** Returns the failed entries that the plan now allows, and failed inserts that a delayed request has applied. */
@@ -28,6 +32,6 @@ export function selectRetriableEntries(state) {
     entry =>
       isPlanErrorResolved(entry.rejection.code, selectPlan(state)) ||
       (entry.op === 'insert' &&
-        isRecordConfirmed(state.replica.buckets, entry)),
+        findConfirmedRecord(state.replica.buckets, entry)),
   );
 }

@@ -62,6 +62,9 @@ export default {
   client_limit_reached: 'The free plan allows 5 clients',
   order_limit_reached: 'The free plan allows 5 active orders',
   photo_limit_reached: 'The free plan allows 10 photos per order',
+  billing_unavailable: 'Payment is not set up yet',
+  invoice_limit_reached:
+    'Too many invoices today. Pay one of them or come back tomorrow',
   pro_required: 'This needs the Pro plan',
   camera_unavailable: 'The camera is not available',
   file_unreadable: 'Could not open the file. Choose another',

@@ -1,1 +1,117 @@
-export default {};
+export default {
+  title: 'Sync',
+  syncNow: 'Sync now',
+  lastSync: 'Last sync: {{time}}',
+  neverSynced: 'Not synced yet',
+  failedSection: 'Not sent',
+  pendingSection: 'Waiting to be sent',
+  emptyTitle: 'Nothing is waiting',
+  emptyMessage:
+    'Work as usual without a connection: entries wait here and are sent by themselves',
+  blocked: 'Sent after the failed entry',
+  restoreHint:
+    'Restore the order or client from Recently deleted, and the entry is sent by itself',
+  planHint: 'Sent by itself once your plan allows it',
+  yes: 'yes',
+  no: 'no',
+  actions: {
+    correct: 'Correct',
+    retry: 'Retry',
+    discard: 'Discard',
+    move: 'Move to an order',
+    upgrade: 'Lift the limit',
+    keep: 'Keep',
+    deleteAgain: 'Delete anyway',
+  },
+  discard: {
+    insertTitle: 'Discard this entry?',
+    insertMessage:
+      '{{entry}} exists only on this device. It cannot be brought back.',
+    updateTitle: 'Discard this change?',
+    updateMessage: '{{entry}}: what you changed will be lost.',
+    dependents: 'These go with it:',
+    more: 'and {{count}} more',
+    receipts: 'Payments in total: {{amount}}.',
+  },
+  deleteAgain: {
+    title: 'Delete it with the newer changes?',
+    message: '{{entry}}: what was entered on the other device is deleted too.',
+  },
+  move: {
+    title: 'Move to which order?',
+    order: 'Order',
+    confirm: 'Move',
+    done: 'Entry moved',
+  },
+  entries: {
+    accounts: {update: 'Profile changed'},
+    clients: {
+      insert: 'New client',
+      update: 'Client changed',
+      delete: 'Client deleted',
+    },
+    orders: {
+      insert: 'New order',
+      update: 'Order changed',
+      delete: 'Order deleted',
+    },
+    work_lines: {
+      insert: 'New work line',
+      update: 'Work line changed',
+      delete: 'Work line deleted',
+    },
+    receipts: {
+      insert: 'New payment',
+      update: 'Payment changed',
+      delete: 'Payment deleted',
+    },
+    materials: {
+      insert: 'New material',
+      update: 'Material changed',
+      delete: 'Material deleted',
+    },
+    photos: {
+      insert: 'New photo',
+      update: 'Photo changed',
+      delete: 'Photo deleted',
+    },
+    tasks: {insert: 'New task', update: 'Task changed', delete: 'Task deleted'},
+    visits: {
+      insert: 'New visit',
+      update: 'Visit changed',
+      delete: 'Visit deleted',
+    },
+    expenses: {
+      insert: 'New expense',
+      update: 'Expense changed',
+      delete: 'Expense deleted',
+    },
+    task_templates: {
+      insert: 'New template',
+      update: 'Template changed',
+      delete: 'Template deleted',
+    },
+    price_items: {
+      insert: 'Added to the price list',
+      update: 'Changed in the price list',
+      delete: 'Deleted from the price list',
+    },
+  },
+  fields: {
+    status: 'Status',
+    archived: 'Archived',
+    done: 'Done',
+    phone: 'Phone',
+    address: 'Address',
+    qty: 'Quantity',
+    price_kopecks: 'Price',
+    unit_cost_kopecks: 'Unit cost',
+    date: 'Date',
+    start_date: 'Start',
+    deadline: 'Deadline',
+    due: 'Due',
+    payment_due: 'Payment due',
+    note: 'Note',
+    notes: 'Notes',
+  },
+};

@@ -62,6 +62,9 @@ export default {
   client_limit_reached: 'На бесплатном тарифе до 5 клиентов',
   order_limit_reached: 'На бесплатном тарифе до 5 активных заказов',
   photo_limit_reached: 'На бесплатном тарифе до 10 фото в заказе',
+  billing_unavailable: 'Оплата пока не настроена',
+  invoice_limit_reached:
+    'На сегодня счетов достаточно. Оплатите один из них или вернитесь завтра',
   pro_required: 'Нужен тариф Pro',
   camera_unavailable: 'Камера недоступна',
   file_unreadable: 'Не удалось открыть файл. Выберите другой',

@@ -1,1 +1,121 @@
-export default {};
+export default {
+  title: 'Синхронизация',
+  syncNow: 'Синхронизировать',
+  lastSync: 'Последний раз: {{time}}',
+  neverSynced: 'Связи с сервером ещё не было',
+  failedSection: 'Не отправились',
+  pendingSection: 'Ждут отправки',
+  emptyTitle: 'Очередь пуста',
+  emptyMessage:
+    'Без связи работайте как обычно: записи подождут здесь и отправятся сами',
+  blocked: 'Отправится после записи с ошибкой',
+  restoreHint:
+    'Заказ и клиента можно вернуть из «Недавно удалённых», и запись отправится сама',
+  planHint: 'Отправится сама, когда позволит тариф',
+  yes: 'да',
+  no: 'нет',
+  actions: {
+    correct: 'Исправить',
+    retry: 'Повторить',
+    discard: 'Не отправлять',
+    move: 'В другой заказ',
+    upgrade: 'Снять лимит',
+    keep: 'Оставить',
+    deleteAgain: 'Всё же удалить',
+  },
+  discard: {
+    insertTitle: 'Удалить запись?',
+    insertMessage:
+      '{{entry}} есть только на этом устройстве. Вернуть запись будет нельзя.',
+    updateTitle: 'Отменить изменение?',
+    updateMessage: '{{entry}}: то, что вы изменили, пропадёт.',
+    dependents: 'Вместе с ней пропадут:',
+    more: 'и ещё {{count}}',
+    receipts: 'Всего оплат: {{amount}}.',
+  },
+  deleteAgain: {
+    title: 'Удалить вместе с новыми изменениями?',
+    message: '{{entry}}: то, что внесли на другом устройстве, тоже удалится.',
+  },
+  move: {
+    title: 'В какой заказ перенести?',
+    order: 'Заказ',
+    confirm: 'Перенести',
+    done: 'Запись перенесена',
+  },
+  entries: {
+    accounts: {update: 'Изменён профиль'},
+    clients: {
+      insert: 'Новый клиент',
+      update: 'Изменён клиент',
+      delete: 'Удалён клиент',
+    },
+    orders: {
+      insert: 'Новый заказ',
+      update: 'Изменён заказ',
+      delete: 'Удалён заказ',
+    },
+    work_lines: {
+      insert: 'Новая работа',
+      update: 'Изменена работа',
+      delete: 'Удалена работа',
+    },
+    receipts: {
+      insert: 'Новая оплата',
+      update: 'Изменена оплата',
+      delete: 'Удалена оплата',
+    },
+    materials: {
+      insert: 'Новый материал',
+      update: 'Изменён материал',
+      delete: 'Удалён материал',
+    },
+    photos: {
+      insert: 'Новое фото',
+      update: 'Изменено фото',
+      delete: 'Удалено фото',
+    },
+    tasks: {
+      insert: 'Новая задача',
+      update: 'Изменена задача',
+      delete: 'Удалена задача',
+    },
+    visits: {
+      insert: 'Новый выезд',
+      update: 'Изменён выезд',
+      delete: 'Удалён выезд',
+    },
+    expenses: {
+      insert: 'Новый расход',
+      update: 'Изменён расход',
+      delete: 'Удалён расход',
+    },
+    task_templates: {
+      insert: 'Новый шаблон',
+      update: 'Изменён шаблон',
+      delete: 'Удалён шаблон',
+    },
+    price_items: {
+      insert: 'Добавлено в прайс',
+      update: 'Изменено в прайсе',
+      delete: 'Удалено из прайса',
+    },
+  },
+  fields: {
+    status: 'Статус',
+    archived: 'В архиве',
+    done: 'Сделано',
+    phone: 'Телефон',
+    address: 'Адрес',
+    qty: 'Количество',
+    price_kopecks: 'Цена',
+    unit_cost_kopecks: 'Цена закупки',
+    date: 'Дата',
+    start_date: 'Начало',
+    deadline: 'Сдача',
+    due: 'Срок',
+    payment_due: 'Оплата до',
+    note: 'Заметка',
+    notes: 'Заметки',
+  },
+};

@@ -1,0 +1,53 @@
+// What the user can do about a failed entry.
+import {isPlanErrorCode} from '@smetka/domain/plan';
+
+/** The tables that have an editor, with the parameter that names the record to it. */
+const ID_PARAMETERS_BY_TABLE = {
+  accounts: null,
+  clients: 'clientId',
+  orders: 'orderId',
+  work_lines: 'workLineId',
+  receipts: 'receiptId',
+  materials: 'materialId',
+  tasks: 'taskId',
+  visits: 'visitId',
+  expenses: 'expenseId',
+  task_templates: 'templateId',
+  price_items: 'priceItemId',
+};
+
+/** Returns the route parameters or props that open the record of `entry` in its editor. */
+export function getEditorParameters({table, payload, group_id: orderId}) {
+  const idParameter = ID_PARAMETERS_BY_TABLE[table];
+  return {
+    ...(orderId && {orderId}),
+    ...(idParameter && {[idParameter]: payload.id}),
+  };
+}
+
+/**
+ * Returns the names of the actions that apply to the failed `entry`, the most useful first.
+ * @param {boolean} hasRecord False when the record or its order is deleted, so no editor can open it.
+ */
+export function listEntryActions({table, op, payload, rejection}, hasRecord) {
+  if (op === 'delete') {
+    // A retry keeps the entry's time, so it would meet the same conflict.
+    return rejection.code === 'delete_conflict' && hasRecord
+      ? ['keep', 'deleteAgain']
+      : ['retry', 'keep'];
+  }
+  const isMovable =
+    op === 'insert' &&
+    payload.order_id &&
+    (!hasRecord || rejection.code === 'row_limit_reached');
+  return [
+    isMovable && 'move',
+    isPlanErrorCode(rejection.code) && 'upgrade',
+    hasRecord && table in ID_PARAMETERS_BY_TABLE && 'correct',
+    'retry',
+    'discard',
+  ].filter(Boolean);
+}
+
+export const isRejectedAsDeleted = ({rejection}) =>
+  ['parent_not_found', 'record_not_found'].includes(rejection.code);

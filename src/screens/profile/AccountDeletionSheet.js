@@ -1,0 +1,70 @@
+import {useAccountDeletion} from '@smetka/core/hooks/profile/useAccountDeletion';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Crown from 'lucide-react-native/icons/crown';
+import Download from 'lucide-react-native/icons/download';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {ActionButton, AppText, CheckboxRow, Notice} from '~components/Common';
+import {OverlaySheet} from '~components/Layout';
+
+/** `accountExport` is the result of useAccountExport. */
+const AccountDeletionSheet = ({accountExport, onClose}) => {
+  const {t} = useTranslation();
+  const deletion = useAccountDeletion();
+
+  const footer = (
+    <>
+      {deletion.errorText && (
+        <Notice icon={CircleAlert} tone="danger" text={deletion.errorText} />
+      )}
+      <CheckboxRow
+        label={t('account.deletion.acknowledgement')}
+        isChecked={deletion.isAcknowledged}
+        onChange={deletion.setIsAcknowledged}
+      />
+      <ActionButton
+        variant="danger"
+        label={t('account.deletion.confirm')}
+        isDisabled={!deletion.isAcknowledged || accountExport.isExporting}
+        isLoading={deletion.isDeleting}
+        onPress={deletion.confirmDeletion}
+      />
+    </>
+  );
+
+  return (
+    <OverlaySheet
+      title={t('account.deletion.title')}
+      footer={footer}
+      onClose={onClose}>
+      <AppText color="secondaryText">{deletion.message}</AppText>
+      <View style={styles.totals}>
+        {deletion.totals.map(({label, value}) => (
+          <View key={label} style={styles.total}>
+            <AppText>{label}</AppText>
+            <AppText variant="bodyStrong">{value}</AppText>
+          </View>
+        ))}
+      </View>
+      {deletion.warning && <Notice icon={Crown} text={deletion.warning} />}
+      <ActionButton
+        variant="secondary"
+        icon={Download}
+        label={t('account.export.title')}
+        isLoading={accountExport.isExporting}
+        onPress={accountExport.exportAccount}
+      />
+    </OverlaySheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  totals: {gap: 6},
+  total: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+});
+
+export default AccountDeletionSheet;

@@ -1,0 +1,32 @@
+import {useErrorText} from '@smetka/core/hooks/useErrorText';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator} from 'react-native';
+import {Card, EmptyPlaceholder} from '~components/Common';
+import useTheme from '~theme/useTheme';
+
+/** Takes the place of data from useServerData that has not arrived: a spinner, or `errorCode` with a retry. */
+const LoadStateCard = ({errorCode, onRetry}) => {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const getErrorText = useErrorText();
+  return errorCode ? (
+    <EmptyPlaceholder
+      icon={CloudOff}
+      tone="neutral"
+      title={getErrorText(errorCode)}
+      message={t('account.needsServer')}
+      action={{label: t('common.retry'), onPress: onRetry}}
+    />
+  ) : (
+    <Card>
+      <ActivityIndicator
+        size="large"
+        color={colors.secondaryText}
+        aria-label={t('common.loading')}
+      />
+    </Card>
+  );
+};
+
+export default LoadStateCard;

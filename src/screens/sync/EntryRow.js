@@ -1,0 +1,22 @@
+import {AppText, ListRow} from '~components/Common';
+
+/** `description` is the result of useEntryDescription. */
+const EntryRow = ({description, detailLineCount, children}) => (
+  <ListRow
+    title={description.title}
+    subtitle={description.subtitle}
+    value={description.amount}>
+    {description.details ? (
+      <AppText
+        variant="caption"
+        color="secondaryText"
+        selectable
+        numberOfLines={detailLineCount}>
+        {description.details}
+      </AppText>
+    ) : null}
+    {children}
+  </ListRow>
+);
+
+export default EntryRow;

@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {useFailedEntry} from '@smetka/core/hooks/sync/useFailedEntry';
+import {SPACING} from '@smetka/core/tokens';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {ActionButton, AppText, Card, Notice} from '~components/Common';
+import EntryRow from './EntryRow';
+
+const EDITOR_ROUTES_BY_TABLE = {
+  accounts: 'BusinessDetails',
+  clients: 'ClientEdit',
+  orders: 'OrderEdit',
+  work_lines: 'WorkLineEdit',
+  receipts: 'ReceiptEdit',
+  materials: 'MaterialEdit',
+  tasks: 'TaskEdit',
+  visits: 'VisitEdit',
+  expenses: 'ExpenseEdit',
+  task_templates: 'TaskTemplateEdit',
+  price_items: 'PriceItemEdit',
+};
+
+function getButtonVariant({isDestructive}, index) {
+  if (isDestructive) {
+    return 'danger';
+  }
+  return index === 0 ? 'primary' : 'secondary';
+}
+
+const FailedEntryCard = ({entry, onMove}) => {
+  const navigation = useNavigation();
+  const {reason, hint, actions, ...description} = useFailedEntry(entry, {
+    onMove,
+    onCorrect: (table, parameters) =>
+      navigation.navigate(EDITOR_ROUTES_BY_TABLE[table], parameters),
+  });
+  return (
+    <Card style={styles.card}>
+      <EntryRow description={description} />
+      <Notice icon={CircleAlert} tone="danger" text={reason} />
+      {hint && (
+        <AppText variant="caption" color="secondaryText" style={styles.hint}>
+          {hint}
+        </AppText>
+      )}
+      <View style={styles.actions}>
+        {actions.map((action, index) => (
+          <ActionButton
+            key={action.name}
+            isCompact
+            variant={getButtonVariant(action, index)}
+            label={action.label}
+            style={styles.action}
+            onPress={action.onPress}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: {paddingTop: 4, marginBottom: SPACING.cardGap},
+  hint: {marginTop: 8},
+  actions: {flexDirection: 'row', flexWrap: 'wrap', gap: 8, marginTop: 12},
+  action: {flexGrow: 1, minWidth: '48%'},
+});
+
+export default memo(FailedEntryCard);

@@ -14,7 +14,6 @@ import {StyleSheet, View} from 'react-native';
 import {Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import BlockText from './BlockText';
-import {LONG_PRESS_MS} from './useVisitDrag';
 
 /** The screen reader's alternative to dragging. */
 const MINUTES_BY_ACTION = {
@@ -23,9 +22,6 @@ const MINUTES_BY_ACTION = {
   previousDay: -DAY_MINUTES,
   nextDay: DAY_MINUTES,
 };
-
-// A long press starts the drag. With a handler for it, its release does not count as a press.
-const ignoreLongPress = () => {};
 
 const VisitBlock = ({block: {row, date, frame}, isDragged, onPress}) => {
   const {t} = useTranslation();
@@ -51,9 +47,8 @@ const VisitBlock = ({block: {row, date, frame}, isDragged, onPress}) => {
         label: t(`calendar.actions.${name}`),
       }))}
       onAccessibilityAction={handleAction}
-      onPress={() => onPress(visit)}
-      onLongPress={ignoreLongPress}
-      delayLongPress={LONG_PRESS_MS}
+      // The release that ends a drag is not a press.
+      onPress={isDragged ? undefined : () => onPress(visit)}
       style={[styles.frame, {left, top, width, height}]}>
       {isDragged ? (
         <View
@@ -98,6 +93,8 @@ const styles = StyleSheet.create({
     paddingLeft: 3,
     borderRadius: 6,
     overflow: 'hidden',
+    // The content unmounts during a drag, so it must not be the pointer's target.
+    pointerEvents: 'none',
   },
   outline: {borderWidth: 1, borderStyle: 'dashed'},
   resizeHandle: {

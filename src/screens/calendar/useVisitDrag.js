@@ -19,7 +19,7 @@ import {
   layOutBlocks,
 } from './gridGeometry';
 
-export const LONG_PRESS_MS = 300;
+const LONG_PRESS_MS = 300;
 
 const INITIAL_TARGET = {dayIndex: 0, startMinute: 0, endMinute: 0};
 

@@ -1,0 +1,182 @@
+import {PHONE_VIEWPORT} from '../support/baseConfig.js';
+import {
+  buildTimes,
+  expectServerVisits,
+  fixClock,
+} from '../support/calendarActions.js';
+import {test as baseTest, expect} from '../support/fixtures.js';
+import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+
+const VISIT_TIMES = buildTimes('19 10:00', '19 12:00');
+
+const test = baseTest.extend({
+  /** An account with one visit tomorrow, open in the week view. */
+  account: [
+    async ({page, server, createAccount}, use) => {
+      const account = await createAccount();
+      await account.createOrder({
+        order: {title: 'Wiring'},
+        visits: [VISIT_TIMES],
+      });
+      await fixClock(page);
+      await signInOnWeb(page, server, account, '/calendar');
+      await use(account);
+    },
+    {auto: true},
+  ],
+});
+
+const getVisit = page => page.getByRole('button', {name: /Wiring/});
+const getField = (page, name) =>
+  page.getByRole('dialog').getByLabel(name, {exact: true});
+
+/** Returns the visit's bounding box, which spans two hours. The tests aim at the middle of a 15-minute step. */
+async function measureVisit(page) {
+  await getVisit(page).hover();
+  const box = await getVisit(page).boundingBox();
+  return {...box, centerX: box.x + box.width / 2, hourHeight: box.height / 2};
+}
+
+async function dragPointer(page, {x, y}, {distanceX = 0, distanceY = 0}) {
+  await page.mouse.move(x, y);
+  await page.mouse.down();
+  await page.mouse.move(x + distanceX, y + distanceY, {steps: 10});
+  await page.mouse.up();
+}
+
+test('dragging moves a visit to another day and hour', async ({
+  page,
+  account,
+}) => {
+  const {centerX, y, width, hourHeight} = await measureVisit(page);
+
+  await dragPointer(
+    page,
+    {x: centerX, y: y + 20},
+    {distanceX: width, distanceY: 4.4 * hourHeight},
+  );
+
+  await expect(getVisit(page)).toContainText('14:15–16:15');
+  await expectServerVisits(account, [buildTimes('20 14:15', '20 16:15')]);
+});
+
+test('dragging the lower edge changes the end', async ({page, account}) => {
+  const {centerX, y, height, hourHeight} = await measureVisit(page);
+
+  await dragPointer(
+    page,
+    {x: centerX, y: y + height - 3},
+    {distanceY: 1.5 * hourHeight},
+  );
+
+  await expectServerVisits(account, [buildTimes('19 10:00', '19 13:30')]);
+});
+
+test('undo restores a dragged visit', async ({page, account}) => {
+  const {centerX, y, hourHeight} = await measureVisit(page);
+  await dragPointer(
+    page,
+    {x: centerX, y: y + 20},
+    {distanceY: 2.15 * hourHeight},
+  );
+  await expect(getVisit(page)).toContainText('12:00–14:00');
+
+  await page.getByRole('button', {name: 'Undo'}).click();
+
+  await expect(getVisit(page)).toContainText('10:00–12:00');
+  await expectServerVisits(account, [VISIT_TIMES]);
+});
+
+test('dragging in the month view keeps the hours', async ({page, account}) => {
+  await page.getByRole('button', {name: 'Month', exact: true}).click();
+  const targetCell = page.locator('[data-date="2027-01-28"]');
+  await targetCell.waitFor();
+
+  await getVisit(page).dragTo(targetCell, {steps: 10});
+
+  await expectServerVisits(account, [buildTimes('28 10:00', '28 12:00')]);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({hasTouch: true});
+
+  test('a long press and a drag move a visit', async ({page, account}) => {
+    await page.getByRole('button', {name: 'Day', exact: true}).click();
+    await page.getByRole('button', {name: 'Next day'}).click();
+    await page.setViewportSize(PHONE_VIEWPORT);
+    await page.getByRole('button', {name: 'Go to today'}).waitFor();
+    const {centerX, y, hourHeight} = await measureVisit(page);
+    const session = await page.context().newCDPSession(page);
+    const sendTouch = (type, ...touchPoints) =>
+      session.send('Input.dispatchTouchEvent', {type, touchPoints});
+
+    await sendTouch('touchStart', {x: centerX, y: y + 20});
+    await expect(getVisit(page).first()).toHaveCSS('outline-style', 'solid');
+    await sendTouch('touchMove', {x: centerX, y: y + 20 + hourHeight});
+    await sendTouch('touchMove', {x: centerX, y: y + 20 + 2.15 * hourHeight});
+    await sendTouch('touchEnd');
+
+    await expectServerVisits(account, [buildTimes('19 12:00', '19 14:00')]);
+  });
+});
+
+test('clicking an empty slot creates a visit at that time', async ({
+  page,
+  account,
+}) => {
+  const {centerX, y, hourHeight} = await measureVisit(page);
+
+  await page.mouse.click(centerX, y + 5.15 * hourHeight);
+  await getField(page, 'Order').fill('wir');
+  await page.getByRole('option', {name: /Wiring/}).click();
+  await page.getByRole('button', {name: 'Save'}).click();
+
+  await expectServerVisits(account, [
+    VISIT_TIMES,
+    buildTimes('19 15:00', '19 16:00'),
+  ]);
+});
+
+test('selecting a range of slots fills in both times', async ({page}) => {
+  const {centerX, y, hourHeight} = await measureVisit(page);
+
+  await dragPointer(
+    page,
+    {x: centerX, y: y + 3.15 * hourHeight},
+    {distanceY: 2.25 * hourHeight},
+  );
+
+  await expect(getField(page, 'Start')).toHaveValue('13:00');
+  await expect(getField(page, 'End')).toHaveValue('15:30');
+});
+
+test('the end follows a start that is typed key by key', async ({page}) => {
+  await getVisit(page).click();
+
+  await getField(page, 'Start').clear();
+  await getField(page, 'Start').pressSequentially('14:30');
+
+  await expect(getField(page, 'End')).toHaveValue('16:30');
+});
+
+test('a reload keeps the view and the period', async ({page}) => {
+  await page.getByRole('button', {name: 'Day', exact: true}).click();
+  await page.getByRole('button', {name: 'Next day'}).click();
+  await expect(getVisit(page)).toBeVisible();
+
+  await page.reload();
+
+  await expect(page.getByText(/19 January · 1\svisit/)).toBeVisible();
+});
+
+test('the month view and the editor have no serious accessibility violations', async ({
+  page,
+}) => {
+  await page.getByRole('button', {name: 'Month', exact: true}).click();
+  await page.getByText('1 visit', {exact: true}).waitFor();
+  expect(await findAxeViolations(page)).toEqual([]);
+
+  await getVisit(page).click();
+  await page.getByRole('checkbox', {name: 'Custom time'}).check();
+  expect(await findAxeViolations(page)).toEqual([]);
+});

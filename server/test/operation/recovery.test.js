@@ -159,6 +159,8 @@ describe('when PostgreSQL crashes', () => {
     await expect
       .poll(() => logMessages)
       .toContain('change listener failed to reconnect');
+    // The reconnect after an earlier crash can also have sent an event.
+    events.length = 0;
     await cluster.startCluster();
     await expect.poll(() => events).toEqual(['sync']);
     await account.createOrder();

@@ -16,7 +16,7 @@ test('estimate', async ({page, server, createAccount}) => {
   await page.getByLabel('Количество: Укладка плитки').fill('30');
   await page.getByLabel('Цена: Гидроизоляция').fill('5оо');
   await page.getByRole('combobox', {name: 'Новая работа'}).fill('укл');
-  await captureWebPage(page, 'estimate', {fullPage: true});
+  await captureWebPage(page, 'estimate');
 
   await pasteRows(page, [
     ['Наименование', 'Ед. изм.', 'Кол-во', 'Цена'],

@@ -43,7 +43,7 @@ const EstimateFooter = ({order, estimate: {totals, lineCount, actions}}) => {
           !order.agreed_estimate &&
           renderButton(
             BadgeCheck,
-            t('estimate.agreement.agree'),
+            t('estimate.agreement.markAgreed'),
             actions.agreeEstimate,
           )}
       </Group>

@@ -96,6 +96,7 @@ export default {
   agreement: {
     title: 'Agreed estimate',
     agree: 'Agreed',
+    markAgreed: 'Mark as agreed',
     agreeHint: 'Record what you and the client agreed on',
     agreeAgain: 'Agree again',
     details: 'Details',
@@ -126,7 +127,7 @@ export default {
     unit: 'Unit',
     price: 'Price, ₽',
     amount: 'Amount, ₽',
-    entryPlaceholder: 'Start typing the name of the work',
+    entryPlaceholder: 'Start typing a new line',
     suggestions: 'Price list items',
     suggestionsHint: 'Enter takes the item, Tab keeps your text',
     pasteHint: 'You can paste rows from Excel',

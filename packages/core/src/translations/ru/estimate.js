@@ -96,6 +96,7 @@ export default {
   agreement: {
     title: 'Согласованная смета',
     agree: 'Согласовано',
+    markAgreed: 'Отметить «Согласовано»',
     agreeHint: 'Запомнить, о чём договорились с клиентом',
     agreeAgain: 'Согласовать заново',
     details: 'Подробнее',

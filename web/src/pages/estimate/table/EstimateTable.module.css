@@ -105,6 +105,7 @@
 
 .prefix {
   min-width: 1rem;
+  font-variant-numeric: tabular-nums;
   color: var(--color-secondary-text);
 }
 .status {

@@ -52,12 +52,16 @@ export function useTableVirtualizer(rows, activeKey) {
     );
   }, [rows]);
 
-  // The focused row moves when it is reordered, and when a line is added above it.
+  const items = virtualizer.getVirtualItems();
+  const precedingRowHeight = items.find(
+    item => item.index === activeIndex - 1,
+  )?.size;
+  // The focused row moves when it is reordered, and when a line is added above it and then measured.
   useLayoutEffect(() => {
     bodyRef.current
       .querySelector(':focus-visible')
       ?.scrollIntoView({block: 'nearest'});
-  }, [activeIndex]);
+  }, [activeIndex, precedingRowHeight]);
 
   // Deleting the focused row would otherwise send the keyboard back to the top of the page.
   useLayoutEffect(() => {
@@ -75,7 +79,7 @@ export function useTableVirtualizer(rows, activeKey) {
     bodyRef,
     bodyHeight: virtualizer.getTotalSize(),
     measureRow: virtualizer.measureElement,
-    items: virtualizer.getVirtualItems().map(({index, start}) => ({
+    items: items.map(({index, start}) => ({
       index,
       row: rows[index],
       top: start - scrollMargin,

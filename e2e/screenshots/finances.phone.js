@@ -55,6 +55,11 @@ test('finances with a large loss', async ({
 
   await pressButton(page, /^Должники/);
   await capturePhoneScreen(page, 'debtors-large');
+
+  await page.getByTestId('debt-card').getByRole('button').first().click();
+  await openTab(page, 'Расходы');
+  await page.mouse.wheel(0, 1200);
+  await capturePhoneScreen(page, 'order-expenses');
 });
 
 test('finances of a new free account', async ({

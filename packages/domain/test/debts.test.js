@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {getOrderDebt} from '../src/debts.js';
+import {compareDebts, getOrderDebt, summarizeDebts} from '../src/debts.js';
 import {calculateOrderTotals} from '../src/totals.js';
 import {
   buildOrder,
@@ -72,4 +72,27 @@ test('finds no debt in a cancelled order', () => {
 
 test('finds no debt in a new order without payment_due', () => {
   expect(getDebt({status: 'new', deadline: '2027-01-08'})).toBeNull();
+});
+
+const MIXED_DEBTS = [
+  getDebt({}, 1),
+  getDebt({payment_due: '2027-01-20'}, 20),
+  getDebt({status: 'completed'}, 300),
+  getDebt({payment_due: '2027-01-17'}, 4_000),
+  getDebt({payment_due: '2027-01-08'}, 50_000),
+];
+
+test('sums due and expected debts separately', () => {
+  expect(summarizeDebts(MIXED_DEBTS)).toEqual({
+    owedKopecks: 54_321,
+    dueKopecks: 54_300,
+    expectedKopecks: 21,
+    overdueKopecks: 54_000,
+  });
+});
+
+test('sorts the most overdue debt first and expected debts last', () => {
+  expect(
+    [...MIXED_DEBTS].sort(compareDebts).map(debt => debt.owedKopecks),
+  ).toEqual([50_000, 4_000, 300, 20, 1]);
 });

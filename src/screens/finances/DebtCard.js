@@ -18,10 +18,12 @@ import {
   ListRow,
   StatusBadge,
 } from '~components/Common';
+import useIsNarrow from '~screens/orders/useIsNarrow';
 
 const DebtCard = ({row}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const {callPhone} = useLinkActions();
   const {title, subtitle, owedText, badge} = useDebtRow(row);
   const {shareReminder} = useDebtReminder(row);
@@ -31,6 +33,7 @@ const DebtCard = ({row}) => {
       <ListRow
         title={title}
         subtitle={subtitle}
+        subtitleLineCount={2}
         value={owedText}
         onPress={() =>
           navigation.navigate('Order', {orderId: row.id, section: 'receipts'})
@@ -43,7 +46,7 @@ const DebtCard = ({row}) => {
         <ActionButton
           isCompact
           variant="secondary"
-          icon={Send}
+          icon={isNarrow ? undefined : Send}
           label={t('finances.debtors.remind')}
           onPress={shareReminder}
           style={styles.remindButton}

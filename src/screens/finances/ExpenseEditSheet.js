@@ -1,13 +1,9 @@
 import {useExpenseForm} from '@smetka/core/hooks/finances/useExpenseForm';
+import {useFormField} from '@smetka/core/hooks/useFormField';
 import {useTranslation} from 'react-i18next';
-import {
-  AmountField,
-  ChoiceField,
-  DateField,
-  FormSheet,
-  TextField,
-} from '~components/Form';
+import {AmountField, DateField, FormSheet, TextField} from '~components/Form';
 import OrderField from '~screens/orders/OrderField';
+import ChipGrid from './ChipGrid';
 
 const ExpenseEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -15,6 +11,7 @@ const ExpenseEditSheet = ({navigation, route}) => {
     ...route.params,
     onClose: () => navigation.goBack(),
   });
+  const category = useFormField(editor.form.control, 'category');
   return (
     <FormSheet
       form={editor.form}
@@ -26,11 +23,14 @@ const ExpenseEditSheet = ({navigation, route}) => {
         isLarge
         autoFocus
       />
-      <ChoiceField
-        name="category"
+      <ChipGrid
         label={t('finances.columns.category')}
-        isLabelHidden
-        options={editor.categoryOptions}
+        options={editor.categoryOptions.map(option => ({
+          ...option,
+          isSelected: option.value === category.value,
+        }))}
+        columnCount={3}
+        onSelect={option => category.onChange(option.value)}
       />
       <DateField name="date" label={t('finances.columns.date')} />
       <TextField

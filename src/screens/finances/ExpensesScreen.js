@@ -24,7 +24,7 @@ const ExpensesScreen = ({navigation, route}) => {
   const {t} = useTranslation();
   const period = usePeriod(route.params?.period);
   const expenses = useExpenses(period, {
-    onAddExpense: () => navigation.navigate('ExpenseEdit'),
+    onAddExpense: () => navigation.navigate('ExpenseEdit', {period}),
   });
 
   if (expenses.isLocked) {

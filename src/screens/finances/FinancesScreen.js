@@ -26,7 +26,7 @@ const FinancesScreen = ({navigation}) => {
   const [chosenPeriod, setChosenPeriod] = useState(null);
   const period = usePeriod(chosenPeriod);
   const finances = useFinances(period, {
-    onAddExpense: () => navigation.navigate('ExpenseEdit'),
+    onAddExpense: () => navigation.navigate('ExpenseEdit', {period}),
   });
 
   const renderTile = key => {

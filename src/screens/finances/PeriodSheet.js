@@ -11,32 +11,15 @@ import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
   AppText,
-  Chip,
   IconButton,
   SegmentedControl,
 } from '~components/Common';
 import {DateField} from '~components/Form';
 import {OverlaySheet} from '~components/Layout';
-import useIsNarrow from '~screens/orders/useIsNarrow';
-
-const PeriodChips = ({options, columnCount, onSelect}) => (
-  <View style={styles.grid}>
-    {options.map(({period, label, isSelected}) => (
-      <Chip
-        key={label}
-        label={label}
-        aria-selected={isSelected}
-        isSelected={isSelected}
-        onPress={() => onSelect(period)}
-        style={[styles.cell, {width: `${Math.floor(100 / columnCount)}%`}]}
-      />
-    ))}
-  </View>
-);
+import ChipGrid from './ChipGrid';
 
 const MonthGrid = ({period, onSelect}) => {
   const {t} = useTranslation();
-  const isNarrow = useIsNarrow();
   const {year, months, showPreviousYear, showNextYear} = useMonthGrid(period);
   return (
     <View>
@@ -53,10 +36,11 @@ const MonthGrid = ({period, onSelect}) => {
           onPress={showNextYear}
         />
       </View>
-      <PeriodChips
+      <ChipGrid
+        label={t('finances.period.month')}
         options={months}
-        columnCount={isNarrow ? 2 : 3}
-        onSelect={onSelect}
+        columnCount={3}
+        onSelect={option => onSelect(option.period)}
       />
     </View>
   );
@@ -67,7 +51,12 @@ const RangeForm = ({period, onSelect}) => {
   const {form, presets, submitRange} = useRangeForm(period, onSelect);
   return (
     <FormProvider {...form}>
-      <PeriodChips options={presets} columnCount={2} onSelect={onSelect} />
+      <ChipGrid
+        label={t('finances.period.range')}
+        options={presets}
+        columnCount={2}
+        onSelect={option => onSelect(option.period)}
+      />
       <DateField name="startDate" label={t('finances.period.startDate')} />
       <DateField name="endDate" label={t('finances.period.endDate')} />
       <ActionButton
@@ -98,15 +87,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginBottom: 4,
+    marginBottom: 8,
   },
-  grid: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    rowGap: 4,
-    marginHorizontal: -4,
-  },
-  cell: {flexGrow: 1, paddingHorizontal: 4},
 });
 
 export default PeriodSheet;

@@ -53,6 +53,7 @@ const TransactionRow = ({transaction, isOrderHidden, isFirst, isLast}) => {
         leading={<IconTile icon={ICONS[row.iconKey]} tone={row.tone} />}
         title={row.title}
         subtitle={joinDetails([row.dateText, ...details])}
+        subtitleLineCount={2}
         value={row.amountText}
         valueColor={row.amountTone}
         onPress={() =>

@@ -15,6 +15,6 @@ export const dateRangeSchema = z
   .object({startDate: dateSchema, endDate: dateSchema})
   .refine(({startDate, endDate}) => startDate <= endDate, {
     path: ['endDate'],
-    message: 'end_before_start',
+    message: 'date_range_reversed',
     when: ({issues}) => issues.length === 0,
   });

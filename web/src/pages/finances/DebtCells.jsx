@@ -56,7 +56,7 @@ export const ClientCell = ({row, onOpenEditor}) => {
         <Avatar name={title} />
         <Stack gap={0} align="flex-start" miw={0}>
           <Text fw={600}>{title}</Text>
-          <Text size="sm" c="dimmed">
+          <Text size="sm" c="dimmed" lineClamp={2}>
             {subtitle}
           </Text>
           {phone && (

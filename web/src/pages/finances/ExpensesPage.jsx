@@ -76,7 +76,7 @@ const ExpensesPage = () => {
   const [period, changePeriod] = usePeriodParams();
   const [editor, openEditor] = useEditor();
   const expenses = useExpenses(period, {
-    onAddExpense: () => openEditor(ExpenseModal),
+    onAddExpense: () => openEditor(ExpenseModal, {period}),
   });
   return (
     <>

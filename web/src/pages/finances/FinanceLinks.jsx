@@ -8,14 +8,26 @@ import StatusBadge from '../../components/StatusBadge';
 import classes from './finances.module.css';
 import {buildPeriodQuery} from './usePeriodParams';
 
-const LinkCard = ({title, value, isLocked, ...rowProps}) => {
+const LinkCard = ({
+  title,
+  caption,
+  captionTone = 'dimmed',
+  value,
+  isLocked,
+  ...rowProps
+}) => {
   const {t} = useTranslation();
   return (
     <Card isFlush>
       <ListRow
         title={
           <Group justify="space-between" gap="0 0.75rem">
-            {title}
+            <div>
+              {title}
+              <Text size="sm" fw={400} c={captionTone}>
+                {caption}
+              </Text>
+            </div>
             {!isLocked && <span>{value}</span>}
           </Group>
         }
@@ -41,17 +53,14 @@ const FinanceLinks = ({finances, period}) => {
   const {t} = useTranslation();
   const debtors = useDebtorsLink();
   return (
-    <div className={classes.links}>
+    <div className={classes.cards}>
       <LinkCard
         to="/finances/debtors"
         icon={AlarmClock}
         tone={debtors.tone}
         title={t('finances.debtors.title')}
-        subtitle={
-          <Text span inherit c={debtors.tone}>
-            {debtors.caption}
-          </Text>
-        }
+        caption={debtors.caption}
+        captionTone={debtors.tone}
         value={debtors.value}
         isLocked={!finances.isPro}
       />
@@ -60,7 +69,7 @@ const FinanceLinks = ({finances, period}) => {
         icon={Wallet}
         tone="warning"
         title={t('finances.expenses.title')}
-        subtitle={t('finances.expenses.hint')}
+        caption={t('finances.expenses.hint')}
         value={finances.metrics.expenses.value}
         isLocked={!finances.areExpensesShown}
       />

@@ -34,7 +34,7 @@ const FinancesPage = () => {
   const [period, changePeriod] = usePeriodParams();
   const [editor, openEditor] = useEditor();
   const finances = useFinances(period, {
-    onAddExpense: () => openEditor(ExpenseModal),
+    onAddExpense: () => openEditor(ExpenseModal, {period}),
   });
   const {metrics} = finances;
   return (
@@ -60,7 +60,7 @@ const FinancesPage = () => {
         {finances.areExpensesShown && <Metric {...metrics.expenses} />}
         <Metric {...metrics.profit} />
       </MetricStrip>
-      <div className={classes.charts}>
+      <div className={classes.cards}>
         {finances.summary.transactionCount > 0 && (
           <IncomeSplitCard finances={finances} />
         )}

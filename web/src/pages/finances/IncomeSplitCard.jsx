@@ -11,10 +11,10 @@ const IncomeSplitCard = ({finances}) => {
   const {segments, center, legend, note} = useIncomeSplit(finances);
   return (
     <Card title={t('finances.split.title')} className={classes.splitCard}>
-      <Group flex={1} justify="center" gap="0 1rem">
+      <Group flex={1} justify="space-evenly" gap="0 0.5rem">
         <RingProgress
-          size={208}
-          thickness={22}
+          size={184}
+          thickness={20}
           rootColor={getColorVariable('neutralBackground')}
           sections={segments.map(({fraction, color}) => ({
             value: fraction * 100,

@@ -70,10 +70,12 @@ export const OrderCell = ({transaction}) => {
       <Anchor
         component={Link}
         to={`/orders/${transaction.record.order_id}?section=${transaction.table}`}
-        c="inherit">
+        c="inherit"
+        w="fit-content"
+        lineClamp={2}>
         {orderTitle}
       </Anchor>
-      <Text size="sm" c="dimmed">
+      <Text size="sm" c="dimmed" truncate>
         {clientName}
       </Text>
     </>

@@ -7,7 +7,6 @@ import Card from '../../components/Card';
 import {getColorVariable} from '../../theme/cssVariables';
 import SummaryLine from '../orders/SummaryLine';
 import LegendLabel from './LegendLabel';
-import classes from './finances.module.css';
 
 const getBarColor = (kopecks, {name, color}) =>
   name === 'profitKopecks' && kopecks < 0
@@ -58,7 +57,6 @@ const TrendCard = ({period, onSelect}) => {
   return (
     <Card
       title={t('finances.trend.title')}
-      className={classes.trendCard}
       action={
         <Group gap="0 1rem">
           {trend.legend.map(({label, color}) => (
@@ -98,11 +96,12 @@ const TrendCard = ({period, onSelect}) => {
         strokeDasharray="0"
         gridColor={getColorVariable('border')}
         textColor={getColorVariable('secondaryText')}
+        xAxisProps={{interval: 'equidistantPreserveEnd'}}
         yAxisProps={{
           ticks,
           domain: [ticks[0], ticks.at(-1)],
           tickFormatter: trend.formatTick,
-          width: 72,
+          width: 'auto',
         }}
         barProps={{radius: [3, 3, 0, 0]}}
         barChartProps={{

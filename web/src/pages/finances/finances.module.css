@@ -1,28 +1,17 @@
-.charts {
-  display: flex;
-  flex-wrap: wrap;
-  gap: 1rem;
-}
-
-.charts:empty {
-  display: none;
-}
-
 .splitCard {
   display: flex;
-  flex: 1 1 24rem;
   flex-direction: column;
 }
 
-.trendCard {
-  flex: 4 1 28rem;
-}
-
-.links,
+.cards,
 .categories {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(min(18rem, 100%), 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(min(20rem, 100%), 1fr));
   gap: 1rem;
+}
+
+.cards:empty {
+  display: none;
 }
 
 .categories {

@@ -6,6 +6,7 @@ import {expenseSchema} from '../../forms/financeSchemas.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {selectRecord} from '../../redux/selectors/recordSelectors.js';
 import {useEditorDelete} from '../orders/useEditorDelete.js';
+import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
 
@@ -19,14 +20,27 @@ function replaceMovedExpense(change, fields) {
     : [change];
 }
 
-/** The editor of an expense. `orderId` is the order that it belongs to, if any. */
-export function useExpenseForm({orderId = null, expenseId, onClose}) {
+/** The editor of an expense. `orderId` is the order that it belongs to, if any. `period` is the one shown behind it. */
+export function useExpenseForm({orderId = null, expenseId, period, onClose}) {
   const {t} = useTranslation();
-  const {today, formatAmount, formatAmountInput} = useFormat();
+  const {today, formatAmount, formatAmountInput, formatDate} = useFormat();
+  const {showMessage} = useFeedback();
   const isPro = useSelector(selectIsPro);
   const expense = useSelector(state =>
     selectRecord(state, 'expenses', {id: expenseId, order_id: orderId}),
   );
+
+  function handleSaved(_recordId, {date}) {
+    // Without the message, an expense that is missing from the list would be entered again.
+    if (period && (date < period.startDate || date > period.endDate)) {
+      showMessage({
+        text: t('finances.expenses.savedOutsidePeriod', {
+          date: formatDate(date),
+        }),
+      });
+    }
+    onClose();
+  }
 
   const form = useRecordForm({
     table: 'expenses',
@@ -40,7 +54,7 @@ export function useExpenseForm({orderId = null, expenseId, onClose}) {
       order_id: orderId,
     }),
     extendChanges: replaceMovedExpense,
-    onSaved: () => onClose(),
+    onSaved: handleSaved,
   });
   const deleteRecord = useEditorDelete({
     table: 'expenses',

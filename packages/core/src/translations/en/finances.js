@@ -51,7 +51,8 @@ export default {
     title: 'By month',
     thousands: '{{value}}k',
     millions: '{{value}}M',
-    monthSummary: '{{month}}: received {{received}}, profit {{profit}}',
+    monthSummary:
+      '{{month}}: received\u00A0{{received}}, profit\u00A0{{profit}}',
   },
   transactions: {
     title: 'Transactions',
@@ -86,6 +87,7 @@ export default {
     newTitle: 'New expense',
     notePlaceholder: 'For example, for the week',
     noOrder: 'No order',
+    savedOutsidePeriod: 'The expense is saved in another period: {{date}}',
     deleteTitle: 'Delete the expense of {{amount}}?',
     total: 'Total for the period',
     emptyTitle: 'No expenses in this period',

@@ -6,7 +6,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '~components/Common';
-import useShowMenu from './useShowMenu';
+import useShowMenu from '~components/Dialogs/useShowMenu';
 
 /** The one menu that leads to everything beyond a plain list of lines. */
 const EstimateMenuButton = ({isAgreed, actions, onReorder, style}) => {
@@ -28,7 +28,7 @@ const EstimateMenuButton = ({isAgreed, actions, onReorder, style}) => {
     {
       value: 'reorder',
       icon: ArrowUpDown,
-      label: t('estimate.reorder'),
+      label: t('common.reorder'),
       onPress: onReorder,
     },
     {

@@ -6,8 +6,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
-import MoveButtons from './MoveButtons';
-import useShowMenu from './useShowMenu';
+import MoveButtons from '~components/Common/MoveButtons';
+import useShowMenu from '~components/Dialogs/useShowMenu';
 
 const SectionRow = ({
   section,
@@ -37,7 +37,7 @@ const SectionRow = ({
   }
   return (
     <Touchable
-      accessibilityHint={t('estimate.actionsFor', {name})}
+      accessibilityHint={t('common.actionsFor', {name})}
       onPress={() => showMenu(name, menus.getSectionItems(section))}
       style={styles.row}>
       <AppText

@@ -3,8 +3,8 @@ import {getWorkLineKopecks} from '@smetka/domain/totals';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardSegment, ListRow, SyncStatusLabel} from '~components/Common';
-import MoveButtons from './MoveButtons';
-import useShowMenu from './useShowMenu';
+import MoveButtons from '~components/Common/MoveButtons';
+import useShowMenu from '~components/Dialogs/useShowMenu';
 
 const WorkLineRow = ({line, isFirst, isLast, isReordering, actions, menus}) => {
   const {t} = useTranslation();

@@ -3,7 +3,7 @@ import {useFormat} from '@smetka/core/hooks/useFormat';
 import {CircleCheck, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
-import ActionMenu from './ActionMenu';
+import ActionMenu from '../../components/ActionMenu';
 import classes from './EstimateToolbar.module.css';
 import ShortcutsPopover from './ShortcutsPopover';
 

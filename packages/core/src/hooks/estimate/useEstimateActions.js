@@ -47,7 +47,7 @@ function createLineActions({
     // Undo is an insert. Where the plan forbids that, a question comes first instead.
     const canUndo = canAddLines();
     const question = {
-      title: t('estimate.deleteQuestion', {name}),
+      title: t('common.deleteQuestion', {name}),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     };
@@ -70,7 +70,7 @@ function createLineActions({
       );
     if (!errorCode && canUndo) {
       feedback.showMessage({
-        text: t('estimate.deleted', {name}),
+        text: t('common.deleted', {name}),
         action: {label: t('common.undo'), onPress: restoreLine},
       });
     }
@@ -106,7 +106,7 @@ function createLineActions({
       const name = section || t('estimate.section.none');
       const count = getLines().filter(line => line.section === section).length;
       const isConfirmed = await feedback.confirmAction({
-        title: t('estimate.deleteQuestion', {name}),
+        title: t('common.deleteQuestion', {name}),
         message: t('estimate.deleteLines', {count}),
         confirmLabel: t('common.delete'),
         isDestructive: true,
@@ -169,7 +169,7 @@ function createVariantActions({
     async deleteVariant() {
       const count = getLines().length;
       const isConfirmed = await feedback.confirmAction({
-        title: t('estimate.deleteQuestion', {
+        title: t('common.deleteQuestion', {
           name: getVariantName(getGroup().order, variant, format.language),
         }),
         message: count > 0 ? t('estimate.deleteLines', {count}) : undefined,

@@ -15,9 +15,9 @@ export function useEstimateMenus(actions) {
     });
     const buildMoveItems = (keys, key, moveItem) => [
       key !== keys[0] &&
-        buildItem('moveUp', t('estimate.moveUp'), () => moveItem(key, -1)),
+        buildItem('moveUp', t('common.moveUp'), () => moveItem(key, -1)),
       key !== keys[keys.length - 1] &&
-        buildItem('moveDown', t('estimate.moveDown'), () => moveItem(key, 1)),
+        buildItem('moveDown', t('common.moveDown'), () => moveItem(key, 1)),
     ];
     const openName = (operation, section) =>
       actions.openEditor('name', {operation, section});

@@ -6,6 +6,7 @@ export default {
   too_many_items: 'Add at most {{value}}',
   number_invalid: 'Enter a number, such as 1 250.5',
   number_negative: 'The number cannot be negative',
+  number_not_integer: 'Enter a whole number',
   number_not_positive: 'Enter a number above zero',
   number_too_large: 'The number is too large',
   number_too_precise: 'Too many decimals. Separate thousands with a space',

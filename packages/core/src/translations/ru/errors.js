@@ -6,6 +6,7 @@ export default {
   too_many_items: 'Можно добавить не больше {{value}}',
   number_invalid: 'Введите число, например 1 250,5',
   number_negative: 'Число не может быть меньше нуля',
+  number_not_integer: 'Введите целое число',
   number_not_positive: 'Введите число больше нуля',
   number_too_large: 'Слишком большое число',
   number_too_precise:

@@ -15,7 +15,7 @@ import {useCellDrafts} from './useCellDrafts';
 import {useEntryDraft} from './useEntryDraft';
 import {useEntryPosition} from './useEntryPosition';
 import {usePastedRows} from './usePastedRows';
-import {useRowDrag} from './useRowDrag';
+import {useRowDrag} from '../../../components/useRowDrag';
 import {useTableVirtualizer} from './useTableVirtualizer';
 
 const HeaderRow = () => {

@@ -1,6 +1,6 @@
 import {GripVertical} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
-import ActionMenu from '../ActionMenu';
+import ActionMenu from '../../../components/ActionMenu';
 import classes from './EstimateTable.module.css';
 
 /** The drag handle and the menu of the row `name`. The menu can move the row too, for touch and screen readers. */
@@ -12,7 +12,7 @@ const RowControls = ({name, getItems}) => {
         <GripVertical size={14} />
       </span>
       <ActionMenu
-        label={t('estimate.actionsFor', {name})}
+        label={t('common.actionsFor', {name})}
         getItems={getItems}
         className={classes.menuButton}
         data-column="menu"

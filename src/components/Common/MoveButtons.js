@@ -2,9 +2,9 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {IconButton} from '~components/Common';
+import IconButton from './IconButton';
 
-/** Moves the line or section `name`. `onMove` receives -1 for up and 1 for down. */
+/** Moves the row `name`. `onMove` receives -1 for up and 1 for down. */
 const MoveButtons = ({name, onMove}) => {
   const {t} = useTranslation();
   return (
@@ -12,13 +12,13 @@ const MoveButtons = ({name, onMove}) => {
       <IconButton
         icon={ArrowUp}
         variant="soft"
-        label={`${t('estimate.moveUp')}: ${name}`}
+        label={`${t('common.moveUp')}: ${name}`}
         onPress={() => onMove(-1)}
       />
       <IconButton
         icon={ArrowDown}
         variant="soft"
-        label={`${t('estimate.moveDown')}: ${name}`}
+        label={`${t('common.moveDown')}: ${name}`}
         onPress={() => onMove(1)}
       />
     </View>

@@ -37,7 +37,7 @@ const MenuItems = ({getItems}) =>
     );
   });
 
-/** `getItems` returns items of useEstimateMenus. Other props go to the menu's button. */
+/** `getItems` returns `{value, label, onPress, isDestructive?}` items. Other props go to the menu's button. */
 const ActionMenu = ({label, getItems, ...buttonProps}) => (
   <Menu position="bottom-end" transitionProps={{duration: 0}}>
     <Menu.Target>

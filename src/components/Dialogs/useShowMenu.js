@@ -19,7 +19,7 @@ const ICONS_BY_VALUE = {
   select: CircleCheck,
 };
 
-/** Returns `showMenu(title, items)`, which runs the chosen one of `items` from useEstimateMenus. */
+/** Returns `showMenu(title, items)`, which runs `onPress` of the chosen item. An item is otherwise an option of `chooseOption`. */
 const useShowMenu = () => {
   const {chooseOption} = useFeedback();
   return async (title, items) => {

@@ -1,6 +1,10 @@
 import {useState} from 'react';
 
-/** Drags a line or a section by its handle. `getDragProps(row)` returns the props of a row's container. */
+/**
+ * Drags a line or a section by its handle. `getDragProps(row)` returns the props of a row's container.
+ * @param {{key: string, type: 'line' | 'section' | 'entry', section?: string}[]} rows
+ * @param {{dropLine: Function, moveSection?: Function}} actions
+ */
 export function useRowDrag(rows, actions) {
   const [draggedRow, setDraggedRow] = useState(null);
   const [marker, setMarker] = useState(null);
@@ -51,7 +55,7 @@ export function useRowDrag(rows, actions) {
       // Dragging selected text also starts here.
       if (event.target.draggable) {
         event.dataTransfer.effectAllowed = 'move';
-        event.dataTransfer.setData('application/x-estimate-row', row.key);
+        event.dataTransfer.setData('application/x-smetka-row', row.key);
         event.dataTransfer.setDragImage(event.currentTarget, 0, 0);
         setDraggedRow(row);
       }

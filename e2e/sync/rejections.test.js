@@ -190,6 +190,21 @@ describe('when two devices take the last free slot', () => {
     expect(phone.listValues('receipts', 'amount_kopecks')).toEqual([500]);
   });
 
+  test('a delayed request does not bring back a rejected order that the user deleted', async () => {
+    const {account, deliverRequest, phone, rejectedId} =
+      await createRejectedOrder();
+    await phone.deleteRecord('orders', rejectedId);
+    await phone.runSync();
+    await grantPro(server, account.id, MAX_DATE);
+
+    await deliverRequest();
+
+    expect(await readServerValues(account, 'orders', 'id')).not.toContain(
+      rejectedId,
+    );
+    expect(await account.readRecords('receipts')).toEqual([]);
+  });
+
   test('discarding the rejected order discards its lines and receipts', async () => {
     const {phone} = await createRejectedOrder();
 

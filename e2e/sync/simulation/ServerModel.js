@@ -11,6 +11,11 @@ export class ServerModel {
 
   applySync(request, response) {
     for (const entry of request.entries) {
+      // A delete of an unknown record is rejected, but it still prevents a later insert.
+      if (entry.op === 'delete' && !this.#rowsById.has(entry.payload.id)) {
+        this.insertRow(entry.table, {id: entry.payload.id}, 0);
+        this.#deleteRow(entry.payload.id, 0);
+      }
       if (
         response.acknowledged_ids.includes(entry.id) &&
         !this.acknowledgedEntries.has(entry.id)

@@ -15,6 +15,8 @@ export class Batch {
   /** Counts of live rows by table and order id. */
   rowCounts = createByTable(() => new Map());
   deletions = [];
+  /** `{id, table_name}` of each record that this batch deletes before it was inserted. */
+  earlyTombstones = [];
 
   /** @param {{isPro: boolean, usage: {clients: number, orders: number}}} plan */
   constructor(account, plan) {

@@ -1,4 +1,4 @@
-// Applies one validated entry to a Batch. An entry that throws leaves the batch unchanged.
+// Applies one validated entry to a Batch. An entry that throws changes no row.
 import {randomUUID} from 'node:crypto';
 import {mergeFields} from '@smetka/domain/fieldMerge';
 import {MAX_ROWS_PER_ORDER} from '@smetka/domain/limits';
@@ -92,6 +92,11 @@ function applyUpdate(batch, table, {id, fields, timestamp}) {
 function applyDelete(batch, table, {id, timestamp}) {
   if (batch.deletedIds[table].has(id)) {
     return;
+  }
+  if (!batch.findRow(table, id)) {
+    // A delayed request can still hold the record's insert, which must then change nothing.
+    batch.deletedIds[table].add(id);
+    batch.earlyTombstones.push({id, table_name: table});
   }
   const subtree = batch.collectSubtrees(table, [requireRow(batch, table, id)]);
   if (subtree.some(({row}) => row.updated_at > timestamp)) {

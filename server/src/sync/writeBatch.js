@@ -47,7 +47,10 @@ function updateAccount({transaction}, row) {
 }
 
 export async function writeBatch(scope, batch, appliedEntryIds) {
-  const tombstones = [];
+  const tombstones = batch.earlyTombstones.map(tombstone => ({
+    ...tombstone,
+    sync_version: scope.takeSyncVersion(),
+  }));
   let accountChanges = {};
   for (const table of TABLE_NAMES.filter(
     name => batch.changedIds[name].size > 0,

@@ -78,7 +78,7 @@ test('acceptance check 4: a sixth order needs a free slot', async ({
   await openTab(page, 'Orders');
 
   await pressButton(page, 'New order');
-  await expect(getVisibleText(page, 'More about Pro')).toBeVisible();
+  await expect(getVisibleText(page, 'Already 5 active orders')).toBeVisible();
   await expect(getField(page, 'Title')).toBeHidden();
   await page.keyboard.press('Escape');
 

@@ -51,6 +51,14 @@ test('order card', async ({page, createAccount, signInOnPhone}) => {
   await capturePhoneScreen(page, 'receipt-new');
 });
 
+test('order picker', async ({page, createAccount, signInOnPhone}) => {
+  await signInOnPhone(page, await createAccount({demoName: 'pro'}));
+  await openTab(page, 'Календарь');
+  await pressButton(page, 'Добавить выезд');
+  await pressButton(page, /^Заказ:/);
+  await capturePhoneScreen(page, 'order-picker');
+});
+
 test('order states', async ({page, createAccount, signInOnPhone}) => {
   const account = await createAccount();
   await signInOnPhone(page, account);

@@ -161,6 +161,26 @@ test('keeps a typed receipt when another device deletes the order', async ({
   await expect(getInput(page, 'Amount')).toHaveValue('500');
 });
 
+test('finds an order by its client in the order picker', async ({
+  page,
+  server,
+  createAccount,
+}) => {
+  const account = await createAccount();
+  await account.createOrder(KITCHEN_ORDER);
+  await account.createOrder({
+    client: {name: 'Игорь Ёлкин'},
+    order: {title: 'Roof'},
+  });
+  await signInOnWeb(page, server, account, '/calendar');
+
+  await clickButton(page, 'New visit');
+  await getInput(page, 'Order').fill('елкин');
+  await page.getByRole('option').click();
+
+  await expect(getInput(page, 'Order')).toHaveValue('Roof');
+});
+
 test('has no serious accessibility violation in its editors', async ({
   page,
   server,

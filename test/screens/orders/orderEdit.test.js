@@ -132,7 +132,7 @@ test('keeps the input under the upsell for a sixth client', async () => {
 
   await pressText('Save');
 
-  expect(screen.getByText('More about Pro')).toBeOnTheScreen();
+  expect(screen.getByText('Already 5 clients')).toBeOnTheScreen();
   expect(
     screen.getByLabelText('Title', {includeHiddenElements: true}),
   ).toHaveDisplayValue('Kitchen');

@@ -3,8 +3,7 @@
   padding-left: var(--row-padding, 0);
 }
 
-.task + .task,
-.item {
+.task + .task {
   border-top: 1px solid var(--color-border);
 }
 

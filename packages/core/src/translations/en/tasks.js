@@ -6,7 +6,6 @@ export default {
   completed: 'Done: {{title}}',
   added: 'Added: {{title}}',
   progress: '{{doneCount}} of {{taskCount}} done',
-  openOrder: 'Open the order',
   empty: {
     title: 'No tasks yet',
     message: 'Write down what needs doing, or take the steps from a template',
@@ -24,6 +23,7 @@ export default {
     byOffset: 'From the order’s start',
     byOffsetLocked: 'From the start · Pro',
     none: 'No due date',
+    shortcuts: 'Coming days',
     inWeek: 'In a week',
     dayCount: 'Number of days',
     direction: 'Before or after the start',

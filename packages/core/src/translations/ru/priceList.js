@@ -1,1 +1,108 @@
-export default {};
+export default {
+  title: 'Прайс',
+  actions: 'Действия с прайсом',
+  search: 'Название или вид работ',
+  filter: 'Фильтр по виду работ',
+  clearFilter: 'Показать все виды работ',
+  allWorkTypes: 'Все виды работ',
+  noWorkType: 'Без вида работ',
+  estimatesUnchanged: 'Готовые сметы не изменятся.',
+  export: 'Выгрузить в CSV',
+  itemCount_one: '{{count}} позиция',
+  itemCount_few: '{{count}} позиции',
+  itemCount_many: '{{count}} позиций',
+  itemCount_other: '{{count}} позиции',
+  empty: {
+    title: 'В прайсе пока пусто',
+    action: 'Добавить позицию',
+    message: 'Добавьте свои работы и цены, чтобы собирать смету за минуту',
+  },
+  item: {
+    title: 'Позиция прайса',
+    newTitle: 'Новая позиция',
+    name: 'Название',
+    unit: 'Единица',
+    price: 'Цена',
+    workType: 'Вид работ',
+    perUnit: 'за {{unit}}',
+    added: 'Добавлено в прайс: {{name}}',
+  },
+  repricing: {
+    title: 'Изменить цены',
+    description: 'Поднять или снизить на процент',
+    percent: 'На сколько процентов',
+    direction: 'Поднять или снизить',
+    increase: 'Поднять',
+    decrease: 'Снизить',
+    rounding: 'Округлять до',
+    summary: 'Изменится цен: {{itemCount}}.',
+    saved: 'Изменено цен: {{itemCount}}',
+  },
+  import: {
+    open: 'Загрузить из файла',
+    description: 'Из Excel или CSV',
+    title: 'Загрузка прайса',
+    introTitle: 'Ваш прайс из Excel',
+    introMessage:
+      'Нужны столбцы с названием и ценой. Перед загрузкой вы всё проверите.',
+    limits:
+      'XLSX или CSV до {{megabyteCount}} МБ и {{rowCount}} строк. Нужен интернет.',
+    drop: 'Перетащите сюда файл с прайсом',
+    pickFile: 'Выбрать файл',
+    otherFile: 'Выбрать другой файл',
+    reading: 'Читаем файл…',
+    columns: 'Столбцы файла',
+    sheet: 'Лист',
+    columnNumber: 'Столбец {{number}}',
+    noColumn: 'Нет столбца',
+    chooseColumn: 'Выберите столбец',
+    unmapped: 'Укажите, в каких столбцах название и цена',
+    tabs: {inserts: 'Новые', updates: 'Отличаются', errors: 'Ошибки'},
+    rows: 'Строки файла',
+    row: 'Строка',
+    rowNumber: 'Строка {{number}}',
+    problem: 'Что не так',
+    shouldUpdate: 'Обновить позиции с тем же названием ({{itemCount}})',
+    unchanged: 'Уже есть в прайсе или повторяются: {{itemCount}}.',
+    errorNote:
+      'Строки с ошибками пропустим. Их можно исправить в файле и загрузить его снова.',
+    noItems: 'Позиций с ценой не нашлось. Проверьте лист и столбцы.',
+    save: 'Загрузить',
+    saveCount_one: 'Загрузить {{count}} позицию',
+    saveCount_few: 'Загрузить {{count}} позиции',
+    saveCount_many: 'Загрузить {{count}} позиций',
+    saveCount_other: 'Загрузить {{count}} позиции',
+    saved: 'Прайс загружен. Новых: {{insertCount}}, обновлено: {{updateCount}}',
+    errors: {
+      name_missing: 'Нет названия',
+      price_missing: 'Нет цены',
+      number_invalid: 'Вместо цены текст, диапазон или дата',
+      number_ambiguous:
+        'Непонятно, тысячи это или дробь. Напишите 1200 или 1,20',
+      number_negative: 'Цена меньше нуля',
+      number_too_large: 'Слишком большая цена',
+      text_too_long: 'Слишком длинное название, единица или вид работ',
+      price_not_in_roubles: 'Судя по заголовку, цена не в рублях',
+      too_many_cells:
+        'Ячеек больше, чем столбцов. Возможно, цену разделила запятая',
+      body_too_large:
+        'Файл больше {{megabyteCount}} МБ. Уберите картинки или разделите его',
+      import_unpacked_too_large:
+        'В файле слишком много данных. Сохраните лист с прайсом отдельно',
+      import_too_many_rows:
+        'В файле больше {{rowCount}} строк. Разделите его на части',
+      import_too_many_columns:
+        'В файле больше {{columnCount}} столбцов. Удалите лишние',
+      import_too_many_sheets:
+        'В файле больше {{sheetCount}} листов. Удалите лишние',
+      import_file_empty: 'Файл пустой. Выберите другой',
+      import_format_unsupported:
+        'Этот файл не читается. Сохраните его как XLSX или CSV',
+      import_quotes_invalid:
+        'В файле не закрыта кавычка. Закройте её или сохраните файл как XLSX',
+      import_mapping_invalid: 'Эти столбцы не подходят. Выберите другие',
+      import_timeout:
+        'Файл читается слишком долго. Повторите или разделите его',
+    },
+  },
+};

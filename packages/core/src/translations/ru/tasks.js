@@ -6,7 +6,6 @@ export default {
   completed: 'Выполнено: {{title}}',
   added: 'Добавлено: {{title}}',
   progress: 'Выполнено {{doneCount}} из {{taskCount}}',
-  openOrder: 'Открыть заказ',
   empty: {
     title: 'Задач пока нет',
     message:
@@ -25,6 +24,7 @@ export default {
     byOffset: 'От начала заказа',
     byOffsetLocked: 'От начала · Pro',
     none: 'Без срока',
+    shortcuts: 'Ближайшие дни',
     inWeek: 'Через неделю',
     dayCount: 'Сколько дней',
     direction: 'До или после начала',

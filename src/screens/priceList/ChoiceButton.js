@@ -1,0 +1,19 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {PickerButton} from '~components/Form';
+import useShowChoice from './useShowChoice';
+
+/** A field that opens the menu of `choice`: `{label, options, value, onChange}`. */
+const ChoiceButton = ({choice, placeholder}) => {
+  const showChoice = useShowChoice();
+  return (
+    <PickerButton
+      icon={ChevronDown}
+      label={choice.label}
+      text={choice.options.find(({value}) => value === choice.value)?.label}
+      placeholder={placeholder}
+      onPress={() => showChoice(choice)}
+    />
+  );
+};
+
+export default ChoiceButton;

@@ -1,5 +1,13 @@
 // Formats and checksums of Russian tax and bank identifiers.
 
+/** The tax identifiers that each legal form has, with their lengths. */
+export const IDENTIFIER_LENGTHS_BY_LEGAL_FORM = {
+  individual: {inn: 12},
+  self_employed: {inn: 12},
+  sole_proprietor: {inn: 12, ogrn: 15},
+  company: {inn: 10, kpp: 9, ogrn: 13},
+};
+
 const INN_WEIGHTS = [3, 7, 2, 4, 10, 3, 5, 9, 4, 6, 8];
 const ACCOUNT_WEIGHTS = [7, 1, 3];
 

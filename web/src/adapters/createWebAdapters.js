@@ -11,7 +11,7 @@ import {openStorage} from './storage';
 import {createTabs} from './tabs';
 
 // The API shares the page's origin, which the refresh cookie requires.
-const API_URL = '';
+const API_URL = window.location.origin;
 
 export function createWebAdapters() {
   return {

@@ -58,6 +58,16 @@ export default {
   bank_account_invalid: 'Проверьте счёт (20 цифр) и БИК банка',
   bank_correspondent_account_invalid:
     'Проверьте корр. счёт (20 цифр) и БИК банка',
+  changes_unsent:
+    'Часть изменений ещё не отправлена. Проверьте раздел синхронизации',
+  selection_required: 'Выберите хотя бы один пункт',
+  month_count_invalid: 'Введите целое число месяцев, не больше {{value}}',
+  identifier_length_invalid: 'Для выбранной формы здесь {{value}} знаков',
+  image_empty: 'Файл пустой. Выберите другой',
+  image_unsupported: 'Нужно изображение JPEG, PNG или WebP',
+  image_damaged: 'Изображение повреждено. Выберите другое',
+  image_too_large: 'Изображение больше 25 МБ',
+  image_too_many_pixels: 'Изображение больше 65 мегапикселей',
   document_incomplete: 'Для этого документа не хватает данных',
   discount_conflict: 'Укажите скидку в процентах или в рублях',
   client_limit_reached: 'На бесплатном тарифе до 5 клиентов',

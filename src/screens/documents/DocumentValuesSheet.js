@@ -1,0 +1,34 @@
+import {useDocumentValuesForm} from '@smetka/core/hooks/documents/useDocumentValuesForm';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '~components/Common';
+import {FormSheet} from '~components/Form';
+import DescribedFields from './DescribedFields';
+
+const DocumentValuesSheet = ({navigation, route}) => {
+  const {t} = useTranslation();
+  const {request, fieldNames, isBeforePreview} = route.params;
+  const {form, title, hint, fields} = useDocumentValuesForm({
+    request,
+    fieldNames,
+    // popTo replaces this sheet when no preview is open.
+    onSaved: savedRequest =>
+      isBeforePreview || savedRequest !== request
+        ? navigation.popTo('DocumentPreview', {request: savedRequest})
+        : navigation.goBack(),
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={title}
+      submitLabel={isBeforePreview && t('documents.values.open')}>
+      <DescribedFields fields={fields} isFirstFocused />
+      {hint && (
+        <AppText variant="caption" color="secondaryText">
+          {hint}
+        </AppText>
+      )}
+    </FormSheet>
+  );
+};
+
+export default DocumentValuesSheet;

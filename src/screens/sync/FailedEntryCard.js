@@ -32,6 +32,7 @@ const FailedEntryCard = ({entry, onMove}) => {
   const navigation = useNavigation();
   const {reason, hint, actions, ...description} = useFailedEntry(entry, {
     onMove,
+    onRestore: () => navigation.navigate('RecentlyDeleted'),
     onCorrect: (table, parameters) =>
       navigation.navigate(EDITOR_ROUTES_BY_TABLE[table], parameters),
   });

@@ -79,7 +79,7 @@ const ProPage = () => {
       <div className={classes.columns}>
         <Stack gap="md">
           {renderPurchase()}
-          {invoices.length > 0 && (
+          {invoices.some(({id}) => id !== selectedInvoice?.id) && (
             <InvoiceHistoryCard invoices={invoices} onSelect={selectInvoice} />
           )}
           {offer?.support_email && (

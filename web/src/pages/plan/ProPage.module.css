@@ -18,9 +18,8 @@
 
 .period {
   display: flex;
-  flex-wrap: wrap;
   align-items: center;
-  gap: 0.25rem 0.75rem;
+  gap: 0.75rem;
   padding: 0.75rem;
   border: 2px solid var(--color-border);
   border-radius: var(--radius-control);
@@ -29,6 +28,10 @@
 .period[data-checked] {
   border-color: var(--color-accent);
   background: var(--color-warning-background);
+}
+
+.indicator:not([data-checked]) {
+  border-color: var(--color-control-border);
 }
 
 .price {

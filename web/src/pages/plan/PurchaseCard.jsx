@@ -1,4 +1,4 @@
-import {Box, Button, Radio, Stack, Text} from '@mantine/core';
+import {Button, Group, Radio, Stack, Text} from '@mantine/core';
 import {usePlanStatus} from '@smetka/core/hooks/plan/usePlanStatus';
 import {usePurchaseForm} from '@smetka/core/hooks/plan/usePurchaseForm';
 import {useFormField} from '@smetka/core/hooks/useFormField';
@@ -41,23 +41,25 @@ const PurchaseCard = ({plans, onIssued}) => {
                 key={period}
                 value={period}
                 className={classes.period}>
-                <Radio.Indicator />
-                <Box flex={1}>
-                  <Text size="sm" fw={500}>
-                    {t(`billing.period.${period}`)}
-                  </Text>
-                  <div className={classes.price}>
-                    {formatAmount(price_kopecks)}
+                <Radio.Indicator className={classes.indicator} />
+                <Group flex={1} gap={4} justify="space-between">
+                  <div>
+                    <Text size="sm" fw={500}>
+                      {t(`billing.period.${period}`)}
+                    </Text>
+                    <div className={classes.price}>
+                      {formatAmount(price_kopecks)}
+                    </div>
                   </div>
-                </Box>
-                {savingKopecks > 0 && (
-                  <StatusBadge
-                    tone="success"
-                    label={t('billing.saving', {
-                      amount: formatAmount(savingKopecks),
-                    })}
-                  />
-                )}
+                  {savingKopecks > 0 && (
+                    <StatusBadge
+                      tone="success"
+                      label={t('billing.saving', {
+                        amount: formatAmount(savingKopecks),
+                      })}
+                    />
+                  )}
+                </Group>
               </Radio.Card>
             ))}
           </Stack>

@@ -1,4 +1,4 @@
-import {Box, Button, Group} from '@mantine/core';
+import {Box, Button, Divider, Group} from '@mantine/core';
 import {useDevices} from '@smetka/core/hooks/profile/useDevices';
 import {Monitor, Smartphone} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
@@ -18,8 +18,9 @@ const DevicesCard = () => {
   }
   return (
     <Card title={title} pb="xs">
-      {devices.map(device => (
+      {devices.map((device, index) => (
         <Group key={device.id} gap={0} justify="flex-end">
+          {index > 0 && <Divider w="100%" color="var(--color-border)" />}
           <Box flex="1 1 14rem" miw={0}>
             <ListRow
               icon={device.isBrowser ? Monitor : Smartphone}

@@ -1,4 +1,4 @@
-import {Anchor, Button, Group, Loader, SimpleGrid, Stack} from '@mantine/core';
+import {Anchor, Group, Loader, SimpleGrid, Stack} from '@mantine/core';
 import {useAccountExport} from '@smetka/core/hooks/profile/useAccountExport';
 import {useSignOut} from '@smetka/core/hooks/profile/useSignOut';
 import {useLegalUrls} from '@smetka/core/hooks/useLegalUrls';
@@ -36,26 +36,14 @@ const ProfilePage = () => {
 
   return (
     <>
-      <PageHeader
-        title={t('account.title')}
-        actions={
-          <Button
-            variant="default"
-            leftSection={
-              isSigningOut ? <Loader size={18} /> : <LogOut size={18} />
-            }
-            onClick={requestSignOut}>
-            {t('account.signOut.action')}
-          </Button>
-        }
-      />
+      <PageHeader title={t('account.title')} />
       <SimpleGrid cols={{base: 1, sm: 2}} spacing="md">
         <Stack gap="md">
           <BusinessCard />
-          <PlanCard />
+          <PreferencesCard />
         </Stack>
         <Stack gap="md">
-          <PreferencesCard />
+          <PlanCard />
           <DevicesCard />
           <Card isFlush title={t('account.dataSection')}>
             <ListRow
@@ -76,6 +64,12 @@ const ProfilePage = () => {
               subtitle={accountExport.hint}
               trailing={accountExport.isExporting && <Loader size={18} />}
               onClick={accountExport.exportAccount}
+            />
+            <ListRow
+              icon={LogOut}
+              title={t('account.signOut.action')}
+              trailing={isSigningOut && <Loader size={18} />}
+              onClick={requestSignOut}
             />
             <ListRow
               icon={UserX}

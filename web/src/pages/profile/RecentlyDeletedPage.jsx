@@ -58,30 +58,28 @@ const RecentlyDeletedPage = () => {
         subtitle={t('account.deleted.subtitle', TEXT_VALUES)}
         breadcrumbs={[{label: t('account.title'), to: '/profile'}]}
       />
-      <Box maw="50rem">
-        {!deletions && (
-          <LoadStateCard errorCode={errorCode} onRetry={reloadData} />
-        )}
-        {deletions?.length === 0 && (
-          <Card>
-            <EmptyPlaceholder
-              icon={Trash}
-              tone="neutral"
-              title={t('account.deleted.emptyTitle')}
-              message={t('account.deleted.emptyMessage', TEXT_VALUES)}
-            />
-          </Card>
-        )}
-        {deletions?.length > 0 && (
-          <Card py={6}>
-            <VirtualList
-              label={t('account.deleted.title')}
-              rows={deletions}
-              renderRow={renderDeletion}
-            />
-          </Card>
-        )}
-      </Box>
+      {!deletions && (
+        <LoadStateCard errorCode={errorCode} onRetry={reloadData} />
+      )}
+      {deletions?.length === 0 && (
+        <Card>
+          <EmptyPlaceholder
+            icon={Trash}
+            tone="neutral"
+            title={t('account.deleted.emptyTitle')}
+            message={t('account.deleted.emptyMessage', TEXT_VALUES)}
+          />
+        </Card>
+      )}
+      {deletions?.length > 0 && (
+        <Card py={6}>
+          <VirtualList
+            label={t('account.deleted.title')}
+            rows={deletions}
+            renderRow={renderDeletion}
+          />
+        </Card>
+      )}
     </>
   );
 };

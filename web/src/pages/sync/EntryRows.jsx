@@ -4,6 +4,7 @@ import {useFailedEntry} from '@smetka/core/hooks/sync/useFailedEntry';
 import {CircleAlert} from 'lucide-react';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useNavigate} from 'react-router';
 import Notice from '../../components/Notice';
 
 const EntryTexts = ({
@@ -49,10 +50,11 @@ function getButtonProps({isDestructive}, index) {
 }
 
 export const FailedEntryRow = memo(({entry, ...callbacks}) => {
-  const {reason, hint, actions, ...description} = useFailedEntry(
-    entry,
-    callbacks,
-  );
+  const navigate = useNavigate();
+  const {reason, hint, actions, ...description} = useFailedEntry(entry, {
+    ...callbacks,
+    onRestore: () => navigate('/deleted'),
+  });
   return (
     <Stack gap="xs" py="sm">
       <EntryTexts description={description} />

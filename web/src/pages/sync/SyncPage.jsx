@@ -1,4 +1,4 @@
-import {Button, Progress, Stack} from '@mantine/core';
+import {Button, Progress} from '@mantine/core';
 import {useSyncOverview} from '@smetka/core/hooks/sync/useSyncOverview';
 import {Inbox, RefreshCw} from 'lucide-react';
 import {Suspense, useCallback} from 'react';
@@ -54,43 +54,37 @@ const SyncPage = () => {
           </Button>
         }
       />
-      <Stack gap="md" maw="50rem">
-        <Card isFlush>
-          <ListRow
-            icon={SYNC_ICONS_BY_KIND[status.kind]}
-            tone={status.tone}
-            title={status.text}
-            subtitle={status.caption}>
-            {status.kind === 'downloading' && (
-              <Progress
-                mt={6}
-                aria-label={status.text}
-                value={status.progress * 100}
-              />
-            )}
-          </ListRow>
-        </Card>
-        {renderSection(
-          t('sync.failedSection'),
-          failedEntries,
-          renderFailedEntry,
-        )}
-        {renderSection(
-          t('sync.pendingSection'),
-          pendingEntries,
-          renderPendingEntry,
-        )}
-        {failedEntries.length + pendingEntries.length === 0 && (
-          <Card>
-            <EmptyPlaceholder
-              icon={Inbox}
-              tone="neutral"
-              title={t('sync.emptyTitle')}
-              message={t('sync.emptyMessage')}
+      <Card isFlush>
+        <ListRow
+          icon={SYNC_ICONS_BY_KIND[status.kind]}
+          tone={status.tone}
+          title={status.text}
+          subtitle={status.caption}>
+          {status.kind === 'downloading' && (
+            <Progress
+              mt={6}
+              aria-label={status.text}
+              value={status.progress * 100}
             />
-          </Card>
-        )}
-      </Stack>
+          )}
+        </ListRow>
+      </Card>
+      {renderSection(t('sync.failedSection'), failedEntries, renderFailedEntry)}
+      {renderSection(
+        t('sync.pendingSection'),
+        pendingEntries,
+        renderPendingEntry,
+      )}
+      {failedEntries.length + pendingEntries.length === 0 && (
+        <Card>
+          <EmptyPlaceholder
+            icon={Inbox}
+            tone="neutral"
+            title={t('sync.emptyTitle')}
+            message={t('sync.emptyMessage')}
+          />
+        </Card>
+      )}
       {overview.isMoving && (
         <MoveEntryDialog
           onSelect={overview.finishMove}

@@ -5,7 +5,10 @@ import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import {createUpdate} from '../../changes.js';
 import {selectPlan} from '../../redux/selectors/planSelectors.js';
-import {selectClientsById} from '../../redux/selectors/recordSelectors.js';
+import {
+  selectClientsById,
+  selectRecord,
+} from '../../redux/selectors/recordSelectors.js';
 import {
   selectArchivableClients,
   selectCompletableOrders,
@@ -45,13 +48,22 @@ export function useSlotRelease(table, onReleased) {
   const {usage} = useSelector(selectPlan);
   const remainingCount = usage[table] - FREE_LIMITS[table] + 1;
 
+  function undoRelease({id, status, archived}) {
+    // The record can have been edited or deleted while the message was shown.
+    const current = selectRecord(store.getState(), table, {id}) ?? {id};
+    return saveChanges([createUpdate(table, current, {status, archived})]);
+  }
+
   async function releaseSlot(record) {
     const isSaved = await saveChanges([
       createUpdate(listedTable, record, fields),
     ]);
     if (isSaved && hasFreeSlot(table, selectPlan(store.getState()))) {
       onReleased();
-      showMessage({text: t(`plan.upsell.${table}.released`)});
+      showMessage({
+        text: t(`plan.upsell.${table}.released`),
+        action: {label: t('common.undo'), onPress: () => undoRelease(record)},
+      });
     }
   }
 

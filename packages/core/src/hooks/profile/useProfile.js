@@ -7,6 +7,7 @@ import {
   selectAccount,
   selectListedPriceItems,
 } from '../../redux/selectors/recordSelectors.js';
+import {useLogoUri} from '../documents/useLogoUri.js';
 
 /** Returns the texts that describe the account. `initials` is empty until the business has a name. */
 export function useProfile() {
@@ -15,10 +16,12 @@ export function useProfile() {
   const priceItemCount = useSelector(
     state => selectListedPriceItems(state).length,
   );
+  const logoUri = useLogoUri();
   const name = account.business_name || account.legal_name;
   return {
     name: name || t('account.unnamed'),
     initials: name && getInitials(name),
+    logoUri,
     contact: formatContact(account.contact),
     industryName: getIndustryName(account.industry, i18n.language),
     priceListSummary: t('account.priceItemCount', {count: priceItemCount}),

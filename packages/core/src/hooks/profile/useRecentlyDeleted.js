@@ -15,7 +15,7 @@ import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useServerData} from '../useServerData.js';
 
-const joinTexts = (texts, separator) => texts.filter(Boolean).join(separator);
+const joinTexts = texts => texts.filter(Boolean).join(' · ');
 
 /**
  * The deleted orders and clients that can be restored. `deletions` is undefined until they load.
@@ -85,18 +85,15 @@ export function useRecentlyDeleted(onOpen) {
       });
     return {
       title: deletion.title,
-      subtitle: joinTexts([...identityTexts, receivedText], ' · '),
-      note: joinTexts(
-        [
-          t('account.deleted.expiry', {
-            date: formatDate(getLocalDate(deletion.expires_at)),
-          }),
-          isOrder &&
-            deletion.is_client_deleted &&
-            t('account.deleted.withClient'),
-        ],
-        '. ',
-      ),
+      subtitle: joinTexts([...identityTexts, receivedText]),
+      note: joinTexts([
+        t('account.deleted.expiry', {
+          date: formatDate(getLocalDate(deletion.expires_at)),
+        }),
+        isOrder &&
+          deletion.is_client_deleted &&
+          t('account.deleted.withClient'),
+      ]),
     };
   }
 

@@ -1,5 +1,6 @@
 // What the user can do about a failed entry.
 import {isPlanErrorCode} from '@smetka/domain/plan';
+import {TABLES} from '@smetka/domain/tables';
 
 /** The tables that have an editor, with the parameter that names the record to it. */
 const ID_PARAMETERS_BY_TABLE = {
@@ -25,6 +26,18 @@ export function getEditorParameters({table, payload, group_id: orderId}) {
   };
 }
 
+export const isRejectedAsDeleted = ({rejection}) =>
+  ['parent_not_found', 'record_not_found'].includes(rejection.code);
+
+/** Returns the action that leads to Recently deleted, when `entry` failed for lack of an order or a client. */
+function getRestoreAction({table, rejection}) {
+  const missingTable = {
+    parent_not_found: TABLES[table].parent?.table,
+    record_not_found: table,
+  }[rejection.code];
+  return {orders: 'restoreOrder', clients: 'restoreClient'}[missingTable];
+}
+
 /**
  * Returns the names of the actions that apply to the failed `entry`, the most useful first.
  * @param {boolean} hasRecord False when the record or its order is deleted, so no editor can open it.
@@ -44,10 +57,8 @@ export function listEntryActions({table, op, payload, rejection}, hasRecord) {
     isMovable && 'move',
     isPlanErrorCode(rejection.code) && 'upgrade',
     hasRecord && table in ID_PARAMETERS_BY_TABLE && 'correct',
+    getRestoreAction({table, rejection}),
     'retry',
     'discard',
   ].filter(Boolean);
 }
-
-export const isRejectedAsDeleted = ({rejection}) =>
-  ['parent_not_found', 'record_not_found'].includes(rejection.code);

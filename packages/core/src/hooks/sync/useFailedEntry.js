@@ -15,35 +15,20 @@ import {useAsyncAction} from '../useAsyncAction.js';
 import {useErrorText} from '../useErrorText.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
-import {
-  getEditorParameters,
-  isRejectedAsDeleted,
-  listEntryActions,
-} from './entryActions.js';
+import {getEditorParameters, listEntryActions} from './entryActions.js';
 import {formatDescription, listDependentTexts} from './entryTexts.js';
 import {useEntryDescription} from './useEntryDescription.js';
 
 const DESTRUCTIVE_ACTIONS = ['discard', 'deleteAgain'];
-
-function getHint(entry, t) {
-  if (isPlanErrorCode(entry.rejection.code)) {
-    return t('sync.planHint');
-  }
-  const isRestorable =
-    entry.rejection.code === 'parent_not_found' ||
-    ['orders', 'clients'].includes(entry.table);
-  return isRejectedAsDeleted(entry) && isRestorable
-    ? t('sync.restoreHint')
-    : null;
-}
 
 /**
  * Returns the description of the failed `entry`, with its `reason`, a `hint` and its `actions`.
  * @param {object} callbacks
  * @param {(table: string, parameters: object) => void} callbacks.onCorrect Opens the record's editor.
  * @param {(entryId: string) => void} callbacks.onMove Asks for another order.
+ * @param {() => void} callbacks.onRestore Opens Recently deleted.
  */
-export function useFailedEntry(entry, {onCorrect, onMove}) {
+export function useFailedEntry(entry, {onCorrect, onMove, onRestore}) {
   const {t} = useTranslation();
   const {dispatch, getState} = useStore();
   const format = useFormat();
@@ -87,6 +72,8 @@ export function useFailedEntry(entry, {onCorrect, onMove}) {
     move: () => onMove(entry.id),
     upgrade: () => showUpsell(entry.rejection.code),
     correct: () => onCorrect(entry.table, getEditorParameters(entry)),
+    restoreOrder: onRestore,
+    restoreClient: onRestore,
     retry: () => dispatch(retryFailedEntry(entry.id)),
     keep: () => dispatch(discardFailedEntry(entry.id)),
     discard: discardEntry,
@@ -97,7 +84,7 @@ export function useFailedEntry(entry, {onCorrect, onMove}) {
   return {
     ...description,
     reason: getErrorText(entry.rejection.code),
-    hint: getHint(entry, t),
+    hint: isPlanErrorCode(entry.rejection.code) ? t('sync.planHint') : null,
     actions: listEntryActions(entry, Boolean(record)).map(name => ({
       name,
       label: t(`sync.actions.${name}`),

@@ -2,7 +2,7 @@ export default {
   title: 'Profile',
   unnamed: 'Your account',
   needsServer: 'This is kept on the server, so it needs a connection',
-  dataSection: 'Your data',
+  dataSection: 'Data and account',
   businessDetails: 'Details and logo',
   industry: 'Industry',
   priceList: 'Price list',

@@ -9,8 +9,6 @@ export default {
   emptyMessage:
     'Work as usual without a connection: entries wait here and are sent by themselves',
   blocked: 'Sent after the failed entry',
-  restoreHint:
-    'Restore the order or client from Recently deleted, and the entry is sent by itself',
   planHint: 'Sent by itself once your plan allows it',
   yes: 'yes',
   no: 'no',
@@ -19,6 +17,8 @@ export default {
     retry: 'Retry',
     discard: 'Discard',
     move: 'Move to an order',
+    restoreOrder: 'Restore order',
+    restoreClient: 'Restore client',
     upgrade: 'Lift the limit',
     keep: 'Keep',
     deleteAgain: 'Delete anyway',

@@ -2,7 +2,7 @@ export default {
   title: 'Профиль',
   unnamed: 'Ваш аккаунт',
   needsServer: 'Эти данные хранятся на сервере, для них нужен интернет',
-  dataSection: 'Ваши данные',
+  dataSection: 'Данные и аккаунт',
   businessDetails: 'Реквизиты и логотип',
   industry: 'Сфера',
   priceList: 'Прайс',

@@ -3,7 +3,7 @@ export default {
   free: 'Бесплатный',
   pro: 'Pro',
   proUntil: 'Pro до {{date}}',
-  expired: 'Pro закончился {{date}}. Все записи остались на месте',
+  expired: 'Pro закончился {{date}}, все записи остались на месте',
   current: 'Ваш тариф',
   usage: {
     orders: 'Активные заказы',

@@ -1,0 +1,71 @@
+import {readFile} from 'node:fs/promises';
+import {decodePdfQrCode} from '../../server/test/support/pdf.js';
+import {decodeImageQrCode} from '../../server/test/support/qrImage.js';
+import {expect, test} from '../support/fixtures.js';
+import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+
+test.use({permissions: ['clipboard-read', 'clipboard-write']});
+
+test.beforeEach(async ({page, server, createAccount}) => {
+  await signInOnWeb(page, server, await createAccount(), '/pro');
+});
+
+const requestInvoice = page =>
+  page.getByRole('button', {name: 'Get an invoice for 490 ₽'}).click();
+
+async function downloadFile(page, controlText) {
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    page.getByText(controlText, {exact: true}).click(),
+  ]);
+  return readFile(await download.path());
+}
+
+test('the saved QR code requests the same payment as the PDF', async ({
+  page,
+}) => {
+  await requestInvoice(page);
+
+  const payload = await decodeImageQrCode(
+    await downloadFile(page, 'Save the code'),
+  );
+
+  expect(payload.split('|')).toContain('Sum=49000');
+  expect(await decodePdfQrCode(await downloadFile(page, 'Download PDF'))).toBe(
+    payload,
+  );
+});
+
+test('copies one transfer detail', async ({page}) => {
+  await requestInvoice(page);
+
+  // The details are in the account's document language.
+  await page.getByRole('button', {name: 'Copy: Счёт'}).click();
+
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    '40702810900000002851',
+  );
+});
+
+test('shows the unpaid invoice again after a reload', async ({page}) => {
+  await requestInvoice(page);
+  await page.getByAltText('Payment QR code').waitFor();
+
+  await page.reload();
+
+  await expect(page.getByAltText('Payment QR code')).toBeVisible();
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('invoices a company once its INN is valid', async ({page}) => {
+  await page.getByRole('checkbox').check();
+  await page.getByLabel('Payer’s name').fill('ООО «Вектор»');
+  await page.getByLabel('INN').fill('7707083894');
+  await requestInvoice(page);
+  await expect(page.getByLabel('INN')).toHaveAttribute('aria-invalid', 'true');
+
+  await page.getByLabel('INN').fill('7707 083 893');
+  await requestInvoice(page);
+
+  await expect(page.getByText('Payer: ООО «Вектор»')).toBeVisible();
+});

@@ -1,0 +1,130 @@
+import {buildClient, buildOrder} from '@smetka/domain/test/builders';
+import {fireEvent, screen} from '@testing-library/react-native';
+import {renderApp} from '../../support/renderApp';
+import {pressLabel, pressText} from '../orders/orderSteps';
+import {SESSION_RESPONSES} from './fixtures';
+
+const clients = ['Anna', 'Boris', 'Vera', 'Gleb', 'Daria'].map(name =>
+  buildClient({name}),
+);
+const buildClientOrder = (client, fields) =>
+  buildOrder({
+    client_id: client.id,
+    title: `Job for ${client.name}`,
+    ...fields,
+  });
+
+const PLANS_RESPONSE = {
+  data: {
+    plans: [
+      {period: 'month', month_count: 1, price_kopecks: 59_000},
+      {period: 'year', month_count: 12, price_kopecks: 490_000},
+    ],
+  },
+};
+
+async function saveOrderForNewClient(records) {
+  const app = await renderApp({
+    records,
+    route: ['OrderEdit', {}],
+    responses: {...SESSION_RESPONSES, 'GET /billing/plans': PLANS_RESPONSE},
+  });
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Kitchen');
+  fireEvent.changeText(screen.getByLabelText('Client'), 'Oleg');
+  await pressText('Save');
+  return app;
+}
+
+test('saves the open form after a client is archived in the upsell', async () => {
+  const {readOutbox} = await saveOrderForNewClient({clients});
+
+  await pressText('Choose a client to archive');
+  await pressLabel('Archive: Boris');
+  await pressText('Save');
+
+  expect((await readOutbox()).map(entry => entry.payload)).toMatchObject([
+    {id: clients[1].id, archived: true},
+    {name: 'Oleg'},
+    {title: 'Kitchen'},
+  ]);
+});
+
+test('undoes the archiving from its message', async () => {
+  const {readOutbox} = await saveOrderForNewClient({clients});
+  await pressText('Choose a client to archive');
+  await pressLabel('Archive: Boris');
+
+  await pressText('Undo');
+
+  expect((await readOutbox()).map(entry => entry.payload.archived)).toEqual([
+    true,
+    false,
+  ]);
+});
+
+test('does not offer to archive a client with an active order', async () => {
+  await saveOrderForNewClient({
+    clients,
+    orders: [
+      buildClientOrder(clients[0]),
+      buildClientOrder(clients[1], {status: 'completed'}),
+    ],
+  });
+
+  await pressText('Choose a client to archive');
+
+  expect(screen.queryByLabelText('Archive: Anna')).toBeNull();
+  expect(screen.getByLabelText('Archive: Boris')).toBeOnTheScreen();
+});
+
+test('offers to complete an order first when every client has an active one', async () => {
+  await saveOrderForNewClient({
+    clients,
+    orders: clients.map(client => buildClientOrder(client)),
+  });
+
+  await pressText('Choose a client to archive');
+  await pressLabel('Complete: Job for Vera');
+
+  expect(screen.getByLabelText('Archive: Vera')).toBeOnTheScreen();
+});
+
+test('stays open after a downgrade until enough orders are completed', async () => {
+  const orders = ['A', 'B', 'C', 'D', 'E', 'F'].map(title =>
+    buildClientOrder(clients[0], {title}),
+  );
+  await saveOrderForNewClient({clients: [clients[0]], orders});
+  expect(screen.getByText('Already 6 active orders')).toBeOnTheScreen();
+  await pressText('Choose an order to complete');
+
+  await pressLabel('Complete: A');
+  expect(screen.getByText('Which order is finished?')).toBeOnTheScreen();
+  await pressLabel('Complete: B');
+
+  expect(screen.queryByText('Which order is finished?')).toBeNull();
+});
+
+test('shows the configured price and links to the web version', async () => {
+  const {adapters} = await saveOrderForNewClient({clients});
+
+  await pressText('More about Pro');
+  await pressText('Get Pro in the web version');
+
+  expect(await screen.findByText('590 ₽ a month')).toBeOnTheScreen();
+  expect(adapters.links.openedUrls).toEqual(['http://127.0.0.1/app/pro']);
+});
+
+test('the plan screen shows usage offline, and the end of an expired Pro', async () => {
+  await renderApp({
+    account: {plan: 'pro', pro_until: '2020-03-05'},
+    records: {
+      clients: clients.slice(0, 3),
+      orders: [buildClientOrder(clients[0])],
+    },
+    route: ['Plan'],
+  });
+
+  expect(screen.getByText('1 of 5')).toBeOnTheScreen();
+  expect(screen.getByText('3 of 5')).toBeOnTheScreen();
+  expect(screen.getByText(/^Pro ended on 5 March 2020/)).toBeOnTheScreen();
+});

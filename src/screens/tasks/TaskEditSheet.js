@@ -1,9 +1,12 @@
 import {useTaskForm} from '@smetka/core/hooks/tasks/useTaskForm';
 import Briefcase from 'lucide-react-native/icons/briefcase';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
+  ActionButton,
   Notice,
   SegmentedControl,
   SyncStatusLabel,
@@ -19,14 +22,14 @@ import {
 
 const DueFields = ({due}) => {
   const {t} = useTranslation();
+  const isOffset = due.kind === 'offset';
+  const offsetLabel = t(
+    due.isOffsetLocked
+      ? 'tasks.due.switchToOffsetLocked'
+      : 'tasks.due.switchToOffset',
+  );
   return (
     <>
-      <SegmentedControl
-        label={t('tasks.due.kind')}
-        options={due.kindOptions}
-        value={due.kind}
-        onChange={due.changeKind}
-      />
       {due.kind === 'date' ? (
         <>
           <DateField
@@ -59,6 +62,12 @@ const DueFields = ({due}) => {
           />
         </>
       )}
+      <TextButton
+        icon={isOffset ? Calendar : CalendarSync}
+        label={isOffset ? t('tasks.due.switchToDate') : offsetLabel}
+        onPress={() => due.changeKind(isOffset ? 'date' : 'offset')}
+        style={styles.kindButton}
+      />
     </>
   );
 };
@@ -97,7 +106,9 @@ const TaskEditSheet = ({navigation, route: {params}}) => {
           label={t('tasks.visibility.field')}
         />
         {form.isNew ? (
-          <TextButton
+          <ActionButton
+            isCompact
+            variant="secondary"
             icon={Plus}
             label={t('tasks.form.addNext')}
             onPress={editor.saveAndAddNext}
@@ -111,6 +122,9 @@ const TaskEditSheet = ({navigation, route: {params}}) => {
   );
 };
 
-const styles = StyleSheet.create({addNext: {alignSelf: 'flex-start'}});
+const styles = StyleSheet.create({
+  kindButton: {alignSelf: 'flex-start', marginTop: -6, marginBottom: -12},
+  addNext: {marginTop: 8},
+});
 
 export default TaskEditSheet;

@@ -14,7 +14,7 @@ import {
 } from '~components/Common';
 import useTheme from '~theme/useTheme';
 
-/** A task that can be checked in place. Pressing its text opens the editor. Other props go to ListRow. */
+/** A task that can be checked in place. Pressing its text opens the editor. Other props go to ListRow, whose `control` replaces the checkbox. */
 const TaskRow = ({task, order, isOrderShown, ...rowProps}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -25,14 +25,16 @@ const TaskRow = ({task, order, isOrderShown, ...rowProps}) => {
   const hasEye = task.is_client_visible && !isOrderShown && !rowProps.control;
   return (
     <View testID="task-row" style={styles.row}>
-      <Touchable
-        role="checkbox"
-        aria-checked={task.done}
-        aria-label={task.title}
-        onPress={toggleDone}
-        style={styles.checkbox}>
-        <CheckMark isChecked={task.done} />
-      </Touchable>
+      {!rowProps.control && (
+        <Touchable
+          role="checkbox"
+          aria-checked={task.done}
+          aria-label={task.title}
+          onPress={toggleDone}
+          style={styles.checkbox}>
+          <CheckMark isChecked={task.done} />
+        </Touchable>
+      )}
       <View style={styles.content}>
         <ListRow
           title={task.title}

@@ -70,6 +70,7 @@ const TaskTemplateEditScreen = ({navigation, route}) => {
         label={t('tasks.templates.name')}
         placeholder={t('tasks.templates.namePlaceholder')}
         autoFocus={form.isNew}
+        selectTextOnFocus={form.isNew}
       />
       <FieldLayout label={t('tasks.templates.steps')}>
         {steps.map(step => (

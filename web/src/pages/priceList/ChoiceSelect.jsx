@@ -20,6 +20,7 @@ const ChoiceSelect = ({options, value, onChange, ...selectProps}) => {
       renderOption={renderOption}
       comboboxProps={{width: 288, position: 'bottom-start'}}
       maxDropdownHeight={320}
+      styles={{input: {textOverflow: 'ellipsis'}}}
       {...selectProps}
     />
   );

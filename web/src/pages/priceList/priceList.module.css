@@ -42,10 +42,11 @@
 }
 
 .dropArea {
-  border: 2px dashed var(--color-border);
+  border: 1px dashed var(--color-control-border);
   border-radius: var(--radius-card);
 }
 
 .dropArea[data-active] {
   border-color: var(--color-accent);
+  background: var(--color-background);
 }

@@ -78,7 +78,8 @@ export function usePriceImport({onClose}) {
   const notes = [
     plan.unchangedCount > 0 &&
       t('priceList.import.unchanged', {itemCount: plan.unchangedCount}),
-    plan.errors.length > 0 && t('priceList.import.errorNote'),
+    plan.errors.length > 0 &&
+      t('priceList.import.errorNote', {rowCount: plan.errors.length}),
     status === 'ready' &&
       preview.price_items.length === 0 &&
       t('priceList.import.noItems'),

@@ -3,10 +3,12 @@ import {
   moveLineByOffset,
   moveLineToTarget,
 } from '@smetka/domain/estimateLayout';
+import {getTaskDueDate} from '@smetka/domain/taskDates';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {createDelete, createUpdate} from '../../changes.js';
+import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {
   getListedTasks,
   selectSortedTaskTemplates,
@@ -36,13 +38,22 @@ export function useTaskActions(orderId, onOpenTemplateEditor) {
 
     async function deleteTask(task) {
       let index;
-      const errorCode = await enqueueSave(group => {
+      let restoredTask;
+      const errorCode = await enqueueSave((group, state) => {
+        // Undo is an insert, in which the free plan allows no offset.
+        restoredTask = selectIsPro(state)
+          ? task
+          : {
+              ...task,
+              due: getTaskDueDate(task, group.order),
+              offset_days: null,
+            };
         index = getListedTasks(group).findIndex(({id}) => id === task.id);
         return [createDelete('tasks', task)];
       });
       if (!errorCode) {
         offerUndo(t('common.deleted', {name: task.title}), () =>
-          arrangeTasks(tasks => insertLines(tasks, [task], index)),
+          arrangeTasks(tasks => insertLines(tasks, [restoredTask], index)),
         );
       }
     }

@@ -16,6 +16,8 @@ export function useTaskDueFields(form, {order, hasOffset}) {
     name: ['dueKind', 'due', 'dayCount', 'isBeforeStart'],
   });
 
+  const isOffsetLocked = !isPro && !hasOffset;
+
   const setField = (name, value) =>
     form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
 
@@ -36,14 +38,13 @@ export function useTaskDueFields(form, {order, hasOffset}) {
 
   return {
     kind: dueKind,
+    isOffsetLocked,
     kindOptions: [
       {value: 'date', label: t('tasks.due.byDate')},
       {
         value: 'offset',
         label: t(
-          isPro || hasOffset
-            ? 'tasks.due.byOffset'
-            : 'tasks.due.byOffsetLocked',
+          isOffsetLocked ? 'tasks.due.byOffsetLocked' : 'tasks.due.byOffset',
         ),
       },
     ],

@@ -63,7 +63,7 @@ export default {
     shouldUpdate: 'Update items with the same name ({{itemCount}})',
     unchanged: 'Already in the price list, or repeated: {{itemCount}}.',
     errorNote:
-      'Rows with errors are skipped. You can correct them in the file and import it again.',
+      'Rows with errors ({{rowCount}}) are skipped. You can correct them in the file and import it again.',
     noItems:
       'No items with a price were found. Check the sheet and the columns.',
     save: 'Import',

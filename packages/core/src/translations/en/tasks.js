@@ -12,7 +12,7 @@ export default {
   },
   form: {
     title: 'What to do',
-    placeholder: 'For example, order the tiles',
+    placeholder: 'For example, buy glue',
     isDone: 'Done',
     addNext: 'Save and add another',
   },
@@ -22,6 +22,9 @@ export default {
     byDate: 'By date',
     byOffset: 'From the order’s start',
     byOffsetLocked: 'From the start · Pro',
+    switchToDate: 'Use a fixed date',
+    switchToOffset: 'Count from the order’s start',
+    switchToOffsetLocked: 'Count from the order’s start · Pro',
     none: 'No due date',
     shortcuts: 'Coming days',
     inWeek: 'In a week',

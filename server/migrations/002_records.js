@@ -33,7 +33,7 @@ const COLUMNS_BY_TABLE = {
     tags text[] NOT NULL,
     archived boolean NOT NULL CHECK (NOT archived OR status IN ('completed', 'cancelled')),
     notes text NOT NULL,
-    selected_variant smallint NOT NULL CHECK (selected_variant > 0),
+    selected_variant integer NOT NULL CHECK (selected_variant > 0),
     variant_names jsonb NOT NULL,
     discount_percent numeric(5, 2) CHECK (discount_percent BETWEEN 0 AND 100),
     discount_kopecks kopecks CHECK (discount_kopecks IS NULL OR discount_percent IS NULL),
@@ -47,7 +47,7 @@ const COLUMNS_BY_TABLE = {
     FOREIGN KEY (account_id, client_id) REFERENCES clients (account_id, id) ON DELETE CASCADE`,
   work_lines: `
     order_id uuid NOT NULL,
-    variant smallint NOT NULL CHECK (variant > 0),
+    variant integer NOT NULL CHECK (variant > 0),
     price_item_id uuid,
     name required_text NOT NULL,
     unit text NOT NULL,

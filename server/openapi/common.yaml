@@ -38,7 +38,7 @@ Quantity:
     maximum: 9999999.999,
     description: At most 3 decimals.,
   }
-Variant: {type: integer, minimum: 1, maximum: 10}
+Variant: {type: integer, minimum: 1, maximum: 999999999}
 SortKey:
   {
     type: number,

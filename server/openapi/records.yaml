@@ -113,18 +113,8 @@ Order:
     variant_names:
       type: object
       description: Names by variant number.
-      additionalProperties: false
-      properties:
-        '1': {$ref: 'common.yaml#/Label'}
-        '2': {$ref: 'common.yaml#/Label'}
-        '3': {$ref: 'common.yaml#/Label'}
-        '4': {$ref: 'common.yaml#/Label'}
-        '5': {$ref: 'common.yaml#/Label'}
-        '6': {$ref: 'common.yaml#/Label'}
-        '7': {$ref: 'common.yaml#/Label'}
-        '8': {$ref: 'common.yaml#/Label'}
-        '9': {$ref: 'common.yaml#/Label'}
-        '10': {$ref: 'common.yaml#/Label'}
+      maxProperties: 100
+      additionalProperties: {$ref: 'common.yaml#/Label'}
     discount_percent: {$ref: 'common.yaml#/NullablePercent'}
     discount_kopecks: {$ref: 'common.yaml#/NullableKopecks'}
     agreed_advance_kopecks: {$ref: 'common.yaml#/NullableKopecks'}

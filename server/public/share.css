@@ -187,19 +187,19 @@ summary::-webkit-details-marker {
 }
 
 /* The button names the total of the checked variant, without a script. */
-[data-variant] {
+[data-option-total] {
   display: none;
 }
-form:has([value='1']:checked) [data-variant='1'],
-form:has([value='2']:checked) [data-variant='2'],
-form:has([value='3']:checked) [data-variant='3'],
-form:has([value='4']:checked) [data-variant='4'],
-form:has([value='5']:checked) [data-variant='5'],
-form:has([value='6']:checked) [data-variant='6'],
-form:has([value='7']:checked) [data-variant='7'],
-form:has([value='8']:checked) [data-variant='8'],
-form:has([value='9']:checked) [data-variant='9'],
-form:has([value='10']:checked) [data-variant='10'] {
+form:has([data-option='1']:checked) [data-option-total='1'],
+form:has([data-option='2']:checked) [data-option-total='2'],
+form:has([data-option='3']:checked) [data-option-total='3'],
+form:has([data-option='4']:checked) [data-option-total='4'],
+form:has([data-option='5']:checked) [data-option-total='5'],
+form:has([data-option='6']:checked) [data-option-total='6'],
+form:has([data-option='7']:checked) [data-option-total='7'],
+form:has([data-option='8']:checked) [data-option-total='8'],
+form:has([data-option='9']:checked) [data-option-total='9'],
+form:has([data-option='10']:checked) [data-option-total='10'] {
   display: inline;
 }
 

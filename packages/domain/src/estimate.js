@@ -39,9 +39,12 @@ export function getVariantNumbers({order, workLines}) {
   return Array.from(variants).sort(compareValues);
 }
 
-/** Returns the owner's name for `variant`, or "Вариант 2". */
-export function getVariantName(order, variant, language) {
+/** Returns the owner's name for `variant`, or its position among the order's variants: "Вариант 2". */
+export function getVariantName(group, variant, language) {
+  const getPosition = () =>
+    getVariantNumbers(group).filter(number => number < variant).length + 1;
   return (
-    order.variant_names[variant] || `${VARIANT_LABELS[language]} ${variant}`
+    group.order.variant_names[variant] ||
+    `${VARIANT_LABELS[language]} ${getPosition()}`
   );
 }

@@ -1,23 +1,22 @@
 // Adding and removing an estimate variant.
 import {getVariantNumbers} from './estimate.js';
-import {MAX_VARIANT_NUMBER} from './limits.js';
+import {MAX_VARIANT_COUNT} from './limits.js';
 
-const VARIANT_NUMBERS = Array.from(
-  {length: MAX_VARIANT_NUMBER},
-  (_, index) => index + 1,
-);
+const MAX_VARIANT_STEP = 1_000_000;
+
+export function canAddVariant(group) {
+  return getVariantNumbers(group).length < MAX_VARIANT_COUNT;
+}
 
 /**
- * Returns the number for a new variant, or null when none is free. A deleted variant that an active
- * link still lists keeps its number, because the link would otherwise show the new variant.
+ * Returns the number for a new variant: a random step above the last one. With consecutive numbers,
+ * two offline devices would merge their variants, and a link to a deleted variant would show the new one.
  */
-export function findFreeVariant(group) {
-  const usedVariants = [
-    ...getVariantNumbers(group),
-    ...group.shareLinks.flatMap(link => (link.revoked ? [] : link.variants)),
-  ];
+export function generateVariantNumber(group) {
   return (
-    VARIANT_NUMBERS.find(variant => !usedVariants.includes(variant)) ?? null
+    Math.max(...getVariantNumbers(group)) +
+    1 +
+    Math.floor(Math.random() * MAX_VARIANT_STEP)
   );
 }
 

@@ -60,7 +60,7 @@ describe('variants and sections', () => {
   });
 
   test('numbers a variant that has no name', () => {
-    expect(getVariantName(buildOrder(), 2, 'ru')).toBe('Вариант 2');
+    expect(getVariantName(buildOrderGroup(), 70_215, 'ru')).toBe('Вариант 2');
   });
 });
 

@@ -49,7 +49,7 @@ function buildVariant(context, snapshot, isOnlyVariant) {
     number: snapshot.variant,
     name: isUnnamed
       ? texts.estimate.name
-      : getVariantName(order, snapshot.variant, language),
+      : getVariantName(context.group, snapshot.variant, language),
     rowCount: snapshot.lines.length + snapshot.materials.length,
     total: formatMoney(snapshot.total_kopecks),
     table,

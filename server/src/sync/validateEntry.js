@@ -62,6 +62,11 @@ const FIELD_CHECKS = {
   phone: PHONE_CHECK,
   business_phone: PHONE_CHECK,
   time_zone: {isValid: isTimeZone, expectation: 'must be an IANA time zone'},
+  variant_names: {
+    isValid: names =>
+      Object.keys(names).every(key => /^[1-9]\d{0,8}$/.test(key)),
+    expectation: 'must have variant numbers as keys',
+  },
   created_at: TIMESTAMP_CHECK,
   updated_at: TIMESTAMP_CHECK,
   taken_at: TIMESTAMP_CHECK,

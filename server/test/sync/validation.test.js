@@ -36,7 +36,7 @@ test.each([
   ['orders', 'title', '  ', 'invalid_value'],
   ['orders', 'title', 'a\0b', 'invalid_value'],
   ['orders', 'order_number', 7, 'invalid_value'],
-  ['orders', 'variant_names', {11: 'Премиум'}, 'invalid_value'],
+  ['orders', 'variant_names', {first: 'Премиум'}, 'invalid_value'],
   ['orders', 'archived', true, 'order_not_archivable'],
   ['photos', 'storage_path', 'other/photos/a.jpg', 'invalid_value'],
   ['visits', 'starts_at', '1970-01-01T00:00:00+03:00', 'invalid_value'],

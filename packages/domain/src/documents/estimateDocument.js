@@ -49,7 +49,7 @@ function formatVariantReference({group, order, texts, language}, variant) {
   }
   return (
     getVariantNumbers(group).length > 1 &&
-    getVariantName(order, variant, language).toLowerCase()
+    getVariantName(group, variant, language).toLowerCase()
   );
 }
 
@@ -70,7 +70,7 @@ export function buildEstimateDocument(context) {
       ...snapshots.flatMap(snapshot => [
         !isSingle && {
           type: 'heading',
-          text: getVariantName(order, snapshot.variant, language),
+          text: getVariantName(group, snapshot.variant, language),
         },
         ...buildEstimateBlocks(context, snapshot),
       ]),

@@ -39,7 +39,7 @@ export function useEstimate(
       rows: isOpen ? buildEstimateRows(lines) : [],
       variants: (isOpen ? variantNumbers : []).map(number => ({
         variant: number,
-        name: getVariantName(order, number, language),
+        name: getVariantName(group, number, language),
         totalKopecks: calculateEstimateTotals(group, number).totalKopecks,
         isSelected: number === order.selected_variant,
       })),

@@ -7,8 +7,8 @@ import {
   moveLineToTarget,
   moveSectionByOffset,
 } from '@smetka/domain/estimateLayout';
-import {findFreeVariant} from '@smetka/domain/estimateVariants';
-import {MAX_VARIANT_NUMBER} from '@smetka/domain/limits';
+import {canAddVariant} from '@smetka/domain/estimateVariants';
+import {MAX_VARIANT_COUNT} from '@smetka/domain/limits';
 import {canInsertWorkLine} from '@smetka/domain/plan';
 import {calculateEstimateTotals} from '@smetka/domain/totals';
 import {useMemo} from 'react';
@@ -153,9 +153,9 @@ function createVariantActions({
     openNewVariant(operation) {
       if (!getIsPro()) {
         feedback.showUpsell('pro_required');
-      } else if (findFreeVariant(getGroup()) === null) {
+      } else if (!canAddVariant(getGroup())) {
         feedback.showMessage({
-          text: t('estimate.variant.limit', {limit: MAX_VARIANT_NUMBER}),
+          text: t('estimate.variant.limit', {limit: MAX_VARIANT_COUNT}),
           isError: true,
         });
       } else {
@@ -170,7 +170,7 @@ function createVariantActions({
       const count = getLines().length;
       const isConfirmed = await feedback.confirmAction({
         title: t('common.deleteQuestion', {
-          name: getVariantName(getGroup().order, variant, format.language),
+          name: getVariantName(getGroup(), variant, format.language),
         }),
         message: count > 0 ? t('estimate.deleteLines', {count}) : undefined,
         confirmLabel: t('common.delete'),

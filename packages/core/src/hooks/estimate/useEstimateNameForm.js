@@ -6,9 +6,9 @@ import {
 } from '@smetka/domain/estimateLayout';
 import {
   buildVariantNameFields,
-  findFreeVariant,
+  generateVariantNumber,
 } from '@smetka/domain/estimateVariants';
-import {MAX_VARIANT_NUMBER} from '@smetka/domain/limits';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createUpdate} from '../../changes.js';
 import {
@@ -23,25 +23,26 @@ import {
 import {useChangesForm} from '../useChangesForm.js';
 import {useEstimateGroup} from './useEstimateGroup.js';
 
-function describeVariantOperation({operation, group, variant, language, t}) {
+function describeVariantOperation({
+  operation,
+  group,
+  variant,
+  newVariant,
+  language,
+  t,
+}) {
   const {order} = group;
-  const getName = number => getVariantName(order, number, language);
+  const getName = number => getVariantName(group, number, language);
   const isRename = operation === 'renameVariant';
   const sourceVariant = operation === 'copyVariant' ? variant : null;
-  const targetVariant = isRename ? variant : findFreeVariant(group);
+  const targetVariant = isRename ? variant : newVariant;
   const otherVariants = getListedVariants(group).filter(
     number => number !== targetVariant,
   );
   return {
     targetVariant,
     name: getName(targetVariant),
-    schema: createEstimateNameSchema(otherVariants.map(getName)).refine(
-      () => targetVariant !== null,
-      {
-        path: ['name'],
-        message: `too_many_items:${MAX_VARIANT_NUMBER}`,
-      },
-    ),
+    schema: createEstimateNameSchema(otherVariants.map(getName)),
     texts: {
       title: isRename
         ? t('estimate.variant.renameTitle')
@@ -108,12 +109,14 @@ function describeSectionOperation({operation, group, variant, section, t}) {
 export function useEstimateNameForm({orderId, onSaved, ...options}) {
   const {t, i18n} = useTranslation();
   const group = useEstimateGroup(orderId);
+  const [newVariant] = useState(() => generateVariantNumber(group));
   const describeOperation = options.operation.endsWith('Variant')
     ? describeVariantOperation
     : describeSectionOperation;
   const description = describeOperation({
     ...options,
     group,
+    newVariant,
     language: i18n.language,
     t,
   });

@@ -4,9 +4,9 @@ import {
   getLastSection,
   getSectionNames,
 } from '@smetka/domain/estimateLayout';
-import {findFreeVariant} from '@smetka/domain/estimateVariants';
+import {generateVariantNumber} from '@smetka/domain/estimateVariants';
 import {calculateLineKopecks} from '@smetka/domain/money';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {createUpdate} from '../../changes.js';
 import {buildPriceItemChange} from '../../estimateChanges.js';
@@ -52,10 +52,9 @@ function placeLine(change, group, {variant, section}) {
 }
 
 /** Pro can start a second variant from the editor. Further ones are added beside the existing variants. */
-function listVariantChoices(group, isPro) {
+function listVariantChoices(group, isPro, newVariant) {
   const variants = getListedVariants(group);
-  const freeVariant = isPro && variants.length === 1 && findFreeVariant(group);
-  return freeVariant ? [...variants, freeVariant] : variants;
+  return isPro && variants.length === 1 ? [...variants, newVariant] : variants;
 }
 
 /**
@@ -73,6 +72,7 @@ export function useWorkLineForm({
   const {formatAmountInput, formatDecimal, language} = useFormat();
   const group = useEstimateGroup(orderId);
   const isPro = useSelector(selectIsPro);
+  const [newVariant] = useState(() => generateVariantNumber(group));
   const priceItems = useSelector(selectListedPriceItems);
   const line = useSelector(state =>
     selectRecord(state, 'work_lines', {id: workLineId, order_id: orderId}),
@@ -140,9 +140,9 @@ export function useWorkLineForm({
     ),
     unitSuggestions: useUnitSuggestions(),
     sectionSuggestions: getSectionNames(lines).filter(Boolean),
-    variantOptions: listVariantChoices(group, isPro).map(value => ({
+    variantOptions: listVariantChoices(group, isPro, newVariant).map(value => ({
       value,
-      label: getVariantName(group.order, value, language),
+      label: getVariantName(group, value, language),
     })),
     canSaveToPriceList: !line?.price_item_id,
     applyRoomResult,

@@ -164,7 +164,7 @@ export function useWorkLinePicker({
     hasSections: sections.some(Boolean),
     variantName:
       getListedVariants(group).length > 1
-        ? getVariantName(group.order, variant, language)
+        ? getVariantName(group, variant, language)
         : null,
     quantitiesById: new Map(
       selections.map(({priceItem, qty}) => [priceItem.id, qty]),

@@ -25,7 +25,7 @@ const styles = StyleSheet.create({
     columnGap: 8,
     marginVertical: -3,
   },
-  segment: {flexGrow: 1},
+  segment: {maxWidth: '100%', flexGrow: 1},
 });
 
 export default SegmentedControl;

@@ -29,11 +29,13 @@ const PreviewContent = ({preview}) => {
     preview;
   return (
     <>
-      <View style={styles.toolbar}>
-        {variantChoice && <ChipGroup {...variantChoice} />}
-        {missingNotice && <Notice icon={PenLine} {...missingNotice} />}
-        {failureNotice && <Notice icon={CloudOff} {...failureNotice} />}
-      </View>
+      {(variantChoice || missingNotice || failureNotice) && (
+        <View style={styles.toolbar}>
+          {variantChoice && <ChipGroup {...variantChoice} />}
+          {missingNotice && <Notice icon={PenLine} {...missingNotice} />}
+          {failureNotice && <Notice icon={CloudOff} {...failureNotice} />}
+        </View>
+      )}
       <DocumentViewer pdf={preview.pdf} rows={preview.rows} />
       <ScreenFooter isRow>
         {editAction && (

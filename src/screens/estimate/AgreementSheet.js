@@ -41,7 +41,11 @@ const AgreementSheet = ({navigation, route}) => {
         agreement.canOpenChangeOrder && (
           <ActionButton
             label={t('estimate.agreement.changeOrder')}
-            onPress={() => navigation.replace('Documents', {orderId})}
+            onPress={() =>
+              navigation.replace('DocumentPreview', {
+                request: {orderId, kind: 'change_order'},
+              })
+            }
           />
         )
       }>

@@ -4,7 +4,7 @@ import {BLANK_VALUE} from '@smetka/domain/documents/model';
 /**
  * @typedef {object} ModelRow
  * @property {'title' | 'heading' | 'paragraph' | 'field' | 'section' | 'line' | 'total'} type
- * @property {string} text
+ * @property {string} [text]
  * @property {string} [label] Above `text`.
  * @property {string} [caption] Below `text`.
  * @property {string} [value] Beside `text`.
@@ -22,17 +22,24 @@ function listSectionRows({title, subtotal, rows}) {
   ];
 }
 
-const buildFieldRow = ({label, value, details = []}) => ({
+const buildFieldRow = ({label, value, details}) => ({
   type: 'field',
   label,
   text: value,
   caption: details.join('\n'),
 });
 
+const buildPairRow = ({label, value}) => ({type: 'field', label, value});
+
 const ROW_BUILDERS_BY_BLOCK_TYPE = {
   heading: ({text}) => [{type: 'heading', text}],
   paragraph: ({text}) => [{type: 'paragraph', text}],
-  fields: ({items}) => items.map(buildFieldRow),
+  fields: ({items}) =>
+    items.map(
+      items.some(({details}) => details.length > 0)
+        ? buildFieldRow
+        : buildPairRow,
+    ),
   table: ({sections}) => sections.flatMap(listSectionRows),
   totals: ({rows, note}) => [
     ...rows.map(({label, value, isPrimary}) => ({
@@ -40,11 +47,11 @@ const ROW_BUILDERS_BY_BLOCK_TYPE = {
       text: label,
       value,
     })),
-    ...(note ? [{type: 'paragraph', text: '', caption: note}] : []),
+    ...(note ? [{type: 'paragraph', caption: note}] : []),
   ],
   payment: ({title, details}) => [
     {type: 'heading', text: title},
-    ...details.map(buildFieldRow),
+    ...details.map(buildPairRow),
   ],
   checklist: ({items}, t) =>
     items.map(({text, isDone}) => ({

@@ -37,7 +37,7 @@ const BusinessDetailsModal = ({onClose}) => {
       )}
       {sections.map(({key, title, fields}) => (
         <Fragment key={key}>
-          <Title order={3} mt="xs">
+          <Title order={3} size="h2" mt="xs">
             {title}
           </Title>
           <DescribedFields control={form.control} fields={fields} />

@@ -35,7 +35,7 @@ const PreviewContent = ({preview}) => {
   const hasViewer = navigator.pdfViewerEnabled;
   return (
     <>
-      <Stack gap="xs">
+      <Stack gap="xs" className={classes.preview}>
         {variantChoice && <ChipGroup {...variantChoice} />}
         {missingNotice && (
           <Notice

@@ -25,10 +25,15 @@
   --row-padding: 1rem;
 }
 
+/* The dialog's maximum height, less its header and footer. */
+.preview {
+  height: max(22rem, 94dvh - 10.5rem);
+}
+
 .viewer {
-  display: block;
+  flex: 1 1 0;
   width: 100%;
-  height: max(20rem, 100dvh - 19rem);
+  min-height: 0;
   overflow-y: auto;
   border: 1px solid var(--color-border);
   border-radius: var(--radius-control);
@@ -37,6 +42,7 @@
 .row {
   display: flex;
   flex-wrap: wrap;
+  align-items: baseline;
   justify-content: flex-end;
   column-gap: 1rem;
   margin-inline: clamp(0.75rem, 5%, 3rem);

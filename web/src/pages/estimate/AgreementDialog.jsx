@@ -15,7 +15,7 @@ const renderRow = ({key, title, description, value}) => (
 );
 
 /** The agreed estimate and, for Pro, what changed since. `agreement` comes from useAgreement. */
-const AgreementDialog = ({agreement, onOpenDocuments, onClose}) => {
+const AgreementDialog = ({agreement, onOpenChangeOrder, onClose}) => {
   const {t} = useTranslation();
   return (
     <Dialog title={t('estimate.agreement.title')} size={660} onClose={onClose}>
@@ -43,7 +43,7 @@ const AgreementDialog = ({agreement, onOpenDocuments, onClose}) => {
           </Button>
         )}
         {agreement.canOpenChangeOrder && (
-          <Button onClick={onOpenDocuments}>
+          <Button onClick={onOpenChangeOrder}>
             {t('estimate.agreement.changeOrder')}
           </Button>
         )}

@@ -4,7 +4,7 @@ import {BadgeCheck, FileDiff} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
-import DocumentsDialog from '../documents/DocumentsDialog';
+import PreviewDialog from '../documents/PreviewDialog';
 import AgreementDialog from './AgreementDialog';
 
 /** The state of the agreed estimate, which the order of `group` must have. */
@@ -31,12 +31,15 @@ const AgreementNotice = ({group}) => {
       {dialogName === 'agreement' && (
         <AgreementDialog
           agreement={agreement}
-          onOpenDocuments={() => setDialogName('documents')}
+          onOpenChangeOrder={() => setDialogName('changeOrder')}
           onClose={handleClose}
         />
       )}
-      {dialogName === 'documents' && (
-        <DocumentsDialog group={group} onClose={handleClose} />
+      {dialogName === 'changeOrder' && (
+        <PreviewDialog
+          initialRequest={{orderId: group.order.id, kind: 'change_order'}}
+          onClose={handleClose}
+        />
       )}
     </>
   );

@@ -46,7 +46,7 @@ export function listDocumentItems(group, t, format) {
       kind: 'estimate',
       summary: joinSummary(
         getVariantNumbers(group).length > 1 &&
-          getVariantName(order, order.selected_variant, language),
+          getVariantName(group, order.selected_variant, language),
         total,
       ),
     },

@@ -3,6 +3,7 @@ import {
   isApprovalPending,
 } from '@smetka/domain/agreedEstimate';
 import {isEqualValue} from '@smetka/domain/collections';
+import {NO_BREAK_SPACE} from '@smetka/domain/decimals';
 import {joinParts} from '@smetka/domain/documents/context';
 import {getVariantName, getVariantNumbers} from '@smetka/domain/estimate';
 import {useTranslation} from 'react-i18next';
@@ -36,9 +37,9 @@ function getLinkStatus(link, order) {
     : 'active';
 }
 
-function describeContent({kind, variants}, order, t, {language}) {
+function describeContent({kind, variants}, group, t, {language}) {
   const names = variants.map(variant =>
-    getVariantName(order, variant, language),
+    getVariantName(group, variant, language),
   );
   return names.length > 0
     ? t('documents.links.shownVariants', {names: names.join(', ')})
@@ -50,9 +51,9 @@ function describeAnswer({estimate}, group, format) {
     [
       estimate.approved_by,
       getVariantNumbers(group).length > 1 &&
-        getVariantName(group.order, estimate.variant, format.language),
+        getVariantName(group, estimate.variant, format.language),
       format.formatAmount(estimate.total_kopecks),
-      format.formatDate(estimate.date),
+      format.formatDate(estimate.date).replace(' ', NO_BREAK_SPACE),
     ],
     ' · ',
   );
@@ -111,7 +112,7 @@ export function useActiveLink(group, link) {
     description:
       status === 'agreed'
         ? answerText
-        : describeContent(link, order, t, format),
+        : describeContent(link, group, t, format),
     answerText,
     acceptApproval,
     openLink: () => openUrl(url),

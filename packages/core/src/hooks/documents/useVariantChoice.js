@@ -7,7 +7,7 @@ const ALL_VARIANTS = 'all';
 export function listVariantOptions(group, language) {
   return getVariantNumbers(group).map(value => ({
     value,
-    label: getVariantName(group.order, value, language),
+    label: getVariantName(group, value, language),
   }));
 }
 

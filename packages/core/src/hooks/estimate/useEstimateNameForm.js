@@ -1,3 +1,4 @@
+import {renameStageSection} from '@smetka/domain/documents/stages';
 import {getVariantName} from '@smetka/domain/estimate';
 import {
   copySection,
@@ -69,6 +70,7 @@ function describeVariantOperation({
 }
 
 function describeSectionOperation({operation, group, variant, section, t}) {
+  const {order} = group;
   const isRename = operation === 'renameSection';
   // A section exists only through its lines, so `addSection` saves nothing.
   const arrangeLines = {renameSection, copySection, addSection: lines => lines}[
@@ -93,10 +95,18 @@ function describeSectionOperation({operation, group, variant, section, t}) {
             })
           : null,
     },
-    buildChanges: name =>
-      buildLineChanges(group, variant, lines =>
+    buildChanges: name => [
+      ...buildLineChanges(group, variant, lines =>
         arrangeLines(lines, section, name),
       ),
+      ...(isRename && variant === order.selected_variant
+        ? [
+            createUpdate('orders', order, {
+              stage_certificates: renameStageSection(order, section, name),
+            }),
+          ]
+        : []),
+    ],
   };
 }
 

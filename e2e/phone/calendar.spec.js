@@ -100,7 +100,7 @@ test('a visit held at the bottom edge scrolls to the end of the day', async ({
 }) => {
   const grid = await page.getByTestId('hour-grid').boundingBox();
   const {x} = await holdVisit(page, 'Wiring');
-  await page.mouse.move(x, grid.y + grid.height + 30, {steps: 8});
+  await page.mouse.move(x, grid.y + grid.height + 30, {steps: 40});
   await expect(page.getByTestId('drag-label')).toHaveText('Tue, 23:45–1:45');
   await expect(page.getByTestId('drag-label')).toBeInViewport();
   await page.mouse.up();

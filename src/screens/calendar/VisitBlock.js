@@ -93,8 +93,6 @@ const styles = StyleSheet.create({
     paddingLeft: 3,
     borderRadius: 6,
     overflow: 'hidden',
-    // The content unmounts during a drag, so it must not be the pointer's target.
-    pointerEvents: 'none',
   },
   outline: {borderWidth: 1, borderStyle: 'dashed'},
   resizeHandle: {

@@ -25,11 +25,12 @@ export const getVisitRows = memoizeByObject(group =>
   ),
 );
 
+// Runs after every edit. Without a JIT, concat is faster than flatMap.
 const selectVisitRows = createSelector([selectListedOrderGroups], groups =>
-  groups
-    .filter(({order}) => order.status !== 'cancelled')
-    .flatMap(getVisitRows),
+  [].concat(...groups.map(getVisitRows)),
 );
+
+const isNotCancelled = ({group}) => group.order.status !== 'cancelled';
 
 /** Returns the `rows` that share any time with `times`, in time order. */
 export function filterOverlappingRows(rows, times) {
@@ -48,7 +49,7 @@ export const selectVisitsBetween = createSelector(
     (_state, _startsAt, endsAt) => endsAt,
   ],
   (rows, starts_at, ends_at) =>
-    filterOverlappingRows(rows, {starts_at, ends_at}),
+    filterOverlappingRows(rows, {starts_at, ends_at}).filter(isNotCancelled),
 );
 
 /** Returns the VisitRows of the local dates `startDate` to `endDate`, including a visit that started earlier. */
@@ -65,6 +66,8 @@ export const selectVisitsAfterDate = createSelector(
   [selectVisitRows, (_state, date) => date],
   (rows, date) => {
     const dayEndMs = Date.parse(getDateRangeTimes(date, date).ends_at);
-    return sortByStart(rows.filter(row => row.startMs >= dayEndMs));
+    return sortByStart(
+      rows.filter(row => row.startMs >= dayEndMs && isNotCancelled(row)),
+    );
   },
 );

@@ -1,3 +1,4 @@
+import {saveImageRow, takeSettledScreenshot} from '../support/capture.js';
 import {captureWebPage} from '../support/captureWeb.js';
 import {test} from '../support/fixtures.js';
 import {buildLargeLossOrder} from '../support/sampleFinances.js';
@@ -11,7 +12,13 @@ test('finances', async ({page, server, createAccount}) => {
     '/finances',
   );
   await page.getByRole('table').waitFor();
+  await page.mouse.move(0, 0);
   await captureWebPage(page, 'finances');
+
+  await page.locator('.recharts-bar-rectangle path').nth(3).hover();
+  await saveImageRow('web/finances-tooltip', [
+    await takeSettledScreenshot(page),
+  ]);
 
   await page.getByRole('button', {name: /^Период/}).click();
   await captureWebPage(page, 'finances-month');
@@ -37,6 +44,7 @@ test('finances with a large loss', async ({page, server, createAccount}) => {
   const {orderId} = await account.createOrder(buildLargeLossOrder());
   await signInOnWeb(page, server, account, '/finances');
   await page.getByRole('table').waitFor();
+  await page.mouse.move(0, 0);
   await captureWebPage(page, 'finances-loss', {fullPage: true});
 
   await page.goto(getWebUrl(server, `/orders/${orderId}?section=expenses`));

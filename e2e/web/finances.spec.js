@@ -117,6 +117,18 @@ test.describe('on Pro', () => {
     await expect(getWebMetric(page, 'Expenses')).toHaveText('Expenses20 000 ₽');
   });
 
+  test('says when a new expense falls outside the shown month', async ({
+    page,
+  }) => {
+    await clickButton(page, 'Expense');
+    await getInput(page, 'Amount').fill('700');
+    await page.keyboard.press('Enter');
+
+    await expect(
+      page.getByText('The expense is saved in another period'),
+    ).toBeVisible();
+  });
+
   test('copies the reminder for a debtor', async ({page}) => {
     await page.getByRole('link', {name: /^Debtors/}).click();
     const row = page.getByRole('row', {name: /10 days overdue/});

@@ -46,9 +46,8 @@ const MonthGrid = ({period, onSelect}) => {
   );
 };
 
-const RangeForm = ({period, onSelect}) => {
+const RangeForm = ({form, presets, onSelect}) => {
   const {t} = useTranslation();
-  const {form, presets, submitRange} = useRangeForm(period, onSelect);
   return (
     <FormProvider {...form}>
       <ChipGrid
@@ -59,10 +58,6 @@ const RangeForm = ({period, onSelect}) => {
       />
       <DateField name="startDate" label={t('finances.period.startDate')} />
       <DateField name="endDate" label={t('finances.period.endDate')} />
-      <ActionButton
-        label={t('finances.period.apply')}
-        onPress={() => submitRange()}
-      />
     </FormProvider>
   );
 };
@@ -70,13 +65,24 @@ const RangeForm = ({period, onSelect}) => {
 const PeriodSheet = ({period, onSelect, onClose}) => {
   const {t} = useTranslation();
   const mode = usePeriodMode(period, onClose);
+  const {form, presets, submitRange} = useRangeForm(period, onSelect);
   return (
-    <OverlaySheet title={t('finances.period.title')} onClose={onClose}>
+    <OverlaySheet
+      title={t('finances.period.title')}
+      footer={
+        mode.value === 'range' && (
+          <ActionButton
+            label={t('finances.period.apply')}
+            onPress={() => submitRange()}
+          />
+        )
+      }
+      onClose={onClose}>
       <SegmentedControl {...mode} />
       {mode.value === 'month' ? (
         <MonthGrid period={period} onSelect={onSelect} />
       ) : (
-        <RangeForm period={period} onSelect={onSelect} />
+        <RangeForm form={form} presets={presets} onSelect={onSelect} />
       )}
     </OverlaySheet>
   );

@@ -8,9 +8,9 @@ import SelectField from '../../components/fields/SelectField';
 import TextField from '../../components/fields/TextField';
 import OrderField from '../orders/OrderField';
 
-const ExpenseModal = ({orderId, expenseId, onClose}) => {
+const ExpenseModal = ({orderId, expenseId, period, onClose}) => {
   const {t} = useTranslation();
-  const editor = useExpenseForm({orderId, expenseId, onClose});
+  const editor = useExpenseForm({orderId, expenseId, period, onClose});
   const {control} = editor.form;
   return (
     <FormModal

@@ -47,7 +47,7 @@ const IncomeSplitCard = ({finances}) => {
         </Stack>
       </Group>
       {note && (
-        <Text size="sm" c="dimmed">
+        <Text size="sm" c="dimmed" mt="xs">
           {note}
         </Text>
       )}

@@ -90,6 +90,7 @@ const TrendCard = ({period, onSelect}) => {
             color: getColorVariable('accent'),
             fillOpacity: 0.16,
             strokeOpacity: 0,
+            ifOverflow: 'visible',
           },
         ]}
         tickLine="none"
@@ -101,7 +102,7 @@ const TrendCard = ({period, onSelect}) => {
           ticks,
           domain: [ticks[0], ticks.at(-1)],
           tickFormatter: trend.formatTick,
-          width: 'auto',
+          width: 72,
         }}
         barProps={{radius: [3, 3, 0, 0]}}
         barChartProps={{
@@ -113,7 +114,11 @@ const TrendCard = ({period, onSelect}) => {
         }}
         tooltipProps={{
           content: MonthTooltip,
-          cursor: {fill: getColorVariable('controlBorder'), fillOpacity: 0.12},
+          cursor: {
+            fill: getColorVariable('controlBorder'),
+            fillOpacity: 0.12,
+            stroke: 'none',
+          },
         }}
       />
     </Card>

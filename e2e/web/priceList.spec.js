@@ -116,7 +116,7 @@ test('explains an unsupported file format', async ({page}) => {
   await importFile(page, {
     name: 'prices.pdf',
     mimeType: 'application/pdf',
-    buffer: Buffer.from('%PDF-1.7\n\0\0'),
+    buffer: Buffer.from('%PDF-1.7\n1 0 obj'),
   });
 
   await expect(

@@ -4,7 +4,7 @@ import {
   buildTask,
   buildTaskTemplate,
 } from '@smetka/domain/test/builders';
-import {screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
 import {fillField, pressLabel, pressText} from './orders/orderSteps';
 
@@ -88,6 +88,23 @@ test('keeps an existing offset editable after a downgrade', async () => {
   expect(await readOutbox()).toMatchObject([
     {op: 'update', payload: {offset_days: 4}},
   ]);
+});
+
+test('restores a deleted offset task with a fixed date after a downgrade', async () => {
+  const {readOutbox} = await renderTasks({
+    tasks: [{title: 'Grout', offset_days: 2}],
+  });
+
+  await act(async () => {
+    fireEvent(screen.getByText('Grout'), 'longPress');
+  });
+  await pressText('Delete');
+  await pressText('Undo');
+
+  expect((await readOutbox()).at(-1)).toMatchObject({
+    op: 'insert',
+    payload: {title: 'Grout', due: '2090-03-12', offset_days: null},
+  });
 });
 
 test('hides a task from the client', async () => {

@@ -59,7 +59,7 @@ const RepricingSheet = ({navigation, route}) => {
 const styles = StyleSheet.create({
   examples: {gap: 4},
   example: {flexDirection: 'row', flexWrap: 'wrap', columnGap: 12},
-  name: {flexGrow: 1, flexShrink: 1, flexBasis: 90},
+  name: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
 });
 
 export default RepricingSheet;

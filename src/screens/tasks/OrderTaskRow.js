@@ -7,11 +7,13 @@ import {StyleSheet, View} from 'react-native';
 import {CardSegment, IconButton} from '~components/Common';
 import MoveButtons from '~components/Common/MoveButtons';
 import useShowMenu from '~components/Dialogs/useShowMenu';
+import useTheme from '~theme/useTheme';
 import TaskRow from './TaskRow';
 
 /** A task in the order card. `mode` is null, 'reorder' or 'visibility', and selects the row's control. */
 const OrderTaskRow = ({task, order, isFirst, isLast, mode, actions}) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const showMenu = useShowMenu();
   const isVisible = task.is_client_visible;
 
@@ -34,7 +36,9 @@ const OrderTaskRow = ({task, order, isFirst, isLast, mode, actions}) => {
         role="switch"
         aria-checked={isVisible}
         icon={isVisible ? Eye : EyeOff}
-        variant={isVisible ? 'accent' : 'soft'}
+        variant="soft"
+        color={isVisible ? 'info' : 'secondaryText'}
+        style={isVisible && {backgroundColor: colors.infoBackground}}
         label={t('tasks.visibility.toggle', {title: task.title})}
         onPress={() => actions.toggleVisibility(task)}
       />

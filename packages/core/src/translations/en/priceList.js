@@ -1,7 +1,7 @@
 export default {
   title: 'Price list',
   actions: 'Price list actions',
-  search: 'Name or work type',
+  search: 'Find an item',
   filter: 'Filter by work type',
   clearFilter: 'Show all work types',
   allWorkTypes: 'All work types',

@@ -1,7 +1,7 @@
 export default {
   title: 'Прайс',
   actions: 'Действия с прайсом',
-  search: 'Название или вид работ',
+  search: 'Найти работу',
   filter: 'Фильтр по виду работ',
   clearFilter: 'Показать все виды работ',
   allWorkTypes: 'Все виды работ',

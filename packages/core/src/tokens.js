@@ -73,6 +73,17 @@ export const ORDER_STATUS_TONES = {
   cancelled: 'danger',
 };
 
+const AVATAR_TONES = ['warning', 'success', 'info', 'neutral'];
+
+/** Returns the same tone for the same `name` on every device. */
+export function getAvatarTone(name) {
+  const checksum = Array.from(name).reduce(
+    (sum, character) => sum + character.charCodeAt(0),
+    0,
+  );
+  return AVATAR_TONES[checksum % AVATAR_TONES.length];
+}
+
 export const TEXT_STYLES = {
   amount: {size: 32, lineHeight: 38, weight: 700},
   title: {size: 24, lineHeight: 30, weight: 700},

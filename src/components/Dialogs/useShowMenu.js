@@ -1,4 +1,6 @@
 import {useFeedback} from '@smetka/core/hooks/useFeedback';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
@@ -10,6 +12,7 @@ import Trash from 'lucide-react-native/icons/trash';
 
 const ICONS_BY_VALUE = {
   add: Plus,
+  archive: Archive,
   copy: Copy,
   delete: Trash,
   edit: Pencil,
@@ -17,6 +20,7 @@ const ICONS_BY_VALUE = {
   moveUp: ArrowUp,
   saveToPriceList: BookmarkPlus,
   select: CircleCheck,
+  unarchive: ArchiveRestore,
 };
 
 /** Returns `showMenu(title, items)`, which runs `onPress` of the chosen item. An item is otherwise an option of `chooseOption`. */

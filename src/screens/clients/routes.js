@@ -1,1 +1,4 @@
-export default {screens: {}, sheets: {}};
+import ClientEditScreen from './ClientEditScreen';
+import ClientScreen from './ClientScreen';
+
+export default {screens: {Client: ClientScreen, ClientEdit: ClientEditScreen}};

@@ -1,9 +1,44 @@
-import {Screen, ScreenHeader} from '~components/Layout';
+// The first tab: where to go today, what to do, and who owes money.
+import {useToday} from '@smetka/core/hooks/today/useToday';
+import {Screen, ScreenScroll} from '~components/Layout';
+import DueTasks from './DueTasks';
+import FirstSteps from './FirstSteps';
+import MoneyTiles from './MoneyTiles';
+import TodayHeader from './TodayHeader';
+import TodayNotices from './TodayNotices';
+import TodayPlaceholder from './TodayPlaceholder';
+import UpcomingVisits from './UpcomingVisits';
+import VisitCard from './VisitCard';
 
-const TodayScreen = ({route}) => (
-  <Screen>
-    <ScreenHeader title={route.name} />
-  </Screen>
-);
+const TodayScreen = ({navigation}) => {
+  const day = useToday({onCreateOrder: () => navigation.navigate('OrderEdit')});
+  return (
+    <Screen>
+      <TodayHeader subtitle={day.subtitle} onCreateOrder={day.createOrder} />
+      <ScreenScroll testID="today">
+        <TodayNotices approvalRows={day.approvalRows} />
+        {day.emptyState && (
+          <TodayPlaceholder
+            emptyState={day.emptyState}
+            onCreateOrder={day.createOrder}
+          />
+        )}
+        {day.visitRows.map(row => (
+          <VisitCard
+            key={row.id}
+            row={row}
+            isCurrent={row.id === day.currentVisitId}
+          />
+        ))}
+        {day.taskRows.length > 0 && <DueTasks rows={day.taskRows} />}
+        {day.isMoneyShown && <MoneyTiles />}
+        {!day.currentVisitId && day.upcomingRows.length > 0 && (
+          <UpcomingVisits rows={day.upcomingRows} />
+        )}
+        {!day.isDownloading && <FirstSteps />}
+      </ScreenScroll>
+    </Screen>
+  );
+};
 
 export default TodayScreen;

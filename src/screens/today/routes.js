@@ -1,1 +1,3 @@
-export default {screens: {}, sheets: {}};
+import SearchScreen from '~screens/search/SearchScreen';
+
+export default {screens: {Search: SearchScreen}};

@@ -1,5 +1,7 @@
 import {ActionIcon, Menu} from '@mantine/core';
 import {
+  Archive,
+  ArchiveRestore,
   ArrowDown,
   ArrowUp,
   BookmarkPlus,
@@ -13,6 +15,7 @@ import {
 
 const ICONS_BY_VALUE = {
   add: Plus,
+  archive: Archive,
   copy: Copy,
   delete: Trash,
   edit: Pencil,
@@ -20,6 +23,7 @@ const ICONS_BY_VALUE = {
   moveUp: ArrowUp,
   saveToPriceList: BookmarkPlus,
   select: CircleCheck,
+  unarchive: ArchiveRestore,
 };
 
 // A component, so that `getItems` runs only while the menu is open.

@@ -1,4 +1,5 @@
 import {Center} from '@mantine/core';
+import {getAvatarTone} from '@smetka/core/tokens';
 import {getInitials} from '@smetka/domain/text';
 import {getToneStyle} from './toneStyle';
 
@@ -12,7 +13,7 @@ const Avatar = ({name, size = 40}) => (
     bdrs="50%"
     fz={Math.round(size * 0.375)}
     fw={600}
-    style={getToneStyle('warning')}>
+    style={getToneStyle(getAvatarTone(name))}>
     {getInitials(name)}
   </Center>
 );

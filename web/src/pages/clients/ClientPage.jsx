@@ -1,9 +1,132 @@
+import {Button, Stack} from '@mantine/core';
+import {useClient} from '@smetka/core/hooks/clients/useClient';
+import {useClientActions} from '@smetka/core/hooks/clients/useClientActions';
+import {useClientMetrics} from '@smetka/core/hooks/clients/useClientSummary';
+import {Archive, Briefcase, Trash} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
+import {useNavigate, useParams} from 'react-router';
+import Card from '../../components/Card';
+import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import MetricStrip from '../../components/MetricStrip';
+import MetricTile from '../../components/MetricTile';
+import Notice from '../../components/Notice';
 import PageHeader from '../../components/PageHeader';
+import {useEditor} from '../../components/useEditor';
+import OrderModal from '../orders/OrderModal';
+import OrdersTable from '../orders/OrdersTable';
+import ClientHeader from './ClientHeader';
+import ClientModal from './ClientModal';
+import ContactCard from './ContactCard';
+import classes from './clients.module.css';
+
+const ClientContent = ({client, orderRows, isDownloading, onOpenEditor}) => {
+  const {t} = useTranslation();
+  const navigate = useNavigate();
+  const clientId = client.id;
+  const metrics = useClientMetrics(clientId);
+  const editClient = () => onOpenEditor(ClientModal, {clientId});
+  const actions = useClientActions(
+    {client, orderRows},
+    {
+      onEdit: editClient,
+      onCreateOrder: () => onOpenEditor(OrderModal, {clientId}),
+      onLeave: () => navigate('/clients', {replace: true}),
+    },
+  );
+
+  return (
+    <>
+      <ClientHeader client={client} actions={actions} onEdit={editClient} />
+      {client.archived && (
+        <Notice
+          icon={Archive}
+          action={
+            <Button
+              variant="default"
+              size="xs"
+              onClick={actions.unarchiveClient}>
+              {t('orders.actions.unarchive')}
+            </Button>
+          }>
+          {t('clients.card.archived')}
+        </Notice>
+      )}
+      <div className={classes.columns}>
+        <ContactCard client={client} onEdit={editClient} />
+        <Stack gap={16}>
+          {metrics.length > 0 && (
+            <MetricStrip>
+              {metrics.map(metric => (
+                <MetricTile key={metric.label} {...metric} />
+              ))}
+            </MetricStrip>
+          )}
+          {orderRows.length > 0 && (
+            <Card isFlush title={t('clients.card.history')}>
+              <OrdersTable rows={orderRows} isClientHidden />
+            </Card>
+          )}
+          {orderRows.length === 0 && !isDownloading && (
+            <Card>
+              <EmptyPlaceholder
+                icon={Briefcase}
+                title={t('orders.empty.noOrders')}
+                message={t('clients.card.emptyHistory')}
+                actionLabel={t('orders.empty.action')}
+                onAction={actions.createOrder}
+              />
+            </Card>
+          )}
+        </Stack>
+      </div>
+    </>
+  );
+};
+
+const MissingClient = ({isDownloading}) => {
+  const {t} = useTranslation();
+  const navigate = useNavigate();
+  return (
+    <>
+      <PageHeader
+        title={t('orders.client.label')}
+        breadcrumbs={[{label: t('common.tabs.clients'), to: '/clients'}]}
+      />
+      {!isDownloading && (
+        <Card>
+          <EmptyPlaceholder
+            icon={Trash}
+            tone="neutral"
+            title={t('clients.missing.title')}
+            message={t('clients.missing.message')}
+            actionLabel={t('orders.missing.action')}
+            onAction={() => navigate('/deleted')}
+          />
+        </Card>
+      )}
+    </>
+  );
+};
+
+/** The editor is mounted here, so that it keeps its input when another device deletes the client. */
+const Client = ({clientId}) => {
+  const card = useClient(clientId);
+  const [editor, openEditor] = useEditor();
+  return (
+    <>
+      {card.client ? (
+        <ClientContent {...card} onOpenEditor={openEditor} />
+      ) : (
+        <MissingClient isDownloading={card.isDownloading} />
+      )}
+      {editor}
+    </>
+  );
+};
 
 const ClientPage = () => {
-  const {t} = useTranslation();
-  return <PageHeader title={t('web.navigation.clients')} />;
+  const {clientId} = useParams();
+  return <Client key={clientId} clientId={clientId} />;
 };
 
 export default ClientPage;

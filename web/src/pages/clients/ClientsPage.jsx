@@ -1,9 +1,83 @@
+import {Button, Group, Select} from '@mantine/core';
+import {useClientList} from '@smetka/core/hooks/clients/useClientList';
+import {Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
+import Card from '../../components/Card';
+import ChipGroup from '../../components/ChipGroup';
 import PageHeader from '../../components/PageHeader';
+import UrlSearchField from '../../components/UrlSearchField';
+import {useEditor} from '../../components/useEditor';
+import {useListParams} from '../../components/useListParams';
+import ClientModal from './ClientModal';
+import ClientsPlaceholder from './ClientsPlaceholder';
+import ClientsTable from './ClientsTable';
 
 const ClientsPage = () => {
   const {t} = useTranslation();
-  return <PageHeader title={t('web.navigation.clients')} />;
+  const [editor, openEditor] = useEditor();
+  const {filters, changeFilters, sort, changeSort} = useListParams();
+  const list = useClientList(filters, {
+    onCreate: () => openEditor(ClientModal),
+  });
+  return (
+    <>
+      <PageHeader
+        title={t('common.tabs.clients')}
+        subtitle={list.usageText}
+        actions={
+          <Button
+            color="accent"
+            leftSection={<Plus size={18} />}
+            onClick={list.createClient}>
+            {t('clients.form.newTitle')}
+          </Button>
+        }
+      />
+      <Group gap="0.75rem 1.5rem">
+        <ChipGroup
+          label={t('clients.list.tabs')}
+          options={list.tabOptions}
+          value={filters.tab}
+          onChange={tab => changeFilters({tab})}
+        />
+        <Group gap={8} flex="1 1 24rem">
+          <UrlSearchField
+            label={t('clients.list.search')}
+            value={filters.query}
+            onChange={query => changeFilters({query})}
+            flex="4 1 14rem"
+          />
+          {list.tags.length > 0 && (
+            <Select
+              aria-label={t('orders.filters.tag')}
+              placeholder={t('orders.filters.tag')}
+              clearable
+              checkIconPosition="right"
+              data={list.tags}
+              value={filters.tag}
+              onChange={tag => changeFilters({tag})}
+              flex="1 1 8.5rem"
+            />
+          )}
+        </Group>
+      </Group>
+      {list.emptyState && (
+        <Card>
+          <ClientsPlaceholder list={list} onChangeFilters={changeFilters} />
+        </Card>
+      )}
+      {list.clients.length > 0 && (
+        <Card isFlush>
+          <ClientsTable
+            rows={list.clients}
+            sort={sort}
+            onSortChange={changeSort}
+          />
+        </Card>
+      )}
+      {editor}
+    </>
+  );
 };
 
 export default ClientsPage;

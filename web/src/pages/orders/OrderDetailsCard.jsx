@@ -1,4 +1,4 @@
-import {ActionIcon, Button, Center, Group, Stack, Text} from '@mantine/core';
+import {ActionIcon, Button, Group, Stack} from '@mantine/core';
 import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
 import {useOrderMoney} from '@smetka/core/hooks/orders/useOrderMoney';
 import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
@@ -17,20 +17,8 @@ import {
 import {useTranslation} from 'react-i18next';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
+import DetailLine from '../../components/DetailLine';
 import ListRow from '../../components/ListRow';
-import classes from './orders.module.css';
-
-const DetailLine = ({icon: Icon, text, color = 'dimmed'}) =>
-  text && (
-    <Group gap={8} wrap="nowrap" align="flex-start" c={color}>
-      <Center flex="none" mt={2}>
-        <Icon size={15} />
-      </Center>
-      <Text size="sm" miw={0} className={classes.notes}>
-        {text}
-      </Text>
-    </Group>
-  );
 
 const DetailButton = ({icon: Icon, label, onClick}) => (
   <ActionIcon

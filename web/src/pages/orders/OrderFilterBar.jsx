@@ -1,10 +1,9 @@
 import {Select} from '@mantine/core';
 import {getStatusOptions} from '@smetka/core/hooks/orders/useOrderList';
 import {selectOrderTags} from '@smetka/core/redux/selectors/orderSelectors';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import SearchField from '../../components/SearchField';
+import UrlSearchField from '../../components/UrlSearchField';
 import classes from './orders.module.css';
 
 const FilterSelect = ({label, ...selectProps}) => (
@@ -20,22 +19,14 @@ const FilterSelect = ({label, ...selectProps}) => (
 const OrderFilterBar = ({filters, onChange}) => {
   const {t} = useTranslation();
   const orderTags = useSelector(selectOrderTags);
-  // The URL changes asynchronously, and an input that followed it would lose its caret position.
-  const [typedQuery, setTypedQuery] = useState(null);
   const tags = [...new Set([...orderTags, filters.tag])].filter(Boolean);
-
-  const handleQueryChange = query => {
-    setTypedQuery(query);
-    onChange({query});
-  };
 
   return (
     <div className={classes.filters}>
-      <SearchField
+      <UrlSearchField
         label={t('orders.list.search')}
-        value={typedQuery ?? filters.query}
-        onChange={handleQueryChange}
-        onBlur={() => setTypedQuery(null)}
+        value={filters.query}
+        onChange={query => onChange({query})}
       />
       <FilterSelect
         label={t('orders.form.status')}

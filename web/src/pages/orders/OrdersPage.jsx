@@ -1,21 +1,25 @@
 import {Button, Group} from '@mantine/core';
 import {useOrderList} from '@smetka/core/hooks/orders/useOrderList';
+import {ORDER_STATUSES} from '@smetka/domain/enums';
 import {Plus} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
 import PageHeader from '../../components/PageHeader';
+import {useListParams} from '../../components/useListParams';
 import OrderFilterBar from './OrderFilterBar';
 import OrderModal from './OrderModal';
 import OrdersPlaceholder from './OrdersPlaceholder';
 import OrdersTable from './OrdersTable';
-import {useOrderFilters} from './useOrderFilters';
 
 const OrdersPage = () => {
   const {t} = useTranslation();
   const [isCreating, setIsCreating] = useState(false);
-  const {filters, changeFilters, sort, changeSort} = useOrderFilters();
+  const {filters, changeFilters, sort, changeSort} = useListParams({
+    status: ORDER_STATUSES,
+    filter: ['unpaid', 'active'],
+  });
   const list = useOrderList(filters, {onCreate: () => setIsCreating(true)});
   return (
     <>

@@ -58,7 +58,3 @@
     grid-template-columns: minmax(0, 1fr) 20rem;
   }
 }
-
-.notes {
-  white-space: pre-wrap;
-}

@@ -2,31 +2,16 @@ import {DELETION_RETENTION_DAYS} from '@smetka/domain/limits';
 import {canArchiveOrder} from '@smetka/domain/orderStatus';
 import {useTranslation} from 'react-i18next';
 import {createDelete} from '../../changes.js';
-import {getOrderTotals} from '../../redux/selectors/orderTotals.js';
 import {isRejectedInsert} from '../../redux/selectors/recordSelectors.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {usePlan} from '../usePlan.js';
 import {useSaveChanges} from '../useSaveChanges.js';
+import {listDeletedContents} from './deletionTexts.js';
 import {useOrderStatus} from './useOrderStatus.js';
 
 function describeDeletion(group, t, formatAmount) {
-  const amount = formatAmount(getOrderTotals(group).receivedKopecks);
-  const items = [
-    ['orders.deletion.workLines', group.workLines],
-    ['orders.deletion.receipts', group.receipts],
-    ['orders.deletion.materials', group.materials],
-    ['orders.deletion.expenses', group.expenses],
-    ['orders.deletion.photos', group.photos],
-    ['orders.deletion.tasks', group.tasks],
-    ['orders.deletion.visits', group.visits],
-    [
-      'orders.deletion.shareLinks',
-      group.shareLinks.filter(link => !link.revoked),
-    ],
-  ]
-    .filter(([, records]) => records.length > 0)
-    .map(([key, records]) => t(key, {count: records.length, amount}));
+  const items = listDeletedContents([group], t, formatAmount);
   return [
     items.length > 0 &&
       t('orders.deletion.contents', {items: items.join(', ')}),

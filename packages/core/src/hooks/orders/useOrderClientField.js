@@ -1,26 +1,17 @@
 import {sortBy} from '@smetka/domain/collections';
-import {formatContact} from '@smetka/domain/contacts';
-import {
-  buildSearchText,
-  createSearchPredicate,
-  normalizeText,
-} from '@smetka/domain/text';
 import {useMemo} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {optionalPhoneSchema} from '../../forms/fieldSchemas.js';
-import {memoizeByObject} from '../../memoize.js';
+import {searchClients} from '../../redux/selectors/clientSelectors.js';
 import {
   selectClientsById,
   selectListedClients,
 } from '../../redux/selectors/recordSelectors.js';
+import {describeClient} from '../clients/clientTexts.js';
+import {useDuplicateClient} from '../clients/useDuplicateClient.js';
 
 const MAX_SUGGESTION_COUNT = 12;
-
-const getClientSearchText = memoizeByObject(client =>
-  buildSearchText([client.name, client.phone, client.address]),
-);
 
 /** The client of the order `form`: a typed name searches the clients, and becomes a new client unless one is chosen. */
 export function useOrderClientField(form) {
@@ -43,27 +34,15 @@ export function useOrderClientField(form) {
   const chosenClient = clientsById.get(clientId);
   const isChosen = clientId !== null;
   const isNewClient = !isChosen && (name.trim() !== '' || phoneText !== '');
-  const phone = optionalPhoneSchema.safeParse(phoneText).data;
+  const duplicateClient = useDuplicateClient(phoneText);
 
   function listSuggestions() {
-    const isMatch = createSearchPredicate(name);
-    const wordPrefix = ` ${normalizeText(name)}`;
-    // "Ан" lists Анна before Светлана.
-    return sortBy(
-      sortedClients.filter(client => isMatch(getClientSearchText(client))),
-      client =>
-        ` ${getClientSearchText(client)}`.includes(wordPrefix) ? 0 : 1,
-    )
+    return searchClients(sortedClients, name)
       .slice(0, MAX_SUGGESTION_COUNT)
       .map(client => ({
         value: client.id,
         label: client.name,
-        description: [
-          client.archived && t('orders.client.archived'),
-          client.phone ? formatContact(client.phone) : client.address,
-        ]
-          .filter(Boolean)
-          .join(' · '),
+        description: describeClient(client, t),
       }));
   }
 
@@ -103,9 +82,7 @@ export function useOrderClientField(form) {
     isNewClient,
     hint: getHint(),
     suggestions: isChosen ? [] : listSuggestions(),
-    duplicateClient: phone
-      ? clients.find(client => client.phone === phone)
-      : undefined,
+    duplicateClient,
     chooseClient,
   };
 }

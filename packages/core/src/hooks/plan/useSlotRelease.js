@@ -5,16 +5,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import {createUpdate} from '../../changes.js';
 import {selectPlan} from '../../redux/selectors/planSelectors.js';
-import {
-  selectClientsById,
-  selectRecord,
-} from '../../redux/selectors/recordSelectors.js';
+import {selectClientsById} from '../../redux/selectors/recordSelectors.js';
 import {
   selectArchivableClients,
   selectCompletableOrders,
 } from '../../redux/selectors/slotSelectors.js';
-import {useFeedback} from '../useFeedback.js';
 import {useSaveChanges} from '../useSaveChanges.js';
+import {useUndoMessage} from '../useUndoMessage.js';
 import {FREE_LIMITS} from './planFeatures.js';
 
 // After a downgrade there can be thousands. The next ones appear as these are released.
@@ -36,7 +33,7 @@ const RELEASE_RULES = {
 export function useSlotRelease(table, onReleased) {
   const {t} = useTranslation();
   const store = useStore();
-  const {showMessage} = useFeedback();
+  const showUndoMessage = useUndoMessage();
   const saveChanges = useSaveChanges();
   // When every client has an active order, an order has to be completed first.
   const listedTable = useSelector(state =>
@@ -48,22 +45,12 @@ export function useSlotRelease(table, onReleased) {
   const {usage} = useSelector(selectPlan);
   const remainingCount = usage[table] - FREE_LIMITS[table] + 1;
 
-  function undoRelease({id, status, archived}) {
-    // The record can have been edited or deleted while the message was shown.
-    const current = selectRecord(store.getState(), table, {id}) ?? {id};
-    return saveChanges([createUpdate(table, current, {status, archived})]);
-  }
-
   async function releaseSlot(record) {
-    const isSaved = await saveChanges([
-      createUpdate(listedTable, record, fields),
-    ]);
+    const update = createUpdate(listedTable, record, fields);
+    const isSaved = await saveChanges([update]);
     if (isSaved && hasFreeSlot(table, selectPlan(store.getState()))) {
       onReleased();
-      showMessage({
-        text: t(`plan.upsell.${table}.released`),
-        action: {label: t('common.undo'), onPress: () => undoRelease(record)},
-      });
+      showUndoMessage(t(`plan.upsell.${table}.released`), update);
     }
   }
 

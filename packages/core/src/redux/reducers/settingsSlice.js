@@ -9,6 +9,8 @@ const settingsSlice = createSlice({
     /** @type {'system' | 'ru' | 'en'} */
     language: 'system',
     isProfitHidden: false,
+    /** The ids from selectFirstSteps that Today no longer shows. */
+    dismissedStepIds: [],
     isPhoneCalendarEnabled: false,
     isCallerLabelEnabled: false,
     /** The account whose notifications, calendar events and caller labels are on the phone. */

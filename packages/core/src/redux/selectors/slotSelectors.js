@@ -1,11 +1,11 @@
 // The records that can give up their slot of the free plan, oldest first.
 import {createSelector} from '@reduxjs/toolkit';
-import {groupBy, sortBy} from '@smetka/domain/collections';
+import {sortBy} from '@smetka/domain/collections';
 import {canArchiveClient, isActiveOrder} from '@smetka/domain/orderStatus';
+import {selectOrderGroupsByClientId} from './clientSelectors.js';
 import {
   isRejectedInsert,
   selectListedClients,
-  selectListedOrderGroups,
   selectOrderGroups,
 } from './recordSelectors.js';
 
@@ -21,18 +21,16 @@ export const selectCompletableOrders = createSelector(
 );
 
 export const selectArchivableClients = createSelector(
-  [selectListedClients, selectListedOrderGroups],
-  (clients, groups) => {
-    const ordersByClientId = groupBy(
-      groups.map(({order}) => order),
-      order => order.client_id,
-    );
+  [selectListedClients, selectOrderGroupsByClientId],
+  (clients, groupsByClientId) => {
+    const listOrders = client =>
+      (groupsByClientId.get(client.id) ?? []).map(({order}) => order);
     return sortBy(
       clients.filter(
         client =>
           !client.archived &&
           !isRejectedInsert(client) &&
-          canArchiveClient(ordersByClientId.get(client.id) ?? []),
+          canArchiveClient(listOrders(client)),
       ),
       getCreationTime,
     );

@@ -1,1 +1,30 @@
-export default {};
+export default {
+  editVisit: 'Edit the visit: {{hours}}',
+  upcoming: 'Next visits',
+  moreTasks: 'Show more ({{count}})',
+  approval: 'Estimate approved by the client',
+  empty: {
+    title: 'Nothing for today',
+    noOrders: 'Create an order, and the day’s visits and tasks appear here',
+    createOrder: 'Create your first order',
+    noPlans: 'No visits, and no tasks due',
+    planVisit: 'Plan a visit',
+  },
+  steps: {
+    title: 'First steps',
+    hide: 'Hide',
+    prices: 'Check your prices',
+    pricesHint_one: 'The price list already has {{count}} item',
+    pricesHint_other: 'The price list already has {{count}} items',
+    business: 'Enter your name and phone',
+    businessHint: 'They go into your contracts',
+  },
+  money: {
+    expected: '{{amount}} expected',
+    noDebts: 'nobody owes you',
+    received: 'Received in {{month}}',
+    noPayments: 'no payments yet',
+    paymentCount_one: '{{count}} payment',
+    paymentCount_other: '{{count}} payments',
+  },
+};

@@ -1,1 +1,34 @@
-export default {};
+export default {
+  editVisit: 'Изменить выезд: {{hours}}',
+  upcoming: 'Ближайшие выезды',
+  moreTasks: 'Показать ещё ({{count}})',
+  approval: 'Клиент согласовал смету',
+  empty: {
+    title: 'На сегодня ничего нет',
+    noOrders: 'Создайте заказ, и здесь появятся выезды и задачи на день',
+    createOrder: 'Создать первый заказ',
+    noPlans: 'Ни выездов, ни срочных задач',
+    planVisit: 'Запланировать выезд',
+  },
+  steps: {
+    title: 'С чего начать',
+    hide: 'Скрыть',
+    prices: 'Проверьте цены',
+    pricesHint_one: 'В прайсе уже {{count}} позиция',
+    pricesHint_few: 'В прайсе уже {{count}} позиции',
+    pricesHint_many: 'В прайсе уже {{count}} позиций',
+    pricesHint_other: 'В прайсе уже {{count}} позиции',
+    business: 'Укажите имя и телефон',
+    businessHint: 'Они попадут в договор',
+  },
+  money: {
+    expected: 'ожидается {{amount}}',
+    noDebts: 'долгов нет',
+    received: 'Получено за {{month}}',
+    noPayments: 'оплат пока нет',
+    paymentCount_one: '{{count}} поступление',
+    paymentCount_few: '{{count}} поступления',
+    paymentCount_many: '{{count}} поступлений',
+    paymentCount_other: '{{count}} поступления',
+  },
+};

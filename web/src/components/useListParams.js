@@ -1,8 +1,8 @@
-// The orders page keeps its tab, search, filters and sort in the query string.
-import {ORDER_STATUSES} from '@smetka/domain/enums';
+// A list page keeps its tab, search, filters and sort in the query string.
 import {useSearchParams} from 'react-router';
 
-export function useOrderFilters() {
+/** `filters` has `tab`, `query` and `tag`, and each name of `choicesByName`: one of its listed values, or null. */
+export function useListParams(choicesByName = {}) {
   const [searchParams, setSearchParams] = useSearchParams();
   const readChoice = (name, values) =>
     values.find(value => value === searchParams.get(name)) ?? null;
@@ -24,9 +24,13 @@ export function useOrderFilters() {
     filters: {
       tab: readChoice('tab', ['archive']) ?? 'active',
       query: searchParams.get('query') ?? '',
-      status: readChoice('status', ORDER_STATUSES),
       tag: searchParams.get('tag'),
-      filter: readChoice('filter', ['unpaid', 'active']),
+      ...Object.fromEntries(
+        Object.entries(choicesByName).map(([name, values]) => [
+          name,
+          readChoice(name, values),
+        ]),
+      ),
     },
     changeFilters,
     sort: sortKey && {

@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {useStore} from 'react-redux';
+import {createUpdate} from '../changes.js';
+import {selectRecord} from '../redux/selectors/recordSelectors.js';
+import {useFeedback} from './useFeedback.js';
+import {useSaveChanges} from './useSaveChanges.js';
+
+/** Returns `showUndoMessage(text, update)`. Its Undo reverts the fields of `update`, a saved result of createUpdate. */
+export function useUndoMessage() {
+  const {t} = useTranslation();
+  const store = useStore();
+  const {showMessage} = useFeedback();
+  const saveChanges = useSaveChanges();
+
+  function revertUpdate({table, record, fields}) {
+    // The record can have been edited or deleted while the message was shown.
+    const current = selectRecord(store.getState(), table, record) ?? {
+      id: record.id,
+    };
+    const previousFields = Object.fromEntries(
+      Object.keys(fields).map(name => [name, record[name]]),
+    );
+    return saveChanges([createUpdate(table, current, previousFields)]);
+  }
+
+  return (text, update) =>
+    showMessage({
+      text,
+      action: {label: t('common.undo'), onPress: () => revertUpdate(update)},
+    });
+}

@@ -1,0 +1,153 @@
+// The client card.
+import {useNavigation} from '@react-navigation/native';
+import {useClient} from '@smetka/core/hooks/clients/useClient';
+import {useClientActions} from '@smetka/core/hooks/clients/useClientActions';
+import Archive from 'lucide-react-native/icons/archive';
+import Briefcase from 'lucide-react-native/icons/briefcase';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  ActionButton,
+  EmptyPlaceholder,
+  IconButton,
+  Notice,
+  SectionTitle,
+  SyncNotice,
+} from '~components/Common';
+import useShowMenu from '~components/Dialogs/useShowMenu';
+import {
+  Screen,
+  ScreenFooter,
+  ScreenHeader,
+  ScreenList,
+  ScreenScroll,
+} from '~components/Layout';
+import OrderCard from '~screens/orders/OrderCard';
+import ClientMoneyCard from './ClientMoneyCard';
+import ClientNotes from './ClientNotes';
+import ContactCard from './ContactCard';
+
+const ClientContent = ({client, orderRows, isDownloading}) => {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const showMenu = useShowMenu();
+  const clientId = client.id;
+  const editClient = () => navigation.navigate('ClientEdit', {clientId});
+  const actions = useClientActions(
+    {client, orderRows},
+    {
+      onEdit: editClient,
+      onCreateOrder: () => navigation.navigate('OrderEdit', {clientId}),
+      onLeave: () => navigation.goBack(),
+    },
+  );
+
+  const openOrder = useCallback(
+    orderId => navigation.navigate('Order', {orderId}),
+    [navigation],
+  );
+  const openActionMenu = () => showMenu(client.name, actions.menuItems);
+
+  return (
+    <Screen>
+      <ScreenHeader
+        hasBackButton
+        isCompact
+        title={t('orders.client.label')}
+        actions={
+          <>
+            <IconButton
+              icon={Pencil}
+              variant="header"
+              label={t('clients.form.editTitle')}
+              onPress={editClient}
+            />
+            <IconButton
+              icon={EllipsisVertical}
+              variant="header"
+              label={t('clients.card.actions')}
+              onPress={openActionMenu}
+            />
+          </>
+        }
+      />
+      <ScreenList
+        data={orderRows}
+        keyExtractor={row => row.id}
+        renderItem={({item}) => (
+          <OrderCard row={item} isClientHidden onPress={openOrder} />
+        )}
+        header={
+          <>
+            <SyncNotice />
+            {client.archived && (
+              <Notice
+                icon={Archive}
+                tone="neutral"
+                text={t('clients.card.archived')}
+                actionLabel={t('orders.actions.unarchive')}
+                onPress={actions.unarchiveClient}
+              />
+            )}
+            <ContactCard client={client} onEdit={editClient} />
+            <ClientMoneyCard clientId={clientId} />
+            <ClientNotes client={client} />
+            {orderRows.length > 0 && (
+              <SectionTitle title={t('clients.card.history')} />
+            )}
+            {orderRows.length === 0 && !isDownloading && (
+              <EmptyPlaceholder
+                icon={Briefcase}
+                title={t('orders.empty.noOrders')}
+                message={t('clients.card.emptyHistory')}
+              />
+            )}
+          </>
+        }
+      />
+      <ScreenFooter>
+        <ActionButton
+          icon={Plus}
+          variant="accent"
+          label={t('orders.form.newTitle')}
+          onPress={actions.createOrder}
+        />
+      </ScreenFooter>
+    </Screen>
+  );
+};
+
+const ClientScreen = ({navigation, route: {params}}) => {
+  const {t} = useTranslation();
+  const card = useClient(params.clientId);
+  if (card.client) {
+    return <ClientContent key={params.clientId} {...card} />;
+  }
+  return (
+    <Screen>
+      <ScreenHeader hasBackButton title={t('orders.client.label')} />
+      <ScreenScroll>
+        <SyncNotice />
+        {!card.isDownloading && (
+          <EmptyPlaceholder
+            icon={Trash}
+            tone="neutral"
+            title={t('clients.missing.title')}
+            message={t('clients.missing.message')}
+            action={{
+              label: t('orders.missing.action'),
+              variant: 'secondary',
+              onPress: () => navigation.navigate('RecentlyDeleted'),
+            }}
+          />
+        )}
+      </ScreenScroll>
+    </Screen>
+  );
+};
+
+export default ClientScreen;

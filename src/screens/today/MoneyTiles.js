@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTodayMoney} from '@smetka/core/hooks/today/useTodayMoney';
+import {MetricTile} from '~components/Common';
+import MetricRow from '~screens/finances/MetricRow';
+
+const MoneyTiles = () => {
+  const navigation = useNavigation();
+  const {due, received, canOpenDebtors} = useTodayMoney();
+  const openDebts = () =>
+    canOpenDebtors
+      ? navigation.navigate('Debtors')
+      : navigation.navigate('Orders', {filter: 'unpaid'});
+  return (
+    <MetricRow>
+      <MetricTile {...due} testID="today-due" onPress={openDebts} />
+      <MetricTile
+        {...received}
+        testID="today-received"
+        onPress={() => navigation.navigate('Finances')}
+      />
+    </MetricRow>
+  );
+};
+
+export default MoneyTiles;

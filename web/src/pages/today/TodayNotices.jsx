@@ -1,0 +1,42 @@
+import {Button} from '@mantine/core';
+import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
+import {useUnsentText} from '@smetka/core/hooks/today/useUnsentText';
+import {BadgeCheck, CloudUpload} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import {Link} from 'react-router';
+import Notice from '../../components/Notice';
+
+/** Unsent entries, and the clients' approvals that the owner has yet to accept. */
+const TodayNotices = ({approvalRows}) => {
+  const {t} = useTranslation();
+  const unsentText = useUnsentText();
+  return (
+    <>
+      {unsentText && (
+        <Notice tone="warning" icon={CloudUpload}>
+          {unsentText}
+        </Notice>
+      )}
+      {approvalRows.map(({id, group, client}) => (
+        <Notice
+          key={id}
+          tone="success"
+          icon={BadgeCheck}
+          action={
+            <Button
+              component={Link}
+              to={`/orders/${id}?section=documents`}
+              variant="default"
+              size="xs">
+              {t('orders.card.reviewApproval')}
+            </Button>
+          }>
+          {t('today.approval')}:{' '}
+          {joinDetails([client?.name, group.order.title])}
+        </Notice>
+      ))}
+    </>
+  );
+};
+
+export default TodayNotices;

@@ -6,7 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Сметка</title>
-    <link rel="icon" href="../assets/logo-mark.svg" />
+    <link rel="icon" href="/assets/favicon.svg" vite-ignore />
   </head>
   <body>
     <div id="root"></div>

@@ -14,7 +14,7 @@ const StatusBadge = ({
     <View
       style={[styles.badge, {backgroundColor: colors[`${tone}Background`]}]}>
       {Icon && <Icon size={14} color={colors[tone]} />}
-      <AppText variant="pill" color={tone}>
+      <AppText variant="pill" color={tone} style={styles.label}>
         {label}
       </AppText>
       {TrailingIcon && <TrailingIcon size={14} color={colors[tone]} />}
@@ -24,6 +24,7 @@ const StatusBadge = ({
 
 const styles = StyleSheet.create({
   badge: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 4,
@@ -31,6 +32,7 @@ const styles = StyleSheet.create({
     paddingVertical: 4,
     borderRadius: RADII.pill,
   },
+  label: {flexShrink: 1},
 });
 
 export default StatusBadge;

@@ -15,7 +15,7 @@ const ProOffer = () => {
     <View style={styles.offer}>
       <View style={styles.header}>
         <View style={styles.prices}>
-          <AppText variant="title">{prices.month ?? t('plan.pro')}</AppText>
+          <AppText variant="metric">{prices.month ?? t('plan.pro')}</AppText>
           <AppText color="secondaryText">
             {prices.year ?? t('plan.upsell.proMessage')}
           </AppText>

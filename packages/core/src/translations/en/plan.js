@@ -39,7 +39,7 @@ export default {
     year: 'or {{amount}} a year',
     buy: 'Get Pro in the web version',
     renew: 'Renew in the web version',
-    hint: 'Sign in there as {{contact}}. Once paid, Pro turns on here by itself',
+    hint: 'Sign in to the web version as {{contact}}. Once paid, Pro turns on here by itself',
   },
   upsell: {
     orders: {

@@ -12,7 +12,7 @@ export default {
   priceItemCount_other: '{{count}} работы',
   taskTemplates: 'Шаблоны задач',
   webVersion: 'Веб-версия',
-  privacy: 'Политика конфиденциальности',
+  privacy: 'Политика обработки данных',
   consent: 'Согласие на обработку данных',
   preferences: {
     title: 'Тема и язык',

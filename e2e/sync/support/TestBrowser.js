@@ -9,7 +9,7 @@ export class TestBrowser {
   cookie = '';
   /** While set, no tab receives a message, as when the browser has frozen it. */
   isChannelPaused = false;
-  #lock = new Mutex();
+  #locks = {sync: new Mutex(), uploads: new Mutex()};
   #channels = [];
 
   async #sendRequest(request) {
@@ -32,7 +32,8 @@ export class TestBrowser {
       },
       sendRequest: request => this.#sendRequest(request),
       tabs: {
-        runExclusive: runTask => this.#lock.runExclusive(runTask),
+        runExclusive: (runTask, lockName = 'sync') =>
+          this.#locks[lockName].runExclusive(runTask),
         addChangeListener: ownChannel.addListener,
         notifyChange: () =>
           this.#channels

@@ -1,1 +1,3 @@
-export default {screens: {}, sheets: {}};
+import PhotoViewerScreen from './PhotoViewerScreen';
+
+export default {screens: {PhotoViewer: PhotoViewerScreen}};

@@ -26,6 +26,7 @@ import {
   ScreenList,
 } from '~components/Layout';
 import OrderPicker from '~screens/orders/OrderPicker';
+import UnsentPhotoRow from '~screens/photos/UnsentPhotoRow';
 import FailedEntryCard from './FailedEntryCard';
 import PendingEntryRow from './PendingEntryRow';
 
@@ -52,14 +53,15 @@ function buildSectionRows(type, titleKey, entries) {
 
 const SyncScreen = () => {
   const {t} = useTranslation();
-  const {status, failedEntries, pendingEntries, ...overview} =
+  const {status, failedEntries, pendingEntries, unsentPhotos, ...overview} =
     useSyncOverview();
   const rows = useMemo(
     () => [
       ...buildSectionRows('failed', 'sync.failedSection', failedEntries),
       ...buildSectionRows('pending', 'sync.pendingSection', pendingEntries),
+      ...buildSectionRows('photo', 'photos.unsentSection', unsentPhotos),
     ],
-    [failedEntries, pendingEntries],
+    [failedEntries, pendingEntries, unsentPhotos],
   );
 
   const renderRow = ({item: {type, titleKey, entry, isFirst, isLast}}) => {
@@ -69,6 +71,9 @@ const SyncScreen = () => {
           <SectionTitle title={t(titleKey)} />
         </View>
       );
+    }
+    if (type === 'photo') {
+      return <UnsentPhotoRow photo={entry} isFirst={isFirst} isLast={isLast} />;
     }
     return type === 'failed' ? (
       <FailedEntryCard entry={entry} onMove={overview.startMove} />

@@ -3,8 +3,8 @@
 export function createTabs() {
   const channel = new BroadcastChannel('smetka-changes');
   return {
-    runExclusive: runTask =>
-      navigator.locks.request('smetka-sync', () => runTask()),
+    runExclusive: (runTask, lockName = 'sync') =>
+      navigator.locks.request(`smetka-${lockName}`, () => runTask()),
     notifyChange: () => channel.postMessage(null),
     addChangeListener(listener) {
       channel.addEventListener('message', listener);

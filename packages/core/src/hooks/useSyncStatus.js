@@ -2,10 +2,13 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectDownloadProgress} from '../redux/reducers/replicaSlice.js';
 import {selectIsOffline, selectSyncState} from '../redux/reducers/syncSlice.js';
+import {selectUploadErrorCode} from '../redux/reducers/uploadsSlice.js';
+import {selectFailedEntries} from '../redux/selectors/outboxSelectors.js';
 import {
-  selectFailedEntries,
-  selectPendingEntries,
-} from '../redux/selectors/outboxSelectors.js';
+  selectPendingEntriesWithoutPhotos,
+  selectRefusedPhotoCount,
+  selectUnsentPhotos,
+} from '../redux/selectors/photoSelectors.js';
 import {useErrorText} from './useErrorText.js';
 
 /**
@@ -15,8 +18,15 @@ import {useErrorText} from './useErrorText.js';
 export function useSyncStatus() {
   const {t} = useTranslation();
   const getErrorText = useErrorText();
-  const failedCount = useSelector(state => selectFailedEntries(state).length);
-  const pendingCount = useSelector(state => selectPendingEntries(state).length);
+  const failedPhotoCount = useSelector(selectRefusedPhotoCount);
+  const pendingPhotoCount =
+    useSelector(state => selectUnsentPhotos(state).length) - failedPhotoCount;
+  const failedCount =
+    useSelector(state => selectFailedEntries(state).length) + failedPhotoCount;
+  const pendingCount =
+    useSelector(state => selectPendingEntriesWithoutPhotos(state).length) +
+    pendingPhotoCount;
+  const uploadErrorCode = useSelector(selectUploadErrorCode);
   const errorCode = useSelector(state => selectSyncState(state).errorCode);
   const isOffline = useSelector(selectIsOffline);
   const progress = useSelector(selectDownloadProgress);
@@ -25,14 +35,27 @@ export function useSyncStatus() {
     return {
       kind: 'failed',
       tone: 'danger',
-      text: t('common.syncStatus.failed', {count: failedCount}),
+      text: t(
+        failedCount === failedPhotoCount
+          ? 'photos.status.failed'
+          : 'common.syncStatus.failed',
+        {count: failedCount},
+      ),
     };
   }
-  if (errorCode && pendingCount > 0) {
+  if (
+    (errorCode && pendingCount > 0) ||
+    (uploadErrorCode && pendingPhotoCount > 0)
+  ) {
     return {
       kind: 'pending',
       tone: 'warning',
-      text: t('common.syncStatus.pending', {count: pendingCount}),
+      text: t(
+        pendingCount === pendingPhotoCount
+          ? 'photos.status.pending'
+          : 'common.syncStatus.pending',
+        {count: pendingCount},
+      ),
     };
   }
   if (isOffline) {

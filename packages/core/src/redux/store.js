@@ -6,6 +6,7 @@ import sessionReducer from './reducers/sessionSlice.js';
 import settingsReducer from './reducers/settingsSlice.js';
 import syncReducer from './reducers/syncSlice.js';
 import todayReducer from './reducers/todaySlice.js';
+import uploadsReducer from './reducers/uploadsSlice.js';
 
 function createPersistConfig(storage) {
   return {
@@ -21,13 +22,17 @@ function createPersistConfig(storage) {
   };
 }
 
-/** Thunks receive `{adapters, account}`. `account` is `{id, api, replica, requestSync}` while signed in. */
+/**
+ * Thunks receive `{adapters, account}`. While signed in, `account` is
+ * `{id, api, replica, photoStore, requestSync, requestUploads, loadPhotoPath}`.
+ */
 export function createAppStore(adapters) {
   return configureStore({
     reducer: {
       session: sessionReducer,
       replica: replicaReducer,
       sync: syncReducer,
+      uploads: uploadsReducer,
       today: todayReducer,
       settings: persistReducer(
         createPersistConfig(adapters.openStorage('settings')),

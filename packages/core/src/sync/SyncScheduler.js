@@ -19,13 +19,16 @@ export function getRetryDelayMs(attemptCount, retryAfterSeconds = 0) {
 /** Runs one sync cycle at a time: on request, after a failure with backoff, and periodically. */
 export class SyncScheduler {
   #runCycle;
+  #pollIntervalMs;
   #lastRun = Promise.resolve();
   #isRunQueued = false;
   #isStopped = false;
   #failureCount = 0;
   #timer;
 
-  constructor(runCycle) {
+  /** A null `pollIntervalMs` disables the periodic cycle. */
+  constructor(runCycle, {pollIntervalMs = POLL_INTERVAL_MS} = {}) {
+    this.#pollIntervalMs = pollIntervalMs;
     this.#runCycle = runCycle;
   }
 
@@ -53,7 +56,7 @@ export class SyncScheduler {
     if (this.#isStopped) {
       return;
     }
-    let delayMs = POLL_INTERVAL_MS;
+    let delayMs = this.#pollIntervalMs;
     try {
       await this.#runCycle();
       this.#failureCount = 0;
@@ -61,7 +64,7 @@ export class SyncScheduler {
       this.#failureCount += 1;
       delayMs = getRetryDelayMs(this.#failureCount, error.retryAfterSeconds);
     }
-    if (!this.#isStopped) {
+    if (!this.#isStopped && delayMs !== null) {
       this.#timer = setTimeout(() => this.requestSync(), delayMs);
     }
   }

@@ -1,4 +1,6 @@
 // Connects the sync cycle to its triggers: a reconnect, a return to the foreground and a push message.
+// Photo uploads follow each successful cycle.
+import {createPhotoUploader} from '../photos/photoUploader.js';
 import {
   failSync,
   finishSync,
@@ -9,7 +11,7 @@ import {selectRetriableEntries} from '../redux/selectors/outboxSelectors.js';
 import {SyncScheduler} from './SyncScheduler.js';
 import {runSyncCycle} from './syncCycle.js';
 
-/** Starts syncing `account` (`{id, api, replica, onExpired}`), and returns `{requestSync, stopEngine}`. */
+/** Starts syncing `account` (`{id, api, replica, photoStore, onExpired}`), and returns `{requestSync, requestUploads, stopEngine}`. */
 export function startSyncEngine(
   account,
   store,
@@ -30,6 +32,7 @@ export function startSyncEngine(
     try {
       await (tabs ? runTabCycle() : runCycle());
       store.dispatch(finishSync(Date.now()));
+      requestUploads();
     } catch (error) {
       account.replica.assertOpen();
       // The browser's cookie now belongs to another account.
@@ -44,6 +47,11 @@ export function startSyncEngine(
     }
   });
   const requestSync = () => scheduler.requestSync();
+  const {requestUploads, stopUploader} = createPhotoUploader(
+    {...account, requestSync},
+    store,
+    {tabs},
+  );
 
   const handleConnectivityChange = isOnline => {
     if (isOnline) {
@@ -60,11 +68,13 @@ export function startSyncEngine(
     pushGateway.onMessage(requestSync),
     pushGateway.register({getSessionToken: account.api.getSessionToken}),
     () => scheduler.stopScheduler(),
+    stopUploader,
   ];
   requestSync();
 
   return {
     requestSync,
+    requestUploads,
     stopEngine: () => cleanups.forEach(runCleanup => runCleanup()),
   };
 }

@@ -10,6 +10,7 @@ import PageHeader from '../../components/PageHeader';
 import VirtualList from '../../components/VirtualList';
 import {useEditor} from '../../components/useEditor';
 import {SYNC_ICONS_BY_KIND} from '../../layout/syncIcons';
+import UnsentPhotoRow from '../photos/UnsentPhotoRow';
 import {FailedEntryRow, PendingEntryRow} from './EntryRows';
 import MoveEntryDialog from './MoveEntryDialog';
 import {EDITORS_BY_TABLE} from './editors';
@@ -18,7 +19,7 @@ const renderPendingEntry = entry => <PendingEntryRow entry={entry} />;
 
 const SyncPage = () => {
   const {t} = useTranslation();
-  const {status, failedEntries, pendingEntries, ...overview} =
+  const {status, failedEntries, pendingEntries, unsentPhotos, ...overview} =
     useSyncOverview();
   const [editor, openEditor] = useEditor();
   const handleCorrect = useCallback(
@@ -32,6 +33,9 @@ const SyncPage = () => {
       onCorrect={handleCorrect}
       onMove={overview.startMove}
     />
+  );
+  const renderPhoto = photo => (
+    <UnsentPhotoRow photo={photo} onOpenEditor={openEditor} />
   );
   const renderSection = (title, rows, renderRow) =>
     rows.length > 0 && (
@@ -75,7 +79,17 @@ const SyncPage = () => {
         pendingEntries,
         renderPendingEntry,
       )}
-      {failedEntries.length + pendingEntries.length === 0 && (
+      {unsentPhotos.length > 0 && (
+        <Card isFlush title={t('photos.unsentSection')}>
+          <VirtualList
+            label={t('photos.unsentSection')}
+            rows={unsentPhotos}
+            renderRow={renderPhoto}
+          />
+        </Card>
+      )}
+      {failedEntries.length + pendingEntries.length + unsentPhotos.length ===
+        0 && (
         <Card>
           <EmptyPlaceholder
             icon={Inbox}

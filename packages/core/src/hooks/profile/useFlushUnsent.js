@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {selectOutbox} from '../../redux/reducers/replicaSlice.js';
-import {requestSync} from '../../redux/thunks/outboxThunks.js';
+import {
+  selectOutboxWithoutPhotos,
+  selectUnsentPhotos,
+} from '../../redux/selectors/photoSelectors.js';
+import {requestUploads} from '../../redux/thunks/photoThunks.js';
 
 /** Returns `flushUnsent()`, which tries to send everything and resolves with a text of what remains, or ''. */
 export function useFlushUnsent() {
@@ -9,8 +12,8 @@ export function useFlushUnsent() {
   const {dispatch, getState} = useStore();
 
   function describeUnsent() {
-    const entryCount = selectOutbox(getState()).length;
-    const photoCount = 0;
+    const entryCount = selectOutboxWithoutPhotos(getState()).length;
+    const photoCount = selectUnsentPhotos(getState()).length;
     return [
       entryCount > 0 && t('account.unsent.entries', {count: entryCount}),
       photoCount > 0 && t('account.unsent.photos', {count: photoCount}),
@@ -21,7 +24,7 @@ export function useFlushUnsent() {
 
   return async () => {
     if (describeUnsent()) {
-      await dispatch(requestSync());
+      await dispatch(requestUploads());
     }
     return describeUnsent();
   };

@@ -2,11 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectSyncState} from '../../redux/reducers/syncSlice.js';
+import {selectFailedEntries} from '../../redux/selectors/outboxSelectors.js';
 import {
-  selectFailedEntries,
-  selectPendingEntries,
-} from '../../redux/selectors/outboxSelectors.js';
-import {moveFailedEntry, requestSync} from '../../redux/thunks/outboxThunks.js';
+  selectPendingEntriesWithoutPhotos,
+  selectUnsentPhotos,
+} from '../../redux/selectors/photoSelectors.js';
+import {moveFailedEntry} from '../../redux/thunks/outboxThunks.js';
+import {requestUploads} from '../../redux/thunks/photoThunks.js';
 import {useAsyncAction} from '../useAsyncAction.js';
 import {useErrorText} from '../useErrorText.js';
 import {useFeedback} from '../useFeedback.js';
@@ -18,7 +20,7 @@ const selectLastSyncMs = state =>
   selectSyncState(state).lastSyncedAtMs ??
   state.replica.checkpoint.serverTimeMs;
 
-/** The sync screen: its status, the unsent entries, and the move of a failed entry to another order. */
+/** The sync screen: its status, the unsent entries and photos, and the move of a failed entry to another order. */
 export function useSyncOverview() {
   const {t} = useTranslation();
   const dispatch = useDispatch();
@@ -29,11 +31,12 @@ export function useSyncOverview() {
   const errorCode = useSelector(state => selectSyncState(state).errorCode);
   const lastSyncMs = useSelector(selectLastSyncMs);
   const failedEntries = useSelector(selectFailedEntries);
-  const pendingEntries = useSelector(selectPendingEntries);
+  const pendingEntries = useSelector(selectPendingEntriesWithoutPhotos);
+  const unsentPhotos = useSelector(selectUnsentPhotos);
   const [movedEntryId, startMove] = useState(null);
   const cancelMove = () => startMove(null);
 
-  const [runSync, isSyncing] = useAsyncAction(() => dispatch(requestSync()));
+  const [runSync, isSyncing] = useAsyncAction(() => dispatch(requestUploads()));
   const [finishMove] = useAsyncAction(async orderId => {
     await dispatch(moveFailedEntry(movedEntryId, orderId));
     cancelMove();
@@ -58,6 +61,7 @@ export function useSyncOverview() {
     isSyncing,
     failedEntries,
     pendingEntries,
+    unsentPhotos,
     isMoving: movedEntryId !== null,
     startMove,
     finishMove,

@@ -41,12 +41,22 @@ export const retryFailedEntry = entryId =>
   }));
 
 /** Removes a failed entry and the entries that wait for it. */
-export const discardFailedEntry = entryId =>
-  updateFailedEntry(entryId, (entry, state) => ({
-    removedIds: collectDiscardedEntries(selectOutbox(state), entry).map(
-      ({id}) => id,
-    ),
-  }));
+export const discardFailedEntry =
+  entryId =>
+  async (dispatch, _getState, {account}) => {
+    let discardedEntries = [];
+    await dispatch(
+      updateFailedEntry(entryId, (entry, state) => {
+        discardedEntries = collectDiscardedEntries(selectOutbox(state), entry);
+        return {removedIds: discardedEntries.map(({id}) => id)};
+      }),
+    );
+    await account.photoStore.cancelJobs(
+      discardedEntries
+        .filter(({table, op}) => table === 'photos' && op === 'insert')
+        .map(({payload}) => payload.id),
+    );
+  };
 
 /** Attaches a failed insert, such as a receipt whose order was deleted elsewhere, to the order `orderId`. */
 export const moveFailedEntry = (entryId, orderId) =>

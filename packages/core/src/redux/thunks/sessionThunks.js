@@ -2,6 +2,8 @@
 // `{status: 'active' | 'expired' | 'signed_out', account_id, contact, refresh_token?}`.
 import {isEqualValue} from '@smetka/domain/collections';
 import {DomainError} from '@smetka/domain/errors';
+import {PhotoStore} from '../../photos/PhotoStore.js';
+import {createPhotoCache} from '../../photos/photoCache.js';
 import {createApiClient} from '../../services/apiClient.js';
 import {
   requestSignInCode,
@@ -36,7 +38,10 @@ const closeAccount = () => async (dispatch, _getState, extra) => {
   const {account} = extra;
   extra.account = null;
   account?.stopEngine();
-  await account?.replica.closeReplica();
+  await Promise.all([
+    account?.replica.closeReplica(),
+    account?.photoStore.closeStore(),
+  ]);
   dispatch(resetSession());
 };
 
@@ -82,7 +87,14 @@ const openAccount =
     const changeOpenSession = thunk =>
       dispatch(changeSession(() => isOpen() && dispatch(thunk)));
     const onExpired = () => changeOpenSession(expireSession(id));
-    const replica = new Replica(openAccountStorage(adapters, id), store, () =>
+    const storage = openAccountStorage(adapters, id);
+    const photoStore = new PhotoStore({
+      accountId: id,
+      storage,
+      store,
+      adapters,
+    });
+    const replica = new Replica(storage, store, () =>
       changeOpenSession(openStoredSession()),
     );
 
@@ -101,13 +113,18 @@ const openAccount =
         }),
       );
     }
+    await photoStore.loadJobs();
     const api = createSessionApiClient(adapters, {
       refreshToken,
       onExpired,
       isOpen,
     });
-    const account = {id, api, replica, onExpired};
-    extra.account = {...account, ...startSyncEngine(account, store, adapters)};
+    const account = {id, api, replica, photoStore, onExpired};
+    extra.account = {
+      ...account,
+      loadPhotoPath: createPhotoCache(account, adapters.files),
+      ...startSyncEngine(account, store, adapters),
+    };
     dispatch(markSignedIn(id));
   };
 

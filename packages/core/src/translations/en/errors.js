@@ -65,6 +65,8 @@ export default {
   image_empty: 'The file is empty. Choose another',
   image_unsupported: 'Choose a JPEG, PNG or WebP image',
   image_damaged: 'The image is damaged. Choose another',
+  image_undecodable: 'This file cannot be shown as an image',
+  photo_not_uploaded: 'The device that took this photo has not sent it yet',
   image_too_large: 'The image is larger than 25 MB',
   image_too_many_pixels: 'The image has more than 65 megapixels',
   document_incomplete: 'This document lacks some data',

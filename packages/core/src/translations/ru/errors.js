@@ -66,6 +66,9 @@ export default {
   image_empty: 'Файл пустой. Выберите другой',
   image_unsupported: 'Нужно изображение JPEG, PNG или WebP',
   image_damaged: 'Изображение повреждено. Выберите другое',
+  image_undecodable: 'Этот файл не открывается как изображение',
+  photo_not_uploaded:
+    'Фото ещё не отправлено с устройства, на котором его сняли',
   image_too_large: 'Изображение больше 25 МБ',
   image_too_many_pixels: 'Изображение больше 65 мегапикселей',
   document_incomplete: 'Для этого документа не хватает данных',

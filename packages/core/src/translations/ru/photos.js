@@ -1,1 +1,67 @@
-export default {};
+export default {
+  title: 'Фото «{{tag}}», {{time}}',
+  tag: 'Метка фото',
+  tags: {before: 'До', after: 'После', detail: 'Деталь', dispute: 'Спорное'},
+  clientVisible: 'Видно клиенту',
+  clientHidden: 'Скрыто от клиента',
+  visibleCount: 'Клиент видит {{visibleCount}} из {{totalCount}}',
+  freeUsage: '{{totalCount}} из {{limit}} фото на бесплатном тарифе',
+  unsentSection: 'Фото только на этом устройстве',
+  showMore: 'Показать ещё',
+  empty: {
+    title: 'Фото пока нет',
+    message:
+      'Снимите объект до и после: так видно вашу работу и проще решить спор',
+    tagTitle: 'Нет фото с меткой «{{tag}}»',
+    tagMessage: 'Фото, которые вы добавите сейчас, получат эту метку',
+  },
+  add: {
+    camera: 'Сделать фото',
+    gallery: 'Галерея',
+    choose: 'Добавить фото',
+    dropHint:
+      'Или перетащите сюда: JPEG, PNG или WebP до 25 МБ и 65 мегапикселей',
+    drop: 'Отпустите, чтобы добавить с меткой «{{tag}}»',
+    done_one: 'Добавлено {{count}} фото с меткой «{{tag}}»',
+    done_few: 'Добавлено {{count}} фото с меткой «{{tag}}»',
+    done_many: 'Добавлено {{count}} фото с меткой «{{tag}}»',
+    done_other: 'Добавлено {{count}} фото с меткой «{{tag}}»',
+    changeTag: 'Сменить',
+    skippedFile: 'Файл {{name}} не добавлен. {{reason}}',
+    skippedFiles: 'Не добавлены {{name}} и ещё {{otherCount}}. {{reason}}',
+  },
+  permission: {
+    cameraTitle: 'Нет доступа к камере',
+    galleryTitle: 'Нет доступа к фото',
+    message:
+      'Разрешите его Сметке в настройках телефона, чтобы добавлять фото в заказы.',
+  },
+  status: {
+    queued: 'Ждёт отправки',
+    uploading: 'Отправляется: {{percent}}%',
+    failed_one: '{{count}} фото не отправилось',
+    failed_few: '{{count}} фото не отправились',
+    failed_many: '{{count}} фото не отправились',
+    failed_other: '{{count}} фото не отправились',
+    pending_one: '{{count}} фото ждёт отправки',
+    pending_few: '{{count}} фото ждут отправки',
+    pending_many: '{{count}} фото ждут отправки',
+    pending_other: '{{count}} фото ждут отправки',
+  },
+  viewer: {
+    position: '{{number}} из {{totalCount}}',
+    previous: 'Предыдущее фото',
+    next: 'Следующее фото',
+    showToClient: 'Показывать клиенту',
+    showToClientHint: 'В отчёте и по ссылке',
+    share: 'Поделиться',
+    download: 'Скачать',
+    offline: 'Фото откроется, когда появится связь',
+  },
+  deletion: {
+    action: 'Удалить фото',
+    title: 'Удалить фото?',
+    message: 'Оно пропадёт со всех ваших устройств и из отчёта для клиента.',
+    unsentMessage: 'Оно ещё не отправлено, вернуть его будет нельзя.',
+  },
+};

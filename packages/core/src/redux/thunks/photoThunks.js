@@ -1,0 +1,81 @@
+// Adding, deleting and opening photos.
+import {DomainError} from '@smetka/domain/errors';
+import {MAX_IMAGE_BYTES} from '@smetka/domain/limits';
+import {FREE_PHOTO_LIMIT, hasFreePhotoSlot} from '@smetka/domain/plan';
+import {createDelete, createInsert} from '../../changes.js';
+import {selectIsPro} from '../selectors/planSelectors.js';
+import {selectOrderGroup} from '../selectors/recordSelectors.js';
+import {saveChanges} from './outboxThunks.js';
+
+function requireAccount({account}) {
+  if (!account) {
+    throw new DomainError('signed_out', 'No account is open on this device');
+  }
+  return account;
+}
+
+function assertPhotoAllowed(state, orderId, {byteCount}) {
+  const group = selectOrderGroup(state, orderId);
+  if (!group) {
+    throw new DomainError(
+      'parent_not_found',
+      `orders has no record with id ${orderId}`,
+    );
+  }
+  if (!hasFreePhotoSlot(group.photos.length, {isPro: selectIsPro(state)})) {
+    throw new DomainError(
+      'photo_limit_reached',
+      `The free plan allows at most ${FREE_PHOTO_LIMIT} photos in an order`,
+    );
+  }
+  if (byteCount > MAX_IMAGE_BYTES) {
+    throw new DomainError(
+      'image_too_large',
+      `byteCount must be at most ${MAX_IMAGE_BYTES}, received ${byteCount}`,
+    );
+  }
+}
+
+/** Stores `pickedFile` and then its record. Resolves with the photo's id. */
+export const addPhoto =
+  ({orderId, tag, pickedFile}) =>
+  async (dispatch, getState, extra) => {
+    const {photoStore} = requireAccount(extra);
+    assertPhotoAllowed(getState(), orderId, pickedFile);
+    const change = createInsert('photos', {
+      order_id: orderId,
+      tag,
+      taken_at: pickedFile.takenAt ?? new Date().toISOString(),
+    });
+    await photoStore.addFile(change.record, pickedFile, () => {
+      // Another photo may have taken the last slot while the file was being copied.
+      assertPhotoAllowed(getState(), orderId, pickedFile);
+      return dispatch(saveChanges([change]));
+    });
+    return change.record.id;
+  };
+
+export const deletePhoto = photo => async (dispatch, _getState, extra) => {
+  const {photoStore} = requireAccount(extra);
+  await dispatch(saveChanges([createDelete('photos', photo)]));
+  await photoStore.cancelJobs([photo.id]);
+};
+
+/** Syncs, and resolves when the upload attempt that follows has ended. */
+export const requestUploads =
+  () =>
+  async (_dispatch, _getState, {account}) => {
+    await account?.requestSync();
+    await account?.requestUploads();
+  };
+
+export const retryPhotoUpload =
+  photoId => async (dispatch, _getState, extra) => {
+    await requireAccount(extra).photoStore.setRefusal(photoId, null);
+    await dispatch(requestUploads());
+  };
+
+/** Resolves with the path of the image of `photo` in `size` ('full' or 'thumbnail'), and downloads it when missing. */
+export const loadPhotoPath =
+  (photo, size) => async (_dispatch, _getState, extra) =>
+    requireAccount(extra).loadPhotoPath(photo, size);

@@ -1,0 +1,100 @@
+// An order's photos at full screen. It is dark in both themes.
+import {usePhotoActions} from '@smetka/core/hooks/photos/usePhotoActions';
+import {usePhotoDetails} from '@smetka/core/hooks/photos/usePhotoDetails';
+import {usePhotoViewer} from '@smetka/core/hooks/photos/usePhotoViewer';
+import {COLORS, SPACING} from '@smetka/core/tokens';
+import Share2 from 'lucide-react-native/icons/share-2';
+import Trash from 'lucide-react-native/icons/trash';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {IconButton, Notice} from '~components/Common';
+import {Screen, ScreenHeader} from '~components/Layout';
+import {ThemeContext} from '~theme/useTheme';
+import PhotoControls from './PhotoControls';
+import PhotoPager from './PhotoPager';
+import {STATUS_ICONS} from './statusIcons';
+
+const {viewerBackground} = COLORS.dark;
+const VIEWER_THEME = {
+  isDark: true,
+  colors: {
+    ...COLORS.dark,
+    header: viewerBackground,
+    background: viewerBackground,
+    surface: viewerBackground,
+    border: viewerBackground,
+  },
+};
+
+const ViewerContent = ({viewer, onClose}) => {
+  const {t} = useTranslation();
+  const {status, timeText, title} = usePhotoDetails(viewer.photo);
+  const actions = usePhotoActions(viewer.photo);
+  return (
+    <>
+      <ScreenHeader
+        hasBackButton
+        isCompact
+        title={viewer.positionText}
+        subtitle={timeText}
+        actions={
+          <>
+            <IconButton
+              icon={Share2}
+              variant="header"
+              label={t('photos.viewer.share')}
+              onPress={actions.sharePhoto}
+            />
+            <IconButton
+              icon={Trash}
+              variant="header"
+              label={t('photos.deletion.action')}
+              onPress={actions.requestDelete}
+            />
+          </>
+        }
+      />
+      <View style={styles.stage}>
+        <PhotoPager viewer={viewer} label={title} onSwipeDown={onClose} />
+        {status && (
+          <Notice
+            icon={STATUS_ICONS[status.kind]}
+            tone={status.tone}
+            text={status.text}
+            actionLabel={actions.refusalAction?.label}
+            onPress={actions.refusalAction?.onPress}
+            style={styles.notice}
+          />
+        )}
+      </View>
+      <PhotoControls photo={viewer.photo} actions={actions} />
+    </>
+  );
+};
+
+const PhotoViewerScreen = ({navigation, route: {params}}) => {
+  const handleClose = () => navigation.goBack();
+  const viewer = usePhotoViewer({...params, onClose: handleClose});
+  return (
+    <ThemeContext value={VIEWER_THEME}>
+      <Screen>
+        {viewer.photo && (
+          <ViewerContent viewer={viewer} onClose={handleClose} />
+        )}
+      </Screen>
+    </ThemeContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  stage: {flex: 1},
+  // Drawn over the image, so that a change of status does not resize it.
+  notice: {
+    position: 'absolute',
+    left: SPACING.gutter,
+    right: SPACING.gutter,
+    bottom: 0,
+  },
+});
+
+export default PhotoViewerScreen;

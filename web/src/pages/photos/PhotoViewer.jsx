@@ -1,0 +1,159 @@
+// An order's photos in a large dialog. The arrow keys, Home and End page through them, and Delete removes one.
+import {ActionIcon, Button, Group, Loader, Stack, Switch} from '@mantine/core';
+import {getHotkeyHandler} from '@mantine/hooks';
+import {getTagOptions} from '@smetka/core/hooks/photos/photoOptions';
+import {useFullPhoto} from '@smetka/core/hooks/photos/useFullPhoto';
+import {usePhotoActions} from '@smetka/core/hooks/photos/usePhotoActions';
+import {usePhotoDetails} from '@smetka/core/hooks/photos/usePhotoDetails';
+import {usePhotoViewer} from '@smetka/core/hooks/photos/usePhotoViewer';
+import {
+  ChevronLeft,
+  ChevronRight,
+  Download,
+  ImageOff,
+  Trash,
+} from 'lucide-react';
+import {useTranslation} from 'react-i18next';
+import ChipGroup from '../../components/ChipGroup';
+import Dialog from '../../components/Dialog';
+import Notice from '../../components/Notice';
+import classes from './photos.module.css';
+import {STATUS_ICONS} from './statusIcons';
+
+const FullImage = ({photo, title}) => {
+  const {uri, errorText, handleDecodeError} = useFullPhoto(photo);
+  if (uri) {
+    return (
+      <img
+        src={uri}
+        alt={title}
+        draggable={false}
+        onError={handleDecodeError}
+      />
+    );
+  }
+  return errorText ? (
+    <Stack align="center" gap="xs" px={56} ta="center">
+      <ImageOff size={40} />
+      {errorText}
+    </Stack>
+  ) : (
+    <Loader color="accent" />
+  );
+};
+
+const IconAction = ({icon: Icon, label, ...buttonProps}) => (
+  <ActionIcon
+    variant="default"
+    size={44}
+    aria-label={label}
+    title={label}
+    {...buttonProps}>
+    <Icon size={20} />
+  </ActionIcon>
+);
+
+const ViewerDialog = ({
+  viewer: {photos, photo, index, positionText, openIndex},
+  onClose,
+}) => {
+  const {t} = useTranslation();
+  const {status, timeText, title} = usePhotoDetails(photo);
+  const {refusalAction, ...actions} = usePhotoActions(photo);
+  const lastIndex = photos.length - 1;
+  const openPrevious = () => openIndex(index - 1);
+  const openNext = () => openIndex(index + 1);
+  const handleKeyDown = getHotkeyHandler([
+    ['ArrowLeft', openPrevious],
+    ['ArrowRight', openNext],
+    ['Home', () => openIndex(0)],
+    ['End', () => openIndex(lastIndex)],
+    ['Delete', actions.requestDelete],
+  ]);
+
+  return (
+    <Dialog
+      size={1200}
+      yOffset="3dvh"
+      title={`${positionText} · ${timeText}`}
+      onClose={onClose}
+      onKeyDown={handleKeyDown}>
+      <Stack gap="sm">
+        <div className={classes.stage}>
+          <FullImage photo={photo} title={title} />
+          {/* A disabled or removed button would lose the focus, and the keys would stop working. */}
+          <IconAction
+            icon={ChevronLeft}
+            label={t('photos.viewer.previous')}
+            aria-disabled={index === 0}
+            className={classes.arrow}
+            left={8}
+            onClick={openPrevious}
+          />
+          <IconAction
+            icon={ChevronRight}
+            label={t('photos.viewer.next')}
+            aria-disabled={index === lastIndex}
+            className={classes.arrow}
+            right={8}
+            onClick={openNext}
+          />
+          {status && (
+            <div className={classes.notice}>
+              <Notice
+                tone={status.tone}
+                icon={STATUS_ICONS[status.kind]}
+                action={
+                  refusalAction && (
+                    <Button
+                      variant="default"
+                      size="xs"
+                      onClick={refusalAction.onPress}>
+                      {refusalAction.label}
+                    </Button>
+                  )
+                }>
+                {status.text}
+              </Notice>
+            </div>
+          )}
+        </div>
+        <Group justify="space-between" gap="sm">
+          <ChipGroup
+            label={t('photos.tag')}
+            options={getTagOptions(t)}
+            value={photo.tag}
+            onChange={actions.setTag}
+          />
+          <Switch
+            label={t('photos.viewer.showToClient')}
+            checked={photo.is_client_visible}
+            onChange={actions.toggleVisibility}
+          />
+          <Group gap="xs">
+            <IconAction
+              icon={Download}
+              label={t('photos.viewer.download')}
+              onClick={actions.sharePhoto}
+            />
+            <IconAction
+              icon={Trash}
+              label={t('photos.deletion.action')}
+              c="danger"
+              onClick={actions.requestDelete}
+            />
+          </Group>
+        </Group>
+      </Stack>
+    </Dialog>
+  );
+};
+
+const PhotoViewer = ({orderId, photoId, tag, onClose}) => {
+  const viewer = usePhotoViewer({orderId, photoId, tag, onClose});
+  return viewer.photo ? (
+    <ViewerDialog viewer={viewer} onClose={onClose} />
+  ) : null;
+};
+
+export default PhotoViewer;

@@ -1,0 +1,19 @@
+import {AppText} from '~components/Common';
+import PhotoRow from './PhotoRow';
+import PhotoThumbnail from './PhotoThumbnail';
+
+const renderPhoto = ({id, storagePath, caption}) => (
+  <>
+    <PhotoThumbnail photo={{id, storage_path: storagePath}} />
+    <AppText variant="caption" color="secondaryText">
+      {caption}
+    </AppText>
+  </>
+);
+
+/** `photos` are items of a document model's photo block. */
+const ReportPhotoRow = ({photos}) => (
+  <PhotoRow photos={photos} renderPhoto={renderPhoto} />
+);
+
+export default ReportPhotoRow;

@@ -68,3 +68,22 @@ test('price list', async ({page, createAccount, signInOnPhone}) => {
   await getField(page, 'На сколько процентов').fill('12');
   await capturePhoneScreen(page, 'price-change');
 });
+
+test('empty and error states', async ({page, createAccount, signInOnPhone}) => {
+  await signInOnPhone(page, await createAccount());
+  await openFromProfile(page, /^Шаблоны задач/);
+  await capturePhoneScreen(page, 'task-templates-empty');
+  await pressButton(page, 'Назад');
+  await pressButton(page, /^Прайс/);
+  await capturePhoneScreen(page, 'price-list-empty');
+
+  await pressButton(page, 'Загрузить из файла');
+  await page.context().setOffline(true);
+  await chooseImportFile(page, buildCsvFile(SAMPLE_PRICE_LINES));
+  await page.getByText('Повторить').waitFor();
+  await capturePhoneScreen(page, 'price-import-offline');
+  await page.context().setOffline(false);
+  await pressButton(page, /Повторить/);
+  await openTab(page, /^Ошибки/);
+  await capturePhoneScreen(page, 'price-import-errors');
+});

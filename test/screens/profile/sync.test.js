@@ -49,6 +49,33 @@ test('a correction starts from the rejected value and replaces the failed entry'
   ]);
 });
 
+test.each([
+  ['clients', null],
+  ['price_items', null],
+  ['expenses', null],
+  ['work_lines', order.id],
+  ['materials', order.id],
+  ['tasks', order.id],
+  ['visits', order.id],
+])(
+  'saving a failed insert of %s in its editor queues it again',
+  async (table, orderId) => {
+    const entry = buildEntry(
+      table,
+      'insert',
+      {...SAMPLE_FIELDS[table], ...(orderId && {order_id: orderId})},
+      {groupId: orderId, rejectionCode: 'invalid_value'},
+    );
+    const {readOutbox} = await renderSync([entry]);
+
+    await pressText('Correct');
+    await pressText('Save');
+
+    const inserts = (await readOutbox()).filter(({op}) => op === 'insert');
+    expect(inserts).toMatchObject([{id: entry.id, rejection: null}]);
+  },
+);
+
 test('a retry makes the entry pending again', async () => {
   const {readOutbox} = await renderSync([
     buildReceiptEntry('update', {note: 'Cash'}, 'invalid_value'),

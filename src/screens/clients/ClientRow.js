@@ -10,10 +10,12 @@ import {
   SyncStatusLabel,
   Touchable,
 } from '~components/Common';
+import useIsNarrow from '~screens/orders/useIsNarrow';
 
 /** A client in a virtualized list. */
 const ClientRow = ({client, isFirst, isLast, isArchiveMarked, onPress}) => {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrow();
   const {orderCountText, totalText, balance} = useClientSummary(client.id);
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
@@ -21,7 +23,7 @@ const ClientRow = ({client, isFirst, isLast, isArchiveMarked, onPress}) => {
         testID="client-row"
         onPress={() => onPress(client.id)}
         style={styles.row}>
-        <Avatar name={client.name} />
+        {!isNarrow && <Avatar name={client.name} />}
         <View style={styles.body}>
           <View style={styles.line}>
             <AppText variant="bodyStrong" numberOfLines={3} style={styles.text}>

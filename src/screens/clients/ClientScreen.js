@@ -37,12 +37,22 @@ const ClientContent = ({client, orderRows, isDownloading}) => {
   const showMenu = useShowMenu();
   const clientId = client.id;
   const editClient = () => navigation.navigate('ClientEdit', {clientId});
+  // The card can have been opened from one of the orders that are deleted with the client.
+  const closeClientScreens = () => {
+    const {routes} = navigation.getState();
+    const firstIndex = routes.findIndex(
+      ({params}) =>
+        params?.clientId === clientId ||
+        orderRows.some(row => row.id === params?.orderId),
+    );
+    navigation.pop(routes.length - firstIndex);
+  };
   const actions = useClientActions(
     {client, orderRows},
     {
       onEdit: editClient,
       onCreateOrder: () => navigation.navigate('OrderEdit', {clientId}),
-      onLeave: () => navigation.goBack(),
+      onLeave: closeClientScreens,
     },
   );
 

@@ -26,14 +26,12 @@ const ContactCard = ({client, onEdit}) => {
     address && {
       label: t('common.directions'),
       icon: Navigation,
-      variant: 'secondary',
       onPress: () => openDirections(address),
     },
     !phone &&
       !address && {
         label: t('clients.card.addContacts'),
         icon: Plus,
-        variant: 'secondary',
         onPress: onEdit,
       },
   ].filter(Boolean);
@@ -56,6 +54,7 @@ const ContactCard = ({client, onEdit}) => {
           <ActionButton
             key={button.label}
             isCompact
+            variant="secondary"
             {...button}
             style={styles.button}
           />

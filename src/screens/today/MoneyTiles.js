@@ -5,14 +5,14 @@ import MetricRow from '~screens/finances/MetricRow';
 
 const MoneyTiles = () => {
   const navigation = useNavigation();
-  const {due, received, canOpenDebtors} = useTodayMoney();
+  const {owed, received, canOpenDebtors} = useTodayMoney();
   const openDebts = () =>
     canOpenDebtors
       ? navigation.navigate('Debtors')
       : navigation.navigate('Orders', {filter: 'unpaid'});
   return (
     <MetricRow>
-      <MetricTile {...due} testID="today-due" onPress={openDebts} />
+      <MetricTile {...owed} testID="today-owed" onPress={openDebts} />
       <MetricTile
         {...received}
         testID="today-received"

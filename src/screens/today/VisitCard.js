@@ -4,7 +4,7 @@ import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import {memo} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {
   ActionButton,
   AppText,
@@ -14,14 +14,17 @@ import {
   Touchable,
 } from '~components/Common';
 import useIsNarrow from '~screens/orders/useIsNarrow';
+import {MAX_FONT_SCALE} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
 const ACTION_ICONS = {directions: Navigation, call: Phone};
+const TIME_COLUMN_WIDTH = 50;
 
 /** One of today's visits. Its time opens the visit editor, and its text opens the order. */
 const VisitCard = ({row, isCurrent}) => {
   const {colors} = useTheme();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   const isNarrow = useIsNarrow();
   const {startText, endText, editLabel, details, address, actions} =
     useVisitCard(row);
@@ -39,7 +42,10 @@ const VisitCard = ({row, isCurrent}) => {
               visitId: row.id,
             })
           }
-          style={styles.time}>
+          style={[
+            styles.time,
+            {minWidth: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)},
+          ]}>
           <AppText variant="heading">{startText}</AppText>
           <AppText variant="caption" color="secondaryText">
             {endText}
@@ -58,11 +64,7 @@ const VisitCard = ({row, isCurrent}) => {
             {order.title}
           </AppText>
           {[details, address].filter(Boolean).map((text, index) => (
-            <AppText
-              key={index}
-              variant="caption"
-              color="secondaryText"
-              numberOfLines={3}>
+            <AppText key={index} variant="caption" color="secondaryText">
               {text}
             </AppText>
           ))}
@@ -108,7 +110,7 @@ const VisitCard = ({row, isCurrent}) => {
 const styles = StyleSheet.create({
   card: {gap: 12, paddingVertical: 14},
   row: {flexDirection: 'row', gap: 10},
-  time: {minWidth: 48, minHeight: MIN_TOUCH_SIZE},
+  time: {minHeight: MIN_TOUCH_SIZE},
   bar: {width: 3, borderRadius: 2},
   texts: {flex: 1},
   icons: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -10},

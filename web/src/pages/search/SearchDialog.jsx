@@ -104,7 +104,7 @@ const SearchPanel = callbacks => {
                 size="sm"
                 fw={600}
                 c="dimmed"
-                px={8}
+                px={12}
                 pt={10}
                 pb={4}>
                 {section.title}

@@ -1,6 +1,6 @@
 .results {
   height: min(30rem, 56dvh);
-  margin: 0.5rem -0.5rem 0;
+  margin-top: 0.5rem;
   overflow-y: auto;
 
   /* Keeps a section's title in view above its first result. */
@@ -12,7 +12,7 @@
   align-items: center;
   gap: 0.75rem;
   min-height: 2.75rem;
-  padding: 0.375rem 0.5rem;
+  padding: 0.375rem 0.75rem;
   border-radius: var(--radius-control);
   cursor: pointer;
 }

@@ -18,12 +18,12 @@ const MoneyTile = ({to, metric, icon, tone}) => (
 );
 
 const MoneyTiles = () => {
-  const {due, received, canOpenDebtors} = useTodayMoney();
+  const {owed, received, canOpenDebtors} = useTodayMoney();
   return (
     <div className={classes.tiles}>
       <MoneyTile
         to={canOpenDebtors ? '/finances/debtors' : '/orders?filter=unpaid'}
-        metric={due}
+        metric={owed}
         icon={HandCoins}
         tone="warning"
       />

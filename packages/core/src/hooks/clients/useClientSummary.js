@@ -59,10 +59,10 @@ export function useClientMetrics(clientId) {
     return [];
   }
   return [
-    {label: t('orders.money.total'), value: totalText, caption: orderCountText},
+    {label: orderCountText, value: totalText},
     {label: t('orders.money.received'), value: formatAmount(receivedKopecks)},
     {
-      label: t('orders.money.owed'),
+      label: t('orders.summary.owed'),
       value: formatAmount(owedKopecks),
       tone: dueKopecks > 0 ? 'danger' : undefined,
       caption:

@@ -12,7 +12,9 @@ export function useFirstSteps({onOpenPriceList, onOpenBusinessDetails}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
   const steps = useSelector(selectFirstSteps);
-  const {dismissedStepIds} = useSelector(selectSettings);
+  const dismissedStepIds = useSelector(
+    state => selectSettings(state).dismissedStepIds,
+  );
   const priceItemCount = useSelector(
     state => selectListedPriceItems(state).length,
   );

@@ -7,7 +7,34 @@ import {selectPaymentCount} from '../../redux/selectors/todaySelectors.js';
 import {usePeriod} from '../finances/usePeriod.js';
 import {useFormat} from '../useFormat.js';
 
-/** Returns the `{label, value, caption}` of the money that is due and of this month's receipts. */
+/** Leads with the money that is due, or with the expected money when none is. */
+function describeDebts(debts, t, formatAmount) {
+  const {owedKopecks, dueKopecks, expectedKopecks} = debts;
+  const orderCount = debts.dueOrderCount + debts.expectedOrderCount;
+  if (dueKopecks > 0 && expectedKopecks > 0) {
+    return {
+      label: t('finances.debtors.due'),
+      value: formatAmount(dueKopecks),
+      caption: t('today.money.expected', {
+        amount: formatAmount(expectedKopecks),
+      }),
+    };
+  }
+  return {
+    label: t(
+      expectedKopecks > 0
+        ? 'finances.debtors.expected'
+        : 'finances.debtors.due',
+    ),
+    value: formatAmount(owedKopecks),
+    caption:
+      orderCount > 0
+        ? t('finances.debtors.orderCount', {count: orderCount})
+        : t('today.money.noDebts'),
+  };
+}
+
+/** Returns the `{label, value, caption}` of the money owed and of this month's receipts. */
 export function useTodayMoney() {
   const {t} = useTranslation();
   const {today, formatAmount, formatDate} = useFormat();
@@ -18,24 +45,9 @@ export function useTodayMoney() {
   );
   const paymentCount = useSelector(state => selectPaymentCount(state, period));
 
-  function getDueCaption() {
-    if (debts.expectedKopecks > 0) {
-      return t('today.money.expected', {
-        amount: formatAmount(debts.expectedKopecks),
-      });
-    }
-    return debts.dueOrderCount > 0
-      ? t('finances.debtors.orderCount', {count: debts.dueOrderCount})
-      : t('today.money.noDebts');
-  }
-
   return {
     canOpenDebtors: useSelector(selectIsPro),
-    due: {
-      label: t('finances.debtors.due'),
-      value: formatAmount(debts.dueKopecks),
-      caption: getDueCaption(),
-    },
+    owed: describeDebts(debts, t, formatAmount),
     received: {
       label: t('today.money.received', {month: formatDate(today, 'month')}),
       value: formatAmount(receivedKopecks),

@@ -3,13 +3,15 @@ import {getLocalDate, getLocalTime} from '@smetka/domain/dates';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectClientsById} from '../../redux/selectors/recordSelectors.js';
+import {getVisitRows} from '../../redux/selectors/visitSelectors.js';
 import {formatLocalTime, useVisitFormat} from '../calendar/useVisitFormat.js';
 import {joinDetails} from '../finances/financeTexts.js';
 import {useFormat} from '../useFormat.js';
 import {useLinkActions} from '../useLinkActions.js';
 
 /** Returns the texts of one of today's VisitRows, and its `actions`: `{key, label, onPress}`. */
-export function useVisitCard({visit, group: {order}}) {
+export function useVisitCard({visit, group}) {
+  const {order} = group;
   const {t} = useTranslation();
   const {today} = useFormat();
   const {formatHours} = useVisitFormat();
@@ -21,11 +23,14 @@ export function useVisitCard({visit, group: {order}}) {
   const hoursText = formatHours(visit, today);
   const startsToday = getLocalDate(visit.starts_at) === today;
   const endsToday = getLocalDate(visit.ends_at) === today;
-  // An order has one departure time, which cannot apply to a visit that starts before it.
+  // An order has one departure time, which belongs to the first visit of the day that starts after it.
   const hasDeparture =
-    startsToday &&
     order.departure_time &&
-    order.departure_time <= getLocalTime(visit.starts_at);
+    getVisitRows(group).find(
+      ({visit: {starts_at: start}}) =>
+        getLocalDate(start) === today &&
+        getLocalTime(start) >= order.departure_time,
+    )?.id === visit.id;
 
   return {
     startText: startsToday ? formatLocalTime(visit.starts_at) : '…',

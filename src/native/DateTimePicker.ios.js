@@ -4,7 +4,9 @@ import {Button, StyleSheet, View} from 'react-native';
 import NativePicker from '@react-native-community/datetimepicker';
 import {COLORS, MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import {LOCALES} from '@smetka/domain/dateFormats';
+import {scrollIntoView} from '~components/Layout/scrollIntoView';
 
+/** `onChange` receives each value that the wheels stop at, before it is confirmed or cancelled. */
 const DateTimePicker = ({
   mode,
   value,
@@ -13,6 +15,7 @@ const DateTimePicker = ({
   title,
   confirmLabel,
   cancelLabel,
+  onChange,
   onConfirm,
   onCancel,
 }) => {
@@ -20,8 +23,14 @@ const DateTimePicker = ({
   const themeName = isDark ? 'dark' : 'light';
   const colors = COLORS[themeName];
 
+  const handleValueChange = (_event, date) => {
+    setDraftValue(date);
+    onChange?.(date);
+  };
+
   return (
     <View
+      onLayout={({currentTarget}) => scrollIntoView(currentTarget)}
       style={[styles.container, {backgroundColor: colors.neutralBackground}]}>
       <NativePicker
         accessibilityLabel={title}
@@ -31,7 +40,7 @@ const DateTimePicker = ({
         locale={LOCALES[language]}
         themeVariant={themeName}
         textColor={colors.text}
-        onValueChange={(_event, date) => setDraftValue(date)}
+        onValueChange={handleValueChange}
         style={styles.picker}
       />
       <View style={styles.actions}>

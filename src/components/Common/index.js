@@ -1,5 +1,6 @@
 export {default as ActionButton} from './ActionButton';
 export {default as AppText} from './AppText';
+export {default as AppTextInput} from './AppTextInput';
 export {default as Avatar} from './Avatar';
 export {default as Card} from './Card';
 export {default as CardSegment} from './CardSegment';

@@ -1,14 +1,11 @@
 import {CONTROL_HEIGHT, RADII, SPACING} from '@smetka/core/tokens';
-import {useEffect} from 'react';
-import {AccessibilityInfo, Platform, StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
 import {AppText, TextButton} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
-const SHORT_DURATION_MS = 3000;
-const LONG_DURATION_MS = 6000;
 // Clears the tab bar and a screen's footer.
 const BOTTOM_OFFSET = 88;
 
@@ -17,15 +14,6 @@ const Snackbar = ({message, onHide}) => {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
   const {text, isError, action} = message;
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(
-      onHide,
-      message.isError || message.action ? LONG_DURATION_MS : SHORT_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [message, onHide]);
 
   const handleAction = () => {
     onHide();

@@ -1,6 +1,6 @@
 import {useAdapters} from '@smetka/core/hooks/useAdapters';
 import {useFormField} from '@smetka/core/hooks/useFormField';
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useFormContext} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import useTheme from '~theme/useTheme';
@@ -24,10 +24,27 @@ const DateTimeField = ({
     name,
   );
   const [isOpen, setIsOpen] = useState(false);
+  const initialValueRef = useRef(value);
 
+  const handlePress = () => {
+    initialValueRef.current = value;
+    setIsOpen(!isOpen);
+  };
+  // Save stays enabled beside the inline picker, so the form must hold the value that it shows.
+  const handleChange = instant => onChange(convertFromInstant(instant));
   const handleConfirm = instant => {
     setIsOpen(false);
-    onChange(convertFromInstant(instant));
+    handleChange(instant);
+  };
+  const handleCancel = () => {
+    setIsOpen(false);
+    if (value !== initialValueRef.current) {
+      onChange(initialValueRef.current);
+    }
+  };
+  const handleClear = () => {
+    setIsOpen(false);
+    onChange(null);
   };
 
   return (
@@ -36,8 +53,8 @@ const DateTimeField = ({
       text={value && formatValue(value)}
       errorText={errorText}
       isOpen={isOpen}
-      onPress={() => setIsOpen(!isOpen)}
-      onClear={isOptional ? () => onChange(null) : undefined}>
+      onPress={handlePress}
+      onClear={isOptional ? handleClear : undefined}>
       {isOpen && (
         <DateTimePicker
           mode={mode}
@@ -47,8 +64,9 @@ const DateTimeField = ({
           title={buttonProps.label}
           confirmLabel={t('common.done')}
           cancelLabel={t('common.cancel')}
+          onChange={handleChange}
           onConfirm={handleConfirm}
-          onCancel={() => setIsOpen(false)}
+          onCancel={handleCancel}
         />
       )}
     </PickerButton>

@@ -1,6 +1,6 @@
 import {useState} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
-import {AppText} from '~components/Common';
+import {StyleSheet} from 'react-native';
+import {AppText, AppTextInput} from '~components/Common';
 import {MAX_FONT_SCALE, getInputTypography} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 import FieldBox from './FieldBox';
@@ -18,7 +18,7 @@ const LabeledInput = ({
   style,
   ...inputProps
 }) => {
-  const {colors, isDark} = useTheme();
+  const {colors} = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const variant = isLarge ? 'amount' : 'body';
 
@@ -38,11 +38,9 @@ const LabeledInput = ({
       errorText={errorText}
       style={style}>
       <FieldBox isFocused={isFocused} hasError={Boolean(errorText)}>
-        <TextInput
+        <AppTextInput
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
-          selectionColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={isLarge ? 1 : MAX_FONT_SCALE}
           {...inputProps}
           onFocus={handleFocus}

@@ -14,6 +14,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {AppText, IconButton} from '~components/Common';
 import useTheme from '~theme/useTheme';
+import {keepFocusedInputVisible} from './scrollIntoView';
 import useBottomPadding from './useBottomPadding';
 
 const ENTRY_OFFSET = 240;
@@ -104,6 +105,7 @@ const BottomSheet = ({
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           bounces={false}
+          onLayout={keepFocusedInputVisible}
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>

@@ -2,9 +2,9 @@ import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
-import {IconButton} from '~components/Common';
-import {MAX_FONT_SCALE, getInputTypography} from '~theme/typography';
+import {StyleSheet, View} from 'react-native';
+import {AppTextInput, IconButton} from '~components/Common';
+import {getInputTypography} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
 /** The search field of a ScreenHeader. `children`, such as a filter button, follow it. */
@@ -16,21 +16,18 @@ const HeaderSearch = ({
   children,
 }) => {
   const {t} = useTranslation();
-  const {colors, isDark} = useTheme();
+  const {colors} = useTheme();
   return (
     <View style={styles.row}>
       <View style={[styles.field, {backgroundColor: colors.headerControl}]}>
         <Search size={18} color={colors.headerSecondaryText} />
-        <TextInput
+        <AppTextInput
           role="searchbox"
           aria-label={t('common.search')}
           value={value}
           onChangeText={onChangeText}
           placeholder={placeholder}
           placeholderTextColor={colors.headerSecondaryText}
-          selectionColor={colors.accent}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
           autoFocus={autoFocus}
           autoCorrect={false}
           enterKeyHint="search"

@@ -1,12 +1,23 @@
+import {createContext, useContext} from 'react';
 import {Modal, Platform, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {FullWindowOverlay} from 'react-native-screens';
 
-/** Draws `children` above every screen and sheet while it is mounted. Android Back calls `onClose`. */
+/** The current Snackbar element, or null. */
+export const SnackbarContext = createContext(null);
+
+/** Draws `children` above every screen and sheet while it is mounted. Android Back and VoiceOver's escape call `onClose`. */
 const Overlay = ({onClose, children}) => {
+  const snackbar = useContext(SnackbarContext);
+  const handleClose = () => onClose();
   const content = (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+    <GestureHandlerRootView
+      collapsable={false}
+      onAccessibilityEscape={handleClose}
+      style={StyleSheet.absoluteFill}>
       {children}
+      {/* An Android Modal is a separate window that covers the app's own Snackbar. */}
+      {Platform.OS === 'android' && snackbar}
     </GestureHandlerRootView>
   );
   // iOS refuses to present a Modal while a sheet route is open.
@@ -18,7 +29,7 @@ const Overlay = ({onClose, children}) => {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      onRequestClose={() => onClose()}>
+      onRequestClose={handleClose}>
       {content}
     </Modal>
   );

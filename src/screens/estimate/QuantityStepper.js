@@ -2,8 +2,8 @@ import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput, View} from 'react-native';
-import {Touchable} from '~components/Common';
+import {StyleSheet, View} from 'react-native';
+import {AppTextInput, Touchable} from '~components/Common';
 import {getInputTypography} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
@@ -14,7 +14,7 @@ const CHARACTER_WIDTH = 12;
 /** The typed quantity of the item `name`, between buttons that call `onStep` with -1 and 1. */
 const QuantityStepper = ({name, value, hasError, onChangeText, onStep}) => {
   const {t} = useTranslation();
-  const {colors, isDark} = useTheme();
+  const {colors} = useTheme();
   const inputWidth =
     Math.min(value.length, MAX_VISIBLE_CHARACTER_COUNT) * CHARACTER_WIDTH;
   const renderButton = (Icon, label, step) => (
@@ -32,14 +32,12 @@ const QuantityStepper = ({name, value, hasError, onChangeText, onStep}) => {
         {borderColor: hasError ? colors.danger : colors.accent},
       ]}>
       {renderButton(Minus, t('estimate.picker.decrease'), -1)}
-      <TextInput
+      <AppTextInput
         aria-label={`${t('estimate.line.quantity')}: ${name}`}
         value={value}
         onChangeText={onChangeText}
         inputMode="decimal"
         selectTextOnFocus
-        selectionColor={colors.accent}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         style={[styles.input, {color: colors.text, width: inputWidth}]}
       />

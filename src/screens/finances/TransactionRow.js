@@ -14,6 +14,7 @@ import Wallet from 'lucide-react-native/icons/wallet';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wrench from 'lucide-react-native/icons/wrench';
 import {memo} from 'react';
+import {Keyboard} from 'react-native';
 import {
   CardSegment,
   IconTile,
@@ -46,6 +47,13 @@ const TransactionRow = ({transaction, isOrderHidden, isFirst, isLast}) => {
     table === 'receipts'
       ? [row.clientName ?? row.orderTitle]
       : [!isOrderHidden && row.orderTitle, record.note];
+
+  const handlePress = () => {
+    // On Android, a search field under a sheet route keeps the keyboard focus.
+    Keyboard.dismiss();
+    navigation.navigate(EDITOR_ROUTES[table], getEditorProps(transaction));
+  };
+
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
@@ -56,9 +64,7 @@ const TransactionRow = ({transaction, isOrderHidden, isFirst, isLast}) => {
         subtitleLineCount={2}
         value={row.amountText}
         valueColor={row.amountTone}
-        onPress={() =>
-          navigation.navigate(EDITOR_ROUTES[table], getEditorProps(transaction))
-        }>
+        onPress={handlePress}>
         <SyncStatusLabel record={record} />
       </ListRow>
     </CardSegment>

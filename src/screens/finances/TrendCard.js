@@ -88,7 +88,8 @@ const Plot = ({trend: {months, ticks}, onSelect}) => {
     <GestureDetector gesture={tapGesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+        // iOS has no trait for role="slider".
+        accessibilityRole="adjustable"
         aria-label={t('finances.trend.title')}
         aria-valuetext={months[selectedIndex].description}
         accessibilityActions={ADJUST_ACTIONS}

@@ -1,18 +1,34 @@
 import {CODE_LENGTH} from '@smetka/core/hooks/auth/useSignIn';
 import {RADII} from '@smetka/core/tokens';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
 import {ActionButton, AppText, Card, TextButton} from '~components/Common';
 import {FieldError} from '~components/Form';
-import {TYPOGRAPHY} from '~theme/typography';
+import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
 const CodeForm = ({step, isSubmitting}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const [code, setCode] = useState('');
+  const {editContact} = step;
+
+  // This step is not a route, so Android Back would otherwise close the app.
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        editContact();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [editContact]);
 
   const handleTextChange = text => {
     setCode(text);
@@ -38,7 +54,7 @@ const CodeForm = ({step, isSubmitting}) => {
           <TextButton
             variant="captionStrong"
             label={t('common.edit')}
-            onPress={step.editContact}
+            onPress={editContact}
           />
         </View>
       </View>
@@ -47,6 +63,7 @@ const CodeForm = ({step, isSubmitting}) => {
         type="numeric"
         focusColor={step.errorText ? colors.danger : colors.accent}
         onTextChange={handleTextChange}
+        textProps={{maxFontSizeMultiplier: MAX_FONT_SCALE}}
         textInputProps={{
           'aria-label': t('auth.code.label'),
           autoComplete: 'one-time-code',

@@ -76,7 +76,7 @@ describe('period', () => {
     await renderFinances(TWO_MONTHS);
 
     await act(async () =>
-      fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+      fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
         nativeEvent: {actionName: 'decrement'},
       }),
     );

@@ -52,7 +52,16 @@ function compileBytecode(bundlePath) {
       'hermesc',
       HERMES_EXECUTABLES[process.platform],
     ),
-    ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath],
+    // -output-source-map moves the debug information out of the bytecode.
+    [
+      '-O',
+      '-w',
+      '-output-source-map',
+      '-emit-binary',
+      '-out',
+      bytecodePath,
+      bundlePath,
+    ],
     {stdio: 'inherit'},
   );
   return bytecodePath;

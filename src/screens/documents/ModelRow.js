@@ -26,7 +26,7 @@ const ModelRow = ({row: {type, label, text, caption, value}}) => {
   const {variant, ...layout} = LAYOUTS_BY_TYPE[type];
   return (
     <View style={[styles.row, layout, {borderColor: colors.border}]}>
-      <View style={styles.texts}>
+      <View style={[styles.texts, Boolean(text) && styles.wideTexts]}>
         <Caption text={label} />
         {text ? <AppText variant={variant}>{text}</AppText> : null}
         <Caption text={caption} />
@@ -49,7 +49,8 @@ const styles = StyleSheet.create({
     columnGap: 12,
     paddingVertical: 5,
   },
-  texts: {flexGrow: 1, flexShrink: 1, flexBasis: 130},
+  texts: {flexGrow: 1, flexShrink: 1},
+  wideTexts: {flexBasis: 130},
   value: {flexShrink: 1},
 });
 

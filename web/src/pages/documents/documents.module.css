@@ -70,6 +70,10 @@
   font: var(--font-body-strong);
 }
 
+.row[data-type='field'] .rowTexts {
+  flex-basis: auto;
+}
+
 .row[data-type='section'] {
   padding-top: 1.25rem;
   border-bottom: 1px solid var(--color-border);

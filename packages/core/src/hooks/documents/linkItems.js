@@ -2,6 +2,8 @@ import {isApprovalPending} from '@smetka/domain/agreedEstimate';
 
 const LINK_KINDS = ['estimate', 'report'];
 
+export const getLinkUrl = (apiUrl, link) => `${apiUrl}/share/${link.token}`;
+
 /** Returns `{key, kind, link?, hasPendingApproval?}` for each active link of an order, and for each kind that has none. */
 export function listLinkItems({order, shareLinks}) {
   return LINK_KINDS.flatMap(kind => {

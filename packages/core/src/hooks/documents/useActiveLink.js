@@ -17,6 +17,7 @@ import {useCallService} from '../useCallService.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useLinkActions} from '../useLinkActions.js';
+import {getLinkUrl} from './linkItems.js';
 
 const STATUS_TONES = {
   active: 'info',
@@ -69,7 +70,7 @@ export function useActiveLink(group, link) {
   const {openUrl} = useLinkActions();
   const callService = useCallService();
   const {order} = group;
-  const url = `${apiUrl}/share/${link.token}`;
+  const url = getLinkUrl(apiUrl, link);
   const status = getLinkStatus(link, order);
   const answerText =
     link.approval && describeAnswer(link.approval, group, format);
@@ -99,6 +100,16 @@ export function useActiveLink(group, link) {
   });
 
   const [acceptApproval] = useAsyncAction(async () => {
+    // The contract gets its date when it is first opened, so it may be signed by now.
+    const isReplacingContract = order.agreed_estimate && order.contract_date;
+    const question = {
+      title: t('documents.links.approvalTitle'),
+      message: t('estimate.agreement.replaceExplanation'),
+      confirmLabel: t('documents.links.accept'),
+    };
+    if (isReplacingContract && !(await confirmAction(question))) {
+      return;
+    }
     const fields = buildAcceptedApprovalFields(link.approval);
     await dispatch(saveChanges([createUpdate('orders', order, fields)]));
     showMessage({text: t('documents.links.accepted')});

@@ -1,4 +1,5 @@
 import {DATE_FIELDS_BY_KIND} from '@smetka/domain/documents/buildDocument';
+import {hasChangedContractDetails} from '@smetka/domain/documents/contractDetails';
 import {getMissingValues} from '@smetka/domain/documents/missingValues';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -20,6 +21,11 @@ function buildMissingNotice({request, records, callbacks, t}) {
   const codes = getMissingValues(kind, {...records, options}).map(
     ({code}) => code,
   );
+  if (codes.length === 0 && kind === 'contract') {
+    return hasChangedContractDetails(records)
+      ? {text: t('documents.preview.changedDetails')}
+      : null;
+  }
   if (codes.length === 0) {
     const photoCount = countOmittedPhotos(kind, records.group);
     return photoCount > 0

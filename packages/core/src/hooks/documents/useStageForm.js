@@ -2,6 +2,7 @@ import {sortBy} from '@smetka/domain/collections';
 import {
   buildNextStage,
   getUncertifiedSections,
+  recordStageAmounts,
 } from '@smetka/domain/documents/stages';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -48,8 +49,7 @@ export function useStageForm({orderId, stageNumber, onSaved, onDeleted}) {
   }));
 
   // All stages share one field, so a save starts from the latest version of the order.
-  const getLatestOrder = () =>
-    (selectOrderGroup(getState(), orderId) ?? group).order;
+  const getLatestGroup = () => selectOrderGroup(getState(), orderId) ?? group;
 
   const form = useChangesForm({
     schema: stageSchema,
@@ -60,10 +60,12 @@ export function useStageForm({orderId, stageNumber, onSaved, onDeleted}) {
       date: stage?.date ?? today,
     },
     buildChanges: fields => {
-      const order = getLatestOrder();
-      const savedStage = stage
-        ? {...stage, ...fields}
-        : buildNextStage(order, fields);
+      const latestGroup = getLatestGroup();
+      const {order} = latestGroup;
+      const savedStage = recordStageAmounts(
+        latestGroup,
+        stage ? {...stage, ...fields} : buildNextStage(order, fields),
+      );
       savedNumberRef.current = savedStage.number;
       return [
         createStagesUpdate(order, [
@@ -92,7 +94,7 @@ export function useStageForm({orderId, stageNumber, onSaved, onDeleted}) {
     }
     // Otherwise closing would ask about the unsaved input of a deleted stage.
     form.reset();
-    const order = getLatestOrder();
+    const {order} = getLatestGroup();
     const change = createStagesUpdate(
       order,
       listOtherStages(order, stageNumber),

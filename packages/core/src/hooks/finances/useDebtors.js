@@ -9,6 +9,7 @@ import {
 } from '../../redux/selectors/debtSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {selectAccount} from '../../redux/selectors/recordSelectors.js';
+import {getLinkUrl, listLinkItems} from '../documents/linkItems.js';
 import {useAdapters} from '../useAdapters.js';
 import {useCsvExport} from '../useCsvExport.js';
 import {useFeedback} from '../useFeedback.js';
@@ -131,12 +132,16 @@ export function useDebtRow({client, group: {order}, debt}) {
 export function useDebtReminder({client, group}) {
   const {t} = useTranslation();
   const {today} = useFormat();
-  const {clipboard, sharing} = useAdapters();
+  const {apiUrl, clipboard, sharing} = useAdapters();
   const {showMessage} = useFeedback();
   const reportError = useReportError();
   const account = useSelector(selectAccount);
-  const buildReminder = () =>
-    buildDebtReminder({account, client, group, today});
+
+  function buildReminder() {
+    const {link} = listLinkItems(group).find(({kind}) => kind === 'report');
+    const reportUrl = link && getLinkUrl(apiUrl, link);
+    return buildDebtReminder({account, client, group, today, reportUrl});
+  }
 
   async function copyReminder(text) {
     try {

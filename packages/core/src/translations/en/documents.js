@@ -57,6 +57,8 @@ export default {
     unavailable: 'This document is not available',
     photoCount: 'Photos in the PDF: {{photoCount}}',
     omittedPhotos: 'Photos not uploaded yet and left out: {{photoCount}}',
+    changedDetails:
+      'The contract keeps the details from the day it was agreed. To update them, agree the estimate again',
     omittedPhotosQuestion: 'Continue without some photos?',
   },
   stage: {

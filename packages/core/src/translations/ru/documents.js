@@ -60,6 +60,8 @@ export default {
     photoCount: 'Фотографий в PDF: {{photoCount}}',
     omittedPhotos:
       'В отчёт не вошли фото, которые ещё не загрузились: {{photoCount}}',
+    changedDetails:
+      'В договоре данные на день согласования. Чтобы обновить их, согласуйте смету заново',
     omittedPhotosQuestion: 'Продолжить без части фото?',
   },
   stage: {

@@ -1,0 +1,79 @@
+import {buildUpdate} from '../../server/test/support/entries.js';
+import {capturePhoneScreen} from '../support/capture.js';
+import {
+  FREE_BATHROOM_ORDER,
+  approveByLink,
+  chooseLogo,
+  createApprovalLink,
+  createBusinessAccount,
+  openDocumentsOnPhone,
+} from '../support/documentActions.js';
+import {test} from '../support/fixtures.js';
+import {getField, pressButton} from '../support/phoneActions.js';
+
+test('documents on Pro', async ({
+  page,
+  otherPhone: clientPage,
+  createAccount,
+  signInOnPhone,
+}) => {
+  const {account, orderId} = await createBusinessAccount(createAccount, {
+    tasks: [{is_client_visible: true}, {}],
+    photos: [{tag: 'before'}, {tag: 'dispute'}],
+  });
+  await approveByLink(clientPage, await createApprovalLink(account, orderId));
+  await signInOnPhone(page, account);
+  await openDocumentsOnPhone(page);
+  await capturePhoneScreen(page, 'documents');
+
+  await page.getByTestId('report-link').scrollIntoViewIfNeeded();
+  await capturePhoneScreen(page, 'documents-links');
+
+  await pressButton(page, 'Акт за этап');
+  await page.getByRole('checkbox', {name: /^Стены/}).click();
+  await capturePhoneScreen(page, 'document-stage');
+
+  await pressButton(page, 'Открыть документ');
+  await page.getByTestId('pdf-page').first().waitFor();
+  await capturePhoneScreen(page, 'document-preview');
+
+  await pressButton(page, 'Назад');
+  await page.context().setOffline(true);
+  await pressButton(page, /^Смета\s*Стандарт/);
+  await page.getByText(/^Для PDF нужен интернет/).waitFor();
+  await capturePhoneScreen(page, 'document-offline');
+});
+
+test('documents on the free plan', async ({
+  page,
+  createAccount,
+  signInOnPhone,
+}) => {
+  const account = await createAccount();
+  await account.createOrder({...FREE_BATHROOM_ORDER, order: {title: 'Ванная'}});
+  await signInOnPhone(page, account);
+  await openDocumentsOnPhone(page);
+  await capturePhoneScreen(page, 'documents-free');
+
+  await pressButton(page, /^Договор/);
+  await capturePhoneScreen(page, 'document-values');
+});
+
+test('business details', async ({page, createAccount, signInOnPhone}) => {
+  const {account} = await createBusinessAccount(createAccount);
+  await account.syncEntries([
+    buildUpdate('accounts', account.id, {bank_name: ''}),
+  ]);
+  await signInOnPhone(page, account);
+  await openDocumentsOnPhone(page);
+  await pressButton(page, /^Счёт на оплату/);
+  await pressButton(page, 'Укажите банковские реквизиты');
+  await chooseLogo(page);
+  await page.getByRole('button', {name: 'Удалить логотип'}).waitFor();
+  await capturePhoneScreen(page, 'business-details');
+
+  await getField(page, 'Расчётный счёт').fill('40702810900000002861');
+  await pressButton(page, 'Сохранить');
+  await getField(page, 'Корреспондентский счёт').focus();
+  await capturePhoneScreen(page, 'business-details-error');
+});

@@ -2,10 +2,16 @@ import {useAdapters} from '@smetka/core/hooks/useAdapters';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ScreenList} from '~components/Layout';
+import ReportPhotoRow from '~screens/photos/ReportPhotoRow';
 import useTheme from '~theme/useTheme';
 import ModelRow from './ModelRow';
 
-const renderRow = ({item}) => <ModelRow row={item} />;
+const renderRow = ({item}) =>
+  item.type === 'photos' ? (
+    <ReportPhotoRow photos={item.photos} />
+  ) : (
+    <ModelRow row={item} />
+  );
 const getRowType = row => row.type;
 
 /** Shows `pdf`, or the same document as `rows` when there is no PDF or it cannot be opened. */

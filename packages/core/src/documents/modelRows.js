@@ -1,13 +1,15 @@
 // Flattens a document model into the rows of a virtualized list.
 import {BLANK_VALUE} from '@smetka/domain/documents/model';
+import {buildPhotoRows} from '../photos/photoRows.js';
 
 /**
  * @typedef {object} ModelRow
- * @property {'title' | 'heading' | 'paragraph' | 'field' | 'section' | 'line' | 'total'} type
+ * @property {'title' | 'heading' | 'paragraph' | 'field' | 'section' | 'line' | 'total' | 'photos'} type
  * @property {string} [text]
  * @property {string} [label] Above `text`.
  * @property {string} [caption] Below `text`.
  * @property {string} [value] Beside `text`.
+ * @property {object[]} [photos] Items of the photo block.
  */
 
 function listSectionRows({title, subtotal, rows}) {
@@ -64,6 +66,7 @@ const ROW_BUILDERS_BY_BLOCK_TYPE = {
       type: 'paragraph',
       text: t('documents.preview.photoCount', {photoCount: items.length}),
     },
+    ...buildPhotoRows(items),
   ],
   signatures: ({items}) =>
     items.map(({label, name}) =>

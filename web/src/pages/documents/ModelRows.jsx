@@ -1,5 +1,6 @@
 import {Text} from '@mantine/core';
 import {useVirtualRows} from '../../components/useVirtualRows';
+import ReportPhotoRow from '../photos/ReportPhotoRow';
 import classes from './documents.module.css';
 
 const Caption = ({text}) =>
@@ -33,6 +34,7 @@ const ModelRows = ({label, rows}) => {
               <div className={classes.rowTexts}>
                 <Caption text={row.label} />
                 {row.text}
+                {row.photos && <ReportPhotoRow photos={row.photos} />}
                 <Caption text={row.caption} />
               </div>
               {row.value}

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: SPACING.gutter,
     right: SPACING.gutter,
-    bottom: 0,
+    top: 0,
   },
 });
 

@@ -3,16 +3,16 @@ import {useNavigation, useRoute} from '@react-navigation/native';
 import {useAddPhotos} from '@smetka/core/hooks/photos/useAddPhotos';
 import {usePhotoGrid} from '@smetka/core/hooks/photos/usePhotoGrid';
 import {buildPhotoRows} from '@smetka/core/photos/photoRows';
-import {SPACING} from '@smetka/core/tokens';
 import Camera from 'lucide-react-native/icons/camera';
 import Eye from 'lucide-react-native/icons/eye';
 import Images from 'lucide-react-native/icons/images';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ChipGroup, EmptyPlaceholder, IconLabel} from '~components/Common';
+import {EmptyPlaceholder, IconLabel} from '~components/Common';
 import PhotoRow from './PhotoRow';
 import PhotoTile from './PhotoTile';
+import TagFilter from './TagFilter';
 
 const createRow = type => ({key: type, type});
 
@@ -41,13 +41,11 @@ const usePhotosSection = (group, {isOpen}) => {
     switch (type) {
       case 'filter':
         return (
-          <View style={styles.filter}>
-            <ChipGroup
-              options={grid.filterOptions}
-              value={tag}
-              onChange={photoTag => navigation.setParams({photoTag})}
-            />
-          </View>
+          <TagFilter
+            options={grid.filterOptions}
+            value={tag}
+            onChange={photoTag => navigation.setParams({photoTag})}
+          />
         );
       case 'empty':
         return (
@@ -91,7 +89,6 @@ const usePhotosSection = (group, {isOpen}) => {
 };
 
 const styles = StyleSheet.create({
-  filter: {paddingBottom: SPACING.cardGap},
   summary: {gap: 4, paddingTop: 4},
 });
 

@@ -2,7 +2,7 @@ import {isEqualValue} from '@smetka/domain/collections';
 import {DomainError} from '@smetka/domain/errors';
 import {Mutex} from 'async-mutex';
 import {replaceUploadJobs} from '../redux/reducers/uploadsSlice.js';
-import {selectKnownPhotoIds} from '../redux/selectors/photoSelectors.js';
+import {selectIsPhotoKnown} from '../redux/selectors/photoSelectors.js';
 import {getPhotoPath, listStoredPhotoIds} from './photoPaths.js';
 import {reconcileJobs} from './reconcileJobs.js';
 
@@ -142,8 +142,7 @@ export class PhotoStore {
           .filter(id => !isEqualValue(jobs[id], nextJobs[id]))
           .map(id => [id, nextJobs[id]]),
       );
-      const isUnused = id =>
-        !nextJobs[id] && !selectKnownPhotoIds(state).has(id);
+      const isUnused = id => !nextJobs[id] && !selectIsPhotoKnown(state, id);
       for (const [size, ids] of Object.entries(idsBySize)) {
         for (const id of ids.filter(isUnused)) {
           await this.#files.removeFile(getPhotoPath(this.#accountId, id, size));

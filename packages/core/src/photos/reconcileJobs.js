@@ -2,7 +2,7 @@
 import {DAY_MS} from '@smetka/domain/dates';
 import {DELETION_RETENTION_DAYS} from '@smetka/domain/limits';
 import {
-  selectKnownPhotoIds,
+  selectIsPhotoKnown,
   selectPhotosWithoutImage,
   selectUploadQuota,
 } from '../redux/selectors/photoSelectors.js';
@@ -29,7 +29,7 @@ export function reconcileJobs(state, jobs, fileIds) {
 
   // A deleted order can be restored, and then its photo needs the file.
   for (const [id, job] of Object.entries(jobs)) {
-    if (!selectKnownPhotoIds(state).has(id)) {
+    if (!selectIsPhotoKnown(state, id)) {
       const {missingSinceMs = serverTimeMs} = job;
       if (serverTimeMs - missingSinceMs <= DELETION_RETENTION_DAYS * DAY_MS) {
         nextJobs[id] = {...job, missingSinceMs};

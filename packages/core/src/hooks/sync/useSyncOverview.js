@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectSyncState} from '../../redux/reducers/syncSlice.js';
+import {selectUploadErrorCode} from '../../redux/reducers/uploadsSlice.js';
 import {selectFailedEntries} from '../../redux/selectors/outboxSelectors.js';
 import {
   selectPendingEntriesWithoutPhotos,
@@ -28,7 +29,9 @@ export function useSyncOverview() {
   const {showMessage} = useFeedback();
   const getErrorText = useErrorText();
   const status = useSyncStatus();
-  const errorCode = useSelector(state => selectSyncState(state).errorCode);
+  const errorCode = useSelector(
+    state => selectSyncState(state).errorCode ?? selectUploadErrorCode(state),
+  );
   const lastSyncMs = useSelector(selectLastSyncMs);
   const failedEntries = useSelector(selectFailedEntries);
   const pendingEntries = useSelector(selectPendingEntriesWithoutPhotos);

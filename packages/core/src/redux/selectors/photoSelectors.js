@@ -1,7 +1,8 @@
 // An order's photos, and the photos whose image only this device has.
-import {createSelector} from '@reduxjs/toolkit';
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {sortBy} from '@smetka/domain/collections';
 import {hasFreePhotoSlot} from '@smetka/domain/plan';
+import {shallowEqual} from 'react-redux';
 import {memoizeByObject} from '../../memoize.js';
 import {findBucketValue} from '../../sync/buckets.js';
 import {selectOutbox} from '../reducers/replicaSlice.js';
@@ -24,20 +25,14 @@ export const listPhotos = memoizeByObject(group =>
   ).reverse(),
 );
 
+const listPhotosWithoutImage = memoizeByObject(group =>
+  getListedRecords(group, 'photos').filter(photo => !photo.storage_path),
+);
+
 /** Returns the listed photos that the server has no image for, whichever device holds the file. */
 export const selectPhotosWithoutImage = createSelector(
   [selectListedOrderGroups],
-  groups => {
-    const photos = [];
-    for (const group of groups) {
-      for (const photo of getListedRecords(group, 'photos')) {
-        if (!photo.storage_path) {
-          photos.push(photo);
-        }
-      }
-    }
-    return photos;
-  },
+  groups => groups.flatMap(listPhotosWithoutImage),
 );
 
 /** Returns the photos that this device has yet to upload, including refused ones. */
@@ -86,17 +81,26 @@ const listBucketPhotoIds = memoizeByObject(bucket =>
   Object.values(bucket).flatMap(group => group.photos.map(photo => photo.id)),
 );
 
-/** Includes a photo whose delete is unconfirmed, and a failed insert whose order is gone. */
-export const selectKnownPhotoIds = createSelector(
-  [state => state.replica.buckets.orderGroups, selectOutbox],
-  (buckets, outbox) =>
-    new Set([
-      ...Object.values(buckets).flatMap(bucket => listBucketPhotoIds(bucket)),
-      ...outbox
-        .filter(entry => entry.table === 'photos')
-        .map(entry => entry.payload.id),
-    ]),
+// An edit of any other record keeps the set.
+const buildPhotoIdSet = lruMemoize(
+  (...idLists) => new Set(idLists.flat()),
+  shallowEqual,
 );
+
+const selectConfirmedPhotoIds = createSelector(
+  [state => state.replica.buckets.orderGroups],
+  buckets => buildPhotoIdSet(...Object.values(buckets).map(listBucketPhotoIds)),
+);
+
+const selectOutboxRecordIds = createSelector(
+  [selectOutbox],
+  outbox => new Set(outbox.map(entry => entry.payload.id)),
+);
+
+/** Also true for a photo whose delete is unconfirmed, and for a failed insert whose order is gone. */
+export const selectIsPhotoKnown = (state, photoId) =>
+  selectConfirmedPhotoIds(state).has(photoId) ||
+  selectOutboxRecordIds(state).has(photoId);
 
 export const selectConfirmedPhotos = (state, orderId) =>
   findBucketValue(state.replica.buckets, 'orderGroups', orderId)?.photos ??

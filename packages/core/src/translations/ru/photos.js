@@ -1,7 +1,7 @@
 export default {
   title: 'Фото «{{tag}}», {{time}}',
   tag: 'Метка фото',
-  tags: {before: 'До', after: 'После', detail: 'Деталь', dispute: 'Спорное'},
+  tags: {before: 'До', after: 'После', detail: 'Деталь', dispute: 'Спор'},
   clientVisible: 'Видно клиенту',
   clientHidden: 'Скрыто от клиента',
   visibleCount: 'Клиент видит {{visibleCount}} из {{totalCount}}',
@@ -22,10 +22,10 @@ export default {
     dropHint:
       'Или перетащите сюда: JPEG, PNG или WebP до 25 МБ и 65 мегапикселей',
     drop: 'Отпустите, чтобы добавить с меткой «{{tag}}»',
-    done_one: 'Добавлено {{count}} фото с меткой «{{tag}}»',
-    done_few: 'Добавлено {{count}} фото с меткой «{{tag}}»',
-    done_many: 'Добавлено {{count}} фото с меткой «{{tag}}»',
-    done_other: 'Добавлено {{count}} фото с меткой «{{tag}}»',
+    done_one: 'Добавлено {{count}} фото «{{tag}}»',
+    done_few: 'Добавлено {{count}} фото «{{tag}}»',
+    done_many: 'Добавлено {{count}} фото «{{tag}}»',
+    done_other: 'Добавлено {{count}} фото «{{tag}}»',
     changeTag: 'Сменить',
     skippedFile: 'Файл {{name}} не добавлен. {{reason}}',
     skippedFiles: 'Не добавлены {{name}} и ещё {{otherCount}}. {{reason}}',

@@ -1,14 +1,10 @@
 // Recovery after the database is replaced with an earlier pg_dump.
-import {execFile} from 'node:child_process';
-import {mkdtemp, rm} from 'node:fs/promises';
-import {tmpdir} from 'node:os';
-import path from 'node:path';
-import {promisify} from 'node:util';
 import {flushMicrotasks} from '@smetka/core/test/sync/TestDevice';
 import {MINUTE_MS} from '@smetka/domain/dates';
 import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
+import {createBackup} from './support/backup.js';
 import {shiftClock} from './support/clock.js';
 import {
   createSyncedDevices,
@@ -19,28 +15,7 @@ import {
   useSyncServer,
 } from './support/devices.js';
 
-const runCommand = promisify(execFile);
 const server = useSyncServer();
-
-/** Dumps the database, and returns a function that restores the dump. */
-async function createBackup() {
-  const directory = await mkdtemp(path.join(tmpdir(), 'smetka-backup-'));
-  onTestFinished(() => rm(directory, {recursive: true}));
-  const dumpPath = path.join(directory, 'database.dump');
-  const databaseOption = `--dbname=${server.config.DATABASE_URL}`;
-  await runCommand('pg_dump', [
-    databaseOption,
-    '--format=custom',
-    `--file=${dumpPath}`,
-  ]);
-  return () =>
-    runCommand('pg_restore', [
-      databaseOption,
-      '--clean',
-      '--single-transaction',
-      dumpPath,
-    ]);
-}
 
 const readVisibleRecords = device =>
   Object.fromEntries(
@@ -54,7 +29,7 @@ test('a client detects a restored backup and uploads what it lacks, in every tab
   const {account, orderId, phone, tablet} = await createSyncedDevices(server, {
     isPro: true,
   });
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   const parentIds = {};
   for (const table of Object.keys(SAMPLE_FIELDS)) {
     const {parent} = TABLES[table];
@@ -81,7 +56,7 @@ test('a client detects a restored backup and uploads what it lacks, in every tab
 
 test('two clients that recover the same receipt store it once, with its newest amount', async () => {
   const {account, orderId, phone, tablet} = await createSyncedDevices(server);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   const receiptId = await phone.insertRecord('receipts', {
     order_id: orderId,
     amount_kopecks: 500,
@@ -101,7 +76,7 @@ test('two clients that recover the same receipt store it once, with its newest a
 
 test('a restore is detected after newer commits have passed the version of the cursor', async () => {
   const {orderId, phone, tablet} = await createSyncedDevices(server);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   await phone.updateRecord('orders', orderId, {
     title: 'Before',
     notes: 'Door code 12',
@@ -126,7 +101,7 @@ test('records deleted after the backup are deleted again', async () => {
   });
   const other = await account.createOrder({receipts: [{}]});
   await phone.runSync();
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   await phone.deleteRecord('receipts', receiptId);
   await phone.deleteRecord('clients', other.clientId);
   await phone.insertRecord('receipts', {
@@ -146,7 +121,7 @@ test('records deleted after the backup are deleted again', async () => {
 
 test('an order that was deleted and then restored by its owner is not deleted again', async () => {
   const {account, orderId, phone} = await createSyncedDevices(server);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   await phone.deleteRecord('orders', orderId);
   await phone.runSync();
   const {deletions} = (await account.api.get('/deletions')).body;
@@ -163,7 +138,7 @@ test.each([1, 2, 3, 4])(
   'a recovery that is killed after write %i runs again and keeps a pending edit',
   async writeCount => {
     const {account, orderId, phone} = await createSyncedDevices(server);
-    const restoreBackup = await createBackup();
+    const restoreBackup = await createBackup(server);
     const receiptId = await phone.insertRecord('receipts', {
       order_id: orderId,
       amount_kopecks: 500,
@@ -188,7 +163,7 @@ test.each([1, 2, 3, 4])(
 
 test('a device whose session the backup lacks recovers after it signs in again', async () => {
   const {account} = await createSyncedDevices(server);
-  const restoreBackup = await createBackup();
+  const restoreBackup = await createBackup(server);
   const laptop = await startDevice(server);
   await signInDevice(server, laptop, account);
   await laptop.updateRecord('accounts', account.id, {business_name: 'Sokolov'});

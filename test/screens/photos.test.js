@@ -1,0 +1,146 @@
+import {DomainError} from '@smetka/domain/errors';
+import {
+  buildClient,
+  buildOrder,
+  buildPhoto,
+} from '@smetka/domain/test/builders';
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {renderApp} from '../support/renderApp';
+import {pressLabel, pressText} from './orders/orderSteps';
+
+/** Opens a new order with one uploaded, cached photo for each of `tags`. */
+async function renderPhotos({tags = [], account, section = 'photos'} = {}) {
+  const accountId = crypto.randomUUID();
+  const client = buildClient();
+  const order = buildOrder({client_id: client.id, status: 'new'});
+  const photos = tags.map(tag =>
+    buildPhoto({
+      order_id: order.id,
+      tag,
+      storage_path: 'stored.jpg',
+      taken_at: '2026-01-18T06:41:00.000Z',
+    }),
+  );
+  return renderApp({
+    account: {id: accountId, ...account},
+    records: {clients: [client], orders: [order], photos},
+    route: ['Order', {orderId: order.id, section}],
+    prepareAdapters: ({files}) =>
+      photos.forEach(({id}) =>
+        files.writeTextFile(`${accountId}/photos/${id}.jpg`, 'image'),
+      ),
+  });
+}
+
+const pressRole = (role, name) =>
+  act(async () => {
+    fireEvent.press(screen.getByRole(role, {name}));
+  });
+
+test('the camera adds a photo from another section and shows it', async () => {
+  const {adapters} = await renderPhotos({section: 'receipts'});
+  adapters.pickers.enqueueFile('wall.jpg');
+
+  await pressLabel('Take a photo');
+
+  expect(
+    screen.getByLabelText(
+      /^“Before” photo.*Visible to the client. Sent when connected$/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a new photo takes the tag of the filter', async () => {
+  const {adapters, readOutbox} = await renderPhotos({tags: ['before']});
+  adapters.pickers.enqueueFile('crack.jpg');
+
+  await pressRole('tab', 'Dispute');
+  await pressText('Gallery');
+
+  expect(await readOutbox()).toMatchObject([{payload: {tag: 'dispute'}}]);
+  expect(screen.queryByLabelText(/^“Before” photo/)).toBeNull();
+});
+
+test('the message about a new photo changes its tag', async () => {
+  const {adapters, readOutbox} = await renderPhotos();
+  adapters.pickers.enqueueFile('crack.jpg');
+
+  await pressText('Gallery');
+  await pressText('Change');
+  await pressText('Dispute');
+
+  await screen.findByLabelText(/^“Dispute” photo/);
+  expect((await readOutbox())[1].payload.is_client_visible).toBe(false);
+});
+
+test('Pro adds an 11th photo', async () => {
+  const {adapters, readOutbox} = await renderPhotos({
+    account: {plan: 'pro'},
+    tags: Array(10).fill('before'),
+  });
+  adapters.pickers.enqueueFile('wall.jpg');
+
+  await pressLabel('Take a photo');
+
+  expect(await readOutbox()).toHaveLength(1);
+});
+
+test('a denied camera permission offers the settings', async () => {
+  const {adapters} = await renderPhotos();
+  jest
+    .spyOn(adapters.pickers, 'takePhoto')
+    .mockRejectedValue(new DomainError('permission_denied', 'Blocked'));
+
+  await pressLabel('Take a photo');
+  expect(screen.getByText('No access to the camera')).toBeOnTheScreen();
+  await pressText('Open settings');
+
+  expect(adapters.links.settingsOpenCount).toBe(1);
+});
+
+describe('viewer', () => {
+  test('keeps a retagged photo open under a filter', async () => {
+    await renderPhotos({tags: ['before']});
+    await pressRole('tab', /^Before/);
+    await pressLabel(/^“Before” photo/);
+
+    await pressRole('radio', 'Detail');
+
+    expect(screen.getByRole('radio', {name: 'Detail'})).toBeChecked();
+  });
+
+  test('hides a photo from the client', async () => {
+    const {readOutbox} = await renderPhotos({tags: ['after']});
+    await pressLabel(/^“After” photo/);
+
+    await pressText('Show to the client');
+
+    expect(await readOutbox()).toMatchObject([
+      {payload: {is_client_visible: false}},
+    ]);
+  });
+
+  test('shares a photo under a readable name', async () => {
+    const {adapters} = await renderPhotos({tags: ['after']});
+    await pressLabel(/^“After” photo/);
+
+    await pressLabel('Share');
+
+    expect(adapters.sharing.sharedFiles).toMatchObject([
+      {fileName: 'After 2026-01-18 09-41.jpg'},
+    ]);
+  });
+
+  test('opens the next photo after a deletion, and closes after the last', async () => {
+    await renderPhotos({tags: ['before', 'after']});
+    await pressLabel(/^“After” photo/);
+
+    await pressLabel('Delete photo');
+    await pressText('Delete');
+    expect(screen.getByRole('radio', {name: 'Before'})).toBeChecked();
+    await pressLabel('Delete photo');
+    await pressText('Delete');
+
+    expect(screen.getByText('No photos yet')).toBeOnTheScreen();
+  });
+});

@@ -1,15 +1,17 @@
 import {useAccountDeletion} from '@smetka/core/hooks/profile/useAccountDeletion';
+import {useAccountExport} from '@smetka/core/hooks/profile/useAccountExport';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ActionButton, AppText, CheckboxRow, Notice} from '~components/Common';
-import {OverlaySheet} from '~components/Layout';
+import {BottomSheet} from '~components/Layout';
 
-/** `accountExport` is the result of useAccountExport. */
-const AccountDeletionSheet = ({accountExport, onClose}) => {
+/** A route, because on iOS an overlay would cover the export's share sheet. */
+const AccountDeletionSheet = ({navigation}) => {
   const {t} = useTranslation();
+  const accountExport = useAccountExport();
   const deletion = useAccountDeletion();
 
   const footer = (
@@ -33,10 +35,10 @@ const AccountDeletionSheet = ({accountExport, onClose}) => {
   );
 
   return (
-    <OverlaySheet
+    <BottomSheet
       title={t('account.deletion.title')}
       footer={footer}
-      onClose={onClose}>
+      onClose={() => navigation.goBack()}>
       <AppText color="secondaryText">{deletion.message}</AppText>
       <View style={styles.totals}>
         {deletion.totals.map(({label, value}) => (
@@ -54,7 +56,7 @@ const AccountDeletionSheet = ({accountExport, onClose}) => {
         isLoading={accountExport.isExporting}
         onPress={accountExport.exportAccount}
       />
-    </OverlaySheet>
+    </BottomSheet>
   );
 };
 

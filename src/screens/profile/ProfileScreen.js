@@ -27,7 +27,6 @@ import {ActivityIndicator} from 'react-native';
 import {ListCard, ListRow, TextButton} from '~components/Common';
 import {Screen, ScreenScroll} from '~components/Layout';
 import useTheme from '~theme/useTheme';
-import AccountDeletionSheet from './AccountDeletionSheet';
 import DeviceSettingsCard from './DeviceSettingsCard';
 import NotificationBanner from './NotificationBanner';
 import PreferencesSheet from './PreferencesSheet';
@@ -44,9 +43,8 @@ const ProfileScreen = ({navigation}) => {
   const syncStatus = useSyncStatus();
   const accountExport = useAccountExport();
   const [requestSignOut, isSigningOut] = useSignOut();
-  const [openSheet, setOpenSheet] = useState(null);
+  const [isPreferencesOpen, setIsPreferencesOpen] = useState(false);
 
-  const closeSheet = () => setOpenSheet(null);
   const getRouteProps = routeName => ({
     hasChevron: true,
     onPress: () => navigation.navigate(routeName),
@@ -106,7 +104,7 @@ const ProfileScreen = ({navigation}) => {
             icon={SunMoon}
             title={t('account.preferences.title')}
             hasChevron
-            onPress={() => setOpenSheet('preferences')}
+            onPress={() => setIsPreferencesOpen(true)}
           />
         </ListCard>
         <ListCard>
@@ -158,15 +156,11 @@ const ProfileScreen = ({navigation}) => {
           variant="chip"
           color="secondaryText"
           label={t('account.deletion.action')}
-          onPress={() => setOpenSheet('deletion')}
+          onPress={() => navigation.navigate('AccountDeletion')}
         />
       </ScreenScroll>
-      {openSheet === 'preferences' && <PreferencesSheet onClose={closeSheet} />}
-      {openSheet === 'deletion' && (
-        <AccountDeletionSheet
-          accountExport={accountExport}
-          onClose={closeSheet}
-        />
+      {isPreferencesOpen && (
+        <PreferencesSheet onClose={() => setIsPreferencesOpen(false)} />
       )}
     </Screen>
   );

@@ -1,5 +1,6 @@
 import PlanScreen from '~screens/plan/PlanScreen';
 import SyncScreen from '~screens/sync/SyncScreen';
+import AccountDeletionSheet from './AccountDeletionSheet';
 import DevicesScreen from './DevicesScreen';
 import ProfileScreen from './ProfileScreen';
 import RecentlyDeletedScreen from './RecentlyDeletedScreen';
@@ -12,4 +13,5 @@ export default {
     RecentlyDeleted: RecentlyDeletedScreen,
     Sync: SyncScreen,
   },
+  sheets: {AccountDeletion: AccountDeletionSheet},
 };

@@ -80,7 +80,9 @@ describe('supplementary agreement', () => {
 
     await pressText('Supplementary agreement');
 
-    expect(screen.getByText('Дополнительное соглашение')).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Дополнительное соглашение №\s1$/),
+    ).toBeOnTheScreen();
   });
 
   test('opens from the estimate’s list of changes', async () => {
@@ -89,7 +91,9 @@ describe('supplementary agreement', () => {
     await pressText(/\+1\s000/);
     await pressText('Supplementary agreement');
 
-    expect(screen.getByText('Дополнительное соглашение')).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^Дополнительное соглашение №\s1$/),
+    ).toBeOnTheScreen();
   });
 
   test('shows the upsell on the free plan', async () => {

@@ -148,3 +148,16 @@ test('a free line is added by touch in a narrow window', async ({
     .toBeLessThanOrEqual(bottomBarTop);
   await page.close();
 });
+
+test('opening another section asks before a half-typed line is discarded', async ({
+  page,
+  openEstimate,
+}) => {
+  await openEstimate(ROWS);
+  await getEntry(page).fill('Grouting');
+
+  await page.getByRole('button', {name: 'Materials', exact: true}).click();
+  await page.getByRole('button', {name: 'Keep editing'}).click();
+
+  await expect(getEntry(page)).toHaveValue('Grouting');
+});

@@ -38,6 +38,7 @@ const AgreementNotice = ({group}) => {
       {dialogName === 'changeOrder' && (
         <PreviewDialog
           initialRequest={{orderId: group.order.id, kind: 'change_order'}}
+          onOpenSection={handleClose}
           onClose={handleClose}
         />
       )}

@@ -4,6 +4,7 @@ import {useErrorText} from '@smetka/core/hooks/useErrorText';
 import {Plus} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import SectionLeaveGuard from '../../components/SectionLeaveGuard';
 
 /** Adds a task by its title alone. `onAdd(title)` resolves with an error code, or null. */
 const QuickTaskForm = ({onAdd}) => {
@@ -44,6 +45,7 @@ const QuickTaskForm = ({onAdd}) => {
         onChange={event => setDraft({text: event.target.value})}
       />
       {text !== '' && <Button type="submit">{t('common.add')}</Button>}
+      {text !== '' && <SectionLeaveGuard section="tasks" />}
     </Group>
   );
 };

@@ -1,10 +1,8 @@
 import {Button, Stack} from '@mantine/core';
-import {getLeaveQuestion} from '@smetka/core/hooks/useChangesForm';
-import {useFeedback} from '@smetka/core/hooks/useFeedback';
 import {CircleAlert} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
-import LeaveGuard from '../../../components/LeaveGuard';
 import Notice from '../../../components/Notice';
+import SectionLeaveGuard from '../../../components/SectionLeaveGuard';
 
 const renderNotice = (text, actionLabel, onClick) => (
   <Notice
@@ -22,7 +20,7 @@ const renderNotice = (text, actionLabel, onClick) => (
 /** Points to input that the table could not save, which may be off screen, and asks before it is abandoned. */
 const UnsavedInput = ({rows, draftsByLineId, entry, onShowRow}) => {
   const {t} = useTranslation();
-  const {confirmAction} = useFeedback();
+
   const findRowByDraft = isMatch =>
     rows.find(
       ({key}) =>
@@ -33,17 +31,13 @@ const UnsavedInput = ({rows, draftsByLineId, entry, onShowRow}) => {
     );
   const invalidRow = findRowByDraft(draft => draft.errorCode);
   const hasUnsavedLines = entry.unsavedNames.length > 0;
-  const form = {
-    formState: {isSubmitting: false},
-    isDirty:
-      entry.isDirty ||
-      hasUnsavedLines ||
-      Boolean(findRowByDraft(draft => !draft.isSaving)),
-    confirmLeave: () => confirmAction(getLeaveQuestion(t)),
-  };
+  const isDirty =
+    entry.isDirty ||
+    hasUnsavedLines ||
+    Boolean(findRowByDraft(draft => !draft.isSaving));
   return (
     <>
-      <LeaveGuard form={form} />
+      {isDirty && <SectionLeaveGuard section="workLines" />}
       {(invalidRow || hasUnsavedLines) && (
         <Stack gap="xs" px="md" py="xs">
           {invalidRow &&

@@ -1,18 +1,14 @@
 import {useFormContext, useWatch} from 'react-hook-form';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {Chip} from '~components/Common';
+import SuggestionStrip from './SuggestionStrip';
 
 /** A scrolling row of `suggestions`. Pressing one fills the text field `name` of the enclosing form. */
 const SuggestionChips = ({name, suggestions}) => {
   const {setValue} = useFormContext();
   const value = useWatch({name});
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.content}>
+    <SuggestionStrip style={styles.strip}>
       {suggestions.map(suggestion => (
         <Chip
           key={suggestion}
@@ -26,13 +22,12 @@ const SuggestionChips = ({name, suggestions}) => {
           }
         />
       ))}
-    </ScrollView>
+    </SuggestionStrip>
   );
 };
 
 const styles = StyleSheet.create({
-  scroll: {flexGrow: 0, marginTop: -9, marginBottom: -3},
-  content: {gap: 8},
+  strip: {marginTop: -9, marginBottom: -3},
 });
 
 export default SuggestionChips;

@@ -1,4 +1,4 @@
-import {useCurrentTime} from '@smetka/core/hooks/calendar/useCurrentTime';
+import {useCurrentTime} from '@smetka/core/hooks/useCurrentTime';
 import {getMinuteOfDay} from '@smetka/domain/visits';
 import {StyleSheet, View} from 'react-native';
 import useTheme from '~theme/useTheme';

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Notice, SyncStatusLabel, TextButton} from '~components/Common';
 import {CheckboxField, DateField, FormSheet, TimeField} from '~components/Form';
-import OrderField from '~screens/orders/OrderField';
+import OrderField from '~components/Orders/OrderField';
 import PickerPair from './PickerPair';
 import ReminderFields from './ReminderFields';
 

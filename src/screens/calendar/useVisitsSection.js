@@ -5,7 +5,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {EmptyPlaceholder} from '~components/Common';
-import buildRecordRows from '~screens/orders/buildRecordRows';
+import buildRecordRows from '~components/Layout/buildRecordRows';
 import OrderVisitRow from './OrderVisitRow';
 
 function buildRows(group) {

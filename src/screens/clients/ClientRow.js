@@ -10,7 +10,7 @@ import {
   SyncStatusLabel,
   Touchable,
 } from '~components/Common';
-import useIsNarrow from '~screens/orders/useIsNarrow';
+import useIsNarrow from '~hooks/useIsNarrow';
 
 /** A client in a virtualized list. */
 const ClientRow = ({client, isFirst, isLast, isArchiveMarked, onPress}) => {

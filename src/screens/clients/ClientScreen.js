@@ -18,7 +18,6 @@ import {
   SectionTitle,
   SyncNotice,
 } from '~components/Common';
-import useShowMenu from '~components/Dialogs/useShowMenu';
 import {
   Screen,
   ScreenFooter,
@@ -26,7 +25,8 @@ import {
   ScreenList,
   ScreenScroll,
 } from '~components/Layout';
-import OrderCard from '~screens/orders/OrderCard';
+import OrderCard from '~components/Orders/OrderCard';
+import useShowMenu from '~hooks/useShowMenu';
 import ClientMoneyCard from './ClientMoneyCard';
 import ClientNotes from './ClientNotes';
 import ContactCard from './ContactCard';

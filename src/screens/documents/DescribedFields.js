@@ -1,5 +1,10 @@
-import {AmountField, ChoiceField, DateField, TextField} from '~components/Form';
-import ChecklistField from './ChecklistField';
+import {
+  AmountField,
+  ChecklistField,
+  ChoiceField,
+  DateField,
+  TextField,
+} from '~components/Form';
 
 const INPUTS_BY_TYPE = {
   text: {Field: TextField},

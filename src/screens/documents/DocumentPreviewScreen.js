@@ -19,7 +19,7 @@ import {
   ScreenHeader,
   ScreenScroll,
 } from '~components/Layout';
-import useIsNarrow from '~screens/orders/useIsNarrow';
+import useIsNarrow from '~hooks/useIsNarrow';
 import DocumentViewer from './DocumentViewer';
 
 const PreviewContent = ({preview}) => {

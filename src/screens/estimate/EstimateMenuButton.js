@@ -6,7 +6,7 @@ import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '~components/Common';
-import useShowMenu from '~components/Dialogs/useShowMenu';
+import useShowMenu from '~hooks/useShowMenu';
 
 /** The one menu that leads to everything beyond a plain list of lines. */
 const EstimateMenuButton = ({isAgreed, actions, onReorder, style}) => {

@@ -4,10 +4,9 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {AppText, MoveButtons, Touchable} from '~components/Common';
+import useShowMenu from '~hooks/useShowMenu';
 import useTheme from '~theme/useTheme';
-import MoveButtons from '~components/Common/MoveButtons';
-import useShowMenu from '~components/Dialogs/useShowMenu';
 
 const SectionRow = ({
   section,

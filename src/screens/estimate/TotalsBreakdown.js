@@ -1,13 +1,13 @@
 import {useTotalsBreakdown} from '@smetka/core/hooks/estimate/useTotalsBreakdown';
 import {StyleSheet, View} from 'react-native';
-import AmountRow from './AmountRow';
+import {SummaryLine} from '~components/Common';
 
 const TotalsBreakdown = ({totals, discountPercent}) => {
   const rows = useTotalsBreakdown(totals, discountPercent);
   return (
     <View style={styles.rows}>
-      {rows.map(({key, ...row}) => (
-        <AmountRow key={key} {...row} />
+      {rows.map(({key, isTotal, ...row}) => (
+        <SummaryLine key={key} variant={isTotal ? 'total' : 'body'} {...row} />
       ))}
     </View>
   );

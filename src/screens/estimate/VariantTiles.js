@@ -7,8 +7,8 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText, Card, IconButton, Notice} from '~components/Common';
+import useShowMenu from '~hooks/useShowMenu';
 import useTheme from '~theme/useTheme';
-import useShowMenu from '~components/Dialogs/useShowMenu';
 
 const VariantTile = ({name, totalKopecks, isSelected, isViewed, onPress}) => {
   const {t} = useTranslation();

@@ -5,7 +5,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
-import {SyncStatusLabel, TextButton} from '~components/Common';
+import {SummaryLine, SyncStatusLabel, TextButton} from '~components/Common';
 import {
   AmountField,
   CheckboxField,
@@ -13,10 +13,9 @@ import {
   DecimalField,
   FieldRow,
   FormSheet,
+  SuggestionChips,
   TextField,
 } from '~components/Form';
-import SuggestionChips from '~components/Form/SuggestionChips';
-import AmountRow from './AmountRow';
 import RoomCalculatorSheet from './RoomCalculatorSheet';
 
 const WorkLineEditSheet = ({navigation, route}) => {
@@ -49,7 +48,8 @@ const WorkLineEditSheet = ({navigation, route}) => {
         form={form}
         title={form.isNew ? t('estimate.line.new') : t('estimate.line.title')}
         summary={
-          <AmountRow
+          <SummaryLine
+            variant="body"
             label={t('estimate.line.amount')}
             value={formatAmount(editor.amountKopecks)}
           />

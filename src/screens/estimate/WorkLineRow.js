@@ -2,9 +2,13 @@ import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
 import {getWorkLineKopecks} from '@smetka/domain/totals';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CardSegment, ListRow, SyncStatusLabel} from '~components/Common';
-import MoveButtons from '~components/Common/MoveButtons';
-import useShowMenu from '~components/Dialogs/useShowMenu';
+import {
+  CardSegment,
+  ListRow,
+  MoveButtons,
+  SyncStatusLabel,
+} from '~components/Common';
+import useShowMenu from '~hooks/useShowMenu';
 
 const WorkLineRow = ({line, isFirst, isLast, isReordering, actions, menus}) => {
   const {t} = useTranslation();

@@ -1,6 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '~components/Common';
-import useIsNarrow from '~screens/orders/useIsNarrow';
+import useIsNarrow from '~hooks/useIsNarrow';
 
 const CELL_PADDING = 4;
 

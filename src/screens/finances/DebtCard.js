@@ -18,7 +18,7 @@ import {
   ListRow,
   StatusBadge,
 } from '~components/Common';
-import useIsNarrow from '~screens/orders/useIsNarrow';
+import useIsNarrow from '~hooks/useIsNarrow';
 
 const DebtCard = ({row}) => {
   const {t} = useTranslation();

@@ -7,6 +7,7 @@ import {StyleSheet, View} from 'react-native';
 import {
   EmptyPlaceholder,
   IconButton,
+  MetricRow,
   MetricTile,
   ProGate,
   SectionTitle,
@@ -14,7 +15,6 @@ import {
 } from '~components/Common';
 import {Screen, ScreenHeader, ScreenList} from '~components/Layout';
 import DebtCard from './DebtCard';
-import MetricRow from './MetricRow';
 
 const DebtorsScreen = () => {
   const {t} = useTranslation();

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, ProgressBar} from '~components/Common';
-import SummaryLine from '~screens/orders/SummaryLine';
+import {AppText, Card, ProgressBar, SummaryLine} from '~components/Common';
 
 const ExpenseCategoriesCard = ({totalText, categories}) => {
   const {t} = useTranslation();

@@ -2,7 +2,7 @@ import {useExpenseForm} from '@smetka/core/hooks/finances/useExpenseForm';
 import {useFormField} from '@smetka/core/hooks/useFormField';
 import {useTranslation} from 'react-i18next';
 import {AmountField, DateField, FormSheet, TextField} from '~components/Form';
-import OrderField from '~screens/orders/OrderField';
+import OrderField from '~components/Orders/OrderField';
 import ChipGrid from './ChipGrid';
 
 const ExpenseEditSheet = ({navigation, route}) => {

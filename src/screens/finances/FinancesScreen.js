@@ -8,13 +8,13 @@ import {useTranslation} from 'react-i18next';
 import {
   EmptyPlaceholder,
   IconButton,
+  MetricRow,
   MetricTile,
   SyncNotice,
 } from '~components/Common';
 import {Screen, ScreenHeader, ScreenScroll} from '~components/Layout';
 import FinanceLinks from './FinanceLinks';
 import IncomeSplitCard from './IncomeSplitCard';
-import MetricRow from './MetricRow';
 import PeriodButton from './PeriodButton';
 import RecentTransactions from './RecentTransactions';
 import TrendCard from './TrendCard';

@@ -10,9 +10,9 @@ import {
   EmptyPlaceholder,
   IconButton,
   NoResultsPlaceholder,
+  SummaryLine,
 } from '~components/Common';
 import {HeaderSearch, Screen, ScreenHeader} from '~components/Layout';
-import SummaryLine from '~screens/orders/SummaryLine';
 import PeriodButton from './PeriodButton';
 import TransactionList from './TransactionList';
 

@@ -3,7 +3,7 @@ import {usePlan} from '@smetka/core/hooks/usePlan';
 import {listOrderExpenses} from '@smetka/core/redux/selectors/financeSelectors';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
-import buildRecordRows from '~screens/orders/buildRecordRows';
+import buildRecordRows from '~components/Layout/buildRecordRows';
 import TransactionRow from './TransactionRow';
 
 const renderRow = ({record, isFirst, isLast}) => (

@@ -2,7 +2,7 @@ import {useMaterialForm} from '@smetka/core/hooks/orders/useMaterialForm';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {TextButton} from '~components/Common';
+import {SummaryLine, TextButton} from '~components/Common';
 import {
   AmountField,
   CheckboxField,
@@ -10,10 +10,9 @@ import {
   DecimalField,
   FieldRow,
   FormSheet,
+  SuggestionTiles,
   TextField,
 } from '~components/Form';
-import SuggestionStrip from './SuggestionStrip';
-import SummaryLine from './SummaryLine';
 
 const MaterialEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -43,7 +42,7 @@ const MaterialEditSheet = ({navigation, route}) => {
         placeholder={t('orders.materials.namePlaceholder')}
         autoFocus={form.isNew}
       />
-      <SuggestionStrip
+      <SuggestionTiles
         suggestions={editor.suggestions}
         onSelect={handleSuggestion}
       />

@@ -3,8 +3,7 @@ import User from 'lucide-react-native/icons/user';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Notice} from '~components/Common';
-import {PickerButton, TextField} from '~components/Form';
-import SuggestionStrip from './SuggestionStrip';
+import {PickerButton, SuggestionTiles, TextField} from '~components/Form';
 
 /** Picks an existing client, or takes the name and phone of a new one. */
 const OrderClientFields = ({form}) => {
@@ -49,7 +48,7 @@ const OrderClientFields = ({form}) => {
         autoCorrect={false}
         autoFocus={wasCleared}
       />
-      <SuggestionStrip suggestions={suggestions} onSelect={chooseClient} />
+      <SuggestionTiles suggestions={suggestions} onSelect={chooseClient} />
       {isNewClient && (
         <TextField
           name="client_phone"

@@ -4,8 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActionButton} from '~components/Common';
 import {ScreenFooter} from '~components/Layout';
+import useIsNarrow from '~hooks/useIsNarrow';
 import CameraButton from '~screens/photos/CameraButton';
-import useIsNarrow from './useIsNarrow';
 
 /** `action` holds the ActionButton props of the open section's main action. */
 const OrderFooter = ({group, action, onPhotoAdded}) => {

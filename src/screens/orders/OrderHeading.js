@@ -17,8 +17,8 @@ import {
   SyncStatusLabel,
   Touchable,
 } from '~components/Common';
+import useIsNarrow from '~hooks/useIsNarrow';
 import useTheme from '~theme/useTheme';
-import useIsNarrow from './useIsNarrow';
 
 const LONG_TITLE_LENGTH = 50;
 

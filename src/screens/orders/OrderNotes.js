@@ -1,4 +1,4 @@
-import {useProfitVisibility} from '@smetka/core/hooks/orders/useProfitVisibility';
+import {useProfitVisibility} from '@smetka/core/hooks/useProfitVisibility';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';

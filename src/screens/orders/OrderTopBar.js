@@ -16,8 +16,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton, Touchable} from '~components/Common';
 import {ScreenHeader} from '~components/Layout';
-import OrderStatusBadge from './OrderStatusBadge';
-import useIsNarrow from './useIsNarrow';
+import OrderStatusBadge from '~components/Orders/OrderStatusBadge';
+import useIsNarrow from '~hooks/useIsNarrow';
 
 const MENU_ICONS = {
   edit: Pencil,

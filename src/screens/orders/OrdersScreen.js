@@ -14,8 +14,8 @@ import {
   ScreenHeader,
   ScreenList,
 } from '~components/Layout';
+import OrderCard from '~components/Orders/OrderCard';
 import AppliedFilters from './AppliedFilters';
-import OrderCard from './OrderCard';
 import OrderFilterSheet from './OrderFilterSheet';
 import OrdersPlaceholder from './OrdersPlaceholder';
 

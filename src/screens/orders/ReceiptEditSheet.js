@@ -2,9 +2,13 @@ import {useReceiptForm} from '@smetka/core/hooks/orders/useReceiptForm';
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SegmentedControl, StatusBadge, Touchable} from '~components/Common';
+import {
+  SegmentedControl,
+  StatusBadge,
+  SummaryLine,
+  Touchable,
+} from '~components/Common';
 import {AmountField, DateField, FormSheet, TextField} from '~components/Form';
-import SummaryLine from './SummaryLine';
 
 const ReceiptEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();

@@ -4,8 +4,8 @@ import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {EmptyPlaceholder} from '~components/Common';
+import buildRecordRows from '~components/Layout/buildRecordRows';
 import MaterialRow from './MaterialRow';
-import buildRecordRows from './buildRecordRows';
 
 const useMaterialsSection = (group, {isOpen}) => {
   const {t} = useTranslation();

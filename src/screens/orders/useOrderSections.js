@@ -1,4 +1,4 @@
-import {useProfitVisibility} from '@smetka/core/hooks/orders/useProfitVisibility';
+import {useProfitVisibility} from '@smetka/core/hooks/useProfitVisibility';
 import useVisitsSection from '~screens/calendar/useVisitsSection';
 import useDocumentsSection from '~screens/documents/useDocumentsSection';
 import useWorkLinesSection from '~screens/estimate/useWorkLinesSection';

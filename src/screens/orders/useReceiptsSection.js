@@ -6,8 +6,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import {useTranslation} from 'react-i18next';
 import {EmptyPlaceholder, TextButton} from '~components/Common';
+import buildRecordRows from '~components/Layout/buildRecordRows';
 import ReceiptRow from './ReceiptRow';
-import buildRecordRows from './buildRecordRows';
 
 const REFUND_ROW = {key: 'refund', type: 'refund'};
 

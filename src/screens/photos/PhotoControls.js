@@ -1,8 +1,7 @@
 import {getTagOptions} from '@smetka/core/hooks/photos/photoOptions';
 import {useTranslation} from 'react-i18next';
-import {ListRow, SegmentedControl} from '~components/Common';
+import {ListRow, SegmentedControl, SwitchMark} from '~components/Common';
 import {ScreenFooter} from '~components/Layout';
-import SwitchMark from '~screens/profile/SwitchMark';
 
 /** The viewer's footer. `actions` is the result of usePhotoActions. */
 const PhotoControls = ({photo, actions}) => {

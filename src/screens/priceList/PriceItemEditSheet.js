@@ -1,8 +1,13 @@
 import {usePriceItemForm} from '@smetka/core/hooks/priceList/usePriceItemForm';
 import {useTranslation} from 'react-i18next';
 import {SyncStatusLabel} from '~components/Common';
-import {AmountField, FieldRow, FormSheet, TextField} from '~components/Form';
-import SuggestionChips from '~components/Form/SuggestionChips';
+import {
+  AmountField,
+  FieldRow,
+  FormSheet,
+  SuggestionChips,
+  TextField,
+} from '~components/Form';
 
 const PriceItemEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();

@@ -9,7 +9,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton} from '~components/Common';
 import {HeaderSearch, ScreenHeader} from '~components/Layout';
-import useShowMenu from '~components/Dialogs/useShowMenu';
+import useShowMenu from '~hooks/useShowMenu';
 import useShowChoice from './useShowChoice';
 
 /** `list` is the result of usePriceList. */

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import useShowMenu from '~components/Dialogs/useShowMenu';
+import useShowMenu from '~hooks/useShowMenu';
 
 /** Returns `showChoice({label, options, value, onChange})`. Unlike with `chooseOption`, an option's value can be null. */
 const useShowChoice = () => {

@@ -1,6 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {ListRow, Notice, StatusBadge} from '~components/Common';
-import SwitchMark from './SwitchMark';
+import {ListRow, Notice, StatusBadge, SwitchMark} from '~components/Common';
 
 /** A Pro toggle, followed by what still keeps its feature from working. */
 const DeviceToggleRow = ({setting, ...rowProps}) => (

@@ -8,10 +8,10 @@ import {
   IconTile,
   ListCard,
   ListRow,
+  LoadStateCard,
   TextButton,
 } from '~components/Common';
 import {Screen, ScreenHeader, ScreenScroll} from '~components/Layout';
-import LoadStateCard from './LoadStateCard';
 
 const DevicesScreen = () => {
   const {t} = useTranslation();

@@ -14,9 +14,9 @@ import {
   EmptyPlaceholder,
   IconTile,
   ListRow,
+  LoadStateCard,
 } from '~components/Common';
 import {Screen, ScreenHeader, ScreenList} from '~components/Layout';
-import LoadStateCard from './LoadStateCard';
 
 const TEXT_VALUES = {days: DELETION_RETENTION_DAYS};
 

@@ -13,8 +13,8 @@ import {
   ScreenHeader,
   ScreenList,
 } from '~components/Layout';
+import OrderCard from '~components/Orders/OrderCard';
 import ClientRow from '~screens/clients/ClientRow';
-import OrderCard from '~screens/orders/OrderCard';
 
 // More clients would push the first order under the keyboard.
 const COLLAPSED_CLIENT_COUNT = 3;

@@ -25,7 +25,7 @@ import {
   ScreenHeader,
   ScreenList,
 } from '~components/Layout';
-import OrderPicker from '~screens/orders/OrderPicker';
+import OrderPicker from '~components/Orders/OrderPicker';
 import UnsentPhotoRow from '~screens/photos/UnsentPhotoRow';
 import FailedEntryCard from './FailedEntryCard';
 import PendingEntryRow from './PendingEntryRow';

@@ -4,9 +4,8 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {CardSegment, IconButton} from '~components/Common';
-import MoveButtons from '~components/Common/MoveButtons';
-import useShowMenu from '~components/Dialogs/useShowMenu';
+import {CardSegment, IconButton, MoveButtons} from '~components/Common';
+import useShowMenu from '~hooks/useShowMenu';
 import useTheme from '~theme/useTheme';
 import TaskRow from './TaskRow';
 

@@ -8,7 +8,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card, IconButton, ProgressBar} from '~components/Common';
-import useShowMenu from '~components/Dialogs/useShowMenu';
+import useShowMenu from '~hooks/useShowMenu';
 
 /** How many of an order's tasks are done, and the menu of the whole list. */
 const TaskProgressCard = ({tasks, mode, actions, onModeChange}) => {

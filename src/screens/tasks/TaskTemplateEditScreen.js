@@ -11,7 +11,7 @@ import {
   FormScreen,
   TextField,
 } from '~components/Form';
-import useShowMenu from '~components/Dialogs/useShowMenu';
+import useShowMenu from '~hooks/useShowMenu';
 
 const StepRow = ({step}) => {
   const {t} = useTranslation();

@@ -9,7 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionButton, EmptyPlaceholder} from '~components/Common';
-import buildRecordRows from '~screens/orders/buildRecordRows';
+import buildRecordRows from '~components/Layout/buildRecordRows';
 import OrderTaskRow from './OrderTaskRow';
 import TaskProgressCard from './TaskProgressCard';
 

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTodayMoney} from '@smetka/core/hooks/today/useTodayMoney';
-import {MetricTile} from '~components/Common';
-import MetricRow from '~screens/finances/MetricRow';
+import {MetricRow, MetricTile} from '~components/Common';
 
 const MoneyTiles = () => {
   const navigation = useNavigation();

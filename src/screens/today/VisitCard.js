@@ -13,7 +13,7 @@ import {
   SyncStatusLabel,
   Touchable,
 } from '~components/Common';
-import useIsNarrow from '~screens/orders/useIsNarrow';
+import useIsNarrow from '~hooks/useIsNarrow';
 import {MAX_FONT_SCALE} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 

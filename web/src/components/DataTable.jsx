@@ -3,9 +3,9 @@ import {Box, UnstyledButton, VisuallyHidden} from '@mantine/core';
 import {useUncontrolled} from '@mantine/hooks';
 import {ArrowDown, ArrowUp} from 'lucide-react';
 import {memo, useMemo} from 'react';
+import {useVirtualRows} from '../hooks/useVirtualRows';
 import classes from './DataTable.module.css';
 import {sortRows} from './sortRows';
-import {useVirtualRows} from './useVirtualRows';
 
 /**
  * @typedef {object} Column

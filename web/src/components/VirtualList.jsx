@@ -1,4 +1,4 @@
-import {useVirtualRows} from './useVirtualRows';
+import {useVirtualRows} from '../hooks/useVirtualRows';
 
 const ROW_DIVIDER_STYLE = {borderTop: '1px solid var(--color-border)'};
 

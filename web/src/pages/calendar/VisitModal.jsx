@@ -9,8 +9,8 @@ import SyncStatusLabel from '../../components/SyncStatusLabel';
 import CheckboxField from '../../components/fields/CheckboxField';
 import DateField from '../../components/fields/DateField';
 import FieldRow from '../../components/fields/FieldRow';
+import OrderField from '../../components/fields/OrderField';
 import TimeField from '../../components/fields/TimeField';
-import OrderField from '../orders/OrderField';
 
 const ReminderFields = ({
   control,

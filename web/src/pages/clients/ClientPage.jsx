@@ -11,7 +11,7 @@ import MetricStrip from '../../components/MetricStrip';
 import MetricTile from '../../components/MetricTile';
 import Notice from '../../components/Notice';
 import PageHeader from '../../components/PageHeader';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import OrderModal from '../orders/OrderModal';
 import OrdersTable from '../orders/OrdersTable';
 import ClientHeader from './ClientHeader';

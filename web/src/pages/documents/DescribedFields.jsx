@@ -1,9 +1,9 @@
 import AmountField from '../../components/fields/AmountField';
+import ChecklistField from '../../components/fields/ChecklistField';
 import DateField from '../../components/fields/DateField';
 import MultilineField from '../../components/fields/MultilineField';
 import SelectField from '../../components/fields/SelectField';
 import TextField from '../../components/fields/TextField';
-import ChecklistField from './ChecklistField';
 import classes from './documents.module.css';
 
 const INPUTS_BY_TYPE = {

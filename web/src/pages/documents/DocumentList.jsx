@@ -4,7 +4,7 @@ import {usePlan} from '@smetka/core/hooks/usePlan';
 import {PenLine, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import DocumentRow from './DocumentRow';
 import DocumentValuesModal from './DocumentValuesModal';
 import FillInButton from './FillInButton';

@@ -1,5 +1,5 @@
 import {Text} from '@mantine/core';
-import {useVirtualRows} from '../../components/useVirtualRows';
+import {useVirtualRows} from '../../hooks/useVirtualRows';
 import ReportPhotoRow from '../photos/ReportPhotoRow';
 import classes from './documents.module.css';
 

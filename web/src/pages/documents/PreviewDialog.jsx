@@ -15,7 +15,7 @@ import Dialog from '../../components/Dialog';
 import DialogFooter from '../../components/DialogFooter';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import Notice from '../../components/Notice';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import BusinessDetailsModal from './BusinessDetailsModal';
 import DocumentValuesModal from './DocumentValuesModal';
 import FillInButton from './FillInButton';

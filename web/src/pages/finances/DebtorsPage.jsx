@@ -9,7 +9,7 @@ import MetricStrip from '../../components/MetricStrip';
 import MetricTile from '../../components/MetricTile';
 import PageHeader from '../../components/PageHeader';
 import ProGate from '../../components/ProGate';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import {ActionsCell, ClientCell, DueDateCell, OwedCell} from './DebtCells';
 import ExportButton from './ExportButton';
 import FinanceTable, {WIDE_TABLE_WIDTH} from './FinanceTable';

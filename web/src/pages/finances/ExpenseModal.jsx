@@ -4,9 +4,9 @@ import FormModal from '../../components/FormModal';
 import AmountField from '../../components/fields/AmountField';
 import DateField from '../../components/fields/DateField';
 import FieldRow from '../../components/fields/FieldRow';
+import OrderField from '../../components/fields/OrderField';
 import SelectField from '../../components/fields/SelectField';
 import TextField from '../../components/fields/TextField';
-import OrderField from '../orders/OrderField';
 
 const ExpenseModal = ({orderId, expenseId, period, onClose}) => {
   const {t} = useTranslation();

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import MetricStrip from '../../components/MetricStrip';
 import MetricTile from '../../components/MetricTile';
 import PageHeader from '../../components/PageHeader';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import ExpenseModal from './ExpenseModal';
 import ExportButton from './ExportButton';
 import FinanceLinks from './FinanceLinks';

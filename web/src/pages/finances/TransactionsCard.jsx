@@ -8,7 +8,7 @@ import ChipGroup from '../../components/ChipGroup';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import NoResults from '../../components/NoResults';
 import SearchField from '../../components/SearchField';
-import SummaryLine from '../orders/SummaryLine';
+import SummaryLine from '../../components/SummaryLine';
 import TransactionsTable from './TransactionsTable';
 
 const TransactionsCard = ({period, onOpenEditor}) => {

@@ -4,8 +4,8 @@ import {useTrend} from '@smetka/core/hooks/finances/useTrend';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
+import SummaryLine from '../../components/SummaryLine';
 import {getColorVariable} from '../../theme/cssVariables';
-import SummaryLine from '../orders/SummaryLine';
 import LegendLabel from './LegendLabel';
 
 const getBarColor = (kopecks, {name, color}) =>

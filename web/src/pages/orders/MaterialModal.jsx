@@ -2,14 +2,14 @@ import {Button, Group, Stack} from '@mantine/core';
 import {useMaterialForm} from '@smetka/core/hooks/orders/useMaterialForm';
 import {useTranslation} from 'react-i18next';
 import FormModal from '../../components/FormModal';
+import SummaryLine from '../../components/SummaryLine';
 import AmountField from '../../components/fields/AmountField';
 import CheckboxField from '../../components/fields/CheckboxField';
 import DateField from '../../components/fields/DateField';
 import FieldRow from '../../components/fields/FieldRow';
 import QuantityField from '../../components/fields/QuantityField';
+import SuggestionField from '../../components/fields/SuggestionField';
 import TextField from '../../components/fields/TextField';
-import SuggestionField from './SuggestionField';
-import SummaryLine from './SummaryLine';
 
 const InlineButton = props => (
   <Group mt={-6}>

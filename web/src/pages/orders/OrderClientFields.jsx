@@ -4,8 +4,8 @@ import {Search, User} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
 import FieldRow from '../../components/fields/FieldRow';
+import SuggestionField from '../../components/fields/SuggestionField';
 import TextField from '../../components/fields/TextField';
-import SuggestionField from './SuggestionField';
 
 /** Picks an existing client, or takes the name and phone of a new one. */
 const OrderClientFields = ({form}) => {

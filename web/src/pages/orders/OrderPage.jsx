@@ -7,7 +7,7 @@ import {useNavigate, useParams, useSearchParams} from 'react-router';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import OrderVisitsCard from '../calendar/OrderVisitsCard';
 import DocumentsDialog from '../documents/DocumentsDialog';
 import OrderLinksCard from '../documents/OrderLinksCard';

@@ -1,5 +1,5 @@
 import {Stack} from '@mantine/core';
-import {useProfitVisibility} from '@smetka/core/hooks/orders/useProfitVisibility';
+import {useProfitVisibility} from '@smetka/core/hooks/useProfitVisibility';
 import {getListedRecords} from '@smetka/core/redux/selectors/recordSelectors';
 import {useTranslation} from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup';

@@ -7,7 +7,7 @@ import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
 import PageHeader from '../../components/PageHeader';
-import {useListParams} from '../../components/useListParams';
+import {useListParams} from '../../hooks/useListParams';
 import OrderFilterBar from './OrderFilterBar';
 import OrderModal from './OrderModal';
 import OrdersPlaceholder from './OrdersPlaceholder';

@@ -3,10 +3,10 @@ import {useReceiptForm} from '@smetka/core/hooks/orders/useReceiptForm';
 import {useTranslation} from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup';
 import FormModal from '../../components/FormModal';
+import SummaryLine from '../../components/SummaryLine';
 import AmountField from '../../components/fields/AmountField';
 import DateField from '../../components/fields/DateField';
 import TextField from '../../components/fields/TextField';
-import SummaryLine from './SummaryLine';
 
 const ReceiptModal = ({orderId, receiptId, isRefund, onClose}) => {
   const {t} = useTranslation();

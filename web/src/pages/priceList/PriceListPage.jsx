@@ -8,7 +8,7 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import NoResults from '../../components/NoResults';
 import PageHeader from '../../components/PageHeader';
 import SearchField from '../../components/SearchField';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import ChoiceSelect from './ChoiceSelect';
 import PriceImportDialog from './PriceImportDialog';
 import PriceItemModal from './PriceItemModal';

@@ -11,7 +11,7 @@ import {
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import ListRow from '../../components/ListRow';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import BusinessDetailsModal from '../documents/BusinessDetailsModal';
 import PlanBadge from '../plan/PlanBadge';
 import IndustryDialog from './IndustryDialog';

@@ -3,7 +3,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Dialog from '../../components/Dialog';
 import DialogFooter from '../../components/DialogFooter';
-import OrderSelect from '../orders/OrderSelect';
+import OrderSelect from '../../components/fields/OrderSelect';
 
 const MoveEntryDialog = ({onSelect, onClose}) => {
   const {t} = useTranslation();

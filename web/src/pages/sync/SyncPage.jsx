@@ -8,7 +8,7 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import ListRow from '../../components/ListRow';
 import PageHeader from '../../components/PageHeader';
 import VirtualList from '../../components/VirtualList';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import {SYNC_ICONS_BY_KIND} from '../../layout/syncIcons';
 import UnsentPhotoRow from '../photos/UnsentPhotoRow';
 import {FailedEntryRow, PendingEntryRow} from './EntryRows';

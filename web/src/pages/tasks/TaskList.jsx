@@ -6,7 +6,7 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import VirtualList from '../../components/VirtualList';
 import ActionMenu from '../../components/ActionMenu';
-import {useRowDrag} from '../../components/useRowDrag';
+import {useRowDrag} from '../../hooks/useRowDrag';
 import TaskRow from './TaskRow';
 import classes from './tasks.module.css';
 

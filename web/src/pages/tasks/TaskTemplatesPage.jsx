@@ -11,7 +11,7 @@ import ListRow from '../../components/ListRow';
 import PageHeader from '../../components/PageHeader';
 import StatusBadge from '../../components/StatusBadge';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import TaskTemplateModal from './TaskTemplateModal';
 
 const TemplateCard = ({template, onOpen}) => {

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import PageHeader from '../../components/PageHeader';
-import {useEditor} from '../../components/useEditor';
+import {useEditor} from '../../hooks/useEditor';
 import VisitModal from '../calendar/VisitModal';
 import OrderModal from '../orders/OrderModal';
 import DueTasksCard from './DueTasksCard';

@@ -8,7 +8,7 @@ import {useSelector} from 'react-redux';
 import {createDelete, createId, createInsert} from '../../changes.js';
 import {getTimeValues, visitSchema} from '../../forms/visitSchema.js';
 import {selectRecord} from '../../redux/selectors/recordSelectors.js';
-import {useEditorDelete} from '../orders/useEditorDelete.js';
+import {useEditorDelete} from '../useEditorDelete.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {useVisitFormat} from './useVisitFormat.js';
 import {useVisitReminders} from './useVisitReminders.js';

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useProfitVisibility} from '../orders/useProfitVisibility.js';
+import {useProfitVisibility} from '../useProfitVisibility.js';
 
 /** While the order card's eye button is on, the client may be looking, so their notes and tags appear only on request. */
 export function useClientNotes({notes, tags}) {

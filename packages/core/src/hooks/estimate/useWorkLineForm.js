@@ -23,9 +23,9 @@ import {
 } from '../../redux/selectors/recordSelectors.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
+import {useUnitSuggestions} from '../useUnitSuggestions.js';
 import {useEstimateActions} from './useEstimateActions.js';
 import {useEstimateGroup} from './useEstimateGroup.js';
-import {useUnitSuggestions} from './useUnitSuggestions.js';
 
 const addFields = (change, fields) => ({
   ...change,

@@ -5,7 +5,7 @@ import {createDelete, createInsert} from '../../changes.js';
 import {expenseSchema} from '../../forms/financeSchemas.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {selectRecord} from '../../redux/selectors/recordSelectors.js';
-import {useEditorDelete} from '../orders/useEditorDelete.js';
+import {useEditorDelete} from '../useEditorDelete.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';

@@ -10,13 +10,13 @@ import {
   selectOrderGroups,
   selectRecord,
 } from '../../redux/selectors/recordSelectors.js';
+import {useEditorDelete} from '../useEditorDelete.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {
   buildMaterialHistory,
   searchMaterialHistory,
 } from './materialHistory.js';
-import {useEditorDelete} from './useEditorDelete.js';
 
 /** The material editor. The client's price and the not-yet-bought flag stay hidden until `expandForm`, unless they are in use. */
 export function useMaterialForm({orderId, materialId, onClose}) {

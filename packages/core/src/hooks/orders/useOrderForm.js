@@ -7,6 +7,11 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {createId, createInsert} from '../../changes.js';
 import {createOrderSchema} from '../../forms/orderSchemas.js';
+import {
+  buildClientUnarchiveChanges,
+  buildCopyChanges,
+  buildVisitChanges,
+} from '../../orderChanges.js';
 import {selectOrderTags} from '../../redux/selectors/orderSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {
@@ -16,11 +21,6 @@ import {
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
-import {
-  buildClientUnarchiveChanges,
-  buildCopyChanges,
-  buildVisitChanges,
-} from './orderChanges.js';
 import {getStatusOptions} from './useOrderList.js';
 
 /** Returns a client with the typed name whose phone does not contradict the typed one. */

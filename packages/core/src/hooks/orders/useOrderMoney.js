@@ -3,7 +3,7 @@ import {capitalizeText} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
 import {getOrderTotals} from '../../redux/selectors/orderTotals.js';
 import {useFormat} from '../useFormat.js';
-import {useProfitVisibility} from './useProfitVisibility.js';
+import {useProfitVisibility} from '../useProfitVisibility.js';
 
 const PROFIT_TONES_BY_SIGN = {1: 'success', [-1]: 'danger'};
 

@@ -12,8 +12,8 @@ import {createUpdate} from '../../changes.js';
 import {memoizeByObject} from '../../memoize.js';
 import {getListedRecords} from '../../redux/selectors/recordSelectors.js';
 import {useFormat} from '../useFormat.js';
+import {useProfitVisibility} from '../useProfitVisibility.js';
 import {useSaveChanges} from '../useSaveChanges.js';
-import {useProfitVisibility} from './useProfitVisibility.js';
 
 const sortNewestFirst = memoizeByObject(records =>
   sortBy(records, record => record.date + record.id).reverse(),

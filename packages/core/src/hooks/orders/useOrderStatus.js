@@ -2,12 +2,12 @@ import {buildStatusFields, isActiveOrder} from '@smetka/domain/orderStatus';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
 import {createUpdate} from '../../changes.js';
+import {buildClientUnarchiveChanges} from '../../orderChanges.js';
 import {getOrderTotals} from '../../redux/selectors/orderTotals.js';
 import {selectOrderGroup} from '../../redux/selectors/recordSelectors.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useSaveChanges} from '../useSaveChanges.js';
-import {buildClientUnarchiveChanges} from './orderChanges.js';
 import {getStatusOptions} from './useOrderList.js';
 
 /** Changes an order's status, and moves it to and from the archive. */

@@ -18,10 +18,10 @@ import {
   selectOrderGroup,
   selectRecord,
 } from '../../redux/selectors/recordSelectors.js';
+import {useEditorDelete} from '../useEditorDelete.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {useReportError} from '../useReportError.js';
-import {useEditorDelete} from './useEditorDelete.js';
 import {useReceiptOffers} from './useReceiptOffers.js';
 
 const PAYMENT_KINDS = RECEIPT_KINDS.filter(kind => kind !== 'refund');

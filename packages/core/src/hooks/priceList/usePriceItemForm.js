@@ -9,11 +9,11 @@ import {
   selectAccount,
   selectRecord,
 } from '../../redux/selectors/recordSelectors.js';
-import {useUnitSuggestions} from '../estimate/useUnitSuggestions.js';
-import {useEditorDelete} from '../orders/useEditorDelete.js';
+import {useEditorDelete} from '../useEditorDelete.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
+import {useUnitSuggestions} from '../useUnitSuggestions.js';
 
 const MAX_SUGGESTION_COUNT = 20;
 

@@ -6,7 +6,7 @@ import {getListedTasks} from '../../redux/selectors/taskSelectors.js';
 import {taskSchema} from '../../forms/taskSchemas.js';
 import {buildNewTaskChanges} from '../../taskChanges.js';
 import {useEstimateGroup} from '../estimate/useEstimateGroup.js';
-import {useEditorDelete} from '../orders/useEditorDelete.js';
+import {useEditorDelete} from '../useEditorDelete.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {useTaskDueFields} from './useTaskDueFields.js';
 

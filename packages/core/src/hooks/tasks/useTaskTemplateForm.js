@@ -8,7 +8,7 @@ import {
   selectRecord,
 } from '../../redux/selectors/recordSelectors.js';
 import {getListedTasks} from '../../redux/selectors/taskSelectors.js';
-import {useEditorDelete} from '../orders/useEditorDelete.js';
+import {useEditorDelete} from '../useEditorDelete.js';
 import {useFeedback} from '../useFeedback.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {buildRowMenuItems} from './rowMenuItems.js';

@@ -9,8 +9,8 @@ import {
   selectVisitsAfterDate,
   selectVisitsOnDate,
 } from '../../redux/selectors/visitSelectors.js';
-import {useCurrentTime} from '../calendar/useCurrentTime.js';
 import {joinDetails} from '../finances/financeTexts.js';
+import {useCurrentTime} from '../useCurrentTime.js';
 import {useFormat} from '../useFormat.js';
 import {usePlan} from '../usePlan.js';
 

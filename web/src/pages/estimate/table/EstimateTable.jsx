@@ -3,6 +3,7 @@ import {VisuallyHidden} from '@mantine/core';
 import {useCallback, useState} from 'react';
 import {flushSync} from 'react-dom';
 import {useTranslation} from 'react-i18next';
+import {useRowDrag} from '../../../hooks/useRowDrag';
 import EntryRow from './EntryRow';
 import classes from './EstimateTable.module.css';
 import LineRow from './LineRow';
@@ -15,7 +16,6 @@ import {useCellDrafts} from './useCellDrafts';
 import {useEntryDraft} from './useEntryDraft';
 import {useEntryPosition} from './useEntryPosition';
 import {usePastedRows} from './usePastedRows';
-import {useRowDrag} from '../../../components/useRowDrag';
 import {useTableVirtualizer} from './useTableVirtualizer';
 
 const HeaderRow = () => {

@@ -2,7 +2,7 @@
 import {createLocalInstant} from '@smetka/domain/dates';
 import {buildOrderCopy} from '@smetka/domain/orderCopy';
 import {buildVisitTimes} from '@smetka/domain/visits';
-import {createInsert, createUpdate} from '../../changes.js';
+import {createInsert, createUpdate} from './changes.js';
 
 /** An archived client must have no active orders, so new work takes the client out of the archive. */
 export function buildClientUnarchiveChanges(client) {

@@ -1,5 +1,5 @@
 import {Autocomplete, Text} from '@mantine/core';
-import {useInputProps} from '../../components/fields/useInputProps';
+import {useInputProps} from './useInputProps';
 
 const keepOptions = ({options}) => options;
 

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {createDelete} from '../../changes.js';
-import {useFeedback} from '../useFeedback.js';
-import {useSaveChanges} from '../useSaveChanges.js';
+import {createDelete} from '../changes.js';
+import {useFeedback} from './useFeedback.js';
+import {useSaveChanges} from './useSaveChanges.js';
 
 /** Returns `deleteRecord({title, message})`, which asks, deletes the record of `form` and closes its editor. */
 export function useEditorDelete({table, orderId, form, onClose}) {

@@ -2,7 +2,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {
   selectSettings,
   updateSettings,
-} from '../../redux/reducers/settingsSlice.js';
+} from '../redux/reducers/settingsSlice.js';
 
 /** The eye button, which hides costs and profit while a client is looking at the screen. */
 export function useProfitVisibility() {

@@ -1,7 +1,7 @@
 import {UNITS} from '@smetka/domain/industries/units';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectPriceItemUnits} from '../../redux/selectors/priceItemSelectors.js';
+import {selectPriceItemUnits} from '../redux/selectors/priceItemSelectors.js';
 
 const MAX_SUGGESTION_COUNT = 10;
 const COMMON_UNITS = [

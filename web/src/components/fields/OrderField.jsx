@@ -1,5 +1,5 @@
-import {useInputProps} from '../../components/fields/useInputProps';
 import OrderSelect from './OrderSelect';
+import {useInputProps} from './useInputProps';
 
 const OrderField = ({control, name, ...selectProps}) => (
   <OrderSelect {...useInputProps(control, name)} {...selectProps} />

@@ -1,21 +1,17 @@
 import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {AppText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
+import SuggestionStrip from './SuggestionStrip';
 
 /** `suggestions` (`{value, label, description}`) in one scrolling line, which fits between a field and the keyboard. */
-const SuggestionStrip = ({suggestions, onSelect}) => {
+const SuggestionTiles = ({suggestions, onSelect}) => {
   const {colors} = useTheme();
   if (suggestions.length === 0) {
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.strip}
-      contentContainerStyle={styles.content}>
+    <SuggestionStrip style={styles.strip}>
       {suggestions.map(({value, label, description}) => (
         <Touchable
           key={value}
@@ -34,13 +30,12 @@ const SuggestionStrip = ({suggestions, onSelect}) => {
           )}
         </Touchable>
       ))}
-    </ScrollView>
+    </SuggestionStrip>
   );
 };
 
 const styles = StyleSheet.create({
-  strip: {flexGrow: 0, marginTop: -6},
-  content: {gap: 8},
+  strip: {marginTop: -6},
   suggestion: {
     minHeight: MIN_TOUCH_SIZE,
     maxWidth: 240,
@@ -51,4 +46,4 @@ const styles = StyleSheet.create({
   },
 });
 
-export default SuggestionStrip;
+export default SuggestionTiles;

@@ -19,8 +19,8 @@ import {
   ScreenHeader,
   ScreenList,
 } from '~components/Layout';
-import useTheme from '~theme/useTheme';
 import OrderStatusBadge from './OrderStatusBadge';
+import useTheme from '~theme/useTheme';
 
 /** A searchable list of orders above the current screen or sheet. Mount it while it is open. */
 const OrderPicker = ({title, selectedId, onSelect, onClose}) => {

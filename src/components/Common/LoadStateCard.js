@@ -2,8 +2,9 @@ import {useErrorText} from '@smetka/core/hooks/useErrorText';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
-import {Card, EmptyPlaceholder} from '~components/Common';
 import useTheme from '~theme/useTheme';
+import Card from './Card';
+import EmptyPlaceholder from './EmptyPlaceholder';
 
 /** Takes the place of data from useServerData that has not arrived: a spinner, or `errorCode` with a retry. */
 const LoadStateCard = ({errorCode, onRetry}) => {

@@ -2,7 +2,7 @@ import {useFormField} from '@smetka/core/hooks/useFormField';
 import {useFormContext} from 'react-hook-form';
 import {View} from 'react-native';
 import {CheckboxRow} from '~components/Common';
-import {FieldLayout} from '~components/Form';
+import FieldLayout from './FieldLayout';
 
 /** Any number of `options` (`{value, label}`). The field's value is an array. */
 const ChecklistField = ({name, label, options}) => {

@@ -9,6 +9,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import Wallet from 'lucide-react-native/icons/wallet';
 
 const ICONS_BY_VALUE = {
   add: Plus,
@@ -16,6 +17,7 @@ const ICONS_BY_VALUE = {
   copy: Copy,
   delete: Trash,
   edit: Pencil,
+  expense: Wallet,
   moveDown: ArrowDown,
   moveUp: ArrowUp,
   saveToPriceList: BookmarkPlus,

@@ -1,8 +1,8 @@
-// Changes that accompany the save of an order.
+// The changes that accompany the save of an order or of one of its records. See changes.js.
 import {createLocalInstant} from '@smetka/domain/dates';
 import {buildOrderCopy} from '@smetka/domain/orderCopy';
 import {buildVisitTimes} from '@smetka/domain/visits';
-import {createInsert, createUpdate} from './changes.js';
+import {createDelete, createInsert, createUpdate} from './changes.js';
 
 /** An archived client must have no active orders, so new work takes the client out of the archive. */
 export function buildClientUnarchiveChanges(client) {
@@ -45,4 +45,12 @@ export function buildCopyChanges(orderInsert, sourceGroup, {today, isPro}) {
       records.map(fields => createInsert(table, fields)),
     ),
   ];
+}
+
+/** A record's `order_id` cannot change, so an insert of `fields` replaces a record that `change` moves to another order. */
+export function replaceMovedRecord(change, fields) {
+  const {table, op, record} = change;
+  return op === 'update' && fields.order_id !== record.order_id
+    ? [createInsert(table, fields), createDelete(table, record)]
+    : [change];
 }

@@ -18,6 +18,17 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Returns the element of `texts` that equals `text` after normalizeText, or undefined. */
+export function findEqualText(texts, text) {
+  const normalizedText = normalizeText(text);
+  return texts.find(other => normalizeText(other) === normalizedText);
+}
+
+/** Joins the truthy `parts` into one caption: "Анна · ул. Мира, 5". */
+export function joinDetails(parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
 /** Returns up to two initials of `name`, without its legal form: «ООО "Вектор"» gives "В". */
 export function getInitials(name) {
   const words = name.match(/[0-9A-Za-zÀ-ɏЀ-ӿ]+/g) ?? [];

@@ -1,30 +1,21 @@
-import {useErrorText} from '@smetka/core/hooks/useErrorText';
+import {useRecordStatus} from '@smetka/core/hooks/useRecordStatus';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import {useTranslation} from 'react-i18next';
 import IconLabel from './IconLabel';
 
 /** Marks a record that is pending or failed. Renders nothing for a confirmed one. */
 const SyncStatusLabel = ({record, color}) => {
-  const {t} = useTranslation();
-  const getErrorText = useErrorText();
-  if (record.failed_entry) {
-    const reason = getErrorText(record.failed_entry.rejection.code);
-    return (
+  const status = useRecordStatus(record);
+
+  return (
+    status && (
       <IconLabel
-        icon={CircleAlert}
-        color={color ?? 'danger'}
-        text={t('common.failed', {reason})}
+        icon={status.isFailed ? CircleAlert : CloudUpload}
+        color={color ?? status.tone}
+        text={status.text}
       />
-    );
-  }
-  return record.sync_status ? (
-    <IconLabel
-      icon={CloudUpload}
-      color={color ?? 'warning'}
-      text={t('common.pending')}
-    />
-  ) : null;
+    )
+  );
 };
 
 export default SyncStatusLabel;

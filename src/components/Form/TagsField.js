@@ -1,5 +1,5 @@
 import {useFormField} from '@smetka/core/hooks/useFormField';
-import {normalizeText} from '@smetka/domain/text';
+import {findEqualText, normalizeText} from '@smetka/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
@@ -11,9 +11,6 @@ import LabeledInput from './LabeledInput';
 
 const MAX_SUGGESTION_COUNT = 6;
 
-const findTag = (tags, text) =>
-  tags.find(tag => normalizeText(tag) === normalizeText(text));
-
 /** A list of tags, with `suggestions` from other records. Text still in the input is saved as a tag too. */
 const TagsField = ({name, suggestions}) => {
   const {t} = useTranslation();
@@ -24,11 +21,12 @@ const TagsField = ({name, suggestions}) => {
   const [{tags, text}, setState] = useState({tags: value, text: ''});
 
   const updateField = (nextTags, nextText) => {
-    const isNewTag = nextText.trim() !== '' && !findTag(nextTags, nextText);
+    const isNewTag =
+      nextText.trim() !== '' && !findEqualText(nextTags, nextText);
     setState({tags: nextTags, text: nextText});
     onChange(
       isNewTag
-        ? [...nextTags, findTag(suggestions, nextText) ?? nextText.trim()]
+        ? [...nextTags, findEqualText(suggestions, nextText) ?? nextText.trim()]
         : nextTags,
     );
   };

@@ -1,4 +1,5 @@
 import {useOrderPicker} from '@smetka/core/hooks/orders/useOrderPicker';
+import {joinDetails} from '@smetka/domain/text';
 import Briefcase from 'lucide-react-native/icons/briefcase';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
@@ -40,7 +41,7 @@ const OrderPicker = ({title, selectedId, onSelect, onClose}) => {
     <CardSegment isFirst={index === 0} isLast={index === rows.length - 1}>
       <ListRow
         title={order.title}
-        subtitle={[client?.name, order.address].filter(Boolean).join(' · ')}
+        subtitle={joinDetails([client?.name, order.address])}
         aria-selected={id === selectedId}
         trailing={
           id === selectedId && <CircleCheck size={22} color={colors.warning} />

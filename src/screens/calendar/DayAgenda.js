@@ -5,6 +5,7 @@ import {
 import {useCalendarDays} from '@smetka/core/hooks/calendar/useCalendar';
 import {useVisitFormat} from '@smetka/core/hooks/calendar/useVisitFormat';
 import {getPeriodRange} from '@smetka/domain/calendar';
+import {joinDetails} from '@smetka/domain/text';
 import {getDefaultVisitStart} from '@smetka/domain/visits';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
@@ -30,9 +31,10 @@ const DayAgenda = ({date, isDownloading, actions}) => {
       key={row.id}
       leading={<IconTile icon={CalendarClock} tone={getVisitTone(row)} />}
       title={row.group.order.title}
-      subtitle={[formatHours(row.visit, date), row.group.order.address]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joinDetails([
+        formatHours(row.visit, date),
+        row.group.order.address,
+      ])}
       hasChevron
       onPress={() => actions.openVisit(row.visit)}>
       <SyncStatusLabel record={row.visit} />

@@ -1,5 +1,5 @@
 import {useClientSummary} from '@smetka/core/hooks/clients/useClientSummary';
-import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
+import {joinDetails} from '@smetka/domain/text';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';

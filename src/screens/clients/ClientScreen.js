@@ -7,7 +7,6 @@ import Briefcase from 'lucide-react-native/icons/briefcase';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -19,11 +18,11 @@ import {
   SyncNotice,
 } from '~components/Common';
 import {
+  MissingRecordScreen,
   Screen,
   ScreenFooter,
   ScreenHeader,
   ScreenList,
-  ScreenScroll,
 } from '~components/Layout';
 import OrderCard from '~components/Orders/OrderCard';
 import useShowMenu from '~hooks/useShowMenu';
@@ -131,32 +130,18 @@ const ClientContent = ({client, orderRows, isDownloading}) => {
   );
 };
 
-const ClientScreen = ({navigation, route: {params}}) => {
+const ClientScreen = ({route: {params}}) => {
   const {t} = useTranslation();
   const card = useClient(params.clientId);
   if (card.client) {
     return <ClientContent key={params.clientId} {...card} />;
   }
   return (
-    <Screen>
-      <ScreenHeader hasBackButton title={t('orders.client.label')} />
-      <ScreenScroll>
-        <SyncNotice />
-        {!card.isDownloading && (
-          <EmptyPlaceholder
-            icon={Trash}
-            tone="neutral"
-            title={t('clients.missing.title')}
-            message={t('clients.missing.message')}
-            action={{
-              label: t('orders.missing.action'),
-              variant: 'secondary',
-              onPress: () => navigation.navigate('RecentlyDeleted'),
-            }}
-          />
-        )}
-      </ScreenScroll>
-    </Screen>
+    <MissingRecordScreen
+      headerTitle={t('orders.client.label')}
+      title={t('clients.missing.title')}
+      message={t('clients.missing.message')}
+    />
   );
 };
 

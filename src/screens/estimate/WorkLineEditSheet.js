@@ -23,7 +23,7 @@ const WorkLineEditSheet = ({navigation, route}) => {
   const {formatAmount} = useFormat();
   const editor = useWorkLineForm({
     ...route.params,
-    onDone: () => navigation.goBack(),
+    onClose: () => navigation.goBack(),
   });
   const {form, line, sectionSuggestions, variantOptions} = editor;
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);

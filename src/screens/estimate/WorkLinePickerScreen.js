@@ -1,5 +1,6 @@
 import {useWorkLinePicker} from '@smetka/core/hooks/estimate/useWorkLinePicker';
 import {useFormat} from '@smetka/core/hooks/useFormat';
+import {joinDetails} from '@smetka/domain/text';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -47,12 +48,10 @@ const WorkLinePickerScreen = ({navigation, route}) => {
       : navigation.replace('WorkLineEdit', params);
   };
 
-  const subtitle = [
+  const subtitle = joinDetails([
     variantName,
     picker.hasSections && (section || t('estimate.section.none')),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
   const placeholderProps = picker.isPriceListEmpty
     ? {icon: ClipboardList, title: t('estimate.picker.emptyTitle')}
     : {

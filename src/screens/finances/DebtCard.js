@@ -64,7 +64,7 @@ const DebtCard = ({row}) => {
           icon={HandCoins}
           variant="soft"
           color="text"
-          label={t('finances.debtors.recordPayment')}
+          label={t('orders.receipts.record')}
           onPress={() => navigation.navigate('ReceiptEdit', {orderId: row.id})}
         />
       </View>

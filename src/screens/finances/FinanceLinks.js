@@ -12,7 +12,7 @@ const FinanceLinks = ({finances, period}) => {
   const navigation = useNavigation();
   const debtors = useDebtorsLink();
   const proBadge = (
-    <StatusBadge icon={Crown} tone="warning" label={t('finances.pro')} />
+    <StatusBadge icon={Crown} tone="warning" label={t('plan.pro')} />
   );
   return (
     <ListCard>

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
 import {
   getEditorProps,
   useTransactionRow,
 } from '@smetka/core/hooks/finances/useTransactions';
+import {joinDetails} from '@smetka/domain/text';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import Fuel from 'lucide-react-native/icons/fuel';

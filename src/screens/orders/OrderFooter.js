@@ -12,7 +12,7 @@ const OrderFooter = ({group, action, onPhotoAdded}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
-  const label = t('orders.card.documents');
+  const label = t('documents.title');
   return (
     <ScreenFooter isRow>
       <ActionButton

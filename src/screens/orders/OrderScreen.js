@@ -2,11 +2,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useOrder} from '@smetka/core/hooks/orders/useOrder';
 import {useOrderActions} from '@smetka/core/hooks/orders/useOrderActions';
-import Trash from 'lucide-react-native/icons/trash';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {EmptyPlaceholder, SyncNotice} from '~components/Common';
-import {Screen, ScreenHeader, ScreenScroll} from '~components/Layout';
+import {MissingRecordScreen, Screen} from '~components/Layout';
 import MoneyCard from './MoneyCard';
 import OrderFooter from './OrderFooter';
 import OrderHeading from './OrderHeading';
@@ -71,32 +69,18 @@ const OrderContent = ({row, sectionKey}) => {
   );
 };
 
-const OrderScreen = ({navigation, route: {params}}) => {
+const OrderScreen = ({route: {params}}) => {
   const {t} = useTranslation();
-  const {row, isDownloading} = useOrder(params.orderId);
+  const {row} = useOrder(params.orderId);
   if (row) {
     return <OrderContent key={row.id} row={row} sectionKey={params.section} />;
   }
   return (
-    <Screen>
-      <ScreenHeader hasBackButton title={t('orders.card.title')} />
-      <ScreenScroll>
-        <SyncNotice />
-        {!isDownloading && (
-          <EmptyPlaceholder
-            icon={Trash}
-            tone="neutral"
-            title={t('orders.missing.title')}
-            message={t('orders.missing.message')}
-            action={{
-              label: t('orders.missing.action'),
-              variant: 'secondary',
-              onPress: () => navigation.navigate('RecentlyDeleted'),
-            }}
-          />
-        )}
-      </ScreenScroll>
-    </Screen>
+    <MissingRecordScreen
+      headerTitle={t('orders.card.title')}
+      title={t('orders.missing.title')}
+      message={t('orders.missing.message')}
+    />
   );
 };
 

@@ -3,36 +3,23 @@ import {useOrderSummary} from '@smetka/core/hooks/orders/useOrderSummary';
 import {useFeedback} from '@smetka/core/hooks/useFeedback';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
-import Archive from 'lucide-react-native/icons/archive';
-import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Copy from 'lucide-react-native/icons/copy';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash';
-import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {IconButton, Touchable} from '~components/Common';
 import {ScreenHeader} from '~components/Layout';
 import OrderStatusBadge from '~components/Orders/OrderStatusBadge';
 import useIsNarrow from '~hooks/useIsNarrow';
-
-const MENU_ICONS = {
-  edit: Pencil,
-  expense: Wallet,
-  copy: Copy,
-  archive: Archive,
-  unarchive: ArchiveRestore,
-  delete: Trash,
-};
+import useShowMenu from '~hooks/useShowMenu';
 
 /** The fixed part of the card's header. Once the rest scrolls away, it shows the title and the balance. */
 const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
   const {t} = useTranslation();
   const {formatAmount} = useFormat();
   const {chooseOption} = useFeedback();
+  const showMenu = useShowMenu();
   const isNarrow = useIsNarrow();
   const {heading} = useOrderDetails(row);
   const {totals, numberText, balance, progressText} = useOrderSummary(
@@ -57,18 +44,7 @@ const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
       actions.changeStatus(status);
     }
   };
-  const openActionMenu = async () => {
-    const chosenItem = await chooseOption({
-      title: heading,
-      options: actions.menuItems.map(item => ({
-        value: item,
-        label: item.label,
-        icon: MENU_ICONS[item.key],
-        isDestructive: item.isDestructive,
-      })),
-    });
-    chosenItem?.onPress();
-  };
+  const openActionMenu = () => showMenu(heading, actions.menuItems);
 
   return (
     <ScreenHeader

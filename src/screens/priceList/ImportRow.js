@@ -1,6 +1,7 @@
 import {formatImportField} from '@smetka/core/hooks/priceList/importPlan';
 import {getImportErrorText} from '@smetka/core/hooks/priceList/usePriceImport';
 import {useFormat} from '@smetka/core/hooks/useFormat';
+import {joinDetails} from '@smetka/domain/text';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CardSegment, ListRow} from '~components/Common';
@@ -14,10 +15,10 @@ const ImportRow = ({row, isFirst, isLast}) => {
       {row.item ? (
         <ListRow
           title={row.item.name}
-          subtitle={['unit', 'work_type']
-            .map(field => formatImportField(row, field))
-            .filter(Boolean)
-            .join(' · ')}
+          subtitle={joinDetails([
+            formatImportField(row, 'unit'),
+            formatImportField(row, 'work_type'),
+          ])}
           value={formatImportField(row, 'price_kopecks', formatAmount)}
         />
       ) : (

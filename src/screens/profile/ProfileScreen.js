@@ -75,13 +75,13 @@ const ProfileScreen = ({navigation}) => {
           />
           <ListRow
             icon={List}
-            title={t('account.priceList')}
+            title={t('priceList.title')}
             detail={priceListSummary}
             {...getRouteProps('PriceList')}
           />
           <ListRow
             icon={ListChecks}
-            title={t('account.taskTemplates')}
+            title={t('tasks.templates.title')}
             {...getRouteProps('TaskTemplates')}
           />
         </ListCard>

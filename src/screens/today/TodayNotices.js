@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
 import {useUnsentText} from '@smetka/core/hooks/today/useUnsentText';
+import {joinDetails} from '@smetka/domain/text';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {useTranslation} from 'react-i18next';

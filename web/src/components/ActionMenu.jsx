@@ -11,6 +11,7 @@ import {
   Pencil,
   Plus,
   Trash,
+  Wallet,
 } from 'lucide-react';
 
 const ICONS_BY_VALUE = {
@@ -19,6 +20,7 @@ const ICONS_BY_VALUE = {
   copy: Copy,
   delete: Trash,
   edit: Pencil,
+  expense: Wallet,
   moveDown: ArrowDown,
   moveUp: ArrowUp,
   saveToPriceList: BookmarkPlus,

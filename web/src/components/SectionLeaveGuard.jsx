@@ -1,4 +1,4 @@
-import {getLeaveQuestion} from '@smetka/core/hooks/useChangesForm';
+import {getLeaveQuestion} from '@smetka/core/hooks/questions';
 import {useFeedback} from '@smetka/core/hooks/useFeedback';
 import {useTranslation} from 'react-i18next';
 import NavigationBlocker from './NavigationBlocker';

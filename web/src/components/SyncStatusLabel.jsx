@@ -1,23 +1,16 @@
 import {Group} from '@mantine/core';
-import {useErrorText} from '@smetka/core/hooks/useErrorText';
+import {useRecordStatus} from '@smetka/core/hooks/useRecordStatus';
 import {CircleAlert, CloudUpload} from 'lucide-react';
-import {useTranslation} from 'react-i18next';
 
 /** Shows that `record` is pending or failed. `isCompact` moves the text to a tooltip. */
 const SyncStatusLabel = ({record, isCompact}) => {
-  const {t} = useTranslation();
-  const getErrorText = useErrorText();
-  if (!record.sync_status) {
+  const status = useRecordStatus(record);
+
+  if (!status) {
     return null;
   }
-
-  const isFailed = record.sync_status === 'failed';
+  const {isFailed, tone, text} = status;
   const Icon = isFailed ? CircleAlert : CloudUpload;
-  const text = isFailed
-    ? t('common.failed', {
-        reason: getErrorText(record.failed_entry.rejection.code),
-      })
-    : t('common.pending');
   const compactProps = isCompact && {
     role: 'img',
     'aria-label': text,
@@ -30,7 +23,7 @@ const SyncStatusLabel = ({record, isCompact}) => {
       gap={6}
       wrap="nowrap"
       fz="sm"
-      c={isFailed ? 'danger' : 'warning'}
+      c={tone}
       {...compactProps}>
       <Icon size={14} />
       {!isCompact && text}

@@ -9,11 +9,11 @@ import {
 } from 'lucide-react';
 
 export const NAVIGATION_ITEMS = [
-  {to: '/', labelKey: 'web.navigation.today', icon: Sun},
-  {to: '/orders', labelKey: 'web.navigation.orders', icon: Briefcase},
-  {to: '/calendar', labelKey: 'web.navigation.calendar', icon: CalendarDays},
-  {to: '/clients', labelKey: 'web.navigation.clients', icon: Users},
-  {to: '/finances', labelKey: 'web.navigation.finances', icon: Wallet},
-  {to: '/price-list', labelKey: 'web.navigation.priceList', icon: List},
-  {to: '/templates', labelKey: 'web.navigation.templates', icon: ListChecks},
+  {to: '/', labelKey: 'common.today', icon: Sun},
+  {to: '/orders', labelKey: 'common.tabs.orders', icon: Briefcase},
+  {to: '/calendar', labelKey: 'common.tabs.calendar', icon: CalendarDays},
+  {to: '/clients', labelKey: 'common.tabs.clients', icon: Users},
+  {to: '/finances', labelKey: 'common.tabs.finances', icon: Wallet},
+  {to: '/price-list', labelKey: 'priceList.title', icon: List},
+  {to: '/templates', labelKey: 'tasks.templates.title', icon: ListChecks},
 ];

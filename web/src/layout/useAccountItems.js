@@ -15,8 +15,8 @@ function usePlanLabel({pro_until: proUntil}) {
     return t('web.plan.free');
   }
   return proUntil
-    ? t('web.plan.proUntil', {date: formatDate(proUntil)})
-    : t('web.plan.pro');
+    ? t('plan.proUntil', {date: formatDate(proUntil)})
+    : t('billing.title');
 }
 
 /** Returns the sidebar's entries for sync status, plan and profile. */
@@ -36,7 +36,7 @@ export function useAccountItems() {
     {
       to: '/profile',
       icon: Settings,
-      label: account.business_name || t('web.navigation.profile'),
+      label: account.business_name || t('account.title'),
     },
   ];
 }

@@ -1,5 +1,6 @@
 // Flattens a document model into the rows of a virtualized list.
 import {BLANK_VALUE} from '@smetka/domain/documents/model';
+import {joinDetails} from '@smetka/domain/text';
 import {buildPhotoRows} from '../photos/photoRows.js';
 
 /**
@@ -79,7 +80,7 @@ export function listModelRows({issuer, title, subtitle, blocks}, t) {
   return [
     {
       type: 'title',
-      label: [issuer.name, issuer.phone].filter(Boolean).join(' · '),
+      label: joinDetails([issuer.name, issuer.phone]),
       text: title,
       caption: subtitle,
     },

@@ -1,7 +1,11 @@
 import {MAX_LENGTH} from '@smetka/domain/limits';
 import * as z from 'zod';
-import {amountSchema, createTextSchema, dateSchema} from './fieldSchemas.js';
-import {labelSchema} from './partySchemas.js';
+import {
+  amountSchema,
+  createTextSchema,
+  dateSchema,
+  labelSchema,
+} from './fieldSchemas.js';
 
 /** Returns the schema of a form that holds any of a document's values. `order` supplies the date that it lacks. */
 export function createDocumentValuesSchema(order) {

@@ -8,12 +8,12 @@ import {
   amountSchema,
   createOptionalSchema,
   createTextSchema,
+  labelSchema,
   nameSchema,
   optionalAmountSchema,
   quantitySchema,
 } from './fieldSchemas.js';
 
-export const labelSchema = createTextSchema(MAX_LENGTH.label);
 export const dimensionSchema = createOptionalSchema(parseDimension);
 
 /** The typed values of a work line: one row of the estimate table. */

@@ -40,6 +40,7 @@ export function createTextSchema(maxLength) {
 }
 
 export const nameSchema = createTextSchema(MAX_LENGTH.name).min(1, 'required');
+export const labelSchema = createTextSchema(MAX_LENGTH.label);
 export const amountSchema = createParsedSchema(parseAmount);
 export const optionalAmountSchema = createOptionalSchema(parseAmount);
 export const quantitySchema = createParsedSchema(parseQuantity);

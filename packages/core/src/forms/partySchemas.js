@@ -6,6 +6,7 @@ import * as z from 'zod';
 import {
   createOptionalSchema,
   createTextSchema,
+  labelSchema,
   optionalPhoneSchema,
 } from './fieldSchemas.js';
 
@@ -20,8 +21,6 @@ function parseWarrantyMonths(text) {
   }
   return Number(text);
 }
-
-export const labelSchema = createTextSchema(MAX_LENGTH.label);
 
 // Banks print an account number in groups.
 const identifierSchema = z

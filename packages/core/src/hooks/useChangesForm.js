@@ -5,21 +5,13 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {saveChanges} from '../redux/thunks/outboxThunks.js';
+import {getLeaveQuestion} from './questions.js';
 import {useFeedback} from './useFeedback.js';
 import {useReportError} from './useReportError.js';
 
-/** Returns the argument of `confirmAction` that asks before input is discarded. */
-export const getLeaveQuestion = t => ({
-  title: t('common.leaveForm.title'),
-  message: t('common.leaveForm.message'),
-  confirmLabel: t('common.leaveForm.confirm'),
-  cancelLabel: t('common.leaveForm.cancel'),
-  isDestructive: true,
-});
-
 /**
  * A form that saves changes. A failure keeps the input, and a double tap saves once.
- * Returns the methods of react-hook-form, plus `submitForm`, `isDirty` and `confirmLeave`.
+ * Returns the methods of react-hook-form, plus `submitForm`, `isDirty`, `setField` and `confirmLeave`.
  * @param {object} options
  * @param {object} options.schema Converts typed values to stored ones. See forms/fieldSchemas.js.
  * @param {(fields: object) => object[] | null | Promise<object[] | null>} options.buildChanges Null cancels the save.
@@ -77,5 +69,9 @@ export function useChangesForm({schema, defaultValues, buildChanges, onSaved}) {
     return confirmAction(getLeaveQuestion(t));
   }
 
-  return {...form, isDirty, submitForm, confirmLeave};
+  /** Changes a field as if the user had typed `value`. */
+  const setField = (name, value) =>
+    form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
+
+  return {...form, isDirty, setField, submitForm, confirmLeave};
 }

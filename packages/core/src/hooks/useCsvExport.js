@@ -1,7 +1,7 @@
 import {formatCsv} from '@smetka/domain/csv';
 import Papa from 'papaparse';
 import {useSelector} from 'react-redux';
-import {selectAccount} from '../redux/selectors/recordSelectors.js';
+import {selectAccountId} from '../redux/reducers/sessionSlice.js';
 import {useAdapters} from './useAdapters.js';
 import {useReportError} from './useReportError.js';
 
@@ -9,7 +9,7 @@ import {useReportError} from './useReportError.js';
 export function useCsvExport() {
   const {files, sharing} = useAdapters();
   const reportError = useReportError();
-  const accountId = useSelector(state => selectAccount(state)?.id);
+  const accountId = useSelector(selectAccountId);
 
   return async (table, fileName) => {
     // Sharing makes its own copy, so every export can reuse one path.

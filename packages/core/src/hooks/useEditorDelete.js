@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {createDelete} from '../changes.js';
+import {getDeleteQuestion} from './questions.js';
 import {useFeedback} from './useFeedback.js';
 import {useSaveChanges} from './useSaveChanges.js';
 
@@ -10,13 +11,7 @@ export function useEditorDelete({table, orderId, form, onClose}) {
   const saveChanges = useSaveChanges();
 
   return async question => {
-    if (
-      !(await confirmAction({
-        ...question,
-        confirmLabel: t('common.delete'),
-        isDestructive: true,
-      }))
-    ) {
+    if (!(await confirmAction(getDeleteQuestion(t, question)))) {
       return;
     }
     // Otherwise closing would ask about the unsaved input of a deleted record.

@@ -7,6 +7,7 @@ import {
   countDaysBetween,
   getLocalDate,
   getLocalTime,
+  getMonth,
 } from '@smetka/domain/dates';
 import {formatDecimal} from '@smetka/domain/decimals';
 import {formatAmount} from '@smetka/domain/money';
@@ -32,6 +33,10 @@ export function useFormat() {
       const key = DAY_KEYS_BY_OFFSET[countDaysBetween(today, date)];
       return key && t(key);
     };
+    const formatStyledDate = (date, style) =>
+      style
+        ? formatDate(date, style, language)
+        : formatNearDate(date, today, language);
     return {
       language,
       today,
@@ -46,10 +51,12 @@ export function useFormat() {
       /** "22,5" */
       formatDecimal: value => formatDecimal(value, language),
       /** "18 января", with the year when it is not the current one, or a `style` of @smetka/domain/dateFormats. */
-      formatDate: (date, style) =>
-        style
-          ? formatDate(date, style, language)
-          : formatNearDate(date, today, language),
+      formatDate: formatStyledDate,
+      /** "11–29 января" or "25 января – 3 февраля" */
+      formatDateRange: (startDate, endDate, style) =>
+        getMonth(startDate) === getMonth(endDate)
+          ? `${Number(startDate.slice(8))}–${formatStyledDate(endDate, style)}`
+          : `${formatStyledDate(startDate, style)} – ${formatStyledDate(endDate, style)}`,
       /** "Сегодня", "Вчера", "Завтра" or "18 января" */
       formatRelativeDate: date =>
         getDayName(date) ?? formatNearDate(date, today, language),

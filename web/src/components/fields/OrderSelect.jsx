@@ -1,7 +1,7 @@
 import {Select, Text} from '@mantine/core';
 import {useOrderPicker} from '@smetka/core/hooks/orders/useOrderPicker';
 import {getOrderSearchText} from '@smetka/core/redux/selectors/orderSelectors';
-import {createSearchPredicate} from '@smetka/domain/text';
+import {createSearchPredicate, joinDetails} from '@smetka/domain/text';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 
@@ -34,9 +34,11 @@ const OrderSelect = selectProps => {
     <div>
       <Text>{order.title}</Text>
       <Text size="sm" opacity={0.8}>
-        {[t(`common.orderStatus.${order.status}`), client?.name, order.address]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinDetails([
+          t(`common.orderStatus.${order.status}`),
+          client?.name,
+          order.address,
+        ])}
       </Text>
     </div>
   );

@@ -29,7 +29,7 @@ const IndustryPage = () => {
           py="md"
           bg="var(--color-surface)">
           <Button variant="default" onClick={() => dispatch(signOut())}>
-            {t('web.signOut')}
+            {t('account.signOut.action')}
           </Button>
           <Button type="submit" flex={1} disabled={!picker.selectedId}>
             {t('common.continue')}

@@ -1,8 +1,8 @@
 // The cells of ClientsTable.
 import {Anchor, Box, Group, Text} from '@mantine/core';
 import {useClientSummary} from '@smetka/core/hooks/clients/useClientSummary';
-import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
 import {formatContact} from '@smetka/domain/contacts';
+import {joinDetails} from '@smetka/domain/text';
 import {Link} from 'react-router';
 import Avatar from '../../components/Avatar';
 import SyncStatusLabel from '../../components/SyncStatusLabel';

@@ -2,15 +2,15 @@ import {Button, Stack} from '@mantine/core';
 import {useClient} from '@smetka/core/hooks/clients/useClient';
 import {useClientActions} from '@smetka/core/hooks/clients/useClientActions';
 import {useClientMetrics} from '@smetka/core/hooks/clients/useClientSummary';
-import {Archive, Briefcase, Trash} from 'lucide-react';
+import {Archive, Briefcase} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate, useParams} from 'react-router';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import MetricStrip from '../../components/MetricStrip';
 import MetricTile from '../../components/MetricTile';
+import MissingRecordPage from '../../components/MissingRecordPage';
 import Notice from '../../components/Notice';
-import PageHeader from '../../components/PageHeader';
 import {useEditor} from '../../hooks/useEditor';
 import OrderModal from '../orders/OrderModal';
 import OrdersTable from '../orders/OrdersTable';
@@ -83,33 +83,9 @@ const ClientContent = ({client, orderRows, isDownloading, onOpenEditor}) => {
   );
 };
 
-const MissingClient = ({isDownloading}) => {
-  const {t} = useTranslation();
-  const navigate = useNavigate();
-  return (
-    <>
-      <PageHeader
-        title={t('orders.client.label')}
-        breadcrumbs={[{label: t('common.tabs.clients'), to: '/clients'}]}
-      />
-      {!isDownloading && (
-        <Card>
-          <EmptyPlaceholder
-            icon={Trash}
-            tone="neutral"
-            title={t('clients.missing.title')}
-            message={t('clients.missing.message')}
-            actionLabel={t('orders.missing.action')}
-            onAction={() => navigate('/deleted')}
-          />
-        </Card>
-      )}
-    </>
-  );
-};
-
 /** The editor is mounted here, so that it keeps its input when another device deletes the client. */
 const Client = ({clientId}) => {
+  const {t} = useTranslation();
   const card = useClient(clientId);
   const [editor, openEditor] = useEditor();
   return (
@@ -117,7 +93,12 @@ const Client = ({clientId}) => {
       {card.client ? (
         <ClientContent {...card} onOpenEditor={openEditor} />
       ) : (
-        <MissingClient isDownloading={card.isDownloading} />
+        <MissingRecordPage
+          headerTitle={t('orders.client.label')}
+          breadcrumb={{label: t('common.tabs.clients'), to: '/clients'}}
+          title={t('clients.missing.title')}
+          message={t('clients.missing.message')}
+        />
       )}
       {editor}
     </>

@@ -17,7 +17,7 @@ import RoomCalculatorDialog from './RoomCalculatorDialog';
 const WorkLineModal = ({orderId, workLineId, onClose}) => {
   const {t} = useTranslation();
   const {formatAmount} = useFormat();
-  const editor = useWorkLineForm({orderId, workLineId, onDone: onClose});
+  const editor = useWorkLineForm({orderId, workLineId, onClose});
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const {form, line, variantOptions} = editor;
   const {control} = form;

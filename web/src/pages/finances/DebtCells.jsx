@@ -22,7 +22,7 @@ export const OwedCell = ({row}) => {
 
 export const ActionsCell = ({row, onOpenEditor}) => {
   const {t} = useTranslation();
-  const paymentLabel = t('finances.debtors.recordPayment');
+  const paymentLabel = t('orders.receipts.record');
   return (
     <Group gap={8} wrap="nowrap">
       <Button

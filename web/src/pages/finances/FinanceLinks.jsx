@@ -33,11 +33,7 @@ const LinkCard = ({
         }
         trailing={
           isLocked ? (
-            <StatusBadge
-              icon={Crown}
-              tone="warning"
-              label={t('finances.pro')}
-            />
+            <StatusBadge icon={Crown} tone="warning" label={t('plan.pro')} />
           ) : (
             <ChevronRight size={18} color="var(--color-control-border)" />
           )

@@ -1,6 +1,6 @@
 import {Anchor, Box, Group, Text} from '@mantine/core';
-import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
 import {useTransactionRow} from '@smetka/core/hooks/finances/useTransactions';
+import {joinDetails} from '@smetka/domain/text';
 import {
   ArrowDownLeft,
   ArrowUpRight,

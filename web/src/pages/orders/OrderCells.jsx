@@ -2,6 +2,7 @@
 import {Anchor, Group, Progress, Text} from '@mantine/core';
 import {useOrderSummary} from '@smetka/core/hooks/orders/useOrderSummary';
 import {useFormat} from '@smetka/core/hooks/useFormat';
+import {joinDetails} from '@smetka/domain/text';
 import {Link} from 'react-router';
 import StatusBadge from '../../components/StatusBadge';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
@@ -20,9 +21,7 @@ export const TitleCell = ({row: {group, client}, isClientHidden}) => {
         {order.title}
       </Anchor>
       <Text size="sm" c="dimmed" lineClamp={2}>
-        {[!isClientHidden && client?.name, order.address]
-          .filter(Boolean)
-          .join(' · ')}
+        {joinDetails([!isClientHidden && client?.name, order.address])}
       </Text>
       <SyncStatusLabel record={order} />
       <Group

@@ -1,31 +1,13 @@
 import {ActionIcon, Button, Menu} from '@mantine/core';
 import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
-import {
-  Archive,
-  ArchiveRestore,
-  Check,
-  Copy,
-  EllipsisVertical,
-  FileText,
-  Pencil,
-  Plus,
-  Trash,
-  Wallet,
-} from 'lucide-react';
+import {joinDetails} from '@smetka/domain/text';
+import {Check, FileText, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
+import ActionMenu from '../../components/ActionMenu';
 import PageHeader from '../../components/PageHeader';
 import StatusBadge from '../../components/StatusBadge';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
 import classes from './orders.module.css';
-
-const MENU_ICONS = {
-  edit: Pencil,
-  expense: Wallet,
-  copy: Copy,
-  archive: Archive,
-  unarchive: ArchiveRestore,
-  delete: Trash,
-};
 
 const StatusMenu = ({status, actions}) => {
   const {t} = useTranslation();
@@ -53,36 +35,6 @@ const StatusMenu = ({status, actions}) => {
   );
 };
 
-const ActionMenu = ({items}) => {
-  const {t} = useTranslation();
-  return (
-    <Menu width={220}>
-      <Menu.Target>
-        <ActionIcon
-          variant="default"
-          size="input-md"
-          aria-label={t('orders.actions.title')}>
-          <EllipsisVertical size={18} />
-        </ActionIcon>
-      </Menu.Target>
-      <Menu.Dropdown>
-        {items.map(({key, label, isDestructive, onPress}) => {
-          const Icon = MENU_ICONS[key];
-          return (
-            <Menu.Item
-              key={key}
-              color={isDestructive ? 'danger' : undefined}
-              leftSection={<Icon size={16} />}
-              onClick={onPress}>
-              {label}
-            </Menu.Item>
-          );
-        })}
-      </Menu.Dropdown>
-    </Menu>
-  );
-};
-
 const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
   const {t} = useTranslation();
   const {heading, clientName} = useOrderDetails(row);
@@ -97,7 +49,7 @@ const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
       subtitle={
         <>
           <div className={classes.headerClient}>
-            {[clientName, order.address].filter(Boolean).join(' · ')}
+            {joinDetails([clientName, order.address])}
           </div>
           {order.sync_status === 'pending' && (
             <SyncStatusLabel record={order} />
@@ -111,7 +63,7 @@ const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
             variant="default"
             size="input-md"
             hiddenFrom="xs"
-            aria-label={t('orders.card.documents')}
+            aria-label={t('documents.title')}
             onClick={onOpenDocuments}>
             <FileText size={18} />
           </ActionIcon>
@@ -120,7 +72,7 @@ const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
             visibleFrom="xs"
             leftSection={<FileText size={18} />}
             onClick={onOpenDocuments}>
-            {t('orders.card.documents')}
+            {t('documents.title')}
           </Button>
           <Button
             color="accent"
@@ -128,7 +80,12 @@ const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
             onClick={onAddReceipt}>
             {t('orders.receipts.payment')}
           </Button>
-          <ActionMenu items={actions.menuItems} />
+          <ActionMenu
+            label={t('orders.actions.title')}
+            getItems={() => actions.menuItems}
+            variant="default"
+            size="input-md"
+          />
         </>
       }
     />

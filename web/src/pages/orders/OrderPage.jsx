@@ -1,12 +1,9 @@
 import {useOrder} from '@smetka/core/hooks/orders/useOrder';
 import {useOrderActions} from '@smetka/core/hooks/orders/useOrderActions';
-import {Trash} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate, useParams, useSearchParams} from 'react-router';
-import Card from '../../components/Card';
-import EmptyPlaceholder from '../../components/EmptyPlaceholder';
-import PageHeader from '../../components/PageHeader';
+import MissingRecordPage from '../../components/MissingRecordPage';
 import {useEditor} from '../../hooks/useEditor';
 import OrderVisitsCard from '../calendar/OrderVisitsCard';
 import DocumentsDialog from '../documents/DocumentsDialog';
@@ -86,41 +83,22 @@ const OrderContent = ({row, onOpenEditor}) => {
   );
 };
 
-const MissingOrder = ({isDownloading}) => {
-  const {t} = useTranslation();
-  const navigate = useNavigate();
-  return (
-    <>
-      <PageHeader
-        title={t('orders.card.title')}
-        breadcrumbs={[{label: t('common.tabs.orders'), to: '/orders'}]}
-      />
-      {!isDownloading && (
-        <Card>
-          <EmptyPlaceholder
-            icon={Trash}
-            tone="neutral"
-            title={t('orders.missing.title')}
-            message={t('orders.missing.message')}
-            actionLabel={t('orders.missing.action')}
-            onAction={() => navigate('/deleted')}
-          />
-        </Card>
-      )}
-    </>
-  );
-};
-
 /** The editor is mounted here, so that it keeps its input when another device deletes the order. */
 const Order = ({orderId}) => {
-  const {row, isDownloading} = useOrder(orderId);
+  const {t} = useTranslation();
+  const {row} = useOrder(orderId);
   const [editor, openEditor] = useEditor();
   return (
     <>
       {row ? (
         <OrderContent row={row} onOpenEditor={openEditor} />
       ) : (
-        <MissingOrder isDownloading={isDownloading} />
+        <MissingRecordPage
+          headerTitle={t('orders.card.title')}
+          breadcrumb={{label: t('common.tabs.orders'), to: '/orders'}}
+          title={t('orders.missing.title')}
+          message={t('orders.missing.message')}
+        />
       )}
       {editor}
     </>

@@ -29,7 +29,7 @@ const OrderSections = ({group, sectionKey, onSectionChange, onOpenEditor}) => {
   const sections = [
     buildSection(
       'workLines',
-      t('orders.sections.workLines'),
+      t('estimate.workLines'),
       lineCount,
       EstimatePanel,
     ),
@@ -48,7 +48,7 @@ const OrderSections = ({group, sectionKey, onSectionChange, onOpenEditor}) => {
     hasExpenses &&
       buildSection(
         'expenses',
-        t('orders.sections.expenses'),
+        t('finances.expenses.title'),
         countRecords('expenses'),
         OrderExpensesPanel,
       ),
@@ -58,12 +58,7 @@ const OrderSections = ({group, sectionKey, onSectionChange, onOpenEditor}) => {
       countRecords('photos'),
       PhotosPanel,
     ),
-    buildSection(
-      'tasks',
-      t('orders.sections.tasks'),
-      countRecords('tasks'),
-      TasksPanel,
-    ),
+    buildSection('tasks', t('tasks.title'), countRecords('tasks'), TasksPanel),
   ].filter(Boolean);
   const section =
     sections.find(({value}) => value === sectionKey) ?? sections[0];

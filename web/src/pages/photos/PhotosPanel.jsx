@@ -2,6 +2,7 @@
 import {Button, Group, Stack, Text} from '@mantine/core';
 import {useAddPhotos} from '@smetka/core/hooks/photos/useAddPhotos';
 import {usePhotoGrid} from '@smetka/core/hooks/photos/usePhotoGrid';
+import {joinDetails} from '@smetka/domain/text';
 import {Camera, ImagePlus} from 'lucide-react';
 import {useState} from 'react';
 import {useDropzone} from 'react-dropzone';
@@ -93,9 +94,7 @@ const PhotosPanel = ({group}) => {
               </Button>
             )}
             <Text size="sm" c="dimmed">
-              {[grid.visibilityText, grid.limitText]
-                .filter(Boolean)
-                .join(' · ')}
+              {joinDetails([grid.visibilityText, grid.limitText])}
             </Text>
           </>
         )}

@@ -71,14 +71,14 @@ const BusinessCard = () => {
       />
       <ListRow
         icon={List}
-        title={t('account.priceList')}
+        title={t('priceList.title')}
         subtitle={priceListSummary}
         trailing={CHEVRON}
         to="/price-list"
       />
       <ListRow
         icon={ListChecks}
-        title={t('account.taskTemplates')}
+        title={t('tasks.templates.title')}
         trailing={CHEVRON}
         to="/templates"
       />

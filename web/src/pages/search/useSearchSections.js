@@ -1,13 +1,16 @@
 import {describeClient} from '@smetka/core/hooks/clients/clientTexts';
 import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
-import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
 import {useSearch} from '@smetka/core/hooks/search/useSearch';
 import {usePlan} from '@smetka/core/hooks/usePlan';
 import {
   searchPriceItems,
   selectSortedPriceItems,
 } from '@smetka/core/redux/selectors/priceItemSelectors';
-import {buildSearchText, createSearchPredicate} from '@smetka/domain/text';
+import {
+  buildSearchText,
+  createSearchPredicate,
+  joinDetails,
+} from '@smetka/domain/text';
 import {
   AlarmClock,
   Briefcase,
@@ -43,7 +46,7 @@ const PAGES = [
     icon: Receipt,
   },
   {to: '/profile', labelKey: 'account.title', icon: Settings},
-  {to: '/pro', labelKey: 'web.plan.pro', icon: Crown},
+  {to: '/pro', labelKey: 'billing.title', icon: Crown},
   {to: '/sync', labelKey: 'sync.title', icon: RefreshCw},
   {to: '/deleted', labelKey: 'account.deleted.title', icon: Trash},
 ];

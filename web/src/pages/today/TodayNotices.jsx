@@ -1,6 +1,6 @@
 import {Button} from '@mantine/core';
-import {joinDetails} from '@smetka/core/hooks/finances/financeTexts';
 import {useUnsentText} from '@smetka/core/hooks/today/useUnsentText';
+import {joinDetails} from '@smetka/domain/text';
 import {BadgeCheck, CloudUpload} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';

@@ -3,11 +3,12 @@ import {
   addPeriods,
   getPeriodRange,
 } from '@smetka/domain/calendar';
-import {getMonth, isValidDate} from '@smetka/domain/dates';
-import {capitalizeText} from '@smetka/domain/text';
+import {isValidDate} from '@smetka/domain/dates';
+import {NO_BREAK_SPACE} from '@smetka/domain/decimals';
+import {capitalizeText, joinDetails} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {selectCalendarDays} from '../../redux/selectors/calendarSelectors.js';
 import {selectVisitsInRange} from '../../redux/selectors/visitSelectors.js';
 import {useFormat} from '../useFormat.js';
@@ -23,27 +24,22 @@ export function useCalendarDays({startDate, endDate}) {
  */
 export function useCalendar(selection, setSelection) {
   const {t} = useTranslation();
-  const {today, formatDate} = useFormat();
+  const {today, formatDate, formatDateRange} = useFormat();
   const {view} = selection;
   const date = selection.date ?? today;
   const {startDate, endDate} = getPeriodRange(view, date);
   const visitCount = useSelector(
     state => selectVisitsInRange(state, startDate, endDate).length,
   );
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
 
   const year = date.slice(0, 4);
   const monthName = capitalizeText(formatDate(date, 'month'));
 
-  function formatDays() {
-    if (view === 'day') {
-      return capitalizeText(formatDate(date, 'weekdayDayMonth'));
-    }
-    const endText = formatDate(endDate, 'dayMonth');
-    return getMonth(startDate) === getMonth(endDate)
-      ? `${Number(startDate.slice(8))}–${endText}`
-      : `${formatDate(startDate, 'dayMonth')} – ${endText}`;
-  }
+  const daysText =
+    view === 'day'
+      ? formatDate(date, 'weekdayDayMonth')
+      : formatDateRange(startDate, endDate, 'dayMonth');
 
   /** Returns whether `nextDate` is within the supported dates, and so was selected. */
   function selectDate(nextDate, nextView = view) {
@@ -59,7 +55,7 @@ export function useCalendar(selection, setSelection) {
 
   const countText =
     visitCount > 0
-      ? t('visits.count', {count: visitCount}).replace(' ', '\u00A0')
+      ? t('visits.count', {count: visitCount}).replace(' ', NO_BREAK_SPACE)
       : t('calendar.noVisits');
   return {
     view,
@@ -67,9 +63,7 @@ export function useCalendar(selection, setSelection) {
     isDownloading,
     title: today.startsWith(year) ? monthName : `${monthName} ${year}`,
     subtitle: capitalizeText(
-      [view !== 'month' && formatDays(), !isDownloading && countText]
-        .filter(Boolean)
-        .join(' · '),
+      joinDetails([view !== 'month' && daysText, !isDownloading && countText]),
     ),
     viewOptions: CALENDAR_VIEWS.map(value => ({
       value,

@@ -5,8 +5,9 @@ import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {createDelete, createId, createInsert} from '../../changes.js';
+import {createId} from '../../changes.js';
 import {getTimeValues, visitSchema} from '../../forms/visitSchema.js';
+import {replaceMovedRecord} from '../../orderChanges.js';
 import {selectRecord} from '../../redux/selectors/recordSelectors.js';
 import {useEditorDelete} from '../useEditorDelete.js';
 import {useRecordForm} from '../useRecordForm.js';
@@ -47,21 +48,13 @@ export function useVisitForm({
     reminder_time: null,
   });
 
-  // A record cannot change its order, so a copy replaces it.
-  const extendChanges = (change, fields) =>
-    change.op === 'update' && fields.order_id !== orderId
-      ? [
-          createInsert('visits', {...fields, id: replacementId}),
-          createDelete('visits', change.record),
-        ]
-      : [change];
-
   const form = useRecordForm({
     table: 'visits',
     record: visit,
     schema: visitSchema,
     getFormValues,
-    extendChanges,
+    extendChanges: (change, fields) =>
+      replaceMovedRecord(change, {...fields, id: replacementId}),
     onSaved: () => onClose(),
   });
   const deleteRecord = useEditorDelete({

@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {selectClientOrderRows} from '../../redux/selectors/clientSelectors.js';
 import {selectClientsById} from '../../redux/selectors/recordSelectors.js';
 
@@ -8,6 +8,6 @@ export function useClient(clientId) {
   return {
     client: useSelector(state => selectClientsById(state).get(clientId)),
     orderRows: useSelector(state => selectClientOrderRows(state, clientId)),
-    isDownloading: useSelector(state => selectDownloadProgress(state) < 1),
+    isDownloading: useSelector(selectIsDownloading),
   };
 }

@@ -2,7 +2,7 @@ import {FREE_CLIENT_LIMIT} from '@smetka/domain/plan';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {
   searchClients,
   selectClientTags,
@@ -22,7 +22,7 @@ export function useClientList({tab, query, tag}, {onCreate}) {
   const {isPro, usage, checkClientSlot} = usePlan();
   const allClients = useSelector(selectSortedClients);
   const tags = useSelector(selectClientTags);
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
 
   const clientsByTab = useMemo(() => {
     const clients = searchClients(

@@ -1,10 +1,10 @@
 // The rows of an order's list of documents.
-import {joinParts} from '@smetka/domain/documents/context';
 import {getContractSnapshot} from '@smetka/domain/documents/contractDocument';
 import {getDueKopecks} from '@smetka/domain/documents/paymentBlocks';
 import {calculateStage} from '@smetka/domain/documents/stages';
 import {getVariantName, getVariantNumbers} from '@smetka/domain/estimate';
 import {getEstimateDifference} from '@smetka/domain/estimateDifference';
+import {joinDetails} from '@smetka/domain/text';
 import {getOrderTotals} from '../../redux/selectors/orderTotals.js';
 
 export const DOCUMENT_TONES = {
@@ -15,8 +15,6 @@ export const DOCUMENT_TONES = {
   certificate: 'success',
   report: 'neutral',
 };
-
-const joinSummary = (...parts) => joinParts(parts, ' · ');
 
 export const getSectionLabel = (section, t) =>
   section || t('documents.stage.noSection');
@@ -44,18 +42,18 @@ export function listDocumentItems(group, t, format) {
   return [
     {
       kind: 'estimate',
-      summary: joinSummary(
+      summary: joinDetails([
         getVariantNumbers(group).length > 1 &&
           getVariantName(group, order.selected_variant, language),
         total,
-      ),
+      ]),
     },
     {
       kind: 'contract',
-      summary: joinSummary(
+      summary: joinDetails([
         formatAmount(getContractSnapshot(group).total_kopecks),
         formatDated(order.contract_date),
-      ),
+      ]),
     },
     difference?.hasChanges && {
       kind: 'change_order',
@@ -72,18 +70,18 @@ export function listDocumentItems(group, t, format) {
     },
     {
       kind: 'certificate',
-      summary: joinSummary(
+      summary: joinDetails([
         dueKopecks > 0 ? t('documents.summary.due', due) : total,
         formatDated(order.certificate_date),
-      ),
+      ]),
     },
     ...order.stage_certificates.map(stage => ({
       kind: 'certificate',
       options: {stageNumber: stage.number},
-      summary: joinSummary(
+      summary: joinDetails([
         stage.sections.map(section => getSectionLabel(section, t)).join(', '),
         formatAmount(calculateStage(group, stage).totalKopecks),
-      ),
+      ]),
     })),
     {
       kind: 'report',

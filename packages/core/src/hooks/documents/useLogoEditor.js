@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectAccount} from '../../redux/selectors/recordSelectors.js';
 import {removeLogo, saveLogo} from '../../redux/thunks/logoThunks.js';
+import {getDeleteQuestion} from '../questions.js';
 import {useAdapters} from '../useAdapters.js';
 import {useAsyncAction} from '../useAsyncAction.js';
 import {useFeedback} from '../useFeedback.js';
@@ -29,11 +30,11 @@ export function useLogoEditor() {
   });
 
   const [deleteLogo, isDeleting] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('documents.logo.removeQuestion'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmAction(
+      getDeleteQuestion(t, {
+        title: t('documents.logo.removeQuestion'),
+      }),
+    );
     if (isConfirmed) {
       await dispatch(removeLogo());
     }

@@ -1,9 +1,8 @@
-import {DomainError} from '@smetka/domain/errors';
 import {Mutex} from 'async-mutex';
 import {useCallback, useState} from 'react';
 import {useStore} from 'react-redux';
-import {selectOrderGroup} from '../../redux/selectors/recordSelectors.js';
 import {saveChanges} from '../../redux/thunks/outboxThunks.js';
+import {requireOrderGroup} from '../../redux/thunks/preconditions.js';
 import {useReportError} from '../useReportError.js';
 
 /**
@@ -20,13 +19,7 @@ export function useQueuedSave(orderId) {
       try {
         await mutex.runExclusive(() => {
           const state = store.getState();
-          const group = selectOrderGroup(state, orderId);
-          if (!group) {
-            throw new DomainError(
-              'parent_not_found',
-              `orders has no record with id ${orderId}`,
-            );
-          }
+          const group = requireOrderGroup(state, orderId);
           return store.dispatch(saveChanges(buildChanges(group, state)));
         });
         return null;

@@ -33,7 +33,7 @@ const addFields = (change, fields) => ({
 });
 
 /** Puts the line of `change` last in `section`. Returns that change and those of any renumbered lines. */
-function placeLine(change, group, {variant, section}) {
+function appendToSection(change, group, {variant, section}) {
   const {id} = change.record;
   const otherLines = getListedLines(group, variant).filter(
     line => line.id !== id,
@@ -59,7 +59,7 @@ function listVariantChoices(group, isPro, newVariant) {
 
 /**
  * The editor of the line `workLineId`, or of a new line that starts with `variant`, `section` and `name`.
- * `onDone` runs after a save or a deletion.
+ * `onClose` runs after a save or a deletion.
  */
 export function useWorkLineForm({
   orderId,
@@ -67,7 +67,7 @@ export function useWorkLineForm({
   variant,
   section,
   name = '',
-  onDone,
+  onClose,
 }) {
   const {formatAmountInput, formatDecimal, language} = useFormat();
   const group = useEstimateGroup(orderId);
@@ -94,7 +94,7 @@ export function useWorkLineForm({
     const isMoved = 'section' in change.fields || 'variant' in change.fields;
     return [
       ...itemChanges,
-      ...(isMoved ? placeLine(lineChange, group, fields) : [lineChange]),
+      ...(isMoved ? appendToSection(lineChange, group, fields) : [lineChange]),
     ];
   }
 
@@ -113,21 +113,20 @@ export function useWorkLineForm({
       shouldSaveToPriceList: false,
     }),
     extendChanges,
-    onSaved: () => onDone(),
+    onSaved: () => onClose(),
   });
   const [qtyText, priceText] = form.watch(['qty', 'price_kopecks']);
 
   async function deleteLine() {
     if (await actions.deleteLine(line)) {
-      onDone();
+      onClose();
     }
   }
 
   function applyRoomResult({qty, unit}) {
-    const options = {shouldDirty: true, shouldValidate: true};
-    form.setValue('qty', formatDecimal(qty), options);
+    form.setField('qty', formatDecimal(qty));
     if (form.getValues('unit').trim() === '') {
-      form.setValue('unit', unit, options);
+      form.setField('unit', unit);
     }
   }
 

@@ -1,8 +1,6 @@
 // Texts of periods and transactions. `format` is the result of useFormat.
 import {capitalizeText} from '@smetka/domain/text';
 
-export const joinDetails = parts => parts.filter(Boolean).join(' · ');
-
 /** "Январь" */
 export function formatMonthName(month, format) {
   return capitalizeText(format.formatDate(`${month}-01`, 'month'));

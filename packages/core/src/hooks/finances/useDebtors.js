@@ -2,7 +2,7 @@
 import {buildDebtReminder} from '@smetka/domain/documents/debtReminder';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {
   selectDebtRows,
   selectDebtSummary,
@@ -27,7 +27,7 @@ export function useDebtors() {
     selectIsPro(state) ? selectDebtRows(state) : NO_ROWS,
   );
   const summary = useSelector(selectDebtSummary);
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
   return {
     rows,
     isEmpty: rows.length === 0 && !isDownloading,

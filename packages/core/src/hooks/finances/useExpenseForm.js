@@ -1,24 +1,14 @@
 import {EXPENSE_CATEGORIES} from '@smetka/domain/enums';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {createDelete, createInsert} from '../../changes.js';
 import {expenseSchema} from '../../forms/financeSchemas.js';
+import {replaceMovedRecord} from '../../orderChanges.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {selectRecord} from '../../redux/selectors/recordSelectors.js';
 import {useEditorDelete} from '../useEditorDelete.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
-
-// `order_id` cannot change, so an expense moves to another order as a new record.
-function replaceMovedExpense(change, fields) {
-  return change.op === 'update' && fields.order_id !== change.record.order_id
-    ? [
-        createInsert('expenses', fields),
-        createDelete('expenses', change.record),
-      ]
-    : [change];
-}
 
 /** The editor of an expense. `orderId` is the order that it belongs to, if any. `period` is the one shown behind it. */
 export function useExpenseForm({orderId = null, expenseId, period, onClose}) {
@@ -53,7 +43,7 @@ export function useExpenseForm({orderId = null, expenseId, period, onClose}) {
       note: values?.note ?? '',
       order_id: orderId,
     }),
-    extendChanges: replaceMovedExpense,
+    extendChanges: replaceMovedRecord,
     onSaved: handleSaved,
   });
   const deleteRecord = useEditorDelete({

@@ -3,7 +3,7 @@ import {splitExpenses} from '@smetka/domain/finance/charts';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {
   listCountedTransactions,
   selectHasExpenses,
@@ -18,7 +18,7 @@ export function useExpenses(period, {onAddExpense}) {
   const {formatAmount} = useFormat();
   const {isPro, checkPro} = usePlan();
   const isLocked = useSelector(state => !isPro && !selectHasExpenses(state));
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
   const periodTransactions = useSelector(state =>
     selectListedTransactions(state, period),
   );

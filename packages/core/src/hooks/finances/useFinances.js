@@ -4,7 +4,7 @@ import {shiftMonthPeriod} from '@smetka/domain/finance/periods';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {selectPeriodSummary} from '../../redux/selectors/financeSelectors.js';
 import {useFormat} from '../useFormat.js';
 import {usePlan} from '../usePlan.js';
@@ -38,7 +38,7 @@ export function useFinances(period, {onAddExpense}) {
   const {t} = useTranslation();
   const format = useFormat();
   const {isPro, checkPro} = usePlan();
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
   const previousPeriod = useMemo(() => shiftMonthPeriod(period, -1), [period]);
   const summary = useSelector(state => selectPeriodSummary(state, period));
   const previousSummary = useSelector(

@@ -7,13 +7,14 @@ import {
   listMonths,
 } from '@smetka/domain/finance/periods';
 import {MAX_DATE, MIN_DATE} from '@smetka/domain/limits';
+import {joinDetails} from '@smetka/domain/text';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {dateRangeSchema} from '../../forms/financeSchemas.js';
 import {useFormat} from '../useFormat.js';
 import {usePlan} from '../usePlan.js';
-import {formatMonthName, joinDetails} from './financeTexts.js';
+import {formatMonthName} from './financeTexts.js';
 
 const getYear = date => Number(date.slice(0, 4));
 
@@ -33,7 +34,7 @@ export function usePeriodMode(period, onClose) {
         value: 'range',
         label: joinDetails([
           t('finances.period.range'),
-          !isPro && t('finances.pro'),
+          !isPro && t('plan.pro'),
         ]),
       },
     ],

@@ -63,15 +63,15 @@ export function useMaterialForm({orderId, materialId, onClose}) {
       ? []
       : searchMaterialHistory(history, typed.name);
 
-  const setField = (name, value) =>
-    form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
-
   function applySuggestion(name) {
     const match = matches.find(candidate => candidate.name === name);
     setAppliedName(name);
-    setField('name', name);
-    setField('unit', match.unit);
-    setField('unit_cost_kopecks', formatAmountInput(match.unit_cost_kopecks));
+    form.setField('name', name);
+    form.setField('unit', match.unit);
+    form.setField(
+      'unit_cost_kopecks',
+      formatAmountInput(match.unit_cost_kopecks),
+    );
   }
 
   const buildTotal = (label, priceText) => ({
@@ -99,7 +99,8 @@ export function useMaterialForm({orderId, materialId, onClose}) {
     applySuggestion,
     isExpanded,
     expandForm: () => setIsExpanded(true),
-    billAtCost: () => setField('client_price_kopecks', typed.unit_cost_kopecks),
+    billAtCost: () =>
+      form.setField('client_price_kopecks', typed.unit_cost_kopecks),
     totals: [
       buildTotal(t('orders.materials.costTotal'), typed.unit_cost_kopecks),
       typed.client_price_kopecks !== '' &&

@@ -1,11 +1,7 @@
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
 import {selectOrderRow} from '../../redux/selectors/orderSelectors.js';
 
 /** `row` is null for an order that is deleted, or that the first download has not reached yet. */
 export function useOrder(orderId) {
-  return {
-    row: useSelector(state => selectOrderRow(state, orderId)),
-    isDownloading: useSelector(state => selectDownloadProgress(state) < 1),
-  };
+  return {row: useSelector(state => selectOrderRow(state, orderId))};
 }

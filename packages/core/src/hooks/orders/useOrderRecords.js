@@ -1,6 +1,7 @@
 // The Receipts and Materials sections of an order.
 import {sortBy} from '@smetka/domain/collections';
 import {NO_BREAK_SPACE} from '@smetka/domain/decimals';
+import {joinDetails} from '@smetka/domain/text';
 import {
   getMaterialBilledKopecks,
   getMaterialCostKopecks,
@@ -30,9 +31,7 @@ export function useReceiptRow(receipt) {
   return {
     isRefund: receipt.kind === 'refund',
     title: t(`common.receiptKind.${receipt.kind}`),
-    subtitle: [formatDate(receipt.date), receipt.note]
-      .filter(Boolean)
-      .join(' · '),
+    subtitle: joinDetails([formatDate(receipt.date), receipt.note]),
     amountText: formatAmount(getSignedReceiptKopecks(receipt)),
   };
 }

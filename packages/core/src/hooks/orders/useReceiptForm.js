@@ -184,10 +184,7 @@ export function useReceiptForm({
         label,
         isSelected: kopecks === amountKopecks,
         onPress: () =>
-          form.setValue('amount_kopecks', formatAmountInput(kopecks), {
-            shouldDirty: true,
-            shouldValidate: true,
-          }),
+          form.setField('amount_kopecks', formatAmountInput(kopecks)),
       }),
     ),
     outcome: describeOutcome(),

@@ -9,6 +9,7 @@ import {
   loadPhotoPath,
   retryPhotoUpload,
 } from '../../redux/thunks/photoThunks.js';
+import {getDeleteQuestion} from '../questions.js';
 import {useAdapters} from '../useAdapters.js';
 import {useAsyncAction} from '../useAsyncAction.js';
 import {useFeedback} from '../useFeedback.js';
@@ -35,16 +36,16 @@ export function usePhotoActions(photo) {
   });
 
   const [requestDelete] = useAsyncAction(async () => {
-    const isConfirmed = await confirmAction({
-      title: t('photos.deletion.title'),
-      message: t(
-        job && !photo.storage_path
-          ? 'photos.deletion.unsentMessage'
-          : 'photos.deletion.message',
-      ),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmAction(
+      getDeleteQuestion(t, {
+        title: t('photos.deletion.title'),
+        message: t(
+          job && !photo.storage_path
+            ? 'photos.deletion.unsentMessage'
+            : 'photos.deletion.message',
+        ),
+      }),
+    );
     if (isConfirmed) {
       await dispatch(deletePhoto(photo));
     }

@@ -1,7 +1,7 @@
 import {formatAmount} from '@smetka/domain/money';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectAccount} from '../../redux/selectors/recordSelectors.js';
+import {selectAccountId} from '../../redux/reducers/sessionSlice.js';
 import {downloadBillingInvoice} from '../../services/billingService.js';
 import {useAdapters} from '../useAdapters.js';
 import {useAsyncAction} from '../useAsyncAction.js';
@@ -14,7 +14,7 @@ export function useInvoicePayment({id, number, payment, amount_kopecks}) {
   const {clipboard, sharing} = useAdapters();
   const {showMessage} = useFeedback();
   const callService = useCallService();
-  const accountId = useSelector(state => selectAccount(state)?.id);
+  const accountId = useSelector(selectAccountId);
   const fileName = t('billing.invoice.fileName', {number});
 
   const details = payment && [

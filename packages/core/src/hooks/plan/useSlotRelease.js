@@ -1,6 +1,7 @@
 import {formatContact} from '@smetka/domain/contacts';
 import {buildStatusFields} from '@smetka/domain/orderStatus';
 import {hasFreeSlot} from '@smetka/domain/plan';
+import {joinDetails} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
 import {createUpdate} from '../../changes.js';
@@ -68,13 +69,11 @@ export function useSlotRelease(table, onReleased) {
     rows: records.slice(0, MAX_ROW_COUNT).map(record => ({
       record,
       title: record.title ?? record.name,
-      subtitle: [
+      subtitle: joinDetails([
         clientsById.get(record.client_id)?.name,
         record.phone && formatContact(record.phone),
         record.address,
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ]),
     })),
     releaseSlot,
   };

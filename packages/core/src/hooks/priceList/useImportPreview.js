@@ -3,7 +3,7 @@ import {MAX_IMPORT_FILE_BYTES} from '@smetka/domain/priceList/importLimits';
 import {useEffect, useRef, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {createId} from '../../changes.js';
-import {selectAccount} from '../../redux/selectors/recordSelectors.js';
+import {selectAccountId} from '../../redux/reducers/sessionSlice.js';
 import {previewPriceListImport} from '../../services/importService.js';
 import {useAdapters} from '../useAdapters.js';
 import {useCallService} from '../useCallService.js';
@@ -30,7 +30,7 @@ const TRANSIENT_ERROR_CODES = [
 export function useImportPreview() {
   const {files, crashReporter} = useAdapters();
   const callService = useCallService();
-  const accountId = useSelector(state => selectAccount(state)?.id);
+  const accountId = useSelector(selectAccountId);
   const [directory] = useState(() => `${accountId}/imports/${createId()}`);
   const [state, setState] = useState(INITIAL_STATE);
   const requestIdRef = useRef(0);

@@ -1,5 +1,5 @@
 import {getWorkTypes} from '@smetka/domain/industries';
-import {normalizeText} from '@smetka/domain/text';
+import {findEqualText, normalizeText} from '@smetka/domain/text';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -17,12 +17,9 @@ import {useUnitSuggestions} from '../useUnitSuggestions.js';
 
 const MAX_SUGGESTION_COUNT = 20;
 
-const findWorkType = (workTypes, text) =>
-  workTypes.find(workType => normalizeText(workType) === normalizeText(text));
-
 /** Returns the `workTypes` that contain `text`, or all of them once `text` is complete. */
 function suggestWorkTypes(workTypes, text) {
-  const matches = findWorkType(workTypes, text)
+  const matches = findEqualText(workTypes, text)
     ? workTypes
     : workTypes.filter(workType =>
         normalizeText(workType).includes(normalizeText(text)),
@@ -56,7 +53,7 @@ export function usePriceItemForm({
   const matchWorkType = text =>
     text === item?.work_type
       ? text
-      : (findWorkType(
+      : (findEqualText(
           usedWorkTypes.filter(used => used !== item?.work_type),
           text,
         ) ?? text);

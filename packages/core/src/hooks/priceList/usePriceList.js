@@ -2,7 +2,7 @@ import {buildPriceListTable} from '@smetka/domain/priceList/exportTable';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {
   buildPriceRows,
   selectPriceGroups,
@@ -17,7 +17,7 @@ export function usePriceList() {
   const {language, today} = useFormat();
   const exportCsv = useCsvExport();
   const groups = useSelector(selectPriceGroups);
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
   const workTypeOptions = useWorkTypeOptions();
   const [query, setQuery] = useState('');
   const [requestedWorkType, setWorkType] = useState(null);

@@ -1,8 +1,8 @@
 import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import {selectAccountId} from '../../redux/reducers/sessionSlice.js';
 import {selectToday} from '../../redux/reducers/todaySlice.js';
-import {selectAccount} from '../../redux/selectors/recordSelectors.js';
 import {downloadAccountExport} from '../../services/accountService.js';
 import {useAdapters} from '../useAdapters.js';
 import {useAsyncAction} from '../useAsyncAction.js';
@@ -18,7 +18,7 @@ export function useAccountExport() {
   const callService = useCallService();
   const flushUnsent = useFlushUnsent();
   const today = useSelector(selectToday);
-  const accountId = useSelector(state => selectAccount(state)?.id);
+  const accountId = useSelector(selectAccountId);
   const hasArchiveRef = useRef(false);
   const path = `${accountId}/exports/account.zip`;
 

@@ -1,4 +1,5 @@
 import {getLocalDate} from '@smetka/domain/dates';
+import {joinDetails} from '@smetka/domain/text';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
@@ -14,8 +15,6 @@ import {useCallService} from '../useCallService.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useServerData} from '../useServerData.js';
-
-const joinTexts = texts => texts.filter(Boolean).join(' · ');
 
 /**
  * The deleted orders and clients that can be restored. `deletions` is undefined until they load.
@@ -85,8 +84,8 @@ export function useRecentlyDeleted(onOpen) {
       });
     return {
       title: deletion.title,
-      subtitle: joinTexts([...identityTexts, receivedText]),
-      note: joinTexts([
+      subtitle: joinDetails([...identityTexts, receivedText]),
+      note: joinDetails([
         t('account.deleted.expiry', {
           date: formatDate(getLocalDate(deletion.expires_at)),
         }),

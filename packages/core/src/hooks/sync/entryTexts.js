@@ -2,7 +2,7 @@
 import {sumBy} from '@smetka/domain/collections';
 import {formatContact} from '@smetka/domain/contacts';
 import {calculateLineKopecks} from '@smetka/domain/money';
-import {capitalizeText} from '@smetka/domain/text';
+import {capitalizeText, joinDetails} from '@smetka/domain/text';
 import {getSignedReceiptKopecks} from '@smetka/domain/totals';
 
 const MAX_LISTED_DEPENDENT_COUNT = 5;
@@ -93,7 +93,7 @@ export function describeEntry(entry, {record, orderTitle}, context) {
   const kopecks = getRecordKopecks(table, values);
   return {
     title: name ?? operation,
-    subtitle: [name && operation, orderTitle].filter(Boolean).join(' · '),
+    subtitle: joinDetails([name && operation, orderTitle]),
     amount:
       kopecks === undefined ? undefined : context.format.formatAmount(kopecks),
     details: listFieldTexts(entry, context).join(' · '),

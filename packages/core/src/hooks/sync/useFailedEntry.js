@@ -11,6 +11,7 @@ import {
   retryFailedEntry,
   saveChanges,
 } from '../../redux/thunks/outboxThunks.js';
+import {getDeleteQuestion} from '../questions.js';
 import {useAsyncAction} from '../useAsyncAction.js';
 import {useErrorText} from '../useErrorText.js';
 import {useFeedback} from '../useFeedback.js';
@@ -57,12 +58,12 @@ export function useFailedEntry(entry, {onCorrect, onMove, onRestore}) {
   }
 
   async function deleteRecord() {
-    const isConfirmed = await confirmAction({
-      title: t('sync.deleteAgain.title'),
-      message: t('sync.deleteAgain.message', textValues),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmAction(
+      getDeleteQuestion(t, {
+        title: t('sync.deleteAgain.title'),
+        message: t('sync.deleteAgain.message', textValues),
+      }),
+    );
     if (isConfirmed) {
       await dispatch(saveChanges([createDelete(entry.table, record)]));
     }

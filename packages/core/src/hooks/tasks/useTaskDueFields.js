@@ -18,9 +18,6 @@ export function useTaskDueFields(form, {order, hasOffset}) {
 
   const isOffsetLocked = !isPro && !hasOffset;
 
-  const setField = (name, value) =>
-    form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
-
   function getOffsetHint() {
     if (order.start_date === null) {
       return t('tasks.due.noStartHint');
@@ -50,7 +47,7 @@ export function useTaskDueFields(form, {order, hasOffset}) {
     ],
     changeKind(kind) {
       if (kind === 'date' || hasOffset || checkPro()) {
-        setField('dueKind', kind);
+        form.setField('dueKind', kind);
       }
     },
     date: due,
@@ -59,7 +56,7 @@ export function useTaskDueFields(form, {order, hasOffset}) {
       {value: addDays(today, 1), label: t('common.tomorrow')},
       {value: addDays(today, 7), label: t('tasks.due.inWeek')},
     ],
-    toggleDate: date => setField('due', date === due ? null : date),
+    toggleDate: date => form.setField('due', date === due ? null : date),
     directionOptions: [
       {value: false, label: t('tasks.due.after')},
       {value: true, label: t('tasks.due.before')},

@@ -2,9 +2,9 @@ import {countDaysBetween} from '@smetka/domain/dates';
 import {getTaskDueDate} from '@smetka/domain/taskDates';
 import {useTranslation} from 'react-i18next';
 import {createUpdate} from '../../changes.js';
-import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useSaveChanges} from '../useSaveChanges.js';
+import {useUndoMessage} from '../useUndoMessage.js';
 
 function formatOffset(t, offsetDays) {
   if (offsetDays === 0) {
@@ -19,7 +19,7 @@ function formatOffset(t, offsetDays) {
 export function useTaskRow(task, order, {canUndo}) {
   const {t} = useTranslation();
   const {today, formatRelativeDate} = useFormat();
-  const {showMessage} = useFeedback();
+  const showUndoMessage = useUndoMessage();
   const saveChanges = useSaveChanges();
   const dueDate = getTaskDueDate(task, order);
   const isOverdue = !task.done && dueDate !== null && dueDate < today;
@@ -34,15 +34,10 @@ export function useTaskRow(task, order, {canUndo}) {
     return task.offset_days === null ? null : formatOffset(t, task.offset_days);
   }
 
-  const saveDone = done =>
-    saveChanges([createUpdate('tasks', {...task, done: !done}, {done})]);
-
   async function toggleDone() {
-    if ((await saveDone(!task.done)) && canUndo && !task.done) {
-      showMessage({
-        text: t('tasks.completed', {title: task.title}),
-        action: {label: t('common.undo'), onPress: () => saveDone(false)},
-      });
+    const update = createUpdate('tasks', task, {done: !task.done});
+    if ((await saveChanges([update])) && canUndo && !task.done) {
+      showUndoMessage(t('tasks.completed', {title: task.title}), update);
     }
   }
 

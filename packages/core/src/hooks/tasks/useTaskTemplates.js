@@ -1,5 +1,5 @@
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {selectSortedTaskTemplates} from '../../redux/selectors/taskSelectors.js';
 
 /** How many of a template's steps its card lists. */
@@ -7,6 +7,6 @@ export const PREVIEW_STEP_COUNT = 6;
 
 export function useTaskTemplates() {
   const templates = useSelector(selectSortedTaskTemplates);
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
   return {templates, isEmpty: templates.length === 0 && !isDownloading};
 }

@@ -1,7 +1,7 @@
-import {capitalizeText} from '@smetka/domain/text';
+import {capitalizeText, joinDetails} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {selectPendingApprovalRows} from '../../redux/selectors/documentSelectors.js';
 import {selectListedOrderGroups} from '../../redux/selectors/recordSelectors.js';
 import {selectDueTaskRows} from '../../redux/selectors/taskSelectors.js';
@@ -9,7 +9,6 @@ import {
   selectVisitsAfterDate,
   selectVisitsOnDate,
 } from '../../redux/selectors/visitSelectors.js';
-import {joinDetails} from '../finances/financeTexts.js';
 import {useCurrentTime} from '../useCurrentTime.js';
 import {useFormat} from '../useFormat.js';
 import {usePlan} from '../usePlan.js';
@@ -32,7 +31,7 @@ export function useToday({onCreateOrder}) {
   const hasOrders = useSelector(
     state => selectListedOrderGroups(state).length > 0,
   );
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
 
   function getEmptyState() {
     if (isDownloading || visitRows.length > 0 || taskRows.length > 0) {

@@ -1,11 +1,11 @@
 import {formatTime} from '@smetka/domain/dateFormats';
 import {getLocalDate, getLocalTime} from '@smetka/domain/dates';
+import {joinDetails} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectClientsById} from '../../redux/selectors/recordSelectors.js';
 import {getVisitRows} from '../../redux/selectors/visitSelectors.js';
 import {formatLocalTime, useVisitFormat} from '../calendar/useVisitFormat.js';
-import {joinDetails} from '../finances/financeTexts.js';
 import {useFormat} from '../useFormat.js';
 import {useLinkActions} from '../useLinkActions.js';
 

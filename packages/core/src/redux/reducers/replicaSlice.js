@@ -65,4 +65,5 @@ export const selectOutbox = state => state.replica.outbox;
 /** From 0 to 1. Below 1, the first download has not finished. */
 export const selectDownloadProgress = state =>
   state.replica.checkpoint.downloadProgress;
+export const selectIsDownloading = state => selectDownloadProgress(state) < 1;
 export default replicaSlice.reducer;

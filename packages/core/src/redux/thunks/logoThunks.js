@@ -1,6 +1,4 @@
 // The account's logo. A copy stays on the device, so it shows offline.
-import {DomainError} from '@smetka/domain/errors';
-import {MAX_IMAGE_BYTES} from '@smetka/domain/limits';
 import {Mutex} from 'async-mutex';
 import {
   deleteLogo,
@@ -8,6 +6,7 @@ import {
   uploadLogo,
 } from '../../services/documentService.js';
 import {selectAccount} from '../selectors/recordSelectors.js';
+import {assertImageSize} from './preconditions.js';
 
 // Several mounted screens ask for the same file.
 const downloadMutex = new Mutex();
@@ -30,12 +29,7 @@ export const loadLogoUri =
 export const saveLogo =
   pickedFile =>
   async (_dispatch, getState, {account, adapters: {files}}) => {
-    if (pickedFile.byteCount > MAX_IMAGE_BYTES) {
-      throw new DomainError(
-        'image_too_large',
-        `byteCount must be at most ${MAX_IMAGE_BYTES}, received ${pickedFile.byteCount}`,
-      );
-    }
+    assertImageSize(pickedFile);
     const path = `${selectAccount(getState()).id}/logoUpload/image`;
     await files.importFile(pickedFile, path);
     try {

@@ -7,18 +7,14 @@ import {
 } from '../../sync/outbox.js';
 import {selectOutbox} from '../reducers/replicaSlice.js';
 import {selectFailedEntries} from '../selectors/outboxSelectors.js';
-import {selectOrderGroup} from '../selectors/recordSelectors.js';
+import {requireAccount, requireOrderGroup} from './preconditions.js';
 
-const updateOutbox =
-  buildUpdate =>
-  async (_dispatch, getState, {account, adapters}) => {
-    if (!account) {
-      throw new DomainError('signed_out', 'No account is open on this device');
-    }
-    await account.replica.updateOutbox(() => buildUpdate(getState()));
-    adapters.tabs?.notifyChange();
-    account.requestSync();
-  };
+const updateOutbox = buildUpdate => async (_dispatch, getState, extra) => {
+  const account = requireAccount(extra);
+  await account.replica.updateOutbox(() => buildUpdate(getState()));
+  extra.adapters.tabs?.notifyChange();
+  account.requestSync();
+};
 
 /** Does nothing when the entry is no longer failed, because it may then be in flight. */
 const updateFailedEntry = (entryId, buildUpdate) =>
@@ -67,12 +63,7 @@ export const moveFailedEntry = (entryId, orderId) =>
         `Entry ${entryId} is not an insert with an order_id`,
       );
     }
-    if (!selectOrderGroup(state, orderId)) {
-      throw new DomainError(
-        'parent_not_found',
-        `orders has no record with id ${orderId}`,
-      );
-    }
+    requireOrderGroup(state, orderId);
     const {outbox, checkpoint} = state.replica;
     // The move is a new edit, so an older delete of the order must not erase the record.
     const movedAt = new Date(estimateServerTimeMs(checkpoint)).toISOString();

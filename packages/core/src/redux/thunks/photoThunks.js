@@ -1,39 +1,24 @@
 // Adding, deleting and opening photos.
 import {DomainError} from '@smetka/domain/errors';
-import {MAX_IMAGE_BYTES} from '@smetka/domain/limits';
 import {FREE_PHOTO_LIMIT, hasFreePhotoSlot} from '@smetka/domain/plan';
 import {createDelete, createInsert} from '../../changes.js';
 import {selectIsPro} from '../selectors/planSelectors.js';
-import {selectOrderGroup} from '../selectors/recordSelectors.js';
 import {saveChanges} from './outboxThunks.js';
+import {
+  assertImageSize,
+  requireAccount,
+  requireOrderGroup,
+} from './preconditions.js';
 
-function requireAccount({account}) {
-  if (!account) {
-    throw new DomainError('signed_out', 'No account is open on this device');
-  }
-  return account;
-}
-
-function assertPhotoAllowed(state, orderId, {byteCount}) {
-  const group = selectOrderGroup(state, orderId);
-  if (!group) {
-    throw new DomainError(
-      'parent_not_found',
-      `orders has no record with id ${orderId}`,
-    );
-  }
+function assertPhotoAllowed(state, orderId, pickedFile) {
+  const group = requireOrderGroup(state, orderId);
   if (!hasFreePhotoSlot(group.photos.length, {isPro: selectIsPro(state)})) {
     throw new DomainError(
       'photo_limit_reached',
       `The free plan allows at most ${FREE_PHOTO_LIMIT} photos in an order`,
     );
   }
-  if (byteCount > MAX_IMAGE_BYTES) {
-    throw new DomainError(
-      'image_too_large',
-      `byteCount must be at most ${MAX_IMAGE_BYTES}, received ${byteCount}`,
-    );
-  }
+  assertImageSize(pickedFile);
 }
 
 /** Stores `pickedFile` and then its record. Resolves with the photo's id. */

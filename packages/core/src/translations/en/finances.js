@@ -3,7 +3,6 @@ export default {
   materials: 'Materials',
   profit: 'Profit',
   loss: 'Loss',
-  pro: 'Pro',
   change: {
     comparison: '{{change}} vs\u00A0{{month}}',
     none: 'Same as the month before',
@@ -118,7 +117,6 @@ export default {
     reminderText: 'Message to the client',
     copy: 'Copy',
     copied: 'Copied. Paste it into a chat or an e-mail',
-    recordPayment: 'Record a payment',
     emptyTitle: 'Nobody owes you',
     emptyMessage: 'Orders with an unpaid balance will appear here',
     lockedTitle: 'Debtors come with Pro',

@@ -57,7 +57,6 @@ export default {
     owedOfTotal: 'Owed {{owed}} of {{total}}',
     departure: 'leave\u00A0at\u00A0{{time}}',
     missingClient: 'Client not found',
-    documents: 'Documents',
     archived: 'This order is archived',
     approvalPending: 'The client approved the estimate: {{name}}',
     reviewApproval: 'Review the answer',
@@ -67,16 +66,12 @@ export default {
     title: 'This order no longer exists',
     message:
       'It may have been deleted on another device. A recently deleted order can be restored',
-    action: 'Recently deleted',
   },
   sections: {
     label: 'Order sections',
-    workLines: 'Work lines',
     receipts: 'Receipts',
     materials: 'Materials',
-    expenses: 'Expenses',
     photos: 'Photos',
-    tasks: 'Tasks',
   },
   money: {
     total: 'Total',
@@ -93,7 +88,6 @@ export default {
   },
   actions: {
     title: 'Order actions',
-    addExpense: 'Add an expense',
     copy: 'Make a copy',
     archive: 'Archive',
     unarchive: 'Unarchive',

@@ -3,7 +3,6 @@ export default {
   materials: 'Материалы',
   profit: 'Прибыль',
   loss: 'Убыток',
-  pro: 'Pro',
   change: {
     comparison: '{{change}} к\u00A0{{month}}',
     none: 'Как в прошлом месяце',
@@ -125,7 +124,6 @@ export default {
     reminderText: 'Сообщение клиенту',
     copy: 'Скопировать',
     copied: 'Скопировано. Вставьте в мессенджер или письмо',
-    recordPayment: 'Записать оплату',
     emptyTitle: 'Никто не должен',
     emptyMessage: 'Здесь появятся заказы с неоплаченным остатком',
     lockedTitle: 'Должники — в Pro',

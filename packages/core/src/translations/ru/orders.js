@@ -63,7 +63,6 @@ export default {
     owedOfTotal: 'Остаток {{owed}} из {{total}}',
     departure: 'выехать\u00A0в\u00A0{{time}}',
     missingClient: 'Клиент не найден',
-    documents: 'Документы',
     archived: 'Заказ в архиве',
     approvalPending: 'Клиент согласовал смету: {{name}}',
     reviewApproval: 'Посмотреть ответ',
@@ -73,16 +72,12 @@ export default {
     title: 'Этого заказа больше нет',
     message:
       'Возможно, его удалили на другом устройстве. Недавно удалённый заказ можно восстановить',
-    action: 'Недавно удалённые',
   },
   sections: {
     label: 'Разделы заказа',
-    workLines: 'Работы',
     receipts: 'Оплаты',
     materials: 'Материалы',
-    expenses: 'Расходы',
     photos: 'Фото',
-    tasks: 'Задачи',
   },
   money: {
     total: 'Сумма заказа',
@@ -99,7 +94,6 @@ export default {
   },
   actions: {
     title: 'Действия с заказом',
-    addExpense: 'Добавить расход',
     copy: 'Создать копию',
     archive: 'В архив',
     unarchive: 'Вернуть из архива',

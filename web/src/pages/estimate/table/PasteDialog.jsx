@@ -16,6 +16,7 @@ import {
 } from '@smetka/domain/estimatePaste';
 import {getCellText} from '@smetka/domain/spreadsheet/cells';
 import {sampleColumns} from '@smetka/domain/spreadsheet/columns';
+import {joinDetails} from '@smetka/domain/text';
 import {getWorkLineKopecks} from '@smetka/domain/totals';
 import {CircleAlert} from 'lucide-react';
 import {useMemo, useState} from 'react';
@@ -74,9 +75,7 @@ const LinePreview = ({lines}) => {
         <>
           <Text>{line.name}</Text>
           <Text size="sm" c="dimmed">
-            {[line.section, formatCalculation(line)]
-              .filter(Boolean)
-              .join(' · ')}
+            {joinDetails([line.section, formatCalculation(line)])}
           </Text>
         </>
       ),

@@ -1,4 +1,4 @@
-import {labelSchema} from '@smetka/core/forms/estimateSchemas';
+import {labelSchema} from '@smetka/core/forms/fieldSchemas';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {isEqualValue} from '@smetka/domain/collections';
 import {useState} from 'react';

@@ -5,7 +5,7 @@ import useTheme from '~theme/useTheme';
 /** The outline of an input. */
 const FieldBox = ({isFocused, hasError, children}) => {
   const {colors} = useTheme();
-  const restingColor = isFocused ? colors.accent : colors.border;
+  const defaultBorderColor = isFocused ? colors.accent : colors.border;
   return (
     <View
       style={[
@@ -13,7 +13,7 @@ const FieldBox = ({isFocused, hasError, children}) => {
         isFocused && styles.focused,
         {
           backgroundColor: colors.surface,
-          borderColor: hasError ? colors.danger : restingColor,
+          borderColor: hasError ? colors.danger : defaultBorderColor,
         },
       ]}>
       {children}

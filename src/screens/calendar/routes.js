@@ -1,3 +1,3 @@
 import VisitEditSheet from './VisitEditSheet';
 
-export default {screens: {}, sheets: {VisitEdit: VisitEditSheet}};
+export default {sheets: {VisitEdit: VisitEditSheet}};

@@ -1,4 +1,4 @@
-import {useClientMetrics} from '@smetka/core/hooks/clients/useClientSummary';
+import {useClientMetrics} from '@smetka/core/hooks/clients/useClientMetrics';
 import {StyleSheet, View} from 'react-native';
 import {AppText, Card} from '~components/Common';
 

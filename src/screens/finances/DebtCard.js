@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  useDebtReminder,
-  useDebtRow,
-} from '@smetka/core/hooks/finances/useDebtors';
+import {useDebtReminder} from '@smetka/core/hooks/finances/useDebtReminder';
+import {useDebtRow} from '@smetka/core/hooks/finances/useDebtRow';
 import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
 import {SPACING} from '@smetka/core/tokens';
 import HandCoins from 'lucide-react-native/icons/hand-coins';

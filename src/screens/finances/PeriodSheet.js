@@ -1,8 +1,6 @@
-import {
-  useMonthGrid,
-  usePeriodMode,
-  useRangeForm,
-} from '@smetka/core/hooks/finances/usePeriodPicker';
+import {useMonthGrid} from '@smetka/core/hooks/finances/useMonthGrid';
+import {usePeriodMode} from '@smetka/core/hooks/finances/usePeriodMode';
+import {useRangeForm} from '@smetka/core/hooks/finances/useRangeForm';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {FormProvider} from 'react-hook-form';

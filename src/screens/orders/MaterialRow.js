@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMaterialRow} from '@smetka/core/hooks/orders/useOrderRecords';
+import {useMaterialRow} from '@smetka/core/hooks/orders/useMaterialRow';
 import Check from 'lucide-react-native/icons/check';
 import ShoppingCart from 'lucide-react-native/icons/shopping-cart';
 import User from 'lucide-react-native/icons/user';

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useReceiptRow} from '@smetka/core/hooks/orders/useOrderRecords';
+import {useReceiptRow} from '@smetka/core/hooks/orders/useReceiptRow';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import {memo} from 'react';

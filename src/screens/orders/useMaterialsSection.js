@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {listDatedRecords} from '@smetka/core/hooks/orders/useOrderRecords';
+import {listDatedRecords} from '@smetka/core/hooks/orders/orderRecords';
 import Package from 'lucide-react-native/icons/package';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';

@@ -1,6 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
-import {listDatedRecords} from '@smetka/core/hooks/orders/useOrderRecords';
-import {getOrderTotals} from '@smetka/core/redux/selectors/orderTotals';
+import {
+  canRefundOrder,
+  listDatedRecords,
+} from '@smetka/core/hooks/orders/orderRecords';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -16,8 +18,7 @@ const useReceiptsSection = (group, {isOpen}) => {
   const navigation = useNavigation();
   const orderId = group.order.id;
   const receipts = listDatedRecords(group, 'receipts');
-  const refundRows =
-    getOrderTotals(group).receivedKopecks > 0 ? [REFUND_ROW] : [];
+  const refundRows = canRefundOrder(group) ? [REFUND_ROW] : [];
 
   const renderRow = ({type, record, isFirst, isLast}) => {
     switch (type) {

@@ -1,4 +1,4 @@
-import {usePurchaseLink} from '@smetka/core/hooks/plan/useProOffer';
+import {usePurchaseLink} from '@smetka/core/hooks/plan/usePurchaseLink';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import {ActionButton} from '~components/Common';
 

@@ -114,7 +114,7 @@ const SearchScreen = ({navigation}) => {
         keyExtractor={item => item.id}
         getItemType={getItemType}
         renderItem={renderItem}
-        onScrollBeginDrag={Keyboard.dismiss}
+
         header={
           items.length === 0 && (
             <EmptyPlaceholder

@@ -22,7 +22,8 @@ const TaskRow = ({task, order, isOrderShown, ...rowProps}) => {
   const {dueText, isOverdue, toggleDone} = useTaskRow(task, order, {
     canUndo: isOrderShown,
   });
-  const hasEye = task.is_client_visible && !isOrderShown && !rowProps.control;
+  const hasVisibilityIcon =
+    task.is_client_visible && !isOrderShown && !rowProps.control;
   return (
     <View testID="task-row" style={styles.row}>
       {!rowProps.control && (
@@ -53,7 +54,7 @@ const TaskRow = ({task, order, isOrderShown, ...rowProps}) => {
           }
           subtitleLineCount={2}
           trailing={
-            hasEye && (
+            hasVisibilityIcon && (
               <View role="img" aria-label={t('tasks.visibility.visible')}>
                 <Eye size={18} color={colors.info} />
               </View>

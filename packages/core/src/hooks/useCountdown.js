@@ -1,10 +1,10 @@
 import {useCallback, useEffect, useState} from 'react';
 
-/** Returns `[secondsLeft, startCountdown(seconds)]`. It follows the clock, so time in the background counts. */
+/** Returns `[remainingSeconds, startCountdown(seconds)]`. It follows the clock, so time in the background counts. */
 export function useCountdown() {
   const [endTimeMs, setEndTimeMs] = useState(0);
-  const [secondsLeft, setSecondsLeft] = useState(0);
-  const isRunning = secondsLeft > 0;
+  const [remainingSeconds, setRemainingSeconds] = useState(0);
+  const isRunning = remainingSeconds > 0;
 
   useEffect(() => {
     if (!isRunning) {
@@ -12,7 +12,7 @@ export function useCountdown() {
     }
     const timer = setInterval(
       () =>
-        setSecondsLeft(
+        setRemainingSeconds(
           Math.max(Math.round((endTimeMs - Date.now()) / 1000), 0),
         ),
       1000,
@@ -22,8 +22,8 @@ export function useCountdown() {
 
   const startCountdown = useCallback(seconds => {
     setEndTimeMs(Date.now() + seconds * 1000);
-    setSecondsLeft(seconds);
+    setRemainingSeconds(seconds);
   }, []);
 
-  return [secondsLeft, startCountdown];
+  return [remainingSeconds, startCountdown];
 }

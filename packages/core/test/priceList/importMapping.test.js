@@ -1,8 +1,6 @@
+import {assignColumn} from '@smetka/domain/spreadsheet/columns';
 import {expect, test} from 'vitest';
-import {
-  assignColumn,
-  isMappingComplete,
-} from '../../src/hooks/priceList/importMapping.js';
+import {isMappingComplete} from '../../src/hooks/priceList/importMapping.js';
 
 const MAPPING = {
   name_column: 0,

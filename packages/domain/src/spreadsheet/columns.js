@@ -65,3 +65,15 @@ export function inferMapping(columns) {
     price: priceColumns.length === 1 ? priceColumns[0].index : null,
   };
 }
+
+/** Gives `columnIndex` to `fieldName` in `mapping`. A field that had that column takes the previous column of `fieldName`. */
+export function assignColumn(mapping, fieldName, columnIndex) {
+  const otherName = Object.keys(mapping).find(
+    name => columnIndex !== null && mapping[name] === columnIndex,
+  );
+  return {
+    ...mapping,
+    ...(otherName && {[otherName]: mapping[fieldName]}),
+    [fieldName]: columnIndex,
+  };
+}

@@ -3,10 +3,10 @@ import {useMediaQuery} from '@mantine/hooks';
 import {useCalendar} from '@smetka/core/hooks/calendar/useCalendar';
 import {getDefaultVisitStart} from '@smetka/domain/visits';
 import {Plus} from 'lucide-react';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup';
 import PageHeader from '../../components/PageHeader';
+import {useEditor} from '../../hooks/useEditor';
 import CalendarGrid from './CalendarGrid';
 import PeriodButtons from './PeriodButtons';
 import VisitModal from './VisitModal';
@@ -21,10 +21,11 @@ const CalendarPage = () => {
     isNarrow ? 'day' : 'week',
   );
   const calendar = useCalendar(selection, setSelection);
-  const [editorProps, setEditorProps] = useState(null);
+  const [editor, openEditor] = useEditor();
 
+  const editVisit = props => openEditor(VisitModal, props);
   const addVisit = () =>
-    setEditorProps({startsAt: getDefaultVisitStart(calendar.date)});
+    editVisit({startsAt: getDefaultVisitStart(calendar.date)});
 
   return (
     <>
@@ -52,10 +53,8 @@ const CalendarPage = () => {
         />
         {!isNarrow && <PeriodButtons calendar={calendar} />}
       </Group>
-      <CalendarGrid calendar={calendar} onEditVisit={setEditorProps} />
-      {editorProps && (
-        <VisitModal {...editorProps} onClose={() => setEditorProps(null)} />
-      )}
+      <CalendarGrid calendar={calendar} onEditVisit={editVisit} />
+      {editor}
     </>
   );
 };

@@ -13,20 +13,21 @@ import VisitModal from './VisitModal';
 // A longer history is collapsed.
 const MAX_SHOWN_PAST_COUNT = 2;
 
-const OrderVisitsCard = ({group}) => {
+const OrderVisitsCard = ({group, onOpenEditor}) => {
   const {t} = useTranslation();
   const {formatDay, formatHours} = useVisitFormat();
-  const [editorProps, setEditorProps] = useState(null);
   const [isExpanded, setIsExpanded] = useState(false);
   const {upcomingRows, pastRows} = splitOrderVisits(group);
   const isCollapsible = pastRows.length > MAX_SHOWN_PAST_COUNT;
 
+  const editVisit = visitId =>
+    onOpenEditor(VisitModal, {orderId: group.order.id, visitId});
   const renderRow = ({id, visit}, isPast) => (
     <UnstyledButton
       key={id}
       className={classes.row}
       mod={{past: isPast}}
-      onClick={() => setEditorProps({visitId: id})}>
+      onClick={() => editVisit(id)}>
       <span className={classes.day}>
         {formatDay(getLocalDate(visit.starts_at))}
       </span>{' '}
@@ -45,7 +46,7 @@ const OrderVisitsCard = ({group}) => {
           my={-8}
           mr={-8}
           aria-label={t('visits.addLabel')}
-          onClick={() => setEditorProps({})}>
+          onClick={() => editVisit()}>
           <Plus size={20} />
         </ActionIcon>
       }>
@@ -71,13 +72,6 @@ const OrderVisitsCard = ({group}) => {
       )}
       {(isExpanded || !isCollapsible) &&
         pastRows.map(row => renderRow(row, true))}
-      {editorProps && (
-        <VisitModal
-          orderId={group.order.id}
-          {...editorProps}
-          onClose={() => setEditorProps(null)}
-        />
-      )}
     </Card>
   );
 };

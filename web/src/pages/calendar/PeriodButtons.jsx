@@ -1,16 +1,7 @@
-import {ActionIcon, Button, Group} from '@mantine/core';
+import {Button, Group} from '@mantine/core';
 import {CalendarCheck, ChevronLeft, ChevronRight} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
-
-const IconButton = ({icon: Icon, label, onClick}) => (
-  <ActionIcon
-    variant="default"
-    size="input-md"
-    aria-label={label}
-    onClick={onClick}>
-    <Icon size={18} />
-  </ActionIcon>
-);
+import IconButton from '../../components/IconButton';
 
 const PeriodButtons = ({
   calendar: {view, shiftPeriod, selectToday},
@@ -20,12 +11,14 @@ const PeriodButtons = ({
   return (
     <Group gap={6} wrap="nowrap" flex="none">
       <IconButton
+        size="input-md"
         icon={ChevronLeft}
         label={t(`calendar.previous.${view}`)}
         onClick={() => shiftPeriod(-1)}
       />
       {isCompact ? (
         <IconButton
+          size="input-md"
           icon={CalendarCheck}
           label={t('calendar.showToday')}
           onClick={selectToday}
@@ -36,6 +29,7 @@ const PeriodButtons = ({
         </Button>
       )}
       <IconButton
+        size="input-md"
         icon={ChevronRight}
         label={t(`calendar.next.${view}`)}
         onClick={() => shiftPeriod(1)}

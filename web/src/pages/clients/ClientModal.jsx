@@ -1,10 +1,10 @@
-import {Button} from '@mantine/core';
 import {useClientForm} from '@smetka/core/hooks/clients/useClientForm';
 import {User} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import {Link, useNavigate} from 'react-router';
 import FormModal from '../../components/FormModal';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import FieldRow from '../../components/fields/FieldRow';
 import MultilineField from '../../components/fields/MultilineField';
 import TagsField from '../../components/fields/TagsField';
@@ -49,14 +49,12 @@ const ClientModal = ({clientId, onClose}) => {
           tone="warning"
           icon={User}
           action={
-            <Button
+            <NoticeButton
               component={Link}
               to={`/clients/${duplicateClient.id}`}
-              target="_blank"
-              variant="default"
-              size="xs">
+              target="_blank">
               {t('clients.form.openDuplicate')}
-            </Button>
+            </NoticeButton>
           }>
           {t('orders.client.duplicatePhone', {name: duplicateClient.name})}
         </Notice>

@@ -1,7 +1,7 @@
-import {Button, Stack} from '@mantine/core';
+import {Stack} from '@mantine/core';
 import {useClient} from '@smetka/core/hooks/clients/useClient';
 import {useClientActions} from '@smetka/core/hooks/clients/useClientActions';
-import {useClientMetrics} from '@smetka/core/hooks/clients/useClientSummary';
+import {useClientMetrics} from '@smetka/core/hooks/clients/useClientMetrics';
 import {Archive, Briefcase} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate, useParams} from 'react-router';
@@ -11,6 +11,7 @@ import MetricStrip from '../../components/MetricStrip';
 import MetricTile from '../../components/MetricTile';
 import MissingRecordPage from '../../components/MissingRecordPage';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import {useEditor} from '../../hooks/useEditor';
 import OrderModal from '../orders/OrderModal';
 import OrdersTable from '../orders/OrdersTable';
@@ -41,12 +42,9 @@ const ClientContent = ({client, orderRows, isDownloading, onOpenEditor}) => {
         <Notice
           icon={Archive}
           action={
-            <Button
-              variant="default"
-              size="xs"
-              onClick={actions.unarchiveClient}>
+            <NoticeButton onClick={actions.unarchiveClient}>
               {t('orders.actions.unarchive')}
-            </Button>
+            </NoticeButton>
           }>
           {t('clients.card.archived')}
         </Notice>

@@ -1,9 +1,10 @@
-import {Button, Group, Select} from '@mantine/core';
+import {Button, Group} from '@mantine/core';
 import {useClientList} from '@smetka/core/hooks/clients/useClientList';
 import {Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
+import FilterSelect from '../../components/FilterSelect';
 import PageHeader from '../../components/PageHeader';
 import UrlSearchField from '../../components/UrlSearchField';
 import {useEditor} from '../../hooks/useEditor';
@@ -48,11 +49,8 @@ const ClientsPage = () => {
             flex="4 1 14rem"
           />
           {list.tags.length > 0 && (
-            <Select
-              aria-label={t('orders.filters.tag')}
-              placeholder={t('orders.filters.tag')}
-              clearable
-              checkIconPosition="right"
+            <FilterSelect
+              label={t('orders.filters.tag')}
               data={list.tags}
               value={filters.tag}
               onChange={tag => changeFilters({tag})}

@@ -1,4 +1,4 @@
-import {Button, Title} from '@mantine/core';
+import {Title} from '@mantine/core';
 import {useBusinessDetailsForm} from '@smetka/core/hooks/documents/useBusinessDetailsForm';
 import {usePlan} from '@smetka/core/hooks/usePlan';
 import {Crown} from 'lucide-react';
@@ -6,6 +6,7 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import FormModal from '../../components/FormModal';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import DescribedFields from './DescribedFields';
 import LogoField from './LogoField';
 
@@ -28,9 +29,9 @@ const BusinessDetailsModal = ({onClose}) => {
           tone="warning"
           icon={Crown}
           action={
-            <Button variant="default" size="xs" onClick={checkPro}>
+            <NoticeButton onClick={checkPro}>
               {t('common.aboutPro')}
-            </Button>
+            </NoticeButton>
           }>
           {t('documents.business.proHint')}
         </Notice>

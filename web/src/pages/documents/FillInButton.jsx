@@ -1,12 +1,12 @@
-import {Button} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
+import NoticeButton from '../../components/NoticeButton';
 
 const FillInButton = ({onClick}) => {
   const {t} = useTranslation();
   return (
-    <Button variant="default" size="xs" onClick={onClick}>
+    <NoticeButton onClick={onClick}>
       {t('documents.values.fillIn')}
-    </Button>
+    </NoticeButton>
   );
 };
 

@@ -10,7 +10,7 @@ import EstimateToolbar from './EstimateToolbar';
 import WorkLineModal from './WorkLineModal';
 import EstimateTable from './table/EstimateTable';
 
-const OrderEstimate = ({group}) => {
+const EstimatePanel = ({group}) => {
   const {order} = group;
   const [viewedVariant, setViewedVariant] = useState();
   const [editor, setEditor] = useState(null);
@@ -65,10 +65,5 @@ const OrderEstimate = ({group}) => {
     </Card>
   );
 };
-
-// The key keeps one order's typed text and viewed variant from carrying over to the next order.
-const EstimatePanel = ({group}) => (
-  <OrderEstimate key={group.order.id} group={group} />
-);
 
 export default EstimatePanel;

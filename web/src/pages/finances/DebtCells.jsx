@@ -1,10 +1,11 @@
-import {ActionIcon, Anchor, Button, Group, Stack, Text} from '@mantine/core';
-import {useDebtRow} from '@smetka/core/hooks/finances/useDebtors';
+import {Anchor, Button, Group, Stack, Text} from '@mantine/core';
+import {useDebtRow} from '@smetka/core/hooks/finances/useDebtRow';
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {formatContact} from '@smetka/domain/contacts';
 import {HandCoins, Send} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Avatar from '../../components/Avatar';
+import IconButton from '../../components/IconButton';
 import StatusBadge from '../../components/StatusBadge';
 import ReceiptModal from '../orders/ReceiptModal';
 import ReminderDialog from './ReminderDialog';
@@ -22,7 +23,6 @@ export const OwedCell = ({row}) => {
 
 export const ActionsCell = ({row, onOpenEditor}) => {
   const {t} = useTranslation();
-  const paymentLabel = t('orders.receipts.record');
   return (
     <Group gap={8} wrap="nowrap">
       <Button
@@ -34,14 +34,12 @@ export const ActionsCell = ({row, onOpenEditor}) => {
         onClick={() => onOpenEditor(ReminderDialog, {row})}>
         {t('finances.debtors.remind')}
       </Button>
-      <ActionIcon
-        variant="default"
+      <IconButton
+        icon={HandCoins}
         size={MIN_TOUCH_SIZE}
-        aria-label={paymentLabel}
-        title={paymentLabel}
-        onClick={() => onOpenEditor(ReceiptModal, {orderId: row.id})}>
-        <HandCoins size={18} />
-      </ActionIcon>
+        label={t('orders.receipts.record')}
+        onClick={() => onOpenEditor(ReceiptModal, {orderId: row.id})}
+      />
     </Group>
   );
 };

@@ -6,11 +6,9 @@ import {
   Stack,
   Text,
 } from '@mantine/core';
-import {
-  useMonthGrid,
-  usePeriodMode,
-  useRangeForm,
-} from '@smetka/core/hooks/finances/usePeriodPicker';
+import {useMonthGrid} from '@smetka/core/hooks/finances/useMonthGrid';
+import {usePeriodMode} from '@smetka/core/hooks/finances/usePeriodMode';
+import {useRangeForm} from '@smetka/core/hooks/finances/useRangeForm';
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {ChevronLeft, ChevronRight} from 'lucide-react';
 import {useTranslation} from 'react-i18next';

@@ -1,5 +1,5 @@
 import {Button, Textarea} from '@mantine/core';
-import {useDebtReminder} from '@smetka/core/hooks/finances/useDebtors';
+import {useDebtReminder} from '@smetka/core/hooks/finances/useDebtReminder';
 import {Copy} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,13 +1,12 @@
-import {ActionIcon, Button, Group, Text} from '@mantine/core';
-import {
-  listDatedRecords,
-  useMaterialRow,
-} from '@smetka/core/hooks/orders/useOrderRecords';
+import {Button, Group, Text} from '@mantine/core';
+import {listDatedRecords} from '@smetka/core/hooks/orders/orderRecords';
+import {useMaterialRow} from '@smetka/core/hooks/orders/useMaterialRow';
 import {Check, Package, Plus, ShoppingCart} from 'lucide-react';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
+import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
 import MaterialModal from './MaterialModal';
@@ -17,7 +16,6 @@ const MaterialRow = memo(({material, onOpenEditor}) => {
   const {subtitle, costText, billedText, markPurchased} =
     useMaterialRow(material);
   const isPlanned = !material.is_purchased;
-  const markLabel = t('orders.materials.markPurchased', {name: material.name});
   return (
     <ListRow
       icon={isPlanned ? ShoppingCart : Package}
@@ -42,13 +40,11 @@ const MaterialRow = memo(({material, onOpenEditor}) => {
       }
       actions={
         isPlanned && (
-          <ActionIcon
-            variant="default"
-            aria-label={markLabel}
-            title={markLabel}
-            onClick={markPurchased}>
-            <Check size={18} />
-          </ActionIcon>
+          <IconButton
+            icon={Check}
+            label={t('orders.materials.markPurchased', {name: material.name})}
+            onClick={markPurchased}
+          />
         )
       }
       onClick={() =>

@@ -1,8 +1,9 @@
-import {Button, CloseButton} from '@mantine/core';
+import {CloseButton} from '@mantine/core';
 import {useOrderClientField} from '@smetka/core/hooks/orders/useOrderClientField';
 import {Search, User} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import FieldRow from '../../components/fields/FieldRow';
 import SuggestionField from '../../components/fields/SuggestionField';
 import TextField from '../../components/fields/TextField';
@@ -63,12 +64,9 @@ const OrderClientFields = ({form}) => {
           tone="warning"
           icon={User}
           action={
-            <Button
-              variant="default"
-              size="xs"
-              onClick={() => chooseClient(duplicateClient.id)}>
+            <NoticeButton onClick={() => chooseClient(duplicateClient.id)}>
               {t('orders.client.useExisting')}
-            </Button>
+            </NoticeButton>
           }>
           {t('orders.client.duplicatePhone', {name: duplicateClient.name})}
         </Notice>

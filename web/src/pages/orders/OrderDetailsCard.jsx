@@ -1,4 +1,4 @@
-import {ActionIcon, Button, Group, Stack} from '@mantine/core';
+import {Button, Group, Stack} from '@mantine/core';
 import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
 import {useOrderMoney} from '@smetka/core/hooks/orders/useOrderMoney';
 import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
@@ -18,18 +18,8 @@ import {useTranslation} from 'react-i18next';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import DetailLine from '../../components/DetailLine';
+import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
-
-const DetailButton = ({icon: Icon, label, onClick}) => (
-  <ActionIcon
-    variant="default"
-    size="input-sm"
-    aria-label={label}
-    title={label}
-    onClick={onClick}>
-    <Icon size={16} />
-  </ActionIcon>
-);
 
 const OrderDetailsCard = ({row, onEdit}) => {
   const {t} = useTranslation();
@@ -71,14 +61,18 @@ const OrderDetailsCard = ({row, onEdit}) => {
             {t('orders.form.editTitle')}
           </Button>
           {client?.phone && (
-            <DetailButton
+            <IconButton
+              size="input-sm"
+              iconSize={16}
               icon={Phone}
               label={t('common.call')}
               onClick={() => callPhone(client.phone)}
             />
           )}
           {order.address && (
-            <DetailButton
+            <IconButton
+              size="input-sm"
+              iconSize={16}
               icon={Navigation}
               label={t('common.directions')}
               onClick={() => openDirections(order.address)}

@@ -1,20 +1,10 @@
-import {Select} from '@mantine/core';
 import {getStatusOptions} from '@smetka/core/hooks/orders/useOrderList';
 import {selectOrderTags} from '@smetka/core/redux/selectors/orderSelectors';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
+import FilterSelect from '../../components/FilterSelect';
 import UrlSearchField from '../../components/UrlSearchField';
 import classes from './orders.module.css';
-
-const FilterSelect = ({label, ...selectProps}) => (
-  <Select
-    aria-label={label}
-    placeholder={label}
-    clearable
-    checkIconPosition="right"
-    {...selectProps}
-  />
-);
 
 const OrderFilterBar = ({filters, onChange}) => {
   const {t} = useTranslation();

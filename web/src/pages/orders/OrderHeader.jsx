@@ -1,9 +1,10 @@
-import {ActionIcon, Button, Menu} from '@mantine/core';
+import {Button, Menu} from '@mantine/core';
 import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
 import {joinDetails} from '@smetka/domain/text';
 import {Check, FileText, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import ActionMenu from '../../components/ActionMenu';
+import IconButton from '../../components/IconButton';
 import PageHeader from '../../components/PageHeader';
 import StatusBadge from '../../components/StatusBadge';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
@@ -59,14 +60,13 @@ const OrderHeader = ({row, actions, onOpenDocuments, onAddReceipt}) => {
       badge={<StatusMenu status={order.status} actions={actions} />}
       actions={
         <>
-          <ActionIcon
-            variant="default"
+          <IconButton
+            icon={FileText}
             size="input-md"
             hiddenFrom="xs"
-            aria-label={t('documents.title')}
-            onClick={onOpenDocuments}>
-            <FileText size={18} />
-          </ActionIcon>
+            label={t('documents.title')}
+            onClick={onOpenDocuments}
+          />
           <Button
             variant="default"
             visibleFrom="xs"

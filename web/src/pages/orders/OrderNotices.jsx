@@ -1,11 +1,9 @@
-import {Button} from '@mantine/core';
 import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
 import {Archive, BadgeCheck, CircleAlert} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import Notice from '../../components/Notice';
-
-const NoticeButton = props => <Button variant="default" size="xs" {...props} />;
+import NoticeButton from '../../components/NoticeButton';
 
 const OrderNotices = ({row, onOpenDocuments, onUnarchive}) => {
   const {t} = useTranslation();

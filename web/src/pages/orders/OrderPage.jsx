@@ -72,7 +72,7 @@ const OrderContent = ({row, onOpenEditor}) => {
         />
         <div className={classes.side}>
           <OrderDetailsCard row={row} onEdit={editOrder} />
-          <OrderVisitsCard group={group} />
+          <OrderVisitsCard group={group} onOpenEditor={onOpenEditor} />
           <OrderLinksCard group={group} />
         </div>
       </div>

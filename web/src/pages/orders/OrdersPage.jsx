@@ -2,11 +2,11 @@ import {Button, Group} from '@mantine/core';
 import {useOrderList} from '@smetka/core/hooks/orders/useOrderList';
 import {ORDER_STATUSES} from '@smetka/domain/enums';
 import {Plus} from 'lucide-react';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
 import PageHeader from '../../components/PageHeader';
+import {useEditor} from '../../hooks/useEditor';
 import {useListParams} from '../../hooks/useListParams';
 import OrderFilterBar from './OrderFilterBar';
 import OrderModal from './OrderModal';
@@ -15,12 +15,12 @@ import OrdersTable from './OrdersTable';
 
 const OrdersPage = () => {
   const {t} = useTranslation();
-  const [isCreating, setIsCreating] = useState(false);
+  const [editor, openEditor] = useEditor();
   const {filters, changeFilters, sort, changeSort} = useListParams({
     status: ORDER_STATUSES,
     filter: ['unpaid', 'active'],
   });
-  const list = useOrderList(filters, {onCreate: () => setIsCreating(true)});
+  const list = useOrderList(filters, {onCreate: () => openEditor(OrderModal)});
   return (
     <>
       <PageHeader
@@ -54,7 +54,7 @@ const OrdersPage = () => {
           <OrdersTable rows={list.rows} sort={sort} onSortChange={changeSort} />
         </Card>
       )}
-      {isCreating && <OrderModal onClose={() => setIsCreating(false)} />}
+      {editor}
     </>
   );
 };

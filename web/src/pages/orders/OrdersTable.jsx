@@ -1,5 +1,8 @@
 import {Text} from '@mantine/core';
-import {getKeyDate} from '@smetka/core/hooks/orders/useOrderSummary';
+import {
+  getBalanceKopecks,
+  getKeyDate,
+} from '@smetka/core/hooks/orders/useOrderSummary';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {getOrderTotals} from '@smetka/core/redux/selectors/orderTotals';
 import {ORDER_STATUSES} from '@smetka/domain/enums';
@@ -10,13 +13,6 @@ import DataTable from '../../components/DataTable';
 import StatusBadge from '../../components/StatusBadge';
 import {BalanceCell, TimingCell, TitleCell, TotalCell} from './OrderCells';
 import classes from './orders.module.css';
-
-function getBalanceSortValue({group}) {
-  const {owedKopecks, overpaidKopecks} = getOrderTotals(group);
-  return group.order.status === 'cancelled'
-    ? -overpaidKopecks
-    : owedKopecks - overpaidKopecks;
-}
 
 const buildColumns = (t, today, isClientHidden) => [
   {
@@ -64,7 +60,7 @@ const buildColumns = (t, today, isClientHidden) => [
     width: 156,
     align: 'right',
     visibleFrom: 560,
-    getSortValue: getBalanceSortValue,
+    getSortValue: row => getBalanceKopecks(row.group),
     renderCell: row => <BalanceCell row={row} />,
   },
 ];

@@ -1,9 +1,9 @@
 import {Button, Group, Text} from '@mantine/core';
 import {
+  canRefundOrder,
   listDatedRecords,
-  useReceiptRow,
-} from '@smetka/core/hooks/orders/useOrderRecords';
-import {getOrderTotals} from '@smetka/core/redux/selectors/orderTotals';
+} from '@smetka/core/hooks/orders/orderRecords';
+import {useReceiptRow} from '@smetka/core/hooks/orders/useReceiptRow';
 import {
   ArrowDownLeft,
   ArrowUpRight,
@@ -76,7 +76,7 @@ const ReceiptsPanel = ({group, onOpenEditor}) => {
             onClick={addReceipt}>
             {t('orders.receipts.record')}
           </Button>
-          {getOrderTotals(group).receivedKopecks > 0 && (
+          {canRefundOrder(group) && (
             <Button
               variant="subtle"
               color="neutral"

@@ -1,5 +1,5 @@
 // An order's photos in a large dialog. The arrow keys, Home and End page through them, and Delete removes one.
-import {ActionIcon, Button, Group, Loader, Stack, Switch} from '@mantine/core';
+import {Group, Loader, Stack, Switch} from '@mantine/core';
 import {getHotkeyHandler} from '@mantine/hooks';
 import {getTagOptions} from '@smetka/core/hooks/photos/photoOptions';
 import {useFullPhoto} from '@smetka/core/hooks/photos/useFullPhoto';
@@ -16,7 +16,9 @@ import {
 import {useTranslation} from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup';
 import Dialog from '../../components/Dialog';
+import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import classes from './photos.module.css';
 import {STATUS_ICONS} from './statusIcons';
 
@@ -42,16 +44,7 @@ const FullImage = ({photo, title}) => {
   );
 };
 
-const IconAction = ({icon: Icon, label, ...buttonProps}) => (
-  <ActionIcon
-    variant="default"
-    size={44}
-    aria-label={label}
-    title={label}
-    {...buttonProps}>
-    <Icon size={20} />
-  </ActionIcon>
-);
+const ViewerButton = props => <IconButton size={44} iconSize={20} {...props} />;
 
 const ViewerDialog = ({
   viewer: {photos, photo, index, positionText, openIndex},
@@ -82,7 +75,7 @@ const ViewerDialog = ({
         <div className={classes.stage}>
           <FullImage photo={photo} title={title} />
           {/* A disabled or removed button would lose the focus, and the keys would stop working. */}
-          <IconAction
+          <ViewerButton
             icon={ChevronLeft}
             label={t('photos.viewer.previous')}
             aria-disabled={index === 0}
@@ -90,7 +83,7 @@ const ViewerDialog = ({
             left={8}
             onClick={openPrevious}
           />
-          <IconAction
+          <ViewerButton
             icon={ChevronRight}
             label={t('photos.viewer.next')}
             aria-disabled={index === lastIndex}
@@ -105,12 +98,9 @@ const ViewerDialog = ({
                 icon={STATUS_ICONS[status.kind]}
                 action={
                   refusalAction && (
-                    <Button
-                      variant="default"
-                      size="xs"
-                      onClick={refusalAction.onPress}>
+                    <NoticeButton onClick={refusalAction.onPress}>
                       {refusalAction.label}
-                    </Button>
+                    </NoticeButton>
                   )
                 }>
                 {status.text}
@@ -131,12 +121,12 @@ const ViewerDialog = ({
             onChange={actions.toggleVisibility}
           />
           <Group gap="xs">
-            <IconAction
+            <ViewerButton
               icon={Download}
               label={t('photos.viewer.download')}
               onClick={actions.sharePhoto}
             />
-            <IconAction
+            <ViewerButton
               icon={Trash}
               label={t('photos.deletion.action')}
               c="danger"

@@ -1,38 +1,18 @@
 import {Box, Button, Checkbox, Group, Loader, Stack, Text} from '@mantine/core';
-import {useWindowEvent} from '@mantine/hooks';
 import {usePriceImport} from '@smetka/core/hooks/priceList/usePriceImport';
 import {CircleAlert, FileSpreadsheet} from 'lucide-react';
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {createPickedFile} from '../../adapters/pickers';
 import ChipGroup from '../../components/ChipGroup';
 import Dialog from '../../components/Dialog';
 import DialogFooter from '../../components/DialogFooter';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import IconTile from '../../components/IconTile';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import ChoiceSelect from './ChoiceSelect';
 import ImportTable from './ImportTable';
 import classes from './priceList.module.css';
-
-/** Calls `onDrop(pickedFile)` for a file dropped anywhere in the window. Returns whether a drag is over it. */
-function useFileDrop(onDrop) {
-  const [isDragging, setIsDragging] = useState(false);
-  useWindowEvent('dragover', event => {
-    event.preventDefault();
-    setIsDragging(true);
-  });
-  useWindowEvent('dragleave', () => setIsDragging(false));
-  useWindowEvent('drop', event => {
-    event.preventDefault();
-    setIsDragging(false);
-    const [file] = event.dataTransfer.files;
-    if (file) {
-      onDrop(createPickedFile(file));
-    }
-  });
-  return isDragging;
-}
+import {useFileDrop} from './useFileDrop';
 
 const ImportStatus = ({importer: {status, errorText, retryRequest}}) => {
   const {t} = useTranslation();
@@ -57,9 +37,9 @@ const ImportStatus = ({importer: {status, errorText, retryRequest}}) => {
           icon={CircleAlert}
           action={
             retryRequest && (
-              <Button variant="default" size="xs" onClick={retryRequest}>
+              <NoticeButton onClick={retryRequest}>
                 {t('common.retry')}
-              </Button>
+              </NoticeButton>
             )
           }>
           {errorText}

@@ -1,10 +1,10 @@
-import {Button} from '@mantine/core';
 import {useUnsentText} from '@smetka/core/hooks/today/useUnsentText';
 import {joinDetails} from '@smetka/domain/text';
 import {BadgeCheck, CloudUpload} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import {Link} from 'react-router';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 
 /** Unsent entries, and the clients' approvals that the owner has yet to accept. */
 const TodayNotices = ({approvalRows}) => {
@@ -23,13 +23,11 @@ const TodayNotices = ({approvalRows}) => {
           tone="success"
           icon={BadgeCheck}
           action={
-            <Button
+            <NoticeButton
               component={Link}
-              to={`/orders/${id}?section=documents`}
-              variant="default"
-              size="xs">
+              to={`/orders/${id}?section=documents`}>
               {t('orders.card.reviewApproval')}
-            </Button>
+            </NoticeButton>
           }>
           {t('today.approval')}:{' '}
           {joinDetails([client?.name, group.order.title])}

@@ -1,5 +1,6 @@
 // The sheet and the columns of an import, as choices that the phone and the web version render.
-import {MAPPING_FIELDS, assignColumn} from './importMapping.js';
+import {assignColumn} from '@smetka/domain/spreadsheet/columns';
+import {MAPPING_FIELDS} from './importMapping.js';
 
 /**
  * Returns `{name, label, value, options, isMissing, onChange}` for the sheet, if there are several, and for each field.

@@ -12,15 +12,3 @@ export function isMappingComplete(mapping) {
     ({name, isRequired}) => !isRequired || mapping[name] !== null,
   );
 }
-
-/** Gives `columnIndex` to `fieldName`. A field that had that column takes the previous column of `fieldName`. */
-export function assignColumn(mapping, fieldName, columnIndex) {
-  const otherField = MAPPING_FIELDS.find(
-    ({name}) => columnIndex !== null && mapping[name] === columnIndex,
-  );
-  return {
-    ...mapping,
-    ...(otherField && {[otherField.name]: mapping[fieldName]}),
-    [fieldName]: columnIndex,
-  };
-}

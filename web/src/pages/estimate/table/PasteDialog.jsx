@@ -9,22 +9,15 @@ import {
 } from '@mantine/core';
 import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
 import {useErrorText} from '@smetka/core/hooks/useErrorText';
-import {sumBy} from '@smetka/domain/collections';
-import {
-  parsePastedRows,
-  proposePasteMapping,
-} from '@smetka/domain/estimatePaste';
-import {getCellText} from '@smetka/domain/spreadsheet/cells';
-import {sampleColumns} from '@smetka/domain/spreadsheet/columns';
 import {joinDetails} from '@smetka/domain/text';
 import {getWorkLineKopecks} from '@smetka/domain/totals';
 import {CircleAlert} from 'lucide-react';
-import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import DataTable from '../../../components/DataTable';
 import Dialog from '../../../components/Dialog';
 import DialogFooter from '../../../components/DialogFooter';
 import Notice from '../../../components/Notice';
+import {usePastedLines} from './usePastedLines';
 
 const LABEL_KEYS = {
   name: 'estimate.line.name',
@@ -32,7 +25,6 @@ const LABEL_KEYS = {
   unit: 'estimate.line.unit',
   price: 'estimate.line.price',
 };
-const MAX_SAMPLE_LENGTH = 40;
 
 const RowErrorList = ({rowErrors}) => {
   const {t} = useTranslation();
@@ -101,49 +93,8 @@ const LinePreview = ({lines}) => {
 
 const PasteDialog = ({rows, section, actions, onClose}) => {
   const {t} = useTranslation();
-  const {formatAmount, language} = useLineFormat();
-  const [{mapping, firstRowIndex}, setLayout] = useState(() =>
-    proposePasteMapping(rows),
-  );
-  const [isSaving, setIsSaving] = useState(false);
-  const isMapped = mapping.name !== null && mapping.price !== null;
-  const {lines, rowErrors} = useMemo(
-    () =>
-      isMapped
-        ? parsePastedRows(rows, {mapping, firstRowIndex, section, language})
-        : {lines: [], rowErrors: []},
-    [firstRowIndex, isMapped, language, mapping, rows, section],
-  );
-  const columnOptions = useMemo(
-    () =>
-      sampleColumns(rows).map(({index, cells}) => ({
-        value: String(index),
-        label: `${index + 1} · ${getCellText(cells[0]).slice(0, MAX_SAMPLE_LENGTH)}`,
-      })),
-    [rows],
-  );
-
-  // A column has one meaning, so the field that had it takes the previous column of `field`.
-  const handleColumnChange = (field, value) => {
-    const index = value === '' ? null : Number(value);
-    const otherField =
-      Object.keys(mapping).find(
-        key => index !== null && mapping[key] === index,
-      ) ?? field;
-    setLayout({
-      firstRowIndex,
-      mapping: {...mapping, [otherField]: mapping[field], [field]: index},
-    });
-  };
-
-  const handleAdd = async () => {
-    setIsSaving(true);
-    const errorCode = await actions.addLines(lines);
-    setIsSaving(false);
-    if (!errorCode) {
-      onClose();
-    }
-  };
+  const pasted = usePastedLines({rows, section, actions, onAdded: onClose});
+  const {mapping, columnOptions, lines, rowErrors} = pasted;
 
   return (
     <Dialog title={t('estimate.paste.title')} size={720} onClose={onClose}>
@@ -160,11 +111,11 @@ const PasteDialog = ({rows, section, actions, onClose}) => {
                 ...columnOptions,
               ]}
               value={String(mapping[field] ?? '')}
-              onChange={event => handleColumnChange(field, event.target.value)}
+              onChange={event => pasted.changeColumn(field, event.target.value)}
             />
           ))}
         </SimpleGrid>
-        {!isMapped && (
+        {!pasted.isMapped && (
           <Notice tone="warning" icon={CircleAlert}>
             {t('estimate.paste.chooseColumns')}
           </Notice>
@@ -179,10 +130,10 @@ const PasteDialog = ({rows, section, actions, onClose}) => {
         <Button
           data-autofocus={lines.length > 0 || undefined}
           disabled={lines.length === 0}
-          loading={isSaving}
-          onClick={handleAdd}>
+          loading={pasted.isSaving}
+          onClick={pasted.addLines}>
           {t('estimate.paste.submit', {count: lines.length})} ·{' '}
-          {formatAmount(sumBy(lines, getWorkLineKopecks))}
+          {pasted.totalText}
         </Button>
       </DialogFooter>
     </Dialog>

@@ -18,7 +18,7 @@ export const SAMPLE_ORDER = {
 };
 
 /** Draws a tiled wall with a window. `index` sets its color and orientation. */
-export function drawRoomImage(index = 0) {
+function drawRoomImage(index = 0) {
   const [width, height] = index % 2 ? [900, 1200] : [1200, 900];
   const hue = (30 + index * 47) % 360;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">

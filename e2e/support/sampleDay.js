@@ -1,6 +1,6 @@
 // A working day on a fixed date, for the tests and screenshots of Today.
 
-export const SAMPLE_DATE = '2026-06-15';
+const SAMPLE_DATE = '2026-06-15';
 
 const buildInstant = (time, date = SAMPLE_DATE) =>
   new Date(`${date}T${time}`).toISOString();

@@ -1,4 +1,4 @@
-// Crash reports carry the error class and the stack, and no customer data.
+// Crash reports contain the error class and the stack, and no customer data.
 // Breadcrumbs and sessions are turned off in CrashReporter.kt and CrashReporter.swift.
 import Bugsnag from '@bugsnag/react-native';
 import {DomainError} from '@smetka/domain/errors';

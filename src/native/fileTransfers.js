@@ -1,4 +1,8 @@
 // Streams files between the disk and the API. A transfer resolves on any HTTP status.
+import {
+  IDLE_TIMEOUT_MS,
+  runWithIdleTimeout,
+} from '@smetka/core/services/idleTimeout';
 import BlobUtil from 'react-native-blob-util';
 import {
   CachesDirectoryPath,
@@ -7,29 +11,21 @@ import {
 } from '@dr.pogodin/react-native-fs';
 import {prepareDestination, removePath, resolvePath} from './filePaths';
 
-const IDLE_TIMEOUT_MS = 60_000;
-
 let downloadCount = 0;
 
 /**
  * Awaits `task` and cancels it after IDLE_TIMEOUT_MS without progress.
  * On Android, blob-util's `timeout` option does not cover reading a download.
  */
-async function runTransfer(task, onUploadProgress) {
-  let timer;
-  const restartTimer = () => {
-    clearTimeout(timer);
-    timer = setTimeout(() => task.cancel(), IDLE_TIMEOUT_MS);
-  };
-  restartTimer();
-  try {
-    return await task.progress(restartTimer).uploadProgress((sent, total) => {
-      restartTimer();
-      onUploadProgress?.(sent / total);
-    });
-  } finally {
-    clearTimeout(timer);
-  }
+function runTransfer(task, onUploadProgress) {
+  return runWithIdleTimeout(
+    restartTimer =>
+      task.progress(restartTimer).uploadProgress((sent, total) => {
+        restartTimer();
+        onUploadProgress?.(sent / total);
+      }),
+    () => task.cancel(),
+  );
 }
 
 function getHeaders(response) {

@@ -1,4 +1,4 @@
-/** Caches `computeValue(object)` for as long as `object` lives. Records and groups are immutable. */
+/** Caches `computeValue(object)` until `object` is garbage-collected. Records and groups are immutable. */
 export function memoizeByObject(computeValue) {
   const cache = new WeakMap();
   return object => {

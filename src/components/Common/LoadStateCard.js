@@ -6,7 +6,7 @@ import useTheme from '~theme/useTheme';
 import Card from './Card';
 import EmptyPlaceholder from './EmptyPlaceholder';
 
-/** Takes the place of data from useServerData that has not arrived: a spinner, or `errorCode` with a retry. */
+/** The placeholder for data that useServerData has not loaded: a spinner, or `errorCode` with a retry. */
 const LoadStateCard = ({errorCode, onRetry}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();

@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import AppText from './AppText';
 import Card from './Card';
 
-/** One figure on a card. Place tiles in a wrapping row: a long figure then takes a whole line. */
+/** One figure on a card. In a MetricRow, a tile with a long `value` wraps to its own line. */
 const MetricTile = ({
   label,
   value,

@@ -16,7 +16,7 @@ const ICONS_BY_KIND = {
   error: CloudOff,
 };
 
-/** The first download's progress, or a quiet notice that opens the sync screen. Nothing while all is well. */
+/** The first download's progress, or a notice that opens the sync screen. Renders nothing while `kind` is `sending` or `synced`. */
 const SyncNotice = () => {
   const navigation = useNavigation();
   const {kind, tone, text, progress} = useSyncStatus();

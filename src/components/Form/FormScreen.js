@@ -12,19 +12,11 @@ import {ScreenFooter, ScreenHeader} from '~components/Layout';
 import useTheme from '~theme/useTheme';
 import useLeaveGuard from './useLeaveGuard';
 
-// Room for the error under the focused field.
+// The height reserved for the error under the focused field.
 const FIELD_CLEARANCE = 48;
 
 /** The root of a full-screen editor. It keeps the focused field and Save above the keyboard. */
-const FormScreen = ({
-  form,
-  title,
-  subtitle,
-  actions,
-  submitLabel,
-  summary,
-  children,
-}) => {
+const FormScreen = ({form, title, actions, children}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const [footerHeight, setFooterHeight] = useState(0);
@@ -35,7 +27,7 @@ const FormScreen = ({
         <ScreenHeader
           hasBackButton
           title={title}
-          subtitle={subtitle}
+
           actions={actions}
         />
         <KeyboardAwareScrollView
@@ -47,11 +39,7 @@ const FormScreen = ({
         <KeyboardStickyView
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
           <ScreenFooter>
-            {summary}
-            <ActionButton
-              label={submitLabel ?? t('common.save')}
-              onPress={form.submitForm}
-            />
+            <ActionButton label={t('common.save')} onPress={form.submitForm} />
           </ScreenFooter>
         </KeyboardStickyView>
       </View>

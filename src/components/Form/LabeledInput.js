@@ -13,7 +13,6 @@ const LabeledInput = ({
   errorText,
   suffix,
   isLarge,
-  onFocus,
   onBlur,
   style,
   ...inputProps
@@ -22,10 +21,6 @@ const LabeledInput = ({
   const [isFocused, setIsFocused] = useState(false);
   const variant = isLarge ? 'amount' : 'body';
 
-  const handleFocus = () => {
-    setIsFocused(true);
-    onFocus?.();
-  };
   const handleBlur = () => {
     setIsFocused(false);
     onBlur?.();
@@ -43,7 +38,7 @@ const LabeledInput = ({
           placeholderTextColor={colors.secondaryText}
           maxFontSizeMultiplier={isLarge ? 1 : MAX_FONT_SCALE}
           {...inputProps}
-          onFocus={handleFocus}
+          onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
           style={[
             styles.input,

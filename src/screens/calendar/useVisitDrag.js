@@ -42,7 +42,7 @@ function getDroppedTimes(visit, date, {startMinute, endMinute}, isResize) {
 
 /**
  * `draggedBlock` is set from the long press until the visit is saved. The shared value `target` is where
- * the visit would land, and `drag` is `{frame, origin, isResize, pointer}` while the pointer is down.
+ * the visit would be dropped, and `drag` is `{frame, origin, isResize, pointer}` while the pointer is down.
  */
 const useVisitDrag = ({days, columnWidth, scrollOffset}) => {
   const rescheduleVisit = useRescheduleVisit();

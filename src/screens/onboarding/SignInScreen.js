@@ -7,7 +7,7 @@ import {Screen, ScreenHeader, ScreenScroll} from '~components/Layout';
 import CodeForm from './CodeForm';
 import ContactForm from './ContactForm';
 
-// With less height than this above the keyboard, the headline gives way to the form.
+// With less height than this above the keyboard, the headline is hidden so that the form fits.
 const MIN_HEADLINE_HEIGHT = 620;
 
 const SignInScreen = () => {

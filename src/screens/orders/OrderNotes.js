@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {Card, IconLabel} from '~components/Common';
 
-/** The first lines of the owner's notes; a press shows all. The eye button hides them from a client. */
+/** The first lines of the owner's notes; a press shows all. Renders nothing while `isProfitHidden` is set. */
 const OrderNotes = ({notes}) => {
   const {isProfitHidden} = useProfitVisibility();
   const [isExpanded, setIsExpanded] = useState(false);

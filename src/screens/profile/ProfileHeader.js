@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: RADII.control,
   },
   logo: {width: 48, height: 48},
-  // The badge moves under a name that leaves it no room.
+  // The badge wraps under a long name.
   columns: {
     flex: 1,
     flexDirection: 'row',

@@ -14,7 +14,7 @@ import {
 } from '~components/Common';
 import useTheme from '~theme/useTheme';
 
-/** A task that can be checked in place. Pressing its text opens the editor. Other props go to ListRow, whose `control` replaces the checkbox. */
+/** A task with its checkbox. Pressing its text opens the editor. Other props go to ListRow, whose `control` replaces the checkbox. */
 const TaskRow = ({task, order, isOrderShown, ...rowProps}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();

@@ -1,20 +1,13 @@
 // Moves files between IndexedDB and the API. A transfer resolves on any HTTP status.
+import {runWithIdleTimeout} from '@smetka/core/services/idleTimeout';
 import axios from 'axios';
 import {readBlob, writeBlob} from './files';
 
-const IDLE_TIMEOUT_MS = 60_000;
-
 /** Sends the request and aborts it after IDLE_TIMEOUT_MS without progress. */
-async function runTransfer(config, onProgress) {
+function runTransfer(config, onProgress) {
   const controller = new AbortController();
-  let timer;
-  const restartTimer = () => {
-    clearTimeout(timer);
-    timer = setTimeout(() => controller.abort(), IDLE_TIMEOUT_MS);
-  };
-  restartTimer();
-  try {
-    return await axios.request({
+  const sendRequest = restartTimer =>
+    axios.request({
       ...config,
       responseType: 'blob',
       validateStatus: null,
@@ -25,9 +18,7 @@ async function runTransfer(config, onProgress) {
         onProgress?.(progress);
       },
     });
-  } finally {
-    clearTimeout(timer);
-  }
+  return runWithIdleTimeout(sendRequest, () => controller.abort());
 }
 
 async function readJsonBody(blob) {

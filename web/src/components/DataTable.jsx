@@ -19,8 +19,6 @@ import {sortRows} from './sortRows';
  * @property {boolean} [isTitleHidden]
  */
 
-const getRowId = row => row.id;
-
 const HeaderCell = ({column, sort, onSortChange}) => {
   const isSorted = sort?.key === column.key;
   const direction = sort?.isDescending ? 'descending' : 'ascending';
@@ -93,21 +91,19 @@ const Row = memo(({row, index, columns, measureRow, onRowClick}) => {
   );
 });
 
-/** `sort` is `{key, isDescending}`, or null for the order of `rows`. With `maxHeight` the table scrolls by itself. */
+/** Each of `rows` has an `id`. `sort` is `{key, isDescending}`, or null for the order of `rows`. With `maxHeight` the table scrolls by itself. */
 const DataTable = ({
   label,
   rows,
   columns,
-  getRowKey = getRowId,
   onRowClick,
-  defaultSort = null,
   sort: controlledSort,
   onSortChange,
   maxHeight,
 }) => {
   const [sort, setSort] = useUncontrolled({
     value: controlledSort,
-    defaultValue: defaultSort,
+    defaultValue: null,
     onChange: onSortChange,
   });
   const {
@@ -158,7 +154,7 @@ const DataTable = ({
           {topPadding > 0 && <tr aria-hidden style={{height: topPadding}} />}
           {rowIndexes.map(index => (
             <Row
-              key={getRowKey(sortedRows[index])}
+              key={sortedRows[index].id}
               row={sortedRows[index]}
               index={index}
               columns={visibleColumns}

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import Card from './Card';
 import EmptyPlaceholder from './EmptyPlaceholder';
 
-/** Takes the place of data from useServerData that has not arrived: a spinner, or `errorCode` with a retry. */
+/** The placeholder for data that useServerData has not loaded: a spinner, or `errorCode` with a retry. */
 const LoadStateCard = ({title, errorCode, onRetry}) => {
   const {t} = useTranslation();
   const getErrorText = useErrorText();

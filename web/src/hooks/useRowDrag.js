@@ -9,7 +9,7 @@ export function useRowDrag(rows, actions) {
   const [draggedRow, setDraggedRow] = useState(null);
   const [marker, setMarker] = useState(null);
 
-  /** Returns the row at whose edge the dragged row would land, and the action that puts it there. */
+  /** Returns the row at whose edge the dragged row would be dropped, and the action that moves it there. */
   function findDrop(row, event) {
     const sectionLines = rows.filter(
       ({type, section}) => type === 'line' && section === row.section,

@@ -37,9 +37,7 @@ const DARK_TOKENS = [
 const INPUT_SETTINGS = {defaultProps: {size: 'md'}};
 const INPUT_NAMES = [
   'Autocomplete',
-  'MultiSelect',
   'NativeSelect',
-  'NumberInput',
   'Select',
   'TagsInput',
   'Textarea',

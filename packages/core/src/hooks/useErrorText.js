@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 /**
  * Returns `getErrorText(code)`, the user's text for the code of a DomainError, a rejection or a form error.
- * A code can carry one value after a colon, as in `text_too_long:500`.
+ * A code can include one value after a colon, as in `text_too_long:500`.
  */
 export function useErrorText() {
   const {t} = useTranslation();

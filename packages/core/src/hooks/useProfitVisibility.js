@@ -4,7 +4,7 @@ import {
   updateSettings,
 } from '../redux/reducers/settingsSlice.js';
 
-/** The eye button, which hides costs and profit while a client is looking at the screen. */
+/** The `isProfitHidden` setting, which hides costs, profit and notes while a client can see the screen. */
 export function useProfitVisibility() {
   const dispatch = useDispatch();
   const isProfitHidden = useSelector(

@@ -8,7 +8,7 @@ const POLL_INTERVAL_MS = 5 * 60_000;
  * @param {number} attemptCount Consecutive failures, 1 or more.
  * @param {number} [retryAfterSeconds] The delay that the server asked for. It is capped too.
  */
-export function getRetryDelayMs(attemptCount, retryAfterSeconds = 0) {
+function getRetryDelayMs(attemptCount, retryAfterSeconds = 0) {
   const backoffMs = MIN_RETRY_DELAY_MS * 2 ** (attemptCount - 1);
   return Math.min(
     Math.max(backoffMs, retryAfterSeconds * 1000),

@@ -52,7 +52,7 @@ function buildLineSection(context, title, lines) {
 }
 
 /** Returns the table of `lines` by section, with the billed `materials` as the last section. */
-export function buildLinesTable(context, {lines, materials}) {
+function buildLinesTable(context, {lines, materials}) {
   const {texts, subjectTexts} = context;
   const sections = groupLinesBySection(lines);
   const singleSectionTitle = materials.length > 0 ? subjectTexts.items : '';
@@ -84,7 +84,7 @@ export function buildPrimaryRow(context, label, kopecks) {
 }
 
 /** Returns the rows that add up to the total of `snapshot`; none when it has only work lines. */
-export function buildBreakdownRows(context, snapshot) {
+function buildBreakdownRows(context, snapshot) {
   const {texts, subjectTexts, language} = context;
   const {workKopecks, discountKopecks, materialsKopecks} =
     calculateSnapshotTotals(snapshot);

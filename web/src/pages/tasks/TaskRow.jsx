@@ -6,7 +6,7 @@ import SyncStatusLabel from '../../components/SyncStatusLabel';
 import TaskModal from './TaskModal';
 import classes from './tasks.module.css';
 
-/** A task that can be checked in place. Clicking its text opens the editor through `onOpenEditor` of useEditor. */
+/** A task with its checkbox. Clicking its text opens the editor through `onOpenEditor` of useEditor. */
 const TaskRow = ({task, order, isOrderShown, actions, onOpenEditor}) => {
   const {dueText, isOverdue, toggleDone} = useTaskRow(task, order, {
     canUndo: isOrderShown,

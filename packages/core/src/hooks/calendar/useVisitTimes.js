@@ -31,7 +31,7 @@ export function useVisitTimes({
   const values = useWatch({control});
 
   useEffect(() => {
-    // Outlives the invalid values that a start has while it is being typed.
+    // The last valid duration, kept while a partly typed start is invalid.
     let minuteCount = countTypedMinutes(getValues());
 
     function moveEnd() {

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useProfitVisibility} from '../useProfitVisibility.js';
 
-/** While the order card's eye button is on, the client may be looking, so their notes and tags appear only on request. */
+/** While `isProfitHidden` is set, the client may see the screen, so their notes and tags appear only on request. */
 export function useClientNotes({notes, tags}) {
   const {isProfitHidden} = useProfitVisibility();
   const [isRequested, setIsRequested] = useState(false);

@@ -7,7 +7,7 @@ import {useReportError} from '../useReportError.js';
 
 /**
  * Returns `enqueueSave(buildChanges)`, which shows any failure and resolves with its code, or null.
- * `buildChanges(group, state)` runs after the earlier saves, so a fast typist never edits a stale version.
+ * `buildChanges(group, state)` runs after the earlier saves, so consecutive edits never read a stale `group`.
  */
 export function useQueuedSave(orderId) {
   const store = useStore();

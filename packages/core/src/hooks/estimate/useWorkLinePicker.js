@@ -57,7 +57,7 @@ function usePriceItemFilter() {
     items,
     workTypes,
     isPriceListEmpty: allItems.length === 0,
-    // A search covers every work type, so that an item is never hidden by a forgotten chip.
+    // A search resets `workType`, so that an earlier filter hides no match.
     setQuery: query => setFilter({query, workType: null}),
     setWorkType: workType => setFilter({...filter, workType}),
   };

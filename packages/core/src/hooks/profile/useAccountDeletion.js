@@ -28,7 +28,7 @@ export function useAccountDeletion() {
   const clients = useSelector(selectListedClients);
   const groups = useSelector(selectListedOrderGroups);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
-  // Shown inside the dialog, which covers the place of other messages.
+  // Shown inside the dialog, which would cover a message from showMessage.
   const [error, setError] = useState(null);
 
   const [confirmDeletion, isDeleting] = useAsyncAction(() => {

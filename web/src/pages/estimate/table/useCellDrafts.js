@@ -3,7 +3,7 @@ import {useMemo, useState} from 'react';
 import {formatCells, parseCells} from './cells';
 
 /**
- * The text typed into cells, until it is saved. It lives above the rows, so it outlasts a row that
+ * The text typed into cells, until it is saved. The table owns this state, so it persists when a row
  * scrolls out of view. `draftsByLineId[lineId][field]` is `{text, errorCode?, isSaving?}`.
  */
 export function useCellDrafts(actions) {

@@ -15,8 +15,8 @@ IdParameter: {name: id, in: path, required: true, schema: {$ref: '#/Id'}}
 Id:
   {
     type: string,
-    pattern: &id '^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$',
-    description: A UUID in lower case.,
+    pattern: &id '^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$',
+    description: A UUID in either case. Records hold it in lower case.,
   }
 NullableId: {type: string, pattern: *id, nullable: true}
 Date: {type: string, format: date, pattern: '^20'}
@@ -30,6 +30,11 @@ Timestamp:
 Kopecks: {type: integer, minimum: 0, maximum: 99999999999}
 NullableKopecks:
   {type: integer, minimum: 0, maximum: 99999999999, nullable: true}
+TotalKopecks:
+  type: integer
+  minimum: 0
+  maximum: 600000000000000
+  description: A sum of up to 3000 work lines and 3000 materials.
 NullablePercent: {type: number, minimum: 0, maximum: 100, nullable: true}
 Quantity:
   {
@@ -48,6 +53,30 @@ SortKey:
   }
 NullablePhone: {type: string, pattern: '^\+[1-9]\d{6,14}$', nullable: true}
 Language: {type: string, enum: [ru, en]}
+NullableIndustry:
+  type: string
+  nullable: true
+  enum:
+    [
+      construction,
+      renovation,
+      land_work,
+      equipment_repair,
+      special_machinery,
+      events,
+      photo_video_sound,
+      business_services,
+      text_translation,
+      it,
+      design_marketing,
+      null,
+    ]
+LegalForm:
+  type: string
+  enum: [individual, self_employed, sole_proprietor, company]
+NullableVatRate: {type: integer, minimum: 1, maximum: 99, nullable: true}
+NullableWarrantyMonths:
+  {type: integer, minimum: 0, maximum: 600, nullable: true}
 Unit: {type: string, maxLength: 30}
 Label: {type: string, maxLength: 200}
 Name: {type: string, maxLength: 500, pattern: '\S'}

@@ -5,6 +5,7 @@ document:
     description: >-
       403 `pro_required` for a certificate, an invoice, a change order or several variants on the free plan.
       400 `document_incomplete` names the missing value in `field`.
+      404 `record_not_found` for an unknown order, variant or stage.
     parameters:
       - $ref: 'common.yaml#/IdParameter'
       - name: kind

@@ -38,11 +38,93 @@ AgreedEstimate:
     materials: {$ref: '#/AgreedLines'}
     discount_percent: {$ref: 'common.yaml#/NullablePercent'}
     discount_kopecks: {$ref: 'common.yaml#/NullableKopecks'}
-    total_kopecks: {$ref: 'common.yaml#/Kopecks'}
+    total_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
     advance_kopecks: {$ref: 'common.yaml#/NullableKopecks'}
     start_date: {$ref: 'common.yaml#/NullableDate'}
     deadline: {$ref: 'common.yaml#/NullableDate'}
     approved_by: {type: string, maxLength: 200, nullable: true}
+    contract_details: {$ref: '#/ContractDetails'}
+    amendment: {$ref: '#/Amendment'}
+ContractDetails:
+  type: object
+  nullable: true
+  description: The contract's subject, parties and terms when the estimate was agreed. Without them, it prints the current ones.
+  additionalProperties: false
+  properties:
+    account:
+      type: object
+      additionalProperties: false
+      properties:
+        industry: {$ref: 'common.yaml#/NullableIndustry'}
+        business_name: {$ref: 'common.yaml#/Label'}
+        business_phone: {$ref: 'common.yaml#/NullablePhone'}
+        legal_form: {$ref: 'common.yaml#/LegalForm'}
+        legal_name: {$ref: 'common.yaml#/Label'}
+        legal_address: {$ref: 'common.yaml#/Address'}
+        inn: {$ref: 'common.yaml#/RegistrationNumber'}
+        kpp: {$ref: 'common.yaml#/RegistrationNumber'}
+        ogrn: {$ref: 'common.yaml#/RegistrationNumber'}
+        signer_name: {$ref: 'common.yaml#/Label'}
+        details: {$ref: 'common.yaml#/Note'}
+        bank_name: {$ref: 'common.yaml#/Label'}
+        bank_bik: {$ref: 'common.yaml#/RegistrationNumber'}
+        bank_account: {$ref: 'common.yaml#/RegistrationNumber'}
+        bank_correspondent_account: {$ref: 'common.yaml#/RegistrationNumber'}
+        vat_rate: {$ref: 'common.yaml#/NullableVatRate'}
+        warranty_months: {$ref: 'common.yaml#/NullableWarrantyMonths'}
+        contract_terms: {$ref: 'common.yaml#/LongText'}
+    client:
+      type: object
+      additionalProperties: false
+      properties:
+        id: {$ref: 'common.yaml#/Id'}
+        name: {$ref: 'common.yaml#/Name'}
+        phone: {$ref: 'common.yaml#/NullablePhone'}
+        address: {$ref: 'common.yaml#/Address'}
+        legal_name: {$ref: 'common.yaml#/Label'}
+        legal_address: {$ref: 'common.yaml#/Address'}
+        inn: {$ref: 'common.yaml#/RegistrationNumber'}
+        kpp: {$ref: 'common.yaml#/RegistrationNumber'}
+        ogrn: {$ref: 'common.yaml#/RegistrationNumber'}
+        signer_name: {$ref: 'common.yaml#/Label'}
+        details: {$ref: 'common.yaml#/Note'}
+    order:
+      type: object
+      additionalProperties: false
+      properties:
+        title: {$ref: 'common.yaml#/Name'}
+        address: {$ref: 'common.yaml#/Address'}
+Amendment:
+  type: object
+  nullable: true
+  description: The estimate as of the latest signed supplementary agreement.
+  additionalProperties: false
+  required:
+    [
+      number,
+      date,
+      variant,
+      lines,
+      materials,
+      discount_percent,
+      discount_kopecks,
+      total_kopecks,
+      advance_kopecks,
+      start_date,
+      deadline,
+    ]
+  properties:
+    number: {type: integer, minimum: 1, maximum: 1000}
+    date: {$ref: 'common.yaml#/Date'}
+    variant: {$ref: 'common.yaml#/Variant'}
+    lines: {$ref: '#/AgreedLines'}
+    materials: {$ref: '#/AgreedLines'}
+    discount_percent: {$ref: 'common.yaml#/NullablePercent'}
+    discount_kopecks: {$ref: 'common.yaml#/NullableKopecks'}
+    total_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
+    advance_kopecks: {$ref: 'common.yaml#/NullableKopecks'}
+    start_date: {$ref: 'common.yaml#/NullableDate'}
+    deadline: {$ref: 'common.yaml#/NullableDate'}
 StageCertificate:
   type: object
   additionalProperties: false
@@ -51,6 +133,14 @@ StageCertificate:
     number: {type: integer, minimum: 1, maximum: 1000}
     date: {$ref: 'common.yaml#/Date'}
     sections: {type: array, maxItems: 200, items: {$ref: 'common.yaml#/Label'}}
+    amounts:
+      type: object
+      description: The stage's work subtotal and share of the discount when it was saved.
+      additionalProperties: false
+      required: [work_kopecks, discount_kopecks]
+      properties:
+        work_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
+        discount_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
 Approval:
   type: object
   nullable: true

@@ -22,32 +22,13 @@ Account:
     plan: {type: string, enum: [free, pro], readOnly: true}
     pro_until: {type: string, format: date, nullable: true, readOnly: true}
     logo_path: {type: string, nullable: true, readOnly: true}
-    industry:
-      type: string
-      nullable: true
-      enum:
-        [
-          construction,
-          renovation,
-          land_work,
-          equipment_repair,
-          special_machinery,
-          events,
-          photo_video_sound,
-          business_services,
-          text_translation,
-          it,
-          design_marketing,
-          null,
-        ]
+    industry: {$ref: 'common.yaml#/NullableIndustry'}
     language: {$ref: 'common.yaml#/Language'}
     time_zone: {type: string, maxLength: 64, description: An IANA name.}
     morning_time: {$ref: 'common.yaml#/NullableTime'}
     business_name: {$ref: 'common.yaml#/Label'}
     business_phone: {$ref: 'common.yaml#/NullablePhone'}
-    legal_form:
-      type: string
-      enum: [individual, self_employed, sole_proprietor, company]
+    legal_form: {$ref: 'common.yaml#/LegalForm'}
     legal_name: {$ref: 'common.yaml#/Label'}
     legal_address: {$ref: 'common.yaml#/Address'}
     inn: {$ref: 'common.yaml#/RegistrationNumber'}
@@ -59,8 +40,8 @@ Account:
     bank_bik: {$ref: 'common.yaml#/RegistrationNumber'}
     bank_account: {$ref: 'common.yaml#/RegistrationNumber'}
     bank_correspondent_account: {$ref: 'common.yaml#/RegistrationNumber'}
-    vat_rate: {type: integer, minimum: 1, maximum: 99, nullable: true}
-    warranty_months: {type: integer, minimum: 0, maximum: 600, nullable: true}
+    vat_rate: {$ref: 'common.yaml#/NullableVatRate'}
+    warranty_months: {$ref: 'common.yaml#/NullableWarrantyMonths'}
     contract_terms: {$ref: 'common.yaml#/LongText'}
 
 Client:

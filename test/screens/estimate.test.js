@@ -171,6 +171,17 @@ test('a discount above the subtotal gets a message and is not saved', async () =
   expect(await readOutbox()).toEqual([]);
 });
 
+async function agreeAndAddWork() {
+  await pressButton('Estimate actions');
+  await pressButton(/^Agreed/);
+  await screen.findByText('Has the client agreed to 3 500 ₽?');
+  await pressButton('Agreed');
+
+  await pressButton(/Tiling/);
+  await fillField('Quantity', '3');
+  await pressButton('Save');
+}
+
 test.each([
   ['pro', 'Since it was agreed: +1 000 ₽'],
   ['free', 'The estimate changed after it was agreed'],
@@ -178,18 +189,28 @@ test.each([
   'on the %s plan, a change after the agreement shows "%s"',
   async (plan, expectedText) => {
     await renderEstimate({plan});
-    await pressButton('Estimate actions');
-    await pressButton(/^Agreed/);
-    await screen.findByText('Has the client agreed to 3 500 ₽?');
-    await pressButton('Agreed');
 
-    await pressButton(/Tiling/);
-    await fillField('Quantity', '3');
-    await pressButton('Save');
+    await agreeAndAddWork();
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   },
 );
+
+test('signed changes are stored beside the agreed contract', async () => {
+  const {readOutbox} = await renderEstimate({plan: 'pro'});
+  await agreeAndAddWork();
+
+  await pressButton(/^Since it was agreed/);
+  await pressButton('Mark the changes as signed');
+  await pressButton('Signed');
+
+  await screen.findByText('Supplementary agreement No. 1');
+  expect((await readOutbox()).at(-1).payload.agreed_estimate).toMatchObject({
+    total_kopecks: 3_500_00,
+    contract_details: {client: {name: 'Анна Соколова'}},
+    amendment: {number: 1, total_kopecks: 4_500_00},
+  });
+});
 
 describe('after a downgrade', () => {
   async function openUnselectedVariant() {

@@ -67,13 +67,44 @@ export function buildEstimateSnapshot(
   };
 }
 
-/** Returns the value of `order.agreed_estimate`. `approvedBy` is the name that a client typed on a link. */
-export function buildAgreedEstimate(group, {date, variant, approvedBy = null}) {
+/**
+ * Returns the value of `order.agreed_estimate`.
+ * @param {string | null} [agreement.approvedBy] The name that a client typed on a link.
+ * @param {object | null} [agreement.contractDetails] From buildContractDetails.
+ */
+export function buildAgreedEstimate(
+  group,
+  {date, variant, approvedBy = null, contractDetails = null},
+) {
   return {
     date,
     ...buildEstimateSnapshot(group, variant),
     approved_by: approvedBy,
+    contract_details: contractDetails,
+    amendment: null,
   };
+}
+
+/** Returns the number of the order's next supplementary agreement. */
+export function getNextAmendmentNumber({agreed_estimate}) {
+  return (agreed_estimate.amendment?.number ?? 0) + 1;
+}
+
+/** Returns `order.agreed_estimate` after a supplementary agreement for the current lines is signed on `date`. */
+export function amendAgreedEstimate(group, date) {
+  return {
+    ...group.order.agreed_estimate,
+    amendment: {
+      number: getNextAmendmentNumber(group.order),
+      date,
+      ...buildEstimateSnapshot(group),
+    },
+  };
+}
+
+/** Returns the snapshot of the latest signed supplementary agreement, else the agreed estimate, else null. */
+export function getEffectiveEstimate({agreed_estimate}) {
+  return agreed_estimate?.amendment ?? agreed_estimate;
 }
 
 export function calculateSnapshotTotals(snapshot) {
@@ -99,6 +130,7 @@ const getAgreementKey = agreedEstimate =>
     agreedEstimate.variant,
     agreedEstimate.total_kopecks,
     agreedEstimate.approved_by,
+    agreedEstimate.amendment?.number,
   ].join('/');
 
 /** Returns the value of `share_link.approval` for a client's answer. */

@@ -2,6 +2,7 @@
 import {
   buildEstimateSnapshot,
   calculateSnapshotTotals,
+  getEffectiveEstimate,
 } from './agreedEstimate.js';
 import {groupBy, indexById} from './collections.js';
 import {getWorkLineKopecks} from './totals.js';
@@ -78,9 +79,9 @@ export function compareEstimates(previous, current) {
   };
 }
 
-/** Compares the agreed estimate with the selected variant. Returns null when nothing is agreed. */
+/** Compares the agreed estimate, as amended, with the selected variant. Returns null when nothing is agreed. */
 export function getEstimateDifference(group) {
-  const agreedEstimate = group.order.agreed_estimate;
+  const agreedEstimate = getEffectiveEstimate(group.order);
   return (
     agreedEstimate &&
     compareEstimates(agreedEstimate, buildEstimateSnapshot(group))

@@ -1,4 +1,5 @@
 // Rules on a whole record that a field's type and bounds cannot express. The app and the server run them.
+import {calculateSnapshotTotals} from './agreedEstimate.js';
 import {hasDecimalCount} from './decimals.js';
 import {DomainError} from './errors.js';
 import {
@@ -50,6 +51,9 @@ const PARTY_RULES = [
   createDetailRule('ogrn', isValidOgrn),
 ];
 
+const hasCorrectTotal = snapshot =>
+  calculateSnapshotTotals(snapshot).totalKopecks === snapshot.total_kopecks;
+
 const RULES_BY_TABLE = {
   accounts: [
     ...PARTY_RULES,
@@ -78,6 +82,14 @@ const RULES_BY_TABLE = {
       message: 'discount_percent and discount_kopecks must not both be set',
       isValid: order =>
         order.discount_percent === null || order.discount_kopecks === null,
+    },
+    {
+      field: 'agreed_estimate',
+      code: 'invalid_value',
+      message:
+        'agreed_estimate.total_kopecks must equal its lines less the discount plus its materials',
+      isValid: ({agreed_estimate: agreed}) =>
+        [agreed, agreed?.amendment].filter(Boolean).every(hasCorrectTotal),
     },
   ],
   work_lines: [

@@ -211,6 +211,20 @@ describe('invoice', () => {
     expect(listTotals(model)).toEqual(['Итого 1 234,50 ₽']);
   });
 
+  test('for the whole price requests only the unpaid part', () => {
+    const model = buildTestDocument('invoice', {
+      ...JOB,
+      options: {amountKopecks: 130_000_00},
+    });
+
+    expect(listTotals(model).slice(-3)).toEqual([
+      'Итого 130 000,00 ₽',
+      'Оплачено 95 000,00 ₽',
+      'К оплате 35 000,00 ₽',
+    ]);
+    expect(findBlock(model, 'payment').qrPayload).toContain('|Sum=3500000|');
+  });
+
   test('requires an amount when nothing is owed', () => {
     expect(() => buildTestDocument('invoice')).toThrow(
       expect.objectContaining({

@@ -30,6 +30,13 @@ export function createRecordNotFoundError(table, id) {
   );
 }
 
+function getDomainErrorStatus(code) {
+  if (isPlanErrorCode(code)) {
+    return 403;
+  }
+  return code === 'record_not_found' ? 404 : 400;
+}
+
 function describeHttpError({status, message, limit, expose, errors}) {
   const description = {
     status,
@@ -54,7 +61,7 @@ export function describeError(error) {
   const {status, code, message, field} = error;
   if (error instanceof DomainError) {
     return {
-      status: status ?? (isPlanErrorCode(code) ? 403 : 400),
+      status: status ?? getDomainErrorStatus(code),
       code,
       message,
       field,

@@ -21,9 +21,10 @@ export function getSharedVariants(link, {order, workLines}) {
   const filledVariants = pickedVariants.filter(variant =>
     workLines.some(line => line.variant === variant),
   );
+  // The selected variant is the order's price even when it has only billed materials.
   return filledVariants.length > 0
     ? filledVariants
-    : pickedVariants.slice(0, 1);
+    : pickedVariants.filter(variant => variant === order.selected_variant);
 }
 
 /** Returns the link's answer, or null when there is none or its variant has changed since. */

@@ -3,6 +3,7 @@ import {buildDocument} from '@smetka/domain/documents/buildDocument';
 import {Router} from 'express';
 import {renderQrCode} from '../documents/qrCode.js';
 import {sendDocument} from '../documents/sendDocument.js';
+import {describeError} from '../http/errors.js';
 import {renderPage} from '../http/pages.js';
 import {buildEstimatePage} from './estimatePage.js';
 import {PAGE_TEXTS} from './pageTexts.js';
@@ -40,7 +41,7 @@ function redirectToPage(request, response) {
 }
 
 function handleUnavailable(error, request, response, next) {
-  if (error.status !== 404) {
+  if (describeError(error).status !== 404) {
     next(error);
     return;
   }

@@ -1,5 +1,6 @@
 // What the holder of a link's token may read and do.
 import {buildLinkApproval} from '@smetka/domain/agreedEstimate';
+import {buildContractDetails} from '@smetka/domain/documents/contractDetails';
 import {MAX_LENGTH} from '@smetka/domain/limits';
 import {
   changeAccountRecords,
@@ -115,6 +116,7 @@ export function approveEstimate(context, linkRow, answer) {
         date: input.today,
         variant: answer.variant,
         approvedBy: answer.name,
+        contractDetails: buildContractDetails(input),
       });
       await updateLink(scope, linkRow.id, {approval});
     }

@@ -79,6 +79,15 @@ test.each([
   expect((await getDocument('estimate', query)).status).toBe(400);
 });
 
+test.each([
+  ['estimate', 'variants=7'],
+  ['certificate', 'stage_number=9'],
+])('does not find the %s with ?%s', async (kind, query) => {
+  const {getDocument} = await createBusinessOrder(server);
+
+  expect((await getDocument(kind, query)).status).toBe(404);
+});
+
 test('does not find the order of another account', async () => {
   const {orderId} = await createBusinessOrder(server);
   const otherAccount = await createTestAccount(server);

@@ -1,15 +1,16 @@
 import {buildAcceptedApprovalFields} from '@smetka/domain/agreedEstimate';
 import supertest from 'supertest';
 import {expect, test} from 'vitest';
-import {createSharedOrder, getPageText} from '../support/documents.js';
-import {buildInsert, buildUpdate} from '../support/entries.js';
+import {
+  createSharedOrder,
+  getFingerprint,
+  getPageText,
+} from '../support/documents.js';
+import {buildDelete, buildInsert, buildUpdate} from '../support/entries.js';
 import {extractPdfText} from '../support/pdf.js';
 import {useTestServer} from '../support/useTestServer.js';
 
 const server = useTestServer();
-
-const getFingerprint = response =>
-  /name="fingerprint" value="([^"]+)"/.exec(response.text)?.[1] ?? '';
 
 /** Opens the page of an estimate with variants of 900 and 700 roubles, as a client would. */
 async function openEstimate(linkFields) {
@@ -105,6 +106,19 @@ test('accepts an answer after a change that the page does not show', async () =>
   await account.syncEntries([buildInsert('materials', {order_id: orderId})]);
 
   expect((await submitAnswer()).status).toBe(303);
+});
+
+test('offers no price once the only shown variant is deleted', async () => {
+  const {account, orderId, childIds, getShared} = await openEstimate({
+    variants: [2],
+  });
+  await account.syncEntries([
+    buildInsert('materials', {order_id: orderId, client_price_kopecks: 400_00}),
+    buildDelete('work_lines', childIds.work_lines[1]),
+  ]);
+
+  expect(getPageText(await getShared())).toContain('Смета ещё готовится');
+  await getShared('/pdf').expect(404).expect('Content-Type', /html/);
 });
 
 test('treats a repeated answer as a success', async () => {

@@ -58,6 +58,11 @@ export async function createSharedOrder(server, linkFields, description) {
   };
 }
 
+/** Returns the fingerprint in the approval form of an HTML `response`, or '' when it has no form. */
+export function getFingerprint(response) {
+  return /name="fingerprint" value="([^"]+)"/.exec(response.text)?.[1] ?? '';
+}
+
 /** Returns the text of an HTML `response`, with one ordinary space for every run of tags and white space. */
 export function getPageText(response) {
   return response.text.replace(/(<[^>]*>|&nbsp;|\s)+/g, ' ');

@@ -69,12 +69,16 @@ const AgreementSheet = ({navigation, route}) => {
         )}
       </View>
       <View style={styles.links}>
-        {agreement.hasChanges && (
+        {agreement.canOpenChangeOrder && (
           <TextButton
-            label={t('estimate.agreement.agreeAgain')}
-            onPress={agreement.agreeAgain}
+            label={t('estimate.agreement.markSigned')}
+            onPress={agreement.markChangeOrderSigned}
           />
         )}
+        <TextButton
+          label={t('estimate.agreement.agreeAgain')}
+          onPress={agreement.agreeAgain}
+        />
         <TextButton
           color="danger"
           label={t('estimate.agreement.revoke')}

@@ -1,4 +1,5 @@
-// The supplementary agreement: every difference between the agreed estimate and the current one.
+// The supplementary agreement: every difference between the agreed estimate, as amended, and the current one.
+import {getNextAmendmentNumber} from '../agreedEstimate.js';
 import {sumBy} from '../collections.js';
 import {getEstimateDifference} from '../estimateDifference.js';
 import {joinParts} from './context.js';
@@ -17,7 +18,10 @@ import {
   formatLineCaption,
 } from './estimateBlocks.js';
 import {assembleDocument} from './header.js';
-import {buildPartiesBlock, buildSignaturesBlock} from './partyBlocks.js';
+import {
+  buildContractPartiesBlock,
+  buildSignaturesBlock,
+} from './partyBlocks.js';
 
 const CHANGE_TYPES = ['added', 'changed', 'removed'];
 const SIGNED_FORMAT = {hasPlusSign: true};
@@ -82,12 +86,15 @@ function listClauses(context, {currentTotalKopecks}) {
   const {group, order, formatMoney, formatLongDate} = context;
   const texts = context.texts.changeOrder;
   const agreed = getContractSnapshot(group);
+  const {amendment} = agreed;
   const formatDateClause = (field, formatClause) =>
     order[field] !== null &&
-    order[field] !== agreed[field] &&
+    order[field] !== (amendment?.[field] ?? agreed[field]) &&
     formatClause(formatLongDate(order[field]));
   return [
-    texts.formatIntroduction(formatLongDate(agreed.date)),
+    amendment
+      ? texts.formatAmendedIntroduction(amendment.number)
+      : texts.formatIntroduction(formatLongDate(agreed.date)),
     texts.formatPrice(formatMoney(currentTotalKopecks)),
     formatDateClause('start_date', texts.formatStartDate),
     formatDateClause('deadline', texts.formatDeadline),
@@ -104,6 +111,7 @@ export function buildChangeOrderDocument(context) {
   );
   return assembleDocument(context, {
     name: texts.changeOrder.name,
+    number: getNextAmendmentNumber(order),
     reference: formatContractReference(context, order.contract_date),
     blocks: [
       buildPreambleBlock(context),
@@ -111,7 +119,7 @@ export function buildChangeOrderDocument(context) {
       changes.length > 0 && buildChangesTable(context, changes),
       buildChangeTotals(context, difference, changes),
       ...clauses,
-      buildPartiesBlock(context, {isFull: true}),
+      buildContractPartiesBlock(context),
       buildSignaturesBlock(context),
     ],
   });

@@ -30,6 +30,20 @@ const FREE_ACCOUNT_FIELDS = {
   ),
 };
 
+/** Returns `account` without the details that its plan does not print. */
+export function getPrintedAccount(account, isPro) {
+  return isPro ? account : {...account, ...FREE_ACCOUNT_FIELDS};
+}
+
+/** Returns the part of a context that depends on the account's industry. */
+export function getIndustryTexts({industry, language}) {
+  const texts = DOCUMENT_TEXTS[language];
+  return {
+    subjectTexts: isServiceIndustry(industry) ? texts.services : texts.works,
+    labels: getSignatureLabels(industry, language),
+  };
+}
+
 /** @param {DocumentInput} input */
 export function createDocumentContext({
   account,
@@ -41,12 +55,11 @@ export function createDocumentContext({
   isPro = isProActive(account, today),
   hasZeroKopecks = true,
 }) {
-  const {language, industry} = account;
-  const texts = DOCUMENT_TEXTS[language];
+  const {language} = account;
   const formatMoney = (kopecks, format) =>
     formatAmount(kopecks, {language, hasZeroKopecks, ...format});
   return {
-    account: isPro ? account : {...account, ...FREE_ACCOUNT_FIELDS},
+    account: getPrintedAccount(account, isPro),
     client,
     group,
     order: group?.order,
@@ -54,9 +67,8 @@ export function createDocumentContext({
     options,
     isPro,
     language,
-    texts,
-    subjectTexts: isServiceIndustry(industry) ? texts.services : texts.works,
-    labels: getSignatureLabels(industry, language),
+    texts: DOCUMENT_TEXTS[language],
+    ...getIndustryTexts(account),
     formatMoney,
     formatNumber: (kopecks, format) =>
       formatMoney(kopecks, {hasCurrency: false, ...format}),

@@ -5,12 +5,13 @@ import {
   isEmptySnapshot,
 } from '../agreedEstimate.js';
 import {formatVatLine} from './context.js';
+import {applyContractDetails} from './contractDetails.js';
 import {getContractType, isServiceIndustry} from './contractTypes.js';
 import {buildEstimateBlocks} from './estimateBlocks.js';
 import {assembleDocument, formatNumberedName} from './header.js';
 import {BLANK_VALUE} from './model.js';
 import {
-  buildPartiesBlock,
+  buildContractPartiesBlock,
   buildSignaturesBlock,
   getClientName,
   getContractorName,
@@ -79,7 +80,8 @@ function buildClauseValues(context, snapshot) {
     isSelfEmployed: account.legal_form === 'self_employed',
     contractor: labels.contractor,
     title: order.title,
-    address: order.address || BLANK_VALUE,
+    // The clause ends with its own period.
+    address: order.address.replace(/\.$/, '') || BLANK_VALUE,
     hasAddress: order.address !== '',
     startDate: formatLongDate(snapshot.start_date),
     deadline: formatLongDate(snapshot.deadline),
@@ -116,10 +118,11 @@ function buildSectionBlocks(context, snapshot) {
   );
 }
 
-export function buildContractDocument(context) {
+export function buildContractDocument(currentContext) {
+  const context = applyContractDetails(currentContext);
   const {account, group, order, today, texts} = context;
   const snapshot = getContractSnapshot(group);
-  const date = order.contract_date ?? today;
+  const date = order.contract_date ?? order.agreed_estimate?.date ?? today;
   const appendixBlocks = [
     {type: 'heading', text: texts.estimate.name, isPageStart: true},
     {
@@ -135,7 +138,7 @@ export function buildContractDocument(context) {
     blocks: [
       buildPreambleBlock(context),
       ...buildSectionBlocks(context, snapshot),
-      buildPartiesBlock(context, {isFull: true}),
+      buildContractPartiesBlock(context),
       buildSignaturesBlock(context),
       ...(isEmptySnapshot(snapshot) ? [] : appendixBlocks),
     ],

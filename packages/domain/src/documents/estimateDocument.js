@@ -1,5 +1,6 @@
 // The estimate: one variant, or several for comparison.
 import {buildEstimateSnapshot} from '../agreedEstimate.js';
+import {DomainError} from '../errors.js';
 import {getVariantName, getVariantNumbers} from '../estimate.js';
 import {calculateOrderTotals} from '../totals.js';
 import {buildEstimateBlocks} from './estimateBlocks.js';
@@ -7,7 +8,7 @@ import {assembleDocument} from './header.js';
 import {
   buildFieldsBlock,
   buildOrderBlock,
-  buildPartiesBlock,
+  buildPublicPartiesBlock,
   buildSignaturesBlock,
 } from './partyBlocks.js';
 import {buildPaymentBlock} from './paymentBlocks.js';
@@ -53,9 +54,24 @@ function formatVariantReference({group, order, texts, language}, variant) {
   );
 }
 
+function assertVariantsExist(group, variants) {
+  const existingVariants = getVariantNumbers(group);
+  if (
+    variants.length === 0 ||
+    !variants.every(variant => existingVariants.includes(variant))
+  ) {
+    throw new DomainError(
+      'record_not_found',
+      `variants must be one or more of ${existingVariants.join(', ')}`,
+      {field: 'variants'},
+    );
+  }
+}
+
 export function buildEstimateDocument(context) {
   const {group, order, options, texts, language} = context;
   const variants = options.variants ?? [order.selected_variant];
+  assertVariantsExist(group, variants);
   const snapshots = variants.map(variant =>
     buildEstimateSnapshot(group, variant),
   );
@@ -64,7 +80,7 @@ export function buildEstimateDocument(context) {
     name: texts.estimate.name,
     reference: isSingle && formatVariantReference(context, variants[0]),
     blocks: [
-      buildPartiesBlock(context),
+      buildPublicPartiesBlock(context),
       buildOrderBlock(context),
       buildTermsBlock(context, snapshots[0]),
       ...snapshots.flatMap(snapshot => [

@@ -1,6 +1,7 @@
 // The invoice: for an order's balance, for any amount, or for one item outside any order.
 import {buildEstimateSnapshot} from '../agreedEstimate.js';
 import {buildRecord} from '../tables.js';
+import {calculateOrderTotals} from '../totals.js';
 import {createDocumentContext} from './context.js';
 import {buildEstimateBlocks} from './estimateBlocks.js';
 import {
@@ -13,7 +14,11 @@ import {
   buildPartiesBlock,
   buildSignaturesBlock,
 } from './partyBlocks.js';
-import {buildPaymentBlock, getDueKopecks} from './paymentBlocks.js';
+import {
+  buildBalanceRows,
+  buildPaymentBlock,
+  getDueKopecks,
+} from './paymentBlocks.js';
 
 export function getInvoiceKopecks({group, options}) {
   return options.amountKopecks ?? getDueKopecks(group);
@@ -30,19 +35,35 @@ function buildSingleLineSnapshot(name, amountKopecks) {
   };
 }
 
-/** An invoice for the whole price lists the estimate's lines; any other has one line. */
-export function buildInvoiceDocument(context) {
+/** An invoice for the whole price lists the estimate's lines and requests what is unpaid. Any other has one line. */
+function getInvoiceScope(context, reference) {
   const {group, order, texts} = context;
   const amountKopecks = getInvoiceKopecks(context);
+  const {totalKopecks, receivedKopecks} = calculateOrderTotals(group);
+  if (amountKopecks !== totalKopecks) {
+    return {
+      snapshot: buildSingleLineSnapshot(
+        `${texts.payment.purpose} ${reference}: ${order.title}`,
+        amountKopecks,
+      ),
+      balanceRows: [],
+      dueKopecks: amountKopecks,
+    };
+  }
+  return {
+    snapshot: buildEstimateSnapshot(group),
+    balanceRows: receivedKopecks === 0 ? [] : buildBalanceRows(context),
+    dueKopecks: getDueKopecks(group),
+  };
+}
+
+export function buildInvoiceDocument(context) {
+  const {texts} = context;
   const reference = formatOrderReference(context);
-  const estimate = buildEstimateSnapshot(group);
-  const snapshot =
-    amountKopecks === estimate.total_kopecks
-      ? estimate
-      : buildSingleLineSnapshot(
-          `${texts.payment.purpose} ${reference}: ${order.title}`,
-          amountKopecks,
-        );
+  const {snapshot, balanceRows, dueKopecks} = getInvoiceScope(
+    context,
+    reference,
+  );
   const [contractorSignature] = buildSignaturesBlock(context).items;
   return assembleDocument(context, {
     name: texts.invoice.name,
@@ -50,9 +71,9 @@ export function buildInvoiceDocument(context) {
     blocks: [
       buildPartiesBlock(context),
       buildOrderBlock(context),
-      ...buildEstimateBlocks(context, snapshot),
+      ...buildEstimateBlocks(context, snapshot, balanceRows),
       buildPaymentBlock(context, {
-        amountKopecks,
+        amountKopecks: dueKopecks,
         label: texts.invoice.amountDue,
       }),
       {type: 'signatures', items: [contractorSignature]},

@@ -3,6 +3,7 @@ import {buildEstimateSnapshot, isEmptySnapshot} from '../agreedEstimate.js';
 import {getEstimateDifference} from '../estimateDifference.js';
 import {getPayeeName, hasBankDetails} from '../paymentQr.js';
 import {createDocumentContext} from './context.js';
+import {getContractRecord} from './contractDetails.js';
 import {getContractSnapshot} from './contractDocument.js';
 import {getContractType} from './contractTypes.js';
 import {getInvoiceKopecks} from './invoiceDocument.js';
@@ -26,11 +27,18 @@ const CHECKS_BY_KIND = {
   estimate: [createLinesCheck(buildEstimateSnapshot), BUSINESS_NAME_CHECK],
   contract: [
     createLinesCheck(getContractSnapshot),
-    BUSINESS_NAME_CHECK,
+    {
+      code: 'business_name',
+      isMissing: ({account, order}) =>
+        getPayeeName(getContractRecord(order, 'account', account)) === '',
+    },
     {
       code: 'address',
       isMissing: ({account, order}) =>
-        getContractType(account.industry) === 'works' && order.address === '',
+        getContractType(
+          getContractRecord(order, 'account', account).industry,
+        ) === 'works' &&
+        getContractRecord(order, 'order', order).address === '',
     },
     createContractDateCheck('start_date'),
     createContractDateCheck('deadline'),

@@ -20,7 +20,7 @@ export const getClientName = ({client}) => client.legal_name || client.name;
 
 const formatDetail = (label, value) => value && `${label} ${value}`;
 
-function listPartyDetails({party: texts}, party, {address, phone}) {
+function listPartyDetails({party: texts}, party, {address, phone} = {}) {
   return [
     party.legal_form === 'self_employed' && texts.selfEmployed,
     joinParts(
@@ -59,29 +59,55 @@ export function buildFieldsBlock(pairs) {
   return items.length > 0 ? {type: 'fields', items} : null;
 }
 
-/** Returns both parties with their details. `isFull` adds phones, the client's address and the bank. */
-export function buildPartiesBlock(context, {isFull = false} = {}) {
-  const {account, client, texts, labels} = context;
+function assemblePartiesBlock(context, contractorDetails, clientDetails) {
+  const {labels} = context;
   return {
     type: 'fields',
     items: [
       {
         label: labels.contractor,
         value: getContractorName(context) || BLANK_VALUE,
-        details: [
-          ...listPartyDetails(texts, account, {
-            phone: isFull && account.business_phone,
-          }),
-          ...(isFull ? listBankDetails(context) : []),
-        ],
+        details: contractorDetails,
       },
       {
         label: labels.client,
         value: getClientName(context),
-        details: listPartyDetails(texts, client, isFull ? client : {}),
+        details: clientDetails,
       },
     ],
   };
+}
+
+/** For a document that a public link serves. It only names the client, whose details can include a passport. */
+export function buildPublicPartiesBlock(context) {
+  const {account, texts} = context;
+  return assemblePartiesBlock(context, listPartyDetails(texts, account), []);
+}
+
+/** Returns both parties with their legal details. */
+export function buildPartiesBlock(context) {
+  const {account, client, texts} = context;
+  return assemblePartiesBlock(
+    context,
+    listPartyDetails(texts, account),
+    listPartyDetails(texts, client),
+  );
+}
+
+/** Like buildPartiesBlock, with the phones, the client's address and the bank. */
+export function buildContractPartiesBlock(context) {
+  const {account, client, texts} = context;
+  return assemblePartiesBlock(
+    context,
+    [
+      ...listPartyDetails(texts, account, {phone: account.business_phone}),
+      ...listBankDetails(context),
+    ],
+    listPartyDetails(texts, client, {
+      address: client.address,
+      phone: client.phone,
+    }),
+  );
 }
 
 export function buildOrderBlock({order, texts, subjectTexts}) {

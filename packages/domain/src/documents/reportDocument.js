@@ -13,7 +13,7 @@ import {assembleDocument} from './header.js';
 import {
   buildFieldsBlock,
   buildOrderBlock,
-  buildPartiesBlock,
+  buildPublicPartiesBlock,
 } from './partyBlocks.js';
 import {
   buildBalanceRows,
@@ -109,7 +109,7 @@ export function buildReportDocument(context) {
   return assembleDocument(context, {
     name: texts.report.name,
     blocks: [
-      buildPartiesBlock(context),
+      buildPublicPartiesBlock(context),
       buildOrderBlock(context),
       buildFieldsBlock([
         [texts.report.status, texts.report.statuses[order.status]],

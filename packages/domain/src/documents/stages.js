@@ -1,62 +1,90 @@
 // Stage certificates: which sections each covers, and its share of the discount and the payments.
-import {
-  buildEstimateSnapshot,
-  calculateSnapshotTotals,
-} from '../agreedEstimate.js';
+import {sortBy, sumBy} from '../collections.js';
 import {multiplyAndRound} from '../decimals.js';
 import {getVariantLines, groupLinesBySection} from '../estimate.js';
-import {calculateOrderTotals} from '../totals.js';
+import {calculateOrderTotals, getWorkLineKopecks} from '../totals.js';
+
+const clampValue = (value, minimum, maximum) =>
+  Math.min(Math.max(value, minimum), maximum);
 
 /**
- * Returns the part of `snapshot` in `sections`. The discount is divided by running total,
- * so the shares of all sections add up to it exactly.
+ * Returns the stage's part of the discount that earlier stages left. The recorded part holds while the
+ * stage's own work is unchanged, so extra work elsewhere does not reprice a signed certificate.
  */
-function buildStageSnapshot(snapshot, sections) {
-  const {workKopecks, discountKopecks} = calculateSnapshotTotals(snapshot);
-  const calculateShare = kopecks =>
-    kopecks === 0 ? 0 : multiplyAndRound(discountKopecks, kopecks, workKopecks);
-  let runningKopecks = 0;
-  let stageDiscountKopecks = 0;
-  for (const {section, subtotalKopecks} of groupLinesBySection(
-    snapshot.lines,
-  )) {
-    if (sections.includes(section)) {
-      stageDiscountKopecks +=
-        calculateShare(runningKopecks + subtotalKopecks) -
-        calculateShare(runningKopecks);
-    }
-    runningKopecks += subtotalKopecks;
+function calculateStageDiscount(stage, workKopecks, remaining) {
+  if (workKopecks === 0) {
+    return 0;
   }
-  return {
-    lines: snapshot.lines.filter(line => sections.includes(line.section)),
-    materials: [],
-    discount_percent: null,
-    discount_kopecks: stageDiscountKopecks,
-  };
+  const shareKopecks =
+    stage.amounts?.work_kopecks === workKopecks
+      ? stage.amounts.discount_kopecks
+      : multiplyAndRound(
+          remaining.discountKopecks,
+          workKopecks,
+          remaining.workKopecks,
+        );
+  // Within these bounds, the shares of all sections add up to the order's discount exactly.
+  const laterWorkKopecks = remaining.workKopecks - workKopecks;
+  return clampValue(
+    shareKopecks,
+    remaining.discountKopecks - laterWorkKopecks,
+    Math.min(remaining.discountKopecks, workKopecks),
+  );
 }
 
-/** Returns the lines and the balance of `stage`. Payments settle earlier stages first. */
+/** Returns the lines and the balance of `stage`. Earlier stages take their lines, discount and payments first. */
 export function calculateStage(group, stage) {
-  const orderSnapshot = buildEstimateSnapshot(group);
-  const earlierSections = group.order.stage_certificates
-    .filter(({number}) => number < stage.number)
-    .flatMap(({sections}) => sections)
-    .filter(section => !stage.sections.includes(section));
-  const earlierKopecks = calculateSnapshotTotals(
-    buildStageSnapshot(orderSnapshot, earlierSections),
-  ).totalKopecks;
-  const snapshot = buildStageSnapshot(orderSnapshot, stage.sections);
-  const {totalKopecks} = calculateSnapshotTotals(snapshot);
-  const {receivedKopecks} = calculateOrderTotals(group);
-  const paidKopecks = Math.min(
-    Math.max(receivedKopecks - earlierKopecks, 0),
-    totalKopecks,
+  const {order, workLines} = group;
+  const earlierStages = sortBy(
+    order.stage_certificates.filter(({number}) => number < stage.number),
+    ({number}) => number,
   );
+  const remaining = {
+    ...calculateOrderTotals(group),
+    lines: getVariantLines(workLines, order.selected_variant),
+  };
+
+  /** Subtracts the figures of `nextStage` from `remaining` and returns them. */
+  function deductStage(nextStage) {
+    const isCovered = line => nextStage.sections.includes(line.section);
+    const lines = remaining.lines.filter(isCovered);
+    const workKopecks = sumBy(lines, getWorkLineKopecks);
+    const discountKopecks = calculateStageDiscount(
+      nextStage,
+      workKopecks,
+      remaining,
+    );
+    const totalKopecks = workKopecks - discountKopecks;
+    const paidKopecks = clampValue(remaining.receivedKopecks, 0, totalKopecks);
+    remaining.lines = remaining.lines.filter(line => !isCovered(line));
+    remaining.workKopecks -= workKopecks;
+    remaining.discountKopecks -= discountKopecks;
+    remaining.receivedKopecks -= paidKopecks;
+    return {
+      snapshot: {
+        lines,
+        materials: [],
+        discount_percent: null,
+        discount_kopecks: discountKopecks,
+      },
+      workKopecks,
+      discountKopecks,
+      totalKopecks,
+      paidKopecks,
+      dueKopecks: totalKopecks - paidKopecks,
+    };
+  }
+
+  earlierStages.forEach(deductStage);
+  return deductStage(stage);
+}
+
+/** Returns `stage` with its present `amounts`, to be stored in `order.stage_certificates`. */
+export function recordStageAmounts(group, {amounts, ...stage}) {
+  const {workKopecks, discountKopecks} = calculateStage(group, stage);
   return {
-    snapshot,
-    totalKopecks,
-    paidKopecks,
-    dueKopecks: totalKopecks - paidKopecks,
+    ...stage,
+    amounts: {work_kopecks: workKopecks, discount_kopecks: discountKopecks},
   };
 }
 

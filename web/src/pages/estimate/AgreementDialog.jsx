@@ -29,6 +29,14 @@ const AgreementDialog = ({agreement, onOpenChangeOrder, onClose}) => {
       ) : (
         <Text c="dimmed">{t('estimate.agreement.unchanged')}</Text>
       )}
+      {agreement.canOpenChangeOrder && (
+        <Button
+          variant="default"
+          mt="sm"
+          onClick={agreement.markChangeOrderSigned}>
+          {t('estimate.agreement.markSigned')}
+        </Button>
+      )}
       <DialogFooter>
         <Button
           variant="subtle"
@@ -37,11 +45,9 @@ const AgreementDialog = ({agreement, onOpenChangeOrder, onClose}) => {
           onClick={agreement.revokeAgreement}>
           {t('estimate.agreement.revoke')}
         </Button>
-        {agreement.hasChanges && (
-          <Button variant="default" onClick={agreement.agreeAgain}>
-            {t('estimate.agreement.agreeAgain')}
-          </Button>
-        )}
+        <Button variant="default" onClick={agreement.agreeAgain}>
+          {t('estimate.agreement.agreeAgain')}
+        </Button>
         {agreement.canOpenChangeOrder && (
           <Button onClick={onOpenChangeOrder}>
             {t('estimate.agreement.changeOrder')}

@@ -1,3 +1,8 @@
+import {
+  amendAgreedEstimate,
+  getEffectiveEstimate,
+  getNextAmendmentNumber,
+} from '@smetka/domain/agreedEstimate';
 import {getEstimateDifference} from '@smetka/domain/estimateDifference';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -58,7 +63,7 @@ function describeChanges(difference, {t, formatCalculation, formatDelta}) {
 /** The agreed estimate of `group` and what changed since. Returns null when nothing is agreed. */
 export function useAgreement(group) {
   const {t} = useTranslation();
-  const {formatAmount, formatCalculation, formatDate} = useLineFormat();
+  const {formatAmount, formatCalculation, formatDate, today} = useLineFormat();
   const {confirmAction} = useFeedback();
   const saveChanges = useSaveChanges();
   const isPro = useSelector(selectIsPro);
@@ -70,7 +75,8 @@ export function useAgreement(group) {
   }
 
   const formatDelta = kopecks => formatAmount(kopecks, {hasPlusSign: true});
-  const {date, approved_by} = order.agreed_estimate;
+  const {amendment} = order.agreed_estimate;
+  const {date, approved_by} = getEffectiveEstimate(order);
   const agreedLabel = t('estimate.agreement.agreedOn', {
     date: formatDate(date),
   });
@@ -80,6 +86,26 @@ export function useAgreement(group) {
         amount: formatDelta(difference.deltaKopecks),
       })
     : t('estimate.agreement.changed');
+
+  async function markChangeOrderSigned() {
+    const isConfirmed = await confirmAction({
+      title: t('estimate.agreement.signedQuestion', {
+        number: getNextAmendmentNumber(order),
+      }),
+      message: t('estimate.agreement.signedExplanation', {
+        amount: formatAmount(difference.currentTotalKopecks),
+      }),
+      confirmLabel: t('estimate.agreement.signed'),
+    });
+    return (
+      isConfirmed &&
+      saveChanges([
+        createUpdate('orders', order, {
+          agreed_estimate: amendAgreedEstimate(group, today),
+        }),
+      ])
+    );
+  }
 
   async function revokeAgreement() {
     const isConfirmed = await confirmAction({
@@ -102,8 +128,10 @@ export function useAgreement(group) {
       : `${agreedLabel} · ${agreedAmount}`,
     agreedRow: {
       title: agreedLabel,
-      description:
-        approved_by && t('estimate.agreement.approvedBy', {name: approved_by}),
+      description: amendment
+        ? t('estimate.agreement.amendedBy', {number: amendment.number})
+        : approved_by &&
+          t('estimate.agreement.approvedBy', {name: approved_by}),
       value: agreedAmount,
     },
     currentRow: {
@@ -117,6 +145,7 @@ export function useAgreement(group) {
     getChangeRows: () =>
       describeChanges(difference, {t, formatCalculation, formatDelta}),
     agreeAgain: agreeEstimate,
+    markChangeOrderSigned,
     revokeAgreement,
   };
 }

@@ -1,4 +1,5 @@
 import {buildAgreedEstimate} from '@smetka/domain/agreedEstimate';
+import {buildContractDetails} from '@smetka/domain/documents/contractDetails';
 import {getVariantName} from '@smetka/domain/estimate';
 import {
   appendLines,
@@ -20,6 +21,7 @@ import {
   buildPriceItemChange,
   buildVariantRemovalChanges,
 } from '../../estimateChanges.js';
+import {selectDocumentRecords} from '../../redux/selectors/documentSelectors.js';
 import {getListedLines} from '../../redux/selectors/estimateSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {
@@ -186,15 +188,20 @@ function createVariantActions({
         title: t('estimate.agreement.question', {
           amount: format.formatAmount(totalKopecks),
         }),
-        message: t('estimate.agreement.explanation'),
+        message: getGroup().order.agreed_estimate
+          ? t('estimate.agreement.replaceExplanation')
+          : t('estimate.agreement.explanation'),
         confirmLabel: t('estimate.agreement.agree'),
       });
       if (isConfirmed) {
-        await enqueueSave(group => [
+        await enqueueSave((group, state) => [
           createUpdate('orders', group.order, {
             agreed_estimate: buildAgreedEstimate(group, {
               date: format.today,
               variant,
+              contractDetails: buildContractDetails(
+                selectDocumentRecords(state, group.order.id),
+              ),
             }),
             selected_variant: variant,
           }),

@@ -96,11 +96,18 @@ export default {
     details: 'Details',
     question: 'Has the client agreed to {{amount}}?',
     explanation:
-      'The current lines, total, advance and dates are recorded. The contract prints from them, even if the estimate changes later.',
+      'The current lines, total, advance, dates and party details are recorded. The contract prints from them, even if they change later.',
+    replaceExplanation:
+      'The contract will print from the new estimate and the current details. If it is already signed, use a supplementary agreement instead.',
+    markSigned: 'Mark the changes as signed',
+    signed: 'Signed',
+    signedQuestion: 'Is supplementary agreement No.\u00A0{{number}} signed?',
+    signedExplanation:
+      'Later changes will count from {{amount}}, and the contract stays as it is. Save the agreement’s PDF first: it cannot be opened afterwards.',
+    amendedBy: 'Supplementary agreement No.\u00A0{{number}}',
     agreedOn: 'Agreed on {{date}}',
     approvedBy: 'By link: {{name}}',
-    unchanged:
-      'The estimate has not changed since. The contract prints from it.',
+    unchanged: 'The estimate has not changed since.',
     changed: 'The estimate changed after it was agreed',
     changedBy: 'Since it was agreed: {{amount}}',
     added: 'Added: {{calculation}}',

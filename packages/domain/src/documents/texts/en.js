@@ -38,7 +38,7 @@ export const EN_TEXTS = {
     provider: 'Provider',
     client: 'Client',
     soleProprietor: 'Sole proprietor',
-    selfEmployed: 'Payer of the tax on professional income',
+    selfEmployed: 'Self-employed (professional income tax)',
     inn: 'INN',
     kpp: 'KPP',
     ogrn: 'OGRN',
@@ -78,7 +78,7 @@ export const EN_TEXTS = {
   },
   estimate: {
     name: 'Estimate',
-    advanceBalance: 'Rest of the advance',
+    advanceBalance: 'Advance outstanding',
     chosenVariant: `Variant chosen by the Client: ${BLANK_VALUE}`,
     formatVariant: name => `variant “${name}”`,
   },
@@ -128,12 +128,14 @@ export const EN_TEXTS = {
     currentTotal: 'New price',
     formatIntroduction: date =>
       `The parties amend the estimate agreed on ${date} as follows:`,
+    formatAmendedIntroduction: number =>
+      `The parties further amend the estimate, last amended by supplementary agreement No. ${number}, as follows:`,
     formatPrice: amount =>
       `With these changes, the contract price is ${amount}. Payments already made count towards it.`,
     formatStartDate: date => `The new start date is ${date}.`,
     formatDeadline: date => `The new completion date is ${date}.`,
     closing:
-      'All other terms of the contract remain unchanged. This agreement includes every change to that estimate, takes effect when signed, forms part of the contract and is made in two copies.',
+      'All other terms of the contract remain unchanged. This agreement covers every change to the estimate up to its date, takes effect when signed, forms part of the contract and is made in two copies.',
   },
   reminder: {
     formatRequest: (title, amount) =>

@@ -38,11 +38,11 @@ function buildPriceSection(values) {
     clauses: [
       `The contract price is fixed at ${price}. ${vatLine}.`,
       advance &&
-        `The Client pays an advance of ${advance}, which counts towards the price.`,
+        `The Client pays an advance of ${advance} before the ${values.isService ? 'services start' : 'work starts'}. The advance counts towards the price.`,
       remainder &&
         `The Client pays ${advance ? `the remaining ${remainder}` : 'the price'} within three business days after acceptance. The parties may agree on payment in stages.`,
       values.isSelfEmployed &&
-        `The ${contractor} pays the tax on professional income and issues a tax receipt for each payment.`,
+        `The ${contractor} pays professional income tax and issues a tax receipt for each payment.`,
     ],
   };
 }

@@ -55,6 +55,17 @@ sharePage:
       200: {$ref: '#/PageResponse'}
       404: {$ref: '#/UnavailableResponse'}
       default: {$ref: 'common.yaml#/ErrorResponse'}
+  head:
+    operationId: checkSharedPage
+    summary: Link previews and mail scanners check a link before they open it.
+    security: []
+    parameters:
+      - $ref: '#/TokenParameter'
+    x-eov-allow-unknown-query-parameters: true
+    responses:
+      200: {$ref: '#/PageResponse'}
+      404: {$ref: '#/UnavailableResponse'}
+      default: {$ref: 'common.yaml#/ErrorResponse'}
 sharePdf:
   get:
     operationId: getSharedPdf

@@ -20,7 +20,6 @@ sync:
 
 SyncRequest:
   type: object
-  required: [entries]
   properties:
     cursor:
       type: string
@@ -28,7 +27,8 @@ SyncRequest:
       maxLength: 100
       description: The opaque value from the previous response.
     expected_account_id: {$ref: 'common.yaml#/Id'}
-    entries: {type: array, maxItems: 500, items: {$ref: '#/SyncEntry'}}
+    entries:
+      {type: array, default: [], maxItems: 500, items: {$ref: '#/SyncEntry'}}
 SyncEntry:
   type: object
   description: An invalid `table`, `op` or `payload` rejects only its own entry.

@@ -1,5 +1,7 @@
 // Reads and validates the server's settings. docs/deployment.md describes each one.
+import {assertRecordRules} from '@smetka/domain/recordRules';
 import {cleanEnv, host, makeValidator, port, str} from 'envalid';
+import {getPayee} from './billing/billingOffer.js';
 
 const MIN_SECRET_LENGTH = 32;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
@@ -119,6 +121,18 @@ function reportErrors({errors}) {
   }
 }
 
+// A typing error here would misdirect every payment for Pro.
+function assertOperatorChecksums(config) {
+  try {
+    assertRecordRules('accounts', getPayee(config));
+  } catch (cause) {
+    throw new Error(
+      `Invalid configuration. OPERATOR_${cause.field.toUpperCase()}: must have a valid format and checksum`,
+      {cause},
+    );
+  }
+}
+
 /** A line such as `MEDIA_DIRECTORY=` leaves its setting unset. */
 export function omitEmptyValues(environment) {
   return Object.fromEntries(
@@ -134,5 +148,7 @@ export function readConfig(environment) {
     ...(values.S3_BUCKET_URL ? S3_SETTINGS : {MEDIA_DIRECTORY: str()}),
     ...(values.KANNEL_URL && KANNEL_SETTINGS),
   };
-  return {...cleanEnv(values, settings, {reporter: reportErrors})};
+  const config = {...cleanEnv(values, settings, {reporter: reportErrors})};
+  assertOperatorChecksums(config);
+  return config;
 }

@@ -93,12 +93,14 @@ function applyDelete(batch, table, {id, timestamp}) {
   if (batch.deletedIds[table].has(id)) {
     return;
   }
-  if (!batch.findRow(table, id)) {
+  const target = batch.findRow(table, id);
+  if (!target) {
     // A delayed request can still hold the record's insert, which must then change nothing.
     batch.deletedIds[table].add(id);
     batch.earlyTombstones.push({id, table_name: table});
+    throw createRecordNotFoundError(table, id);
   }
-  const subtree = batch.collectSubtrees(table, [requireRow(batch, table, id)]);
+  const subtree = batch.collectSubtrees(table, [target]);
   if (subtree.some(({row}) => row.updated_at > timestamp)) {
     throw new ApiError(
       409,

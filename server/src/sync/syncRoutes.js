@@ -1,8 +1,14 @@
 import {Router} from 'express';
+import {normalizeRequestIds, restoreEntryIds} from './idCase.js';
 import {syncAccount} from './syncService.js';
 
 export function createSyncRoutes(context) {
-  return Router().post('/sync', async (request, response) => {
-    response.json(await syncAccount(context, request.session, request.body));
+  return Router().post('/sync', async ({session, body}, response) => {
+    const result = await syncAccount(
+      context,
+      session,
+      normalizeRequestIds(body),
+    );
+    response.json(restoreEntryIds(result, body.entries));
   });
 }

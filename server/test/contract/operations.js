@@ -74,6 +74,7 @@ export const CASES_BY_OPERATION_ID = {
   },
   revokeLink: createIdCase('share_links'),
   getSharedPage: BY_LINK_TOKEN,
+  checkSharedPage: BY_LINK_TOKEN,
   getSharedPdf: BY_LINK_TOKEN,
   getSharedLogo: BY_LINK_TOKEN,
   getSharedPhoto: {

@@ -19,6 +19,13 @@ test.each([
     'S3_ACCESS_KEY_ID: is required',
   ],
   [{KANNEL_URL: 'http://kannel.smetka.test'}, 'KANNEL_USERNAME: is required'],
+  [
+    {
+      OPERATOR_BANK_BIK: '044030827',
+      OPERATOR_BANK_ACCOUNT: '40702810900000002861',
+    },
+    'OPERATOR_BANK_ACCOUNT: must have a valid format and checksum',
+  ],
 ])('refuses %j', (settings, expectedMessage) => {
   expect(() => readConfig(buildEnvironment(settings))).toThrow(expectedMessage);
 });

@@ -55,7 +55,6 @@ const ViewerContent = ({viewer, onClose}) => {
         }
       />
       <View style={styles.stage}>
-        <PhotoPager viewer={viewer} label={title} onSwipeDown={onClose} />
         {status && (
           <Notice
             icon={STATUS_ICONS[status.kind]}
@@ -63,9 +62,10 @@ const ViewerContent = ({viewer, onClose}) => {
             text={status.text}
             actionLabel={actions.refusalAction?.label}
             onPress={actions.refusalAction?.onPress}
-            style={styles.notice}
+            style={[styles.notice, status.kind !== 'failed' && styles.overlay]}
           />
         )}
+        <PhotoPager viewer={viewer} label={title} onSwipeDown={onClose} />
       </View>
       <PhotoControls photo={viewer.photo} actions={actions} />
     </>
@@ -88,13 +88,9 @@ const PhotoViewerScreen = ({navigation, route: {params}}) => {
 
 const styles = StyleSheet.create({
   stage: {flex: 1},
-  // Drawn over the image, so that a change of status does not resize it.
-  notice: {
-    position: 'absolute',
-    left: SPACING.gutter,
-    right: SPACING.gutter,
-    top: 0,
-  },
+  notice: {marginHorizontal: SPACING.gutter},
+  // A temporary status is drawn over the image, so that it does not resize it.
+  overlay: {position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1},
 });
 
 export default PhotoViewerScreen;

@@ -11,6 +11,24 @@ import {
 } from '../redux/selectors/photoSelectors.js';
 import {useErrorText} from './useErrorText.js';
 
+const selectPendingPhotoCount = state =>
+  selectUnsentPhotos(state).length - selectRefusedPhotoCount(state);
+
+/** Returns the text that counts the pending entries and photos, or null when there are none. */
+export function usePendingText() {
+  const {t} = useTranslation();
+  const entryCount = useSelector(
+    state => selectPendingEntriesWithoutPhotos(state).length,
+  );
+  const count = entryCount + useSelector(selectPendingPhotoCount);
+  return count > 0
+    ? t(
+        entryCount > 0 ? 'common.syncStatus.pending' : 'photos.status.pending',
+        {count},
+      )
+    : null;
+}
+
 /**
  * Returns the one thing that the user should know about sync: `{kind, tone, text}`. `kind` is `failed`,
  * `pending`, `offline`, `error`, `downloading` (with `progress`), `sending` or `synced`.
@@ -19,13 +37,10 @@ export function useSyncStatus() {
   const {t} = useTranslation();
   const getErrorText = useErrorText();
   const failedPhotoCount = useSelector(selectRefusedPhotoCount);
-  const pendingPhotoCount =
-    useSelector(state => selectUnsentPhotos(state).length) - failedPhotoCount;
+  const pendingPhotoCount = useSelector(selectPendingPhotoCount);
   const failedCount =
     useSelector(state => selectFailedEntries(state).length) + failedPhotoCount;
-  const pendingCount =
-    useSelector(state => selectPendingEntriesWithoutPhotos(state).length) +
-    pendingPhotoCount;
+  const pendingText = usePendingText();
   const uploadErrorCode = useSelector(selectUploadErrorCode);
   const errorCode = useSelector(state => selectSyncState(state).errorCode);
   const isOffline = useSelector(selectIsOffline);
@@ -44,19 +59,10 @@ export function useSyncStatus() {
     };
   }
   if (
-    (errorCode && pendingCount > 0) ||
+    (errorCode && pendingText) ||
     (uploadErrorCode && pendingPhotoCount > 0)
   ) {
-    return {
-      kind: 'pending',
-      tone: 'warning',
-      text: t(
-        pendingCount === pendingPhotoCount
-          ? 'photos.status.pending'
-          : 'common.syncStatus.pending',
-        {count: pendingCount},
-      ),
-    };
+    return {kind: 'pending', tone: 'warning', text: pendingText};
   }
   if (isOffline) {
     return {
@@ -80,7 +86,7 @@ export function useSyncStatus() {
       text: t('common.syncStatus.downloading'),
     };
   }
-  return pendingCount > 0
+  return pendingText
     ? {kind: 'sending', tone: 'neutral', text: t('common.syncStatus.sending')}
     : {kind: 'synced', tone: 'success', text: t('common.syncStatus.synced')};
 }

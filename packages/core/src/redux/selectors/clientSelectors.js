@@ -1,14 +1,14 @@
 // Clients as lists, searches and pickers show them.
 import {createSelector} from '@reduxjs/toolkit';
 import {groupBy, sortBy, sumBy} from '@smetka/domain/collections';
-import {summarizeDebts} from '@smetka/domain/debts';
+import {getOrderDebt, summarizeDebts} from '@smetka/domain/debts';
 import {
   buildSearchText,
   createSearchPredicate,
   normalizeText,
 } from '@smetka/domain/text';
 import {memoizeByObject} from '../../memoize.js';
-import {selectDebtSummariesByClientId} from './debtSelectors.js';
+import {selectToday} from '../reducers/todaySlice.js';
 import {selectOrderRows} from './orderSelectors.js';
 import {getOrderTotals} from './orderTotals.js';
 import {
@@ -77,15 +77,18 @@ export const selectClientOrderRows = createSelector(
  * `totalKopecks`, `receivedKopecks`, `isPaid` and the sums of summarizeDebts. It counts archived orders, but not cancelled ones.
  */
 export const selectClientSummaryGetter = createSelector(
-  [selectOrderGroupsByClientId, selectDebtSummariesByClientId],
-  (groupsByClientId, debtSummaries) => clientId => {
-    const orderTotals = (groupsByClientId.get(clientId) ?? [])
-      .filter(
-        ({order}) => order.status !== 'cancelled' && !isRejectedInsert(order),
-      )
-      .map(getOrderTotals);
+  [selectOrderGroupsByClientId, selectToday],
+  (groupsByClientId, today) => clientId => {
+    const groups = (groupsByClientId.get(clientId) ?? []).filter(
+      ({order}) => order.status !== 'cancelled' && !isRejectedInsert(order),
+    );
+    const orderTotals = groups.map(getOrderTotals);
+    const debts = groups.flatMap(
+      ({order}, index) =>
+        getOrderDebt(order, orderTotals[index].owedKopecks, today) ?? [],
+    );
     return {
-      ...(debtSummaries.get(clientId) ?? summarizeDebts([])),
+      ...summarizeDebts(debts),
       orderCount: orderTotals.length,
       totalKopecks: sumBy(orderTotals, totals => totals.totalKopecks),
       receivedKopecks: sumBy(orderTotals, totals => totals.receivedKopecks),

@@ -22,7 +22,7 @@ import {
  */
 
 /** Returns `agreed_advance_kopecks` when it is set, otherwise the sum of the advance receipts. */
-export function getAdvanceKopecks({order, receipts}) {
+function getAdvanceKopecks({order, receipts}) {
   return (
     order.agreed_advance_kopecks ??
     sumBy(receipts, receipt =>

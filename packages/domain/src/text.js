@@ -24,9 +24,13 @@ export function findEqualText(texts, text) {
   return texts.find(other => normalizeText(other) === normalizedText);
 }
 
+export function joinParts(parts, separator) {
+  return parts.filter(Boolean).join(separator);
+}
+
 /** Joins the truthy `parts` into one caption: "Анна · ул. Мира, 5". */
 export function joinDetails(parts) {
-  return parts.filter(Boolean).join(' · ');
+  return joinParts(parts, ' · ');
 }
 
 /** Returns up to two initials of `name`, without its legal form: «ООО "Вектор"» gives "В". */

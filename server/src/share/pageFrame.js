@@ -1,11 +1,9 @@
 // The values that both public pages show around their content.
 import {formatNearDate} from '@smetka/domain/dateFormats';
-import {
-  createDocumentContext,
-  joinParts,
-} from '@smetka/domain/documents/context';
+import {createDocumentContext} from '@smetka/domain/documents/context';
 import {buildIssuer, formatNumberedName} from '@smetka/domain/documents/header';
 import {isActiveOrder} from '@smetka/domain/orderStatus';
+import {joinParts} from '@smetka/domain/text';
 import {PAGE_TEXTS} from './pageTexts.js';
 
 export function createPageContext(input) {

@@ -55,7 +55,9 @@ const DocumentRow = ({item}) => {
       title={item.title}
       subtitle={item.subtitle}
       subtitleColor={item.hasWarning ? 'warning' : 'secondaryText'}
-      trailing={item.isLocked && <StatusBadge tone="warning" label="Pro" />}
+      trailing={
+        item.isLocked && <StatusBadge tone="warning" label={t('plan.pro')} />
+      }
       hasChevron={!item.canShare && !item.isLocked}
       control={item.canShare && shareControl}
       onPress={openDocument}

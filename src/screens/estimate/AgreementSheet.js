@@ -1,5 +1,5 @@
 import {useAgreement} from '@smetka/core/hooks/estimate/useAgreement';
-import {useEstimateGroup} from '@smetka/core/hooks/estimate/useEstimateGroup';
+import {useEditorGroup} from '@smetka/core/hooks/useEditorGroup';
 import {Fragment, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -21,7 +21,7 @@ const renderRow = ({title, description, value}) => (
 const AgreementSheet = ({navigation, route}) => {
   const {t} = useTranslation();
   const {orderId} = route.params;
-  const agreement = useAgreement(useEstimateGroup(orderId));
+  const agreement = useAgreement(useEditorGroup(orderId));
   const isRevoked = agreement === null;
 
   useEffect(() => {

@@ -1,6 +1,6 @@
 import {quantitySchema} from '@smetka/core/forms/fieldSchemas';
-import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
 import {useErrorText} from '@smetka/core/hooks/useErrorText';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -1,3 +1,4 @@
+import {getSectionLabel} from '@smetka/core/hooks/estimate/estimateTexts';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {MIN_TOUCH_SIZE, SPACING} from '@smetka/core/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -19,7 +20,7 @@ const SectionRow = ({
   const {colors} = useTheme();
   const {formatAmount} = useFormat();
   const showMenu = useShowMenu();
-  const name = section || t('estimate.section.none');
+  const name = getSectionLabel(section, t);
 
   if (isReordering) {
     return (

@@ -1,3 +1,4 @@
+import {getSectionLabel} from '@smetka/core/hooks/estimate/estimateTexts';
 import {useWorkLinePicker} from '@smetka/core/hooks/estimate/useWorkLinePicker';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {joinDetails} from '@smetka/domain/text';
@@ -50,7 +51,7 @@ const WorkLinePickerScreen = ({navigation, route}) => {
 
   const subtitle = joinDetails([
     variantName,
-    picker.hasSections && (section || t('estimate.section.none')),
+    picker.hasSections && getSectionLabel(section, t),
   ]);
   const placeholderProps = picker.isPriceListEmpty
     ? {icon: ClipboardList, title: t('estimate.picker.emptyTitle')}

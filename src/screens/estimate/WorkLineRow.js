@@ -1,5 +1,4 @@
-import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
-import {getWorkLineKopecks} from '@smetka/domain/totals';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
@@ -12,7 +11,7 @@ import useShowMenu from '~hooks/useShowMenu';
 
 const WorkLineRow = ({line, isFirst, isLast, isReordering, actions, menus}) => {
   const {t} = useTranslation();
-  const {formatAmount, formatCalculation} = useLineFormat();
+  const {formatCalculation, formatLineAmount} = useLineFormat();
   const showMenu = useShowMenu();
   const handleMenu = () => showMenu(line.name, menus.getLineItems(line));
   return (
@@ -21,7 +20,7 @@ const WorkLineRow = ({line, isFirst, isLast, isReordering, actions, menus}) => {
         testID="work-line"
         title={line.name}
         subtitle={formatCalculation(line)}
-        value={isReordering ? null : formatAmount(getWorkLineKopecks(line))}
+        value={isReordering ? null : formatLineAmount(line)}
         control={
           isReordering && (
             <MoveButtons

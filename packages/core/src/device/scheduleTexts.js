@@ -6,11 +6,11 @@ import {
   getLocalDate,
   getLocalTime,
 } from '@smetka/domain/dates';
+import {joinDetails, joinParts} from '@smetka/domain/text';
 
 const MAX_SUMMARY_LINE_COUNT = 5;
 
 const formatVisitTime = visit => formatTime(getLocalTime(visit.starts_at));
-const joinPresent = (parts, separator) => parts.filter(Boolean).join(separator);
 
 /** Returns the title of a schedule item, such as "Срок: Ремонт ванной". */
 export function formatItemTitle({kind, order, task}, t) {
@@ -28,8 +28,8 @@ function formatReminder({timestamp, order, visit}, {t, language, clientsById}) {
       date: formatDate(date, 'dayMonth', language),
       time: formatVisitTime(visit),
     }),
-    body: joinPresent(
-      [joinPresent([order.title, clientName], ' · '), order.address],
+    body: joinParts(
+      [joinDetails([order.title, clientName]), order.address],
       '\n',
     ),
     orderId: order.id,
@@ -39,10 +39,7 @@ function formatReminder({timestamp, order, visit}, {t, language, clientsById}) {
 function formatSummaryLine(item, t) {
   const {order, visit} = item;
   return visit
-    ? joinPresent(
-        [`${formatVisitTime(visit)} ${order.title}`, order.address],
-        ' · ',
-      )
+    ? joinDetails([`${formatVisitTime(visit)} ${order.title}`, order.address])
     : formatItemTitle(item, t);
 }
 

@@ -2,7 +2,7 @@
 import {getNextAmendmentNumber} from '../agreedEstimate.js';
 import {sumBy} from '../collections.js';
 import {getEstimateDifference} from '../estimateDifference.js';
-import {joinParts} from './context.js';
+import {joinParts} from '../text.js';
 import {
   buildPreambleBlock,
   formatContractReference,

@@ -88,7 +88,3 @@ export function formatVatLine({account, texts, formatMoney}, kopecks) {
       )
     : texts.noVat;
 }
-
-export function joinParts(parts, separator) {
-  return parts.filter(Boolean).join(separator);
-}

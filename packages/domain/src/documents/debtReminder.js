@@ -1,6 +1,7 @@
 // The message that reminds a client of an unpaid balance.
 import {getOrderDebt} from '../debts.js';
-import {createDocumentContext, joinParts} from './context.js';
+import {joinParts} from '../text.js';
+import {createDocumentContext} from './context.js';
 import {getDueKopecks, listPaymentDetails} from './paymentBlocks.js';
 
 /**

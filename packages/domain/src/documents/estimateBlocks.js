@@ -3,8 +3,9 @@ import {calculateSnapshotTotals} from '../agreedEstimate.js';
 import {sumBy} from '../collections.js';
 import {NO_BREAK_SPACE, formatDecimal} from '../decimals.js';
 import {groupLinesBySection} from '../estimate.js';
+import {joinParts} from '../text.js';
 import {getWorkLineKopecks} from '../totals.js';
-import {formatVatLine, joinParts} from './context.js';
+import {formatVatLine} from './context.js';
 
 export const buildTextColumn = title => ({title, isNumeric: false});
 export const buildNumericColumn = title => ({title, isNumeric: true});

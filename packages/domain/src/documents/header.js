@@ -1,7 +1,6 @@
 // The title, issuer and file name of a document.
 import {formatContact} from '../contacts.js';
-import {getInitials} from '../text.js';
-import {joinParts} from './context.js';
+import {getInitials, joinParts} from '../text.js';
 
 // File systems allow 255 bytes, and a permitted character takes at most three.
 const MAX_FILE_STEM_LENGTH = 80;

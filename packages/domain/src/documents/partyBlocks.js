@@ -1,7 +1,7 @@
 // Blocks that name the two parties.
 import {formatContact} from '../contacts.js';
 import {getPayeeName} from '../paymentQr.js';
-import {joinParts} from './context.js';
+import {joinParts} from '../text.js';
 import {BLANK_VALUE} from './model.js';
 
 const SOLE_PROPRIETOR_PATTERN =

@@ -1,8 +1,9 @@
 // The balance of an order as its client sees it, and how to pay it.
 import {formatContact} from '../contacts.js';
 import {buildPaymentPayload, hasBankDetails} from '../paymentQr.js';
+import {joinParts} from '../text.js';
 import {calculateOrderTotals} from '../totals.js';
-import {formatVatLine, joinParts} from './context.js';
+import {formatVatLine} from './context.js';
 import {buildPrimaryRow, buildTotalsRow} from './estimateBlocks.js';
 import {formatOrderReference} from './header.js';
 import {getContractorName} from './partyBlocks.js';

@@ -22,7 +22,7 @@ import {
 } from './paymentBlocks.js';
 
 /** Keeps the PDF small enough for a messenger. The public page shows every photo. */
-export const MAX_REPORT_PHOTO_COUNT = 60;
+const MAX_REPORT_PHOTO_COUNT = 60;
 
 function buildChecklistBlock({group}) {
   const items = group.tasks

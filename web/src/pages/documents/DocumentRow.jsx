@@ -31,7 +31,7 @@ const DocumentRow = ({item, onPreview, onEditValues}) => {
     onEditValues,
   });
   const marker = item.isLocked ? (
-    <StatusBadge tone="warning" label="Pro" />
+    <StatusBadge tone="warning" label={t('plan.pro')} />
   ) : (
     <ChevronRight size={18} color="var(--color-control-border)" />
   );

@@ -1,6 +1,6 @@
 import {describeClient} from '@smetka/core/hooks/clients/clientTexts';
-import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
 import {useSearch} from '@smetka/core/hooks/search/useSearch';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {usePlan} from '@smetka/core/hooks/usePlan';
 import {
   searchPriceItems,

@@ -6,6 +6,7 @@ import {getVariantName, getVariantNumbers} from '@smetka/domain/estimate';
 import {getEstimateDifference} from '@smetka/domain/estimateDifference';
 import {joinDetails} from '@smetka/domain/text';
 import {getOrderTotals} from '../../redux/selectors/orderTotals.js';
+import {getSectionLabel} from '../estimate/estimateTexts.js';
 
 export const DOCUMENT_TONES = {
   estimate: 'info',
@@ -15,9 +16,6 @@ export const DOCUMENT_TONES = {
   certificate: 'success',
   report: 'neutral',
 };
-
-export const getSectionLabel = (section, t) =>
-  section || t('documents.stage.noSection');
 
 export function getDocumentTitle({kind, options}, t) {
   return options?.stageNumber

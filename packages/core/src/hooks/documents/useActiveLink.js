@@ -4,8 +4,8 @@ import {
 } from '@smetka/domain/agreedEstimate';
 import {isEqualValue} from '@smetka/domain/collections';
 import {NO_BREAK_SPACE} from '@smetka/domain/decimals';
-import {joinParts} from '@smetka/domain/documents/context';
 import {getVariantName, getVariantNumbers} from '@smetka/domain/estimate';
+import {joinDetails} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {createUpdate} from '../../changes.js';
@@ -48,16 +48,13 @@ function describeContent({kind, variants}, group, t, {language}) {
 }
 
 function describeAnswer({estimate}, group, format) {
-  return joinParts(
-    [
-      estimate.approved_by,
-      getVariantNumbers(group).length > 1 &&
-        getVariantName(group, estimate.variant, format.language),
-      format.formatAmount(estimate.total_kopecks),
-      format.formatDate(estimate.date).replace(' ', NO_BREAK_SPACE),
-    ],
-    ' · ',
-  );
+  return joinDetails([
+    estimate.approved_by,
+    getVariantNumbers(group).length > 1 &&
+      getVariantName(group, estimate.variant, format.language),
+    format.formatAmount(estimate.total_kopecks),
+    format.formatDate(estimate.date).replace(' ', NO_BREAK_SPACE),
+  ]);
 }
 
 /** The state and the actions of an active `link`. They stay available after a downgrade. */

@@ -15,7 +15,7 @@ import {isEditableValue} from './useDocumentValuesForm.js';
 import {countOmittedPhotos, useSharePdf} from './useSharePdf.js';
 import {useVariantChoice} from './useVariantChoice.js';
 
-/** Returns `{text, onPress?}` for the first thing that the document lacks, or null. */
+/** Returns `{text, onPress?}` for the first value that the document lacks, or null. */
 function buildMissingNotice({request, records, callbacks, t}) {
   const {kind, options} = request;
   const codes = getMissingValues(kind, {...records, options}).map(

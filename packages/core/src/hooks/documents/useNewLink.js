@@ -66,7 +66,7 @@ export function useNewLink(group, kind) {
   });
 
   return {
-    badge: isPro ? null : {label: 'Pro', tone: 'warning'},
+    badge: isPro ? null : {label: t('plan.pro'), tone: 'warning'},
     description: t(`documents.links.descriptions.${kind}`),
     settings: hasSettings ? [...variantSettings, approvalSetting] : [],
     canSubmit: variants?.length !== 0,

@@ -10,11 +10,12 @@ import {useStore} from 'react-redux';
 import {createUpdate} from '../../changes.js';
 import {stageSchema} from '../../forms/documentSchemas.js';
 import {selectOrderGroup} from '../../redux/selectors/recordSelectors.js';
+import {getSectionLabel} from '../estimate/estimateTexts.js';
+import {getDeleteQuestion} from '../questions.js';
 import {useChangesForm} from '../useChangesForm.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
 import {useSaveChanges} from '../useSaveChanges.js';
-import {getSectionLabel} from './documentItems.js';
 import {describeField} from './partyFields.js';
 
 const listOtherStages = (order, stageNumber) =>
@@ -83,12 +84,12 @@ export function useStageForm({orderId, stageNumber, onSaved, onDeleted}) {
   });
 
   async function deleteStage() {
-    const isConfirmed = await confirmAction({
-      title: t('documents.stage.deleteQuestion'),
-      message: t('documents.stage.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmAction(
+      getDeleteQuestion(t, {
+        title: t('documents.stage.deleteQuestion'),
+        message: t('documents.stage.deleteMessage'),
+      }),
+    );
     if (!isConfirmed) {
       return;
     }

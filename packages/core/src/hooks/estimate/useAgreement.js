@@ -10,9 +10,9 @@ import {createUpdate} from '../../changes.js';
 import {memoizeByObject} from '../../memoize.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {useFeedback} from '../useFeedback.js';
+import {useLineFormat} from '../useLineFormat.js';
 import {useSaveChanges} from '../useSaveChanges.js';
 import {useEstimateActions} from './useEstimateActions.js';
-import {useLineFormat} from './useLineFormat.js';
 
 const getDifference = memoizeByObject(getEstimateDifference);
 

@@ -4,8 +4,8 @@ import {createUpdate} from '../../changes.js';
 import {createDiscountSchema} from '../../forms/estimateSchemas.js';
 import {getListedVariants} from '../../redux/selectors/estimateSelectors.js';
 import {useChangesForm} from '../useChangesForm.js';
+import {useEditorGroup} from '../useEditorGroup.js';
 import {useFormat} from '../useFormat.js';
-import {useEstimateGroup} from './useEstimateGroup.js';
 
 const getDiscountFields = ({kind, value}) => ({
   discount_percent: kind === 'percent' ? value : null,
@@ -16,7 +16,7 @@ const getDiscountFields = ({kind, value}) => ({
 export function useDiscountForm({orderId, variant, onSaved}) {
   const {t} = useTranslation();
   const {formatAmountInput, formatDecimal} = useFormat();
-  const group = useEstimateGroup(orderId);
+  const group = useEditorGroup(orderId);
   const {order} = group;
   const schema = createDiscountSchema(
     calculateEstimateTotals(group, variant).workKopecks,

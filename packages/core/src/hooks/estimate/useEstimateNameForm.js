@@ -22,7 +22,8 @@ import {
   getListedVariants,
 } from '../../redux/selectors/estimateSelectors.js';
 import {useChangesForm} from '../useChangesForm.js';
-import {useEstimateGroup} from './useEstimateGroup.js';
+import {useEditorGroup} from '../useEditorGroup.js';
+import {getSectionLabel} from './estimateTexts.js';
 
 function describeVariantOperation({
   operation,
@@ -91,7 +92,7 @@ function describeSectionOperation({operation, group, variant, section, t}) {
       hint:
         operation === 'copySection'
           ? t('estimate.copyHint', {
-              name: section || t('estimate.section.none'),
+              name: getSectionLabel(section, t),
             })
           : null,
     },
@@ -118,7 +119,7 @@ function describeSectionOperation({operation, group, variant, section, t}) {
  */
 export function useEstimateNameForm({orderId, onSaved, ...options}) {
   const {t, i18n} = useTranslation();
-  const group = useEstimateGroup(orderId);
+  const group = useEditorGroup(orderId);
   const [newVariant] = useState(() => generateVariantNumber(group));
   const describeOperation = options.operation.endsWith('Variant')
     ? describeVariantOperation

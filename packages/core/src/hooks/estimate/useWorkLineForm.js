@@ -21,11 +21,11 @@ import {
   selectListedPriceItems,
   selectRecord,
 } from '../../redux/selectors/recordSelectors.js';
+import {useEditorGroup} from '../useEditorGroup.js';
 import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {useUnitSuggestions} from '../useUnitSuggestions.js';
 import {useEstimateActions} from './useEstimateActions.js';
-import {useEstimateGroup} from './useEstimateGroup.js';
 
 const addFields = (change, fields) => ({
   ...change,
@@ -70,7 +70,7 @@ export function useWorkLineForm({
   onClose,
 }) {
   const {formatAmountInput, formatDecimal, language} = useFormat();
-  const group = useEstimateGroup(orderId);
+  const group = useEditorGroup(orderId);
   const isPro = useSelector(selectIsPro);
   const [newVariant] = useState(() => generateVariantNumber(group));
   const priceItems = useSelector(selectListedPriceItems);

@@ -23,9 +23,10 @@ import {
   selectSortedPriceItems,
 } from '../../redux/selectors/priceItemSelectors.js';
 import {useChangesForm} from '../useChangesForm.js';
+import {useEditorGroup} from '../useEditorGroup.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
-import {useEstimateGroup} from './useEstimateGroup.js';
+import {getSectionLabel} from './estimateTexts.js';
 
 const parseQuantityOrZero = text => quantitySchema.safeParse(text).data ?? 0;
 
@@ -73,7 +74,7 @@ export function useWorkLinePicker({
   const {t} = useTranslation();
   const {formatDecimal, language} = useFormat();
   const {chooseOption, showMessage} = useFeedback();
-  const group = useEstimateGroup(orderId);
+  const group = useEditorGroup(orderId);
   const lines = useMemo(() => getListedLines(group, variant), [group, variant]);
   const [section, setSection] = useState(
     initialSection ?? getLastSection(lines),
@@ -135,7 +136,7 @@ export function useWorkLinePicker({
       title: t('estimate.picker.chooseSection'),
       options: sections.map(name => ({
         value: name,
-        label: name || t('estimate.section.none'),
+        label: getSectionLabel(name, t),
         isSelected: name === section,
       })),
     });

@@ -18,8 +18,8 @@ import {
   buildTaskChanges,
   buildTemplateChanges,
 } from '../../taskChanges.js';
-import {useQueuedSave} from '../estimate/useQueuedSave.js';
 import {useFeedback} from '../useFeedback.js';
+import {useQueuedSave} from '../useQueuedSave.js';
 
 const NEW_TEMPLATE_VALUE = 'new';
 

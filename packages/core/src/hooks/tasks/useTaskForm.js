@@ -5,8 +5,8 @@ import {useTranslation} from 'react-i18next';
 import {getListedTasks} from '../../redux/selectors/taskSelectors.js';
 import {taskSchema} from '../../forms/taskSchemas.js';
 import {buildNewTaskChanges} from '../../taskChanges.js';
-import {useEstimateGroup} from '../estimate/useEstimateGroup.js';
 import {useEditorDelete} from '../useEditorDelete.js';
+import {useEditorGroup} from '../useEditorGroup.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {useTaskDueFields} from './useTaskDueFields.js';
 
@@ -29,7 +29,7 @@ function getFormValues(task, order) {
 /** The editor of a task. `saveAndAddNext` keeps it open for another new task. */
 export function useTaskForm({orderId, taskId, onClose}) {
   const {t} = useTranslation();
-  const group = useEstimateGroup(orderId);
+  const group = useEditorGroup(orderId);
   const {order} = group;
   const task = getListedTasks(group).find(({id}) => id === taskId);
   const shouldStayOpenRef = useRef(false);

@@ -65,7 +65,6 @@ export default {
     title: 'Stage certificate',
     numberedTitle: 'Stage {{number}} certificate',
     sections: 'Sections to hand over',
-    noSection: 'No section',
     deleteQuestion: 'Delete this stage certificate?',
     deleteMessage:
       'Its work stays in the estimate and can go into another certificate.',

@@ -68,7 +68,6 @@ export default {
     title: 'Акт за этап',
     numberedTitle: 'Акт за этап {{number}}',
     sections: 'Какие разделы сдаёте',
-    noSection: 'Без раздела',
     deleteQuestion: 'Удалить акт за этап?',
     deleteMessage: 'Работы останутся в смете, их можно включить в другой акт.',
   },

@@ -1,6 +1,5 @@
 import {ActionIcon} from '@mantine/core';
-import {useFormat} from '@smetka/core/hooks/useFormat';
-import {getWorkLineKopecks} from '@smetka/domain/totals';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {Check, Plus} from 'lucide-react';
 import {useEffect, useId, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -17,7 +16,7 @@ const focusField = (rowRef, field) =>
 /** The row of a new line. `entry` comes from useEntryDraft. A new `focusRequest` focuses the name. */
 const EntryRow = ({entry, focusRequest}) => {
   const {t} = useTranslation();
-  const {formatAmount} = useFormat();
+  const {formatLineAmount} = useLineFormat();
   const rowRef = useRef(null);
   const errorId = useId();
   const {texts, errorCodes} = entry;
@@ -119,11 +118,7 @@ const EntryRow = ({entry, focusRequest}) => {
             t('estimate.table.price'),
           )}
           <div role="cell" className={classes.amount}>
-            {entry.fields &&
-              formatAmount(
-                getWorkLineKopecks(entry.fields),
-                CELL_AMOUNT_FORMAT,
-              )}
+            {entry.fields && formatLineAmount(entry.fields, CELL_AMOUNT_FORMAT)}
           </div>
           <div role="cell" className={classes.menu}>
             <ActionIcon

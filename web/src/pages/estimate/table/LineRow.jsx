@@ -1,5 +1,4 @@
-import {useFormat} from '@smetka/core/hooks/useFormat';
-import {getWorkLineKopecks} from '@smetka/domain/totals';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {memo, useId} from 'react';
 import SyncStatusLabel from '../../../components/SyncStatusLabel';
 import CellInput from './CellInput';
@@ -10,7 +9,7 @@ import {CELL_AMOUNT_FORMAT, formatCells} from './cells';
 
 /** A saved line. A cell saves when it loses the focus. `drafts` and `draftActions` come from useCellDrafts. */
 const LineRow = ({line, lineNumber, drafts = {}, draftActions, menus}) => {
-  const format = useFormat();
+  const format = useLineFormat();
   const errorId = useId();
   const savedTexts = formatCells(line, format);
 
@@ -55,7 +54,7 @@ const LineRow = ({line, lineNumber, drafts = {}, draftActions, menus}) => {
         {renderInput('price_kopecks')}
       </div>
       <div role="cell" className={classes.amount}>
-        {format.formatAmount(getWorkLineKopecks(line), CELL_AMOUNT_FORMAT)}
+        {format.formatLineAmount(line, CELL_AMOUNT_FORMAT)}
       </div>
       <RowControls name={line.name} getItems={() => menus.getLineItems(line)} />
       <RowErrors

@@ -1,5 +1,5 @@
 import {Combobox, Group, Text, useCombobox} from '@mantine/core';
-import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {
   searchPriceItems,
   selectSortedPriceItems,

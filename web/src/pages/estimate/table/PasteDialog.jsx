@@ -7,10 +7,9 @@ import {
   Stack,
   Text,
 } from '@mantine/core';
-import {useLineFormat} from '@smetka/core/hooks/estimate/useLineFormat';
 import {useErrorText} from '@smetka/core/hooks/useErrorText';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {joinDetails} from '@smetka/domain/text';
-import {getWorkLineKopecks} from '@smetka/domain/totals';
 import {CircleAlert} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import DataTable from '../../../components/DataTable';
@@ -58,7 +57,7 @@ const RowErrorList = ({rowErrors}) => {
 
 const LinePreview = ({lines}) => {
   const {t} = useTranslation();
-  const {formatAmount, formatCalculation} = useLineFormat();
+  const {formatCalculation, formatLineAmount} = useLineFormat();
   const columns = [
     {
       key: 'name',
@@ -78,7 +77,7 @@ const LinePreview = ({lines}) => {
       width: 140,
       align: 'right',
       visibleFrom: 400,
-      renderCell: line => formatAmount(getWorkLineKopecks(line)),
+      renderCell: line => formatLineAmount(line),
     },
   ];
   return (

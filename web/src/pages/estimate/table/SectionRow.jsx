@@ -1,4 +1,5 @@
 import {CloseButton} from '@mantine/core';
+import {getSectionLabel} from '@smetka/core/hooks/estimate/estimateTexts';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,7 +11,7 @@ import {CELL_AMOUNT_FORMAT} from './cells';
 const SectionRow = ({section, subtotalKopecks, menus, onCancel}) => {
   const {t} = useTranslation();
   const {formatAmount} = useFormat();
-  const name = section || t('estimate.section.none');
+  const name = getSectionLabel(section, t);
   return (
     <>
       <div role="rowheader" aria-colspan={4} className={classes.sectionName}>

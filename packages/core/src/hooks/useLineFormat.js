@@ -1,6 +1,7 @@
 import {NO_BREAK_SPACE} from '@smetka/domain/decimals';
+import {getWorkLineKopecks} from '@smetka/domain/totals';
 import {useTranslation} from 'react-i18next';
-import {useFormat} from '../useFormat.js';
+import {useFormat} from './useFormat.js';
 
 /** Returns the formatters of useFormat, plus those for work lines and price items. */
 export function useLineFormat() {
@@ -12,6 +13,9 @@ export function useLineFormat() {
     /** "28 м² × 450 ₽" */
     formatCalculation: ({qty, unit, price_kopecks}) =>
       `${formatDecimal(qty)}${unit && NO_BREAK_SPACE + unit} × ${formatAmount(price_kopecks)}`,
+    /** The quantity of a line times its price: "12 600 ₽" */
+    formatLineAmount: (line, options) =>
+      formatAmount(getWorkLineKopecks(line), options),
     /** "450 ₽ за м²" */
     formatUnitPrice: ({unit, price_kopecks}) =>
       unit

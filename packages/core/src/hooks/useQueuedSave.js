@@ -1,9 +1,9 @@
 import {Mutex} from 'async-mutex';
 import {useCallback, useState} from 'react';
 import {useStore} from 'react-redux';
-import {saveChanges} from '../../redux/thunks/outboxThunks.js';
-import {requireOrderGroup} from '../../redux/thunks/preconditions.js';
-import {useReportError} from '../useReportError.js';
+import {saveChanges} from '../redux/thunks/outboxThunks.js';
+import {requireOrderGroup} from '../redux/thunks/preconditions.js';
+import {useReportError} from './useReportError.js';
 
 /**
  * Returns `enqueueSave(buildChanges)`, which shows any failure and resolves with its code, or null.

@@ -1,0 +1,2 @@
+export const getSectionLabel = (section, t) =>
+  section || t('estimate.section.none');

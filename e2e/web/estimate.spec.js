@@ -161,3 +161,21 @@ test('opening another section asks before a half-typed line is discarded', async
 
   await expect(getEntry(page)).toHaveValue('Grouting');
 });
+
+test('a price item picked with its quantity joins the last section', async ({
+  page,
+  openEstimate,
+}) => {
+  const expectServerLines = await openEstimate(ROWS.slice(2));
+
+  await page.getByRole('button', {name: 'From the price list'}).click();
+  await page.getByRole('checkbox', {name: 'Painting walls'}).check();
+  await typeCells(page, '\t2,5');
+  expect(await findAxeViolations(page)).toEqual([]);
+  await page.getByRole('button', {name: 'Add · 950 ₽'}).click();
+
+  await expectServerLines([
+    'Floor/Screed: 5 × 50000',
+    'Floor/Painting walls: 2.5 × 38000',
+  ]);
+});

@@ -1,6 +1,8 @@
 import {Button, Group} from '@mantine/core';
-import {BadgeCheck, FolderPlus, Percent} from 'lucide-react';
+import {selectSortedPriceItems} from '@smetka/core/redux/selectors/priceItemSelectors';
+import {BadgeCheck, FolderPlus, ListPlus, Percent} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import TotalsBreakdown from './TotalsBreakdown';
 
 const AMOUNT_COLUMN_INSET = 46;
@@ -18,6 +20,7 @@ const renderButton = (Icon, label, onClick) => (
 
 const EstimateFooter = ({order, estimate: {totals, lineCount, actions}}) => {
   const {t} = useTranslation();
+  const hasPriceItems = useSelector(selectSortedPriceItems).length > 0;
   const hasLines = lineCount > 0;
   return (
     <Group
@@ -29,7 +32,11 @@ const EstimateFooter = ({order, estimate: {totals, lineCount, actions}}) => {
       pr={{base: 'md', sm: AMOUNT_COLUMN_INSET}}
       pt="sm"
       pb={6}>
-      <Group gap={4}>
+      <Group gap={4} flex="1 1 16rem">
+        {hasPriceItems &&
+          renderButton(ListPlus, t('estimate.picker.open'), () =>
+            actions.openEditor('picker'),
+          )}
         {renderButton(
           FolderPlus,
           t('estimate.section.new'),

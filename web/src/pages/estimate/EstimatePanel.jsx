@@ -8,6 +8,7 @@ import EstimateFooter from './EstimateFooter';
 import EstimateNameModal from './EstimateNameModal';
 import EstimateToolbar from './EstimateToolbar';
 import WorkLineModal from './WorkLineModal';
+import WorkLinePickerModal from './WorkLinePickerModal';
 import EstimateTable from './table/EstimateTable';
 
 const EstimatePanel = ({group}) => {
@@ -58,6 +59,9 @@ const EstimatePanel = ({group}) => {
       />
       <EstimateFooter order={order} estimate={estimate} />
       {editor?.type === 'line' && <WorkLineModal {...editorProps} />}
+      {editor?.type === 'picker' && (
+        <WorkLinePickerModal {...editorProps} section={entryRequest?.section} />
+      )}
       {editor?.type === 'discount' && <DiscountModal {...editorProps} />}
       {editor?.type === 'name' && (
         <EstimateNameModal {...editorProps} onSaved={handleNameSaved} />

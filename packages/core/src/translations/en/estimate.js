@@ -29,6 +29,7 @@ export default {
     savedToPriceList: 'Saved to the price list',
   },
   picker: {
+    open: 'From the price list',
     search: 'Name of the work',
     pick: 'Add “{{name}}”',
     increase: 'Increase',

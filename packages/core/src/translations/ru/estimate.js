@@ -31,6 +31,7 @@ export default {
     savedToPriceList: 'Работа сохранена в прайсе',
   },
   picker: {
+    open: 'Из прайса',
     search: 'Название работы',
     pick: 'Добавить «{{name}}»',
     increase: 'Больше',

@@ -36,9 +36,11 @@ const devToolsSessions = new WeakMap();
 
 /** Runs in the page. A browser has no system font scale, so this scales each text that the app draws. */
 function scaleFonts(fontScale) {
-  for (const element of document.querySelectorAll(
-    '[dir="auto"], input, textarea',
-  )) {
+  const elements = document.querySelectorAll(
+    '[dir="auto"], [dir="auto"] span, input, textarea',
+  );
+  // Nested texts come first, so that each is measured before its parent is scaled.
+  for (const element of [...elements].reverse()) {
     if (fontScale !== 1 && !element.dataset.fontSize) {
       const {fontSize, lineHeight} = getComputedStyle(element);
       Object.assign(element.dataset, {fontSize, lineHeight});

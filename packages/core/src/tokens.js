@@ -12,6 +12,7 @@ const SHARED_COLORS = {
   backdrop: 'rgba(15, 23, 42, 0.55)',
   viewerBackground: '#000000',
   shadow: 'rgba(16, 55, 92, 0.07)',
+  floatingShadow: 'rgba(0, 0, 0, 0.3)',
   transparent: 'transparent',
 };
 
@@ -23,6 +24,7 @@ export const COLORS = {
     primaryText: '#FFFFFF',
     background: '#F7F9FC',
     surface: '#FFFFFF',
+    snackbar: '#1E293B',
     border: '#E2E8F0',
     controlBorder: '#8494AB',
     text: '#10375C',
@@ -46,6 +48,7 @@ export const COLORS = {
     primaryText: '#10375C',
     background: '#0F172A',
     surface: '#1E293B',
+    snackbar: '#334155',
     border: '#334155',
     controlBorder: '#7787A0',
     text: '#F8FAFC',

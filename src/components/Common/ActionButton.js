@@ -7,8 +7,8 @@ import Touchable from './Touchable';
 const VARIANTS = {
   primary: {background: 'primary', border: 'primary', text: 'primaryText'},
   accent: {background: 'accent', border: 'accent', text: 'accentText'},
-  secondary: {background: 'transparent', border: 'border', text: 'text'},
-  danger: {background: 'transparent', border: 'border', text: 'danger'},
+  secondary: {background: 'surface', border: 'border', text: 'text'},
+  danger: {background: 'surface', border: 'border', text: 'danger'},
 };
 
 const ActionButton = ({

@@ -9,6 +9,7 @@ const Chip = ({
   count,
   icon: Icon,
   isSelected,
+  isDense,
   style,
   ...touchableProps
 }) => {
@@ -19,6 +20,7 @@ const Chip = ({
       <View
         style={[
           styles.chip,
+          isDense && styles.dense,
           {
             backgroundColor: isSelected
               ? colors.primary
@@ -65,6 +67,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     borderRadius: RADII.control,
   },
+  dense: {paddingHorizontal: 6},
   label: {flexShrink: 1},
   count: {
     minWidth: 22,

@@ -1,4 +1,5 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import useIsNarrow from '~hooks/useIsNarrow';
 import ActionButton from './ActionButton';
 import AppText from './AppText';
 import Card from './Card';
@@ -12,28 +13,41 @@ const EmptyPlaceholder = ({
   message,
   action,
   children,
-}) => (
-  <Card style={styles.card}>
-    <IconTile icon={icon} tone={tone} isLarge />
-    <AppText
-      variant="heading"
-      role="heading"
-      align="center"
-      style={styles.spaced}>
-      {title}
-    </AppText>
-    {message ? (
-      <AppText color="secondaryText" align="center">
-        {message}
+}) => {
+  const isNarrow = useIsNarrow();
+  return (
+    <Card style={[styles.card, !isNarrow && styles.wide]}>
+      <View style={styles.icon}>
+        <IconTile icon={icon} tone={tone} isLarge={!isNarrow} />
+      </View>
+      <AppText
+        variant="heading"
+        role="heading"
+        align="center"
+        style={styles.spaced}>
+        {title}
       </AppText>
-    ) : null}
-    {action && <ActionButton {...action} style={styles.spaced} />}
-    {children}
-  </Card>
-);
+      {message ? (
+        <AppText color="secondaryText" align="center">
+          {message}
+        </AppText>
+      ) : null}
+      {action && (
+        <ActionButton
+          {...action}
+          icon={isNarrow ? undefined : action.icon}
+          style={styles.spaced}
+        />
+      )}
+      {children}
+    </Card>
+  );
+};
 
 const styles = StyleSheet.create({
-  card: {padding: 24, gap: 6},
+  card: {gap: 6},
+  wide: {padding: 24},
+  icon: {alignItems: 'center'},
   spaced: {marginTop: 8},
 });
 

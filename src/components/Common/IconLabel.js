@@ -1,6 +1,9 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, useWindowDimensions} from 'react-native';
+import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 import AppText from './AppText';
+
+const ICON_SIZE = 14;
 
 /** A small icon and a caption, such as an address or an error. */
 const IconLabel = ({
@@ -10,10 +13,13 @@ const IconLabel = ({
   ...textProps
 }) => {
   const {colors} = useTheme();
+  const {fontScale} = useWindowDimensions();
+  const lineHeight =
+    TYPOGRAPHY.caption.lineHeight * Math.min(fontScale, MAX_FONT_SCALE);
   return (
     <View style={styles.row}>
-      <View style={styles.icon}>
-        <Icon size={14} color={colors[color]} />
+      <View style={{paddingTop: (lineHeight - ICON_SIZE) / 2}}>
+        <Icon size={ICON_SIZE} color={colors[color]} />
       </View>
       <AppText
         variant="caption"
@@ -28,7 +34,6 @@ const IconLabel = ({
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', gap: 6},
-  icon: {paddingTop: 2},
   text: {flexShrink: 1},
 });
 

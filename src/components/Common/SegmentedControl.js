@@ -7,6 +7,7 @@ const SegmentedControl = ({options, value, onChange, label}) => (
     {options.map(option => (
       <Chip
         key={String(option.value)}
+        isDense
         role="radio"
         aria-checked={option.value === value}
         label={option.label}

@@ -1,4 +1,6 @@
 import {CONTROL_HEIGHT, RADII, SPACING} from '@smetka/core/tokens';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import Info from 'lucide-react-native/icons/info';
 import {Platform, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -14,6 +16,8 @@ const Snackbar = ({message, onHide}) => {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
   const {text, isError, action} = message;
+  const textColor = isError ? 'danger' : 'headerText';
+  const Icon = isError ? CircleAlert : Info;
 
   const handleAction = () => {
     onHide();
@@ -22,17 +26,16 @@ const Snackbar = ({message, onHide}) => {
 
   const barStyle = {
     bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
-    backgroundColor: isError ? colors.dangerBackground : colors.header,
-    borderColor: isError ? colors.danger : colors.headerBorder,
+    backgroundColor: isError ? colors.dangerBackground : colors.snackbar,
+    borderColor: isError ? colors.danger : colors.snackbar,
+    boxShadow: `0 4px 16px ${colors.floatingShadow}`,
   };
   const bar = (
     <View
       role="alert"
       style={[styles.bar, !action && styles.passive, barStyle]}>
-      <AppText
-        variant="chip"
-        color={isError ? 'danger' : 'headerText'}
-        style={styles.text}>
+      {!action && <Icon size={18} color={colors[textColor]} />}
+      <AppText variant="chip" color={textColor} style={styles.text}>
         {text}
       </AppText>
       {action && (
@@ -64,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
     paddingHorizontal: 16,
-    borderRadius: RADII.control,
+    borderRadius: RADII.card,
     borderWidth: 1,
   },
   passive: {pointerEvents: 'none'},

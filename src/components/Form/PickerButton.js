@@ -1,3 +1,4 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
@@ -41,6 +42,7 @@ const PickerButton = ({
           <AppText color={text ? 'text' : 'secondaryText'} style={styles.text}>
             {shownText}
           </AppText>
+          {!Icon && <ChevronDown size={18} color={colors.secondaryText} />}
         </Touchable>
         {onClear && text ? (
           <IconButton

@@ -1,6 +1,6 @@
 import {RADII} from '@smetka/core/tokens';
 import X from 'lucide-react-native/icons/x';
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
@@ -37,11 +37,18 @@ const BottomSheet = ({
   const {colors} = useTheme();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight - viewportHeight > 1;
   const offset = useSharedValue(ENTRY_OFFSET);
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.get()}],
   }));
   const handleClose = () => onClose();
+  const handleViewportLayout = event => {
+    setViewportHeight(event.nativeEvent.layout.height);
+    keepFocusedInputVisible(event);
+  };
 
   useEffect(() => offset.set(withTiming(0, TIMING)), [offset]);
 
@@ -105,11 +112,20 @@ const BottomSheet = ({
           ref={scrollRef}
           keyboardShouldPersistTaps="handled"
           bounces={false}
-          onLayout={keepFocusedInputVisible}
+          onLayout={handleViewportLayout}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View
+            style={[
+              styles.footer,
+              {borderColor: isOverflowing ? colors.border : colors.surface},
+            ]}>
+            {footer}
+          </View>
+        )}
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -138,7 +154,7 @@ const styles = StyleSheet.create({
   },
   title: {flex: 1},
   content: {gap: 14, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 4},
-  footer: {gap: 10, paddingHorizontal: 20, paddingTop: 10},
+  footer: {gap: 10, paddingHorizontal: 20, paddingTop: 10, borderTopWidth: 1},
 });
 
 export default BottomSheet;

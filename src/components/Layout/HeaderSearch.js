@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppTextInput, IconButton} from '~components/Common';
+import useIsNarrow from '~hooks/useIsNarrow';
 import {getInputTypography} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
@@ -17,6 +18,7 @@ const HeaderSearch = ({
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.row}>
       <View style={[styles.field, {backgroundColor: colors.headerControl}]}>
@@ -26,7 +28,7 @@ const HeaderSearch = ({
           aria-label={t('common.search')}
           value={value}
           onChangeText={onChangeText}
-          placeholder={placeholder}
+          placeholder={isNarrow ? t('common.search') : placeholder}
           placeholderTextColor={colors.headerSecondaryText}
           autoFocus={autoFocus}
           autoCorrect={false}

@@ -28,7 +28,7 @@ const ScreenHeader = ({
     <View
       style={[
         styles.header,
-        isCompact && styles.compact,
+        hasBackButton && !children && styles.titleBar,
         {backgroundColor: colors.header, paddingTop: insets.top + 8},
       ]}>
       {topContent}
@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     borderBottomRightRadius: RADII.header,
     zIndex: 1,
   },
-  compact: {paddingBottom: 8},
+  titleBar: {paddingBottom: 10},
   titleRow: {
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',

@@ -4,8 +4,8 @@ import {useDebtRow} from '@smetka/core/hooks/finances/useDebtRow';
 import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
 import {SPACING} from '@smetka/core/tokens';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
-import Send from 'lucide-react-native/icons/send';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -44,7 +44,7 @@ const DebtCard = ({row}) => {
         <ActionButton
           isCompact
           variant="secondary"
-          icon={isNarrow ? undefined : Send}
+          icon={isNarrow ? undefined : MessageCircle}
           label={t('finances.debtors.remind')}
           onPress={shareReminder}
           style={styles.remindButton}

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDebtorsLink} from '@smetka/core/hooks/finances/useDebtors';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
-import Crown from 'lucide-react-native/icons/crown';
 import Wallet from 'lucide-react-native/icons/wallet';
 import {useTranslation} from 'react-i18next';
 import {IconTile, ListCard, ListRow, StatusBadge} from '~components/Common';
@@ -11,9 +10,7 @@ const FinanceLinks = ({finances, period}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const debtors = useDebtorsLink();
-  const proBadge = (
-    <StatusBadge icon={Crown} tone="warning" label={t('plan.pro')} />
-  );
+  const proBadge = <StatusBadge tone="warning" label={t('plan.pro')} />;
   return (
     <ListCard>
       <ListRow

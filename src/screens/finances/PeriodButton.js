@@ -9,7 +9,7 @@ import {AppText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import PeriodSheet from './PeriodSheet';
 
-const TITLE_OVERLAP = 22;
+const TITLE_OVERLAP = 26;
 
 /** The subtitle of a ScreenHeader: names `period` and opens its picker. */
 const PeriodButton = ({period, onChange}) => {

@@ -99,7 +99,13 @@ const CodeForm = ({step, isSubmitting}) => {
 const styles = StyleSheet.create({
   card: {gap: 16, padding: 20},
   titles: {marginBottom: -12},
-  sentRow: {flexDirection: 'row', alignItems: 'center', gap: 8, marginTop: -6},
+  sentRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    marginTop: -6,
+  },
   sentText: {flexShrink: 1, paddingVertical: 8},
   digits: {gap: 8},
   digit: {flex: 1, width: 'auto', height: 56, borderRadius: RADII.control},

@@ -1,4 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {PickerButton} from '~components/Form';
 import useShowChoice from './useShowChoice';
 
@@ -7,7 +6,6 @@ const ChoiceButton = ({choice, placeholder}) => {
   const showChoice = useShowChoice();
   return (
     <PickerButton
-      icon={ChevronDown}
       label={choice.label}
       text={choice.options.find(({value}) => value === choice.value)?.label}
       placeholder={placeholder}

@@ -1,5 +1,6 @@
 import {usePriceImport} from '@smetka/core/hooks/priceList/usePriceImport';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {useTranslation} from 'react-i18next';
 import {
@@ -27,8 +28,8 @@ const ImportSummary = ({importer}) => {
     <>
       {errorText && (
         <Notice
-          icon={CircleAlert}
-          tone={retryRequest ? 'warning' : 'danger'}
+          icon={retryRequest ? CloudOff : CircleAlert}
+          tone={retryRequest ? 'neutral' : 'danger'}
           text={errorText}
           actionLabel={retryRequest && t('common.retry')}
           onPress={retryRequest}

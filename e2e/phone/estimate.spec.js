@@ -102,7 +102,8 @@ test('a new section takes a line measured by the room calculator, and is copied 
   await getField(page, 'Height, m').fill('2.7');
   await pressButton(page, /^Walls less openings/);
   await pressButton(page, 'Save');
-  await pressButton(page, /^Kitchen 3\s888/);
+  await page.getByRole('button', {name: /^Kitchen 3\s888/}).waitFor();
+  await pressButton(page, 'Actions: Kitchen');
   await pressButton(page, 'Duplicate');
   await getField(page, 'Name').fill('Hall');
   await pressButton(page, 'Save');

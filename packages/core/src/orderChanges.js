@@ -1,7 +1,7 @@
 // The changes that accompany the save of an order or of one of its records. See changes.js.
 import {createLocalInstant} from '@smetka/domain/dates';
 import {buildOrderCopy} from '@smetka/domain/orderCopy';
-import {buildVisitTimes} from '@smetka/domain/visits';
+import {buildVisitTimes, countVisitMinutes} from '@smetka/domain/visits';
 import {createDelete, createInsert, createUpdate} from './changes.js';
 
 /** An archived client must have no active orders, so new work takes the client out of the archive. */
@@ -14,6 +14,7 @@ export function buildClientUnarchiveChanges(client) {
 export function buildVisitChanges(
   orderId,
   {visit_date: date, visit_time: time},
+  draftVisit,
 ) {
   if (!time) {
     return [];
@@ -22,7 +23,11 @@ export function buildVisitChanges(
   return [
     createInsert('visits', {
       order_id: orderId,
-      ...buildVisitTimes(start),
+      ...buildVisitTimes(
+        start,
+        draftVisit ? countVisitMinutes(draftVisit) : undefined,
+      ),
+      ...(draftVisit?.reminders && {reminders: draftVisit.reminders}),
     }),
   ];
 }

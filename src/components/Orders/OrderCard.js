@@ -1,5 +1,7 @@
+import {useNextVisitText} from '@smetka/core/hooks/orders/useNextVisitText';
 import {useOrderSummary} from '@smetka/core/hooks/orders/useOrderSummary';
 import {SPACING} from '@smetka/core/tokens';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import User from 'lucide-react-native/icons/user';
 import {memo} from 'react';
@@ -18,6 +20,7 @@ const OrderCard = ({row: {group, client}, isClientHidden, onPress}) => {
   const {order} = group;
   const {totals, numberText, timing, balance, progressText} =
     useOrderSummary(group);
+  const visitText = useNextVisitText(group);
   return (
     <Card
       testID="order-card"
@@ -45,6 +48,7 @@ const OrderCard = ({row: {group, client}, isClientHidden, onPress}) => {
         {order.address !== '' && (
           <IconLabel icon={MapPin} text={order.address} numberOfLines={1} />
         )}
+        {visitText && <IconLabel icon={CalendarClock} text={visitText} />}
       </View>
       {totals.totalKopecks > 0 && (
         <ProgressBar percent={totals.paidPercent} label={progressText} />
@@ -66,8 +70,14 @@ const OrderCard = ({row: {group, client}, isClientHidden, onPress}) => {
 
 const styles = StyleSheet.create({
   card: {gap: 6, marginBottom: SPACING.cardGap},
-  topRow: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  caption: {flex: 1},
+  topRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 8,
+    rowGap: 4,
+  },
+  caption: {flexGrow: 1, flexShrink: 1},
   details: {gap: 3, marginBottom: 1},
   amounts: {
     flexDirection: 'row',

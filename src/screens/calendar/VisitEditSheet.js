@@ -1,5 +1,7 @@
 import {useVisitForm} from '@smetka/core/hooks/calendar/useVisitForm';
+import {usePlan} from '@smetka/core/hooks/usePlan';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Plus from 'lucide-react-native/icons/plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -12,6 +14,7 @@ import ReminderFields from './ReminderFields';
 
 const VisitEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();
+  const {checkOrderSlot} = usePlan();
   const scrollRef = useRef(null);
   const {hasDragHint, ...params} = route.params ?? {};
   const editor = useVisitForm({...params, onClose: () => navigation.goBack()});
@@ -19,6 +22,10 @@ const VisitEditSheet = ({navigation, route}) => {
   // popTo returns to the order card under the sheet, or replaces the sheet with a new card.
   const openOrder = () =>
     navigation.popTo('Order', {orderId: params.orderId, section: 'visits'});
+  const createOrder = () => {
+    editor.form.allowLeave();
+    navigation.replace('OrderEdit', {draftVisit: editor.getDraftVisit()});
+  };
 
   return (
     <FormSheet
@@ -35,6 +42,15 @@ const VisitEditSheet = ({navigation, route}) => {
             variant="chip"
             label={t('visits.editor.openOrder')}
             onPress={openOrder}
+            style={styles.orderLink}
+          />
+        )}
+        {!params.orderId && (
+          <TextButton
+            icon={Plus}
+            variant="chip"
+            label={t('visits.editor.createOrder')}
+            onPress={() => checkOrderSlot() && createOrder()}
             style={styles.orderLink}
           />
         )}

@@ -3,16 +3,33 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
+import ListCollapse from 'lucide-react-native/icons/list-collapse';
 import Percent from 'lucide-react-native/icons/percent';
 import {useTranslation} from 'react-i18next';
 import {ActionButton} from '~components/Common';
 import useShowMenu from '~hooks/useShowMenu';
 
 /** The one menu that leads to everything beyond a plain list of lines. */
-const EstimateMenuButton = ({isAgreed, actions, onReorder, style}) => {
+const EstimateMenuButton = ({
+  isAgreed,
+  collapse,
+  actions,
+  onReorder,
+  style,
+}) => {
   const {t} = useTranslation();
   const showMenu = useShowMenu();
   const menuItems = [
+    collapse.toggleAll && {
+      value: 'collapse',
+      icon: ListCollapse,
+      label: t(
+        collapse.areAllCollapsed
+          ? 'estimate.section.expandAll'
+          : 'estimate.section.collapseAll',
+      ),
+      onPress: collapse.toggleAll,
+    },
     {
       value: 'discount',
       icon: Percent,

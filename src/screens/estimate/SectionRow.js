@@ -2,19 +2,29 @@ import {getSectionLabel} from '@smetka/core/hooks/estimate/estimateTexts';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {MIN_TOUCH_SIZE, SPACING} from '@smetka/core/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, MoveButtons, Touchable} from '~components/Common';
+import {
+  AppText,
+  Card,
+  IconButton,
+  MoveButtons,
+  Touchable,
+} from '~components/Common';
 import useShowMenu from '~hooks/useShowMenu';
 import useTheme from '~theme/useTheme';
 
 const SectionRow = ({
   section,
   subtotalKopecks,
+  isCollapsed,
   isReordering,
   actions,
   menus,
+  onToggle,
 }) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -35,25 +45,32 @@ const SectionRow = ({
       </View>
     );
   }
+  const Chevron = isCollapsed ? ChevronRight : ChevronDown;
+  const textProps = isCollapsed
+    ? {variant: 'bodyStrong'}
+    : {variant: 'captionStrong', color: 'secondaryText'};
+  const Container = isCollapsed ? Card : View;
   return (
-    <Touchable
-      accessibilityHint={t('common.actionsFor', {name})}
-      onPress={() => showMenu(name, menus.getSectionItems(section))}
-      style={styles.row}>
-      <AppText
-        variant="captionStrong"
+    <Container style={[styles.row, isCollapsed && styles.collapsed]}>
+      <Touchable
+        aria-expanded={!isCollapsed}
+        onPress={() => onToggle(section)}
+        style={styles.toggle}>
+        <Chevron size={16} color={colors.secondaryText} />
+        <AppText {...textProps} style={styles.name}>
+          {name}
+        </AppText>
+        <AppText {...textProps} style={styles.subtotal}>
+          {formatAmount(subtotalKopecks)}
+        </AppText>
+      </Touchable>
+      <IconButton
+        icon={Ellipsis}
         color="secondaryText"
-        style={styles.name}>
-        {name}
-      </AppText>
-      <ChevronDown size={14} color={colors.secondaryText} />
-      <AppText
-        variant="captionStrong"
-        color="secondaryText"
-        style={styles.subtotal}>
-        {formatAmount(subtotalKopecks)}
-      </AppText>
-    </Touchable>
+        label={t('common.actionsFor', {name})}
+        onPress={() => showMenu(name, menus.getSectionItems(section))}
+      />
+    </Container>
   );
 };
 
@@ -62,7 +79,6 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 4,
     marginTop: -10,
     paddingHorizontal: 4,
   },
@@ -72,8 +88,21 @@ const styles = StyleSheet.create({
     marginBottom: 8,
     paddingRight: SPACING.cardPadding,
   },
-  name: {flexShrink: 1},
-  subtotal: {marginLeft: 'auto', paddingLeft: 8},
+  collapsed: {
+    marginTop: 0,
+    marginBottom: 10,
+    paddingVertical: 4,
+    paddingLeft: 10,
+  },
+  toggle: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+  },
+  name: {flex: 1},
+  subtotal: {paddingLeft: 8},
 });
 
 export default memo(SectionRow);

@@ -83,11 +83,13 @@ const WorkLineEditSheet = ({navigation, route}) => {
           <AmountField name="price_kopecks" label={t('estimate.line.price')} />
         </FieldRow>
         <View style={styles.links}>
-          <TextButton
-            icon={Ruler}
-            label={t('estimate.room.open')}
-            onPress={handleOpenCalculator}
-          />
+          {editor.hasRoomCalculator && (
+            <TextButton
+              icon={Ruler}
+              label={t('estimate.room.open')}
+              onPress={handleOpenCalculator}
+            />
+          )}
           {!hasSectionField && (
             <TextButton
               icon={FolderPlus}

@@ -15,6 +15,7 @@ import SectionRow from './SectionRow';
 import TotalsBreakdown from './TotalsBreakdown';
 import VariantTiles from './VariantTiles';
 import WorkLineRow from './WorkLineRow';
+import useCollapsedSections from './useCollapsedSections';
 
 const ROUTES_BY_EDITOR_TYPE = {
   addLines: 'WorkLinePicker',
@@ -51,6 +52,8 @@ const useWorkLinesSection = (group, {isOpen}) => {
       onOpenEditor: handleOpenEditor,
     },
   );
+  const collapse = useCollapsedSections(rows);
+  const {visibleRows} = collapse;
   const hasVariants = variants.length > 1;
   const isAgreed = Boolean(group.order.agreed_estimate);
   const sectionRows = useMemo(
@@ -58,17 +61,18 @@ const useWorkLinesSection = (group, {isOpen}) => {
       [
         hasVariants && buildRow('variants'),
         isAgreed && buildRow('agreement'),
-        rows.length > LONG_ESTIMATE_ROW_COUNT && buildRow('menu'),
-        ...rows,
-        buildRow(rows.length > 0 ? 'totals' : 'empty'),
+        visibleRows.length > LONG_ESTIMATE_ROW_COUNT && buildRow('menu'),
+        ...visibleRows,
+        buildRow(visibleRows.length > 0 ? 'totals' : 'empty'),
       ].filter(Boolean),
-    [hasVariants, isAgreed, rows],
+    [hasVariants, isAgreed, visibleRows],
   );
 
   const rowProps = {isReordering, actions, menus};
   const renderMenuButton = style => (
     <EstimateMenuButton
       isAgreed={isAgreed}
+      collapse={collapse}
       actions={actions}
       onReorder={() => setIsReordering(true)}
       style={style}
@@ -88,6 +92,8 @@ const useWorkLinesSection = (group, {isOpen}) => {
       <SectionRow
         section={row.section}
         subtotalKopecks={row.subtotalKopecks}
+        isCollapsed={collapse.isCollapsed(row.section)}
+        onToggle={collapse.toggleSection}
         {...rowProps}
       />
     ),

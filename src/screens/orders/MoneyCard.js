@@ -1,4 +1,6 @@
 import {useOrderMoney} from '@smetka/core/hooks/orders/useOrderMoney';
+import {isActiveOrder} from '@smetka/domain/orderStatus';
+import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -15,10 +17,11 @@ import {
 
 const LONG_AMOUNT_LENGTH = 11;
 
-const MoneyCard = ({group, onAddReceipt}) => {
+const MoneyCard = ({group, onAddReceipt, onComplete}) => {
   const {t} = useTranslation();
   const money = useOrderMoney(group);
   const {balance, totals} = money;
+  const isPaid = totals.totalKopecks > 0 && totals.owedKopecks === 0;
   const paidText = t('orders.money.paidPercent', {percent: totals.paidPercent});
   return (
     <Card style={styles.card}>
@@ -77,6 +80,14 @@ const MoneyCard = ({group, onAddReceipt}) => {
           label={t('orders.receipts.record')}
           onPress={onAddReceipt}
         />
+        {isPaid && isActiveOrder(group.order) && (
+          <TextButton
+            icon={Check}
+            color="success"
+            label={t('orders.actions.complete')}
+            onPress={onComplete}
+          />
+        )}
         {money.dueText !== '' && (
           <AppText
             variant="caption"

@@ -1,12 +1,15 @@
 import {useNavigation} from '@react-navigation/native';
+import {useNextVisitText} from '@smetka/core/hooks/orders/useNextVisitText';
 import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
 import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
 import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
+import Tag from 'lucide-react-native/icons/tag';
 import User from 'lucide-react-native/icons/user';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -29,9 +32,16 @@ const OrderHeading = ({row}) => {
   const navigation = useNavigation();
   const {callPhone, openDirections} = useLinkActions();
   const {clientName, scheduleText} = useOrderDetails(row);
+  const visitText = useNextVisitText(row.group);
   const isNarrow = useIsNarrow();
   const {client} = row;
   const {order} = row.group;
+  const details = [
+    {key: 'address', icon: MapPin, text: order.address},
+    {key: 'schedule', icon: Calendar, text: scheduleText},
+    {key: 'visit', icon: CalendarClock, text: visitText},
+    {key: 'tags', icon: Tag, text: order.tags.join(', ')},
+  ].filter(({text}) => text);
   return (
     <View style={[styles.heading, {backgroundColor: colors.header}]}>
       <AppText
@@ -62,20 +72,9 @@ const OrderHeading = ({row}) => {
             )}
           </Touchable>
           <View style={styles.labels}>
-            {order.address !== '' && (
-              <IconLabel
-                icon={MapPin}
-                color="headerSecondaryText"
-                text={order.address}
-              />
-            )}
-            {scheduleText !== '' && (
-              <IconLabel
-                icon={Calendar}
-                color="headerSecondaryText"
-                text={scheduleText}
-              />
-            )}
+            {details.map(({key, ...detail}) => (
+              <IconLabel key={key} color="headerSecondaryText" {...detail} />
+            ))}
             {order.sync_status === 'pending' && (
               <SyncStatusLabel record={order} color="accent" />
             )}

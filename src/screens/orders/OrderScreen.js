@@ -51,7 +51,11 @@ const OrderContent = ({row, sectionKey}) => {
         summary={
           <>
             <OrderNotices row={row} onUnarchive={actions.unarchiveOrder} />
-            <MoneyCard group={group} onAddReceipt={addReceipt} />
+            <MoneyCard
+              group={group}
+              onAddReceipt={addReceipt}
+              onComplete={() => actions.changeStatus('completed')}
+            />
             <OrderNotes notes={group.order.notes} />
           </>
         }

@@ -8,6 +8,8 @@ import useTheme from '~theme/useTheme';
 
 // The scroll offset at which the order's title has passed under the top bar.
 const COLLAPSE_OFFSET = 36;
+// The height of the chips and of a section's first row.
+const MIN_SECTION_HEIGHT = 160;
 
 const OrderSectionList = ({
   heading,
@@ -20,6 +22,7 @@ const OrderSectionList = ({
   const {colors} = useTheme();
   const listRef = useRef(null);
   const pinOffsetRef = useRef(Infinity);
+  const listHeightRef = useRef(Infinity);
   const [isPinned, setIsPinned] = useState(false);
   const [isOverscrolled, setIsOverscrolled] = useState(false);
 
@@ -31,8 +34,13 @@ const OrderSectionList = ({
   const handleTopLayout = ({nativeEvent: {layout}}) => {
     pinOffsetRef.current = layout.height - RADII.header;
   };
+  const handleListLayout = ({nativeEvent: {layout}}) => {
+    listHeightRef.current = layout.height;
+  };
   const handleSectionChange = key => {
-    if (isPinned) {
+    const isSectionOffscreen =
+      listHeightRef.current - pinOffsetRef.current < MIN_SECTION_HEIGHT;
+    if (isPinned || isSectionOffscreen) {
       listRef.current.scrollToOffset({
         offset: pinOffsetRef.current,
         animated: false,
@@ -54,7 +62,7 @@ const OrderSectionList = ({
   );
 
   return (
-    <View style={styles.container}>
+    <View onLayout={handleListLayout} style={styles.container}>
       {/* Fills the gap that pulling the list down opens in the header on iOS. */}
       {isOverscrolled && (
         <View style={[styles.overscroll, {backgroundColor: colors.header}]} />

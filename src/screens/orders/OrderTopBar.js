@@ -2,21 +2,27 @@ import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
 import {useOrderSummary} from '@smetka/core/hooks/orders/useOrderSummary';
 import {useFeedback} from '@smetka/core/hooks/useFeedback';
 import {useFormat} from '@smetka/core/hooks/useFormat';
-import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
+import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {IconButton, Touchable} from '~components/Common';
 import {ScreenHeader} from '~components/Layout';
 import OrderStatusBadge from '~components/Orders/OrderStatusBadge';
 import useIsNarrow from '~hooks/useIsNarrow';
 import useShowMenu from '~hooks/useShowMenu';
+import useTheme from '~theme/useTheme';
+
+// A longer total does not fit in the subtitle beside the balance.
+const MAX_TOTAL_LENGTH = 9;
 
 /** The fixed part of the card's header. Once the rest scrolls away, it shows the title and the balance. */
 const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
   const {t} = useTranslation();
+  const {colors} = useTheme();
   const {formatAmount} = useFormat();
   const {chooseOption} = useFeedback();
   const showMenu = useShowMenu();
@@ -27,12 +33,11 @@ const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
   );
   const {order} = row.group;
   const expandedTitle = (isNarrow && numberText) || heading;
+  const totalText = formatAmount(totals.totalKopecks);
+  const isPartlyPaid = totals.owedKopecks > 0 && totals.receivedKopecks > 0;
   const balanceText =
-    balance && totals.owedKopecks > 0 && !isNarrow
-      ? t('orders.card.owedOfTotal', {
-          owed: balance.amount,
-          total: formatAmount(totals.totalKopecks),
-        })
+    balance && isPartlyPaid && !isNarrow && totalText.length <= MAX_TOTAL_LENGTH
+      ? t('orders.card.owedOfTotal', {owed: balance.amount, total: totalText})
       : (balance?.text ?? progressText);
 
   const openStatusMenu = async () => {
@@ -44,7 +49,16 @@ const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
       actions.changeStatus(status);
     }
   };
-  const openActionMenu = () => showMenu(heading, actions.menuItems);
+  const openActionMenu = () =>
+    showMenu(heading, [
+      {
+        value: 'status',
+        icon: CircleDot,
+        label: t('orders.actions.changeStatus'),
+        onPress: openStatusMenu,
+      },
+      ...actions.menuItems,
+    ]);
 
   return (
     <ScreenHeader
@@ -61,10 +75,13 @@ const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
               })}
               onPress={openStatusMenu}
               style={styles.status}>
-              <OrderStatusBadge
-                status={order.status}
-                trailingIcon={ChevronDown}
-              />
+              <View
+                style={[styles.outline, {borderColor: colors.headerBorder}]}>
+                <OrderStatusBadge
+                  status={order.status}
+                  trailingIcon={ChevronDown}
+                />
+              </View>
             </Touchable>
           )}
           {isCollapsed && !isNarrow && (
@@ -89,6 +106,8 @@ const OrderTopBar = ({row, actions, isCollapsed, onAddReceipt}) => {
 
 const styles = StyleSheet.create({
   status: {minHeight: MIN_TOUCH_SIZE, justifyContent: 'center'},
+  // In the dark theme some badges have the color of the header.
+  outline: {borderWidth: 1, borderRadius: RADII.pill},
 });
 
 export default OrderTopBar;

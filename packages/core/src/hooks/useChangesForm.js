@@ -73,5 +73,10 @@ export function useChangesForm({schema, defaultValues, buildChanges, onSaved}) {
   const setField = (name, value) =>
     form.setValue(name, value, {shouldDirty: true, shouldValidate: true});
 
-  return {...form, isDirty, setField, submitForm, confirmLeave};
+  /** Lets the form close without a question, once another form has its input. */
+  const allowLeave = () => {
+    savedJsonRef.current = JSON.stringify(form.getValues());
+  };
+
+  return {...form, isDirty, setField, submitForm, confirmLeave, allowLeave};
 }

@@ -78,9 +78,14 @@ export function useVisitForm({
       message: formatDayAndHours(visit),
     });
 
+  /** Returns the typed visit for the editor of a new order, or null while its times are invalid. */
+  const getDraftVisit = () =>
+    visitSchema.safeParse({...form.getValues(), order_id: ''}).data ?? times;
+
   return {
     form,
     visit,
+    getDraftVisit,
     title: t(form.isNew ? 'visits.editor.newTitle' : 'visits.editor.editTitle'),
     hasEndDate,
     durationText,

@@ -18,6 +18,7 @@ import {
 } from '../../redux/selectors/estimateSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {
+  selectAccount,
   selectListedPriceItems,
   selectRecord,
 } from '../../redux/selectors/recordSelectors.js';
@@ -26,6 +27,9 @@ import {useFormat} from '../useFormat.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {useUnitSuggestions} from '../useUnitSuggestions.js';
 import {useEstimateActions} from './useEstimateActions.js';
+
+const ROOM_INDUSTRIES = ['construction', 'renovation', 'land_work'];
+const AREA_UNIT_PATTERN = /[мm][²2]|кв/i;
 
 const addFields = (change, fields) => ({
   ...change,
@@ -72,6 +76,7 @@ export function useWorkLineForm({
   const {formatAmountInput, formatDecimal, language} = useFormat();
   const group = useEditorGroup(orderId);
   const isPro = useSelector(selectIsPro);
+  const industry = useSelector(state => selectAccount(state)?.industry);
   const [newVariant] = useState(() => generateVariantNumber(group));
   const priceItems = useSelector(selectListedPriceItems);
   const line = useSelector(state =>
@@ -115,7 +120,11 @@ export function useWorkLineForm({
     extendChanges,
     onSaved: () => onClose(),
   });
-  const [qtyText, priceText] = form.watch(['qty', 'price_kopecks']);
+  const [qtyText, priceText, unitText] = form.watch([
+    'qty',
+    'price_kopecks',
+    'unit',
+  ]);
 
   async function deleteLine() {
     if (await actions.deleteLine(line)) {
@@ -144,6 +153,8 @@ export function useWorkLineForm({
       label: getVariantName(group, value, language),
     })),
     canSaveToPriceList: !line?.price_item_id,
+    hasRoomCalculator:
+      ROOM_INDUSTRIES.includes(industry) || AREA_UNIT_PATTERN.test(unitText),
     applyRoomResult,
     deleteLine: line && deleteLine,
   };

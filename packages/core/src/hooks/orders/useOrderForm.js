@@ -1,4 +1,5 @@
 import {formatContact} from '@smetka/domain/contacts';
+import {getLocalDate, getLocalTime} from '@smetka/domain/dates';
 import {isActiveOrder} from '@smetka/domain/orderStatus';
 import {TABLES} from '@smetka/domain/tables';
 import {normalizeText} from '@smetka/domain/text';
@@ -42,9 +43,16 @@ function findSameNameClient(
  * @param {string} [options.orderId] The order to edit.
  * @param {string} [options.clientId] The client of a new order.
  * @param {string} [options.sourceOrderId] The order that a new one copies.
+ * @param {object | null} [options.draftVisit] The times and reminders of a new order's visit.
  * @param {(orderId: string) => void} options.onSaved
  */
-export function useOrderForm({orderId, clientId, sourceOrderId, onSaved}) {
+export function useOrderForm({
+  orderId,
+  clientId,
+  sourceOrderId,
+  draftVisit,
+  onSaved,
+}) {
   const {t} = useTranslation();
   const {today, formatAmountInput} = useFormat();
   const {chooseOption} = useFeedback();
@@ -78,8 +86,8 @@ export function useOrderForm({orderId, clientId, sourceOrderId, onSaved}) {
       : '',
     client_phone: '',
     address: values.address,
-    visit_time: null,
-    visit_date: today,
+    visit_time: draftVisit ? getLocalTime(draftVisit.starts_at) : null,
+    visit_date: draftVisit ? getLocalDate(draftVisit.starts_at) : today,
     start_date: values.start_date,
     deadline: values.deadline,
     departure_time: values.departure_time,
@@ -143,7 +151,7 @@ export function useOrderForm({orderId, clientId, sourceOrderId, onSaved}) {
       ...(sourceGroup
         ? buildCopyChanges(orderChange, sourceGroup, {today, isPro})
         : [orderChange]),
-      ...buildVisitChanges(change.record.id, fields),
+      ...buildVisitChanges(change.record.id, fields, draftVisit),
     ];
   }
 

@@ -47,6 +47,8 @@ export default {
     label: 'Section',
     none: 'No section',
     new: 'New section',
+    collapseAll: 'Collapse sections',
+    expandAll: 'Expand sections',
     renameTitle: 'Section name',
     placeholder: 'For example, kitchen or demolition',
   },

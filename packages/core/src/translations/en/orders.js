@@ -88,6 +88,8 @@ export default {
   },
   actions: {
     title: 'Order actions',
+    changeStatus: 'Change status',
+    complete: 'Mark as completed',
     copy: 'Make a copy',
     archive: 'Archive',
     unarchive: 'Unarchive',

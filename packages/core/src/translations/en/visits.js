@@ -14,6 +14,7 @@ export default {
     newTitle: 'New visit',
     editTitle: 'Visit',
     order: 'Order',
+    createOrder: 'Start a new order',
     openOrder: 'Open the order',
     date: 'Date',
     start: 'Start',

@@ -48,6 +48,8 @@ export default {
     label: 'Раздел',
     none: 'Без раздела',
     new: 'Новый раздел',
+    collapseAll: 'Свернуть разделы',
+    expandAll: 'Развернуть разделы',
     renameTitle: 'Название раздела',
     placeholder: 'Например, кухня или демонтаж',
   },

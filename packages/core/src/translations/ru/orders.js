@@ -94,7 +94,9 @@ export default {
   },
   actions: {
     title: 'Действия с заказом',
-    copy: 'Создать копию',
+    changeStatus: 'Сменить статус',
+    complete: 'Завершить заказ',
+    copy: 'Сделать копию',
     archive: 'В архив',
     unarchive: 'Вернуть из архива',
   },

@@ -16,6 +16,7 @@ export default {
     newTitle: 'Новый выезд',
     editTitle: 'Выезд',
     order: 'Заказ',
+    createOrder: 'Создать новый заказ',
     openOrder: 'Открыть заказ',
     date: 'Дата',
     start: 'Начало',

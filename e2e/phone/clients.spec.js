@@ -26,7 +26,7 @@ test('acceptance check 12: the row of a client with 3 orders shows 3 and 45 000'
 
   await expect(getVisibleText(row, '3 orders · regular')).toBeVisible();
   await expect(getVisibleText(row, '45 000 ₽')).toBeVisible();
-  await expect(getVisibleText(row, '20 000 ₽ left')).toBeVisible();
+  await expect(getVisibleText(row, '20 000 ₽ owed')).toBeVisible();
 });
 
 test('a client added offline gets an order at their address', async ({

@@ -77,7 +77,7 @@ test('deleting the account on the phone erases it and signs the web version out'
   await pressButton(phone, 'Profile');
   await pressButton(phone, 'Delete account');
   await phone.getByRole('checkbox', {name: 'I understand'}).click();
-  await pressButton(phone, 'Delete for good');
+  await pressButton(phone, 'Delete permanently');
 
   await expect(phone.getByRole('textbox')).toHaveValue('');
   await expect(page.getByText(/^Sign in again/)).toBeVisible();

@@ -105,11 +105,11 @@ test('deletes the account only after the acknowledgement', async ({
 
   await clickButton(page, 'Delete account');
   await expect(
-    page.getByRole('button', {name: 'Delete for good'}),
+    page.getByRole('button', {name: 'Delete permanently'}),
   ).toBeDisabled();
   await page.getByRole('checkbox').check();
   expect(await findAxeViolations(page)).toEqual([]);
-  await clickButton(page, 'Delete for good');
+  await clickButton(page, 'Delete permanently');
 
   await expect(page.getByRole('textbox')).toHaveValue('');
   expect(

@@ -31,7 +31,7 @@ test('a row shows the order count, the total and the balance', async ({
 }) => {
   await expect(
     page.getByRole('row', {name: 'Dmitry Orlov'}).getByRole('cell'),
-  ).toHaveText([/Dmitry Orlov/, 'regular', '3', '45 000 ₽', '20 000 ₽ left']);
+  ).toHaveText([/Dmitry Orlov/, 'regular', '3', '45 000 ₽', '20 000 ₽ owed']);
   expect(await findAxeViolations(page)).toEqual([]);
 });
 

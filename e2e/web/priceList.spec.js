@@ -42,7 +42,7 @@ test('imports the valid rows, lists the others, and keeps an existing price', as
   await pressButton(page, /^Errors/);
   await expect(page.getByRole('cell')).toHaveText([
     '5',
-    'The price is a text, a range or a date',
+    'The price is text, a range or a date',
     '8',
     'This could be thousands or a fraction. Write 1200 or 1.20',
   ]);

@@ -107,7 +107,7 @@ test('a deletion without a connection says so and keeps the local data', async (
 
   await pressText('Delete account');
   await pressText('I understand that the data cannot be restored');
-  await pressText('Delete for good');
+  await pressText('Delete permanently');
 
   expect(await screen.findByText('No connection')).toBeOnTheScreen();
   expect(await readOutbox()).toHaveLength(1);

@@ -24,6 +24,6 @@ export function useProfile() {
     logoUri,
     contact: formatContact(account.contact),
     industryName: getIndustryName(account.industry, i18n.language),
-    priceListSummary: t('account.priceItemCount', {count: priceItemCount}),
+    priceListSummary: t('priceList.itemCount', {count: priceItemCount}),
   };
 }

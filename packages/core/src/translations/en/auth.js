@@ -1,6 +1,6 @@
 export default {
   headline: 'Orders, estimates and money in one place',
-  tagline: 'Works without a connection too',
+  tagline: 'Works offline too',
   contact: {
     title: 'Sign in or sign up',
     label: 'Phone or e-mail',

@@ -19,7 +19,7 @@ export default {
     orderCount_other: '{{count}}\u00A0orders',
     noOrders: 'No orders',
     due: '{{amount}} due',
-    owed: '{{amount}} left',
+    owed: '{{amount}} owed',
     paid: 'paid',
     noEstimate: 'no estimate',
     unconfirmed: 'new order',

@@ -57,7 +57,7 @@ export default {
   },
   crash: {
     title: 'Something went wrong',
-    message: 'Everything that you saved is safe.',
+    message: 'Everything you saved is safe.',
     action: 'Open again',
   },
   startFailedTitle: 'Could not open your data',

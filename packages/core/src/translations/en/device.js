@@ -30,7 +30,7 @@ export default {
     denied: 'Notifications are off, so visit reminders will not arrive.',
     undetermined: 'Visit reminders need notifications.',
     inexact:
-      'Reminders can be up to an hour late, because Smetka may not set alarms.',
+      'Reminders can be up to an hour late, because Smetka is not allowed to set alarms.',
   },
   calendarDenied: 'Smetka has no calendar access, so visits are not copied.',
   requirements: {

@@ -15,7 +15,7 @@ export default {
   },
   summary: {
     dated: 'dated {{date}}',
-    difference: '{{amount}} to the agreed estimate',
+    difference: '{{amount}} vs the agreed estimate',
     balance: 'For the balance of {{amount}}',
     anyAmount: 'For any amount',
     due: '{{amount}} due',
@@ -102,9 +102,9 @@ export default {
     open: 'Open',
     revoke: 'Revoke',
     revokeQuestion: 'Revoke this link?',
-    revokeMessage: 'It will stop opening. You can create a new one later.',
+    revokeMessage: 'It will stop working. You can create a new one later.',
     revokeAnsweredMessage:
-      'It will stop opening, and you will no longer be able to accept the client’s answer.',
+      'It will stop working, and you will no longer be able to accept the client’s answer.',
     revoked: 'Link revoked',
   },
   party: {

@@ -35,7 +35,7 @@ export default {
   session_expired:
     'Sign in again. All of your entries are still on this device',
   storage_read_failed:
-    'Device storage does not respond. Your entries are untouched, so try again',
+    'Device storage is not responding. Your entries are untouched, so try again',
   storage_write_failed:
     'Could not save. Free some space on the device and try again',
   storage_version_unsupported: 'A newer version saved this data. Update Smetka',
@@ -69,7 +69,7 @@ export default {
   photo_not_uploaded: 'The device that took this photo has not sent it yet',
   image_too_large: 'The image is larger than 25 MB',
   image_too_many_pixels: 'The image has more than 65 megapixels',
-  document_incomplete: 'This document lacks some data',
+  document_incomplete: 'Some details for this document are missing',
   discount_conflict: 'Give the discount in percent or in roubles',
   client_limit_reached: 'The free plan allows 5 clients',
   order_limit_reached: 'The free plan allows 5 active orders',

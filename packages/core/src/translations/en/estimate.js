@@ -14,11 +14,11 @@ export default {
   empty: {
     title: 'The estimate is empty',
     message:
-      'Pick work from your price list or type your own, and the total adds itself up',
+      'Pick work from your price list or type your own, and the total is worked out for you',
   },
   line: {
     title: 'Work',
-    new: 'New work',
+    new: 'New work line',
     open: 'Open',
     name: 'Name',
     unit: 'Unit',
@@ -30,7 +30,7 @@ export default {
   },
   picker: {
     open: 'From the price list',
-    search: 'Name of the work',
+    search: 'Search the price list',
     pick: 'Add “{{name}}”',
     increase: 'Increase',
     decrease: 'Decrease',

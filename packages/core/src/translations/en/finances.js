@@ -44,7 +44,8 @@ export default {
     title: 'Where the money went',
     remainder: 'Left',
     remainderCaption: 'left',
-    lossNote: 'You spent more than you received. Shares are of all spending',
+    lossNote:
+      'You spent more than you received. The chart shows shares of your spending',
   },
   trend: {
     title: 'By month',
@@ -84,7 +85,7 @@ export default {
     add: 'Add an expense',
     single: 'Expense',
     newTitle: 'New expense',
-    notePlaceholder: 'For example, for the week',
+    notePlaceholder: 'What it was for',
     noOrder: 'No order',
     savedOutsidePeriod: 'The expense is saved in another period: {{date}}',
     deleteTitle: 'Delete the expense of {{amount}}?',

@@ -178,8 +178,7 @@ export default {
     record: 'Record a payment',
     recordRefund: 'Record a refund',
     emptyTitle: 'No payments yet',
-    emptyMessage:
-      'Record an advance or a tranche, and the balance updates itself',
+    emptyMessage: 'Record an advance or a tranche, to see what is still owed',
     amount: 'Amount',
     kind: 'Kind of payment',
     note: 'Note',

@@ -18,7 +18,7 @@ export default {
   features: {
     documents: 'Estimate, contract and report as PDF',
     dailyWork: 'Payments, calendar and offline work',
-    certificates: 'Certificates, change orders and invoices with a QR code',
+    certificates: 'Certificates, supplementary agreements and QR invoices',
     branding: 'Your logo and details in documents',
     variants: 'Several estimate variants',
     links: 'Estimate approval and report by link',
@@ -39,7 +39,7 @@ export default {
     year: 'or {{amount}} a year',
     buy: 'Get Pro in the web version',
     renew: 'Renew in the web version',
-    hint: 'Sign in to the web version as {{contact}}. Once paid, Pro turns on here by itself',
+    hint: 'Sign in to the web version as {{contact}}. Once paid, Pro turns on here automatically',
   },
   upsell: {
     orders: {
@@ -60,7 +60,7 @@ export default {
       message: 'Archive one of them or switch to Pro',
       overLimitMessage: 'Archive some of them or switch to Pro',
       choose: 'Choose a client to archive',
-      listTitle: 'Who goes to the archive?',
+      listTitle: 'Archive which client?',
       listHint:
         'These clients have no active orders. Their contacts and history are kept.',
       action: 'Archive',
@@ -68,7 +68,7 @@ export default {
       empty:
         'Every client has an active order. First complete the orders of one of them.',
     },
-    remaining: 'Places left to free: {{count}}.',
+    remaining: 'Slots to free up:  {{count}}.',
     photosTitle: 'Already {{count}} photos in this order',
     photosMessage: 'Delete a photo or switch to Pro',
     proTitle: 'This comes with Pro',

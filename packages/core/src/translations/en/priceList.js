@@ -74,7 +74,7 @@ export default {
     errors: {
       name_missing: 'The name is missing',
       price_missing: 'The price is missing',
-      number_invalid: 'The price is a text, a range or a date',
+      number_invalid: 'The price is text, a range or a date',
       number_ambiguous:
         'This could be thousands or a fraction. Write 1200 or 1.20',
       number_negative: 'The price is below zero',

@@ -7,9 +7,9 @@ export default {
   pendingSection: 'Waiting to be sent',
   emptyTitle: 'Nothing is waiting',
   emptyMessage:
-    'Work as usual without a connection: entries wait here and are sent by themselves',
+    'Work as usual without a connection: entries wait here and are sent automatically',
   blocked: 'Sent after the failed entry',
-  planHint: 'Sent by itself once your plan allows it',
+  planHint: 'Sent automatically once your plan allows it',
   yes: 'yes',
   no: 'no',
   actions: {

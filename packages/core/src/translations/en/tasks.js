@@ -12,7 +12,7 @@ export default {
   },
   form: {
     title: 'What to do',
-    placeholder: 'For example, buy glue',
+    placeholder: 'For example, call back',
     isDone: 'Done',
     addNext: 'Save and add another',
   },
@@ -45,7 +45,7 @@ export default {
   visibility: {
     field: 'Show in the client’s report',
     toggle: 'Show to the client: {{title}}',
-    visible: 'Client sees it',
+    visible: 'Visible to the client',
     hidden: 'Hidden from the client',
     choose: 'What the client sees',
     hint: 'Tap the eye to show a task in the client’s report, or to hide it',
@@ -58,7 +58,7 @@ export default {
     newTitle: 'New template',
     apply: 'Add from template',
     saveFromOrder: 'Save as a template',
-    saved: 'Template “{{name}}” is saved',
+    saved: 'Template “{{name}}” saved',
     name: 'Name',
     namePlaceholder: 'For example, tiling',
     steps: 'Steps',

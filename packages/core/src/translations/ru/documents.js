@@ -54,7 +54,7 @@ export default {
     variants: 'Варианты сметы',
     allVariants: 'Все варианты',
     preparing: 'Готовим PDF',
-    offline: 'Для PDF нужен интернет. Пока документ можно показать с экрана',
+    offline: 'Для PDF нужен интернет. Пока можно показать с экрана',
     failed: 'PDF не готов. {{reason}}',
     unavailable: 'Документ недоступен',
     photoCount: 'Фотографий в PDF: {{photoCount}}',

@@ -54,7 +54,7 @@ export default {
     next: 'Следующее фото',
     showToClient: 'Показывать клиенту',
     showToClientHint: 'В отчёте и по ссылке',
-    share: 'Поделиться',
+    share: 'Отправить',
     download: 'Скачать',
     offline: 'Фото откроется, когда появится связь',
   },

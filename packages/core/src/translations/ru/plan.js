@@ -76,6 +76,6 @@ export default {
     photosTitle: 'Уже {{count}} фото в заказе',
     photosMessage: 'Удалите лишнее фото или перейдите на Pro',
     proTitle: 'Это есть в Pro',
-    proMessage: 'Для тех, у кого много объектов',
+    proMessage: 'Для тех, у кого много заказов',
   },
 };

@@ -35,7 +35,7 @@ export default {
     increase: 'Поднять',
     decrease: 'Снизить',
     rounding: 'Округлять до',
-    summary: 'Изменится цен: {{itemCount}}.',
+    summary: 'Позиций с новой ценой: {{itemCount}}.',
     saved: 'Изменено цен: {{itemCount}}',
   },
   import: {

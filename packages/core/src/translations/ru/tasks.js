@@ -13,7 +13,7 @@ export default {
   },
   form: {
     title: 'Что сделать',
-    placeholder: 'Например, купить клей',
+    placeholder: 'Например, позвонить',
     isDone: 'Выполнена',
     addNext: 'Сохранить и добавить ещё',
   },
@@ -52,8 +52,8 @@ export default {
   visibility: {
     field: 'Показывать клиенту в отчёте',
     toggle: 'Показывать клиенту: {{title}}',
-    visible: 'Видит клиент',
-    hidden: 'Клиент не видит',
+    visible: 'Видно клиенту',
+    hidden: 'Скрыто от клиента',
     choose: 'Что видит клиент',
     hint: 'Нажмите на глаз, чтобы показать задачу в отчёте клиента или скрыть её',
     count: 'Клиент видит: {{visibleCount}}',
@@ -67,7 +67,7 @@ export default {
     saveFromOrder: 'Сохранить как шаблон',
     saved: 'Шаблон «{{name}}» сохранён',
     name: 'Название',
-    namePlaceholder: 'Например, санузел',
+    namePlaceholder: 'Например, под ключ',
     steps: 'Шаги',
     step: 'Шаг {{number}}',
     addStep: 'Добавить шаг',

@@ -1,4 +1,5 @@
 .group {
+  position: relative;
   display: flex;
   flex-wrap: wrap;
   gap: 0.5rem;

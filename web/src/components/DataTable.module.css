@@ -23,12 +23,16 @@
   text-align: left;
 }
 
+/* With one visible column, the table reads as a list. */
+.table th:only-child {
+  display: none;
+}
+
 .table th[aria-sort] {
   color: var(--color-text);
 }
 
 .table [data-align='right'] {
-  font-variant-numeric: tabular-nums;
   text-align: right;
 }
 
@@ -61,7 +65,7 @@
 }
 
 .row[tabindex]:hover {
-  background: var(--color-background);
+  background: var(--color-row-highlight);
 }
 
 .row[tabindex]:active {

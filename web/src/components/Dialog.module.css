@@ -11,8 +11,9 @@
   flex-wrap: wrap;
   justify-content: flex-end;
   gap: 0.5rem;
-  margin: 0 calc(-1 * var(--mb-padding)) calc(-1 * var(--mb-padding));
-  padding: var(--mb-padding);
+  margin: 0.9375rem calc(-1 * var(--mb-padding)) calc(-1 * var(--mb-padding));
+  padding: 0.75rem var(--mb-padding);
+  border-top: 1px solid var(--color-border);
   background: var(--color-surface);
 }
 

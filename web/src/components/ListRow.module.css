@@ -8,7 +8,7 @@
 }
 
 .row[data-interactive]:hover {
-  background: var(--color-background);
+  background: var(--color-row-highlight);
 }
 
 .row[data-interactive]:active {

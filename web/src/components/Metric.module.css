@@ -13,12 +13,18 @@
   white-space: nowrap;
 }
 
+.strip:has(> :nth-child(6)) .value {
+  font: var(--font-metric);
+}
+
+@media (width < 80em) {
+  .value {
+    font: var(--font-metric);
+  }
+}
+
 @media (width < 48em) {
   .strip > * {
     flex-basis: 40%;
-  }
-
-  .value {
-    font: var(--font-metric);
   }
 }

@@ -27,8 +27,11 @@ const renderBreadcrumb = ({label, to}) =>
 const PageHeader = ({title, breadcrumbs, subtitle, badge, actions}) => {
   const {t} = useTranslation();
   useDocumentTitle(`${title} · ${t('common.appName')}`);
+  const isLongTitle = title.length > LONG_TITLE_LENGTH;
   return (
-    <header className={classes.header}>
+    <header
+      className={classes.header}
+      data-long-title={isLongTitle || undefined}>
       <div className={classes.heading}>
         <div className={classes.texts}>
           {breadcrumbs && (
@@ -37,10 +40,7 @@ const PageHeader = ({title, breadcrumbs, subtitle, badge, actions}) => {
             </Breadcrumbs>
           )}
           <Group gap="0.25rem 0.625rem">
-            <Title
-              order={1}
-              size={title.length > LONG_TITLE_LENGTH ? 'h2' : 'h1'}
-              miw={0}>
+            <Title order={1} size={isLongTitle ? 'h2' : 'h1'} miw={0}>
               {title}
             </Title>
             {badge}

@@ -34,6 +34,13 @@
   }
 }
 
+@media (width < 80em) {
+  .header[data-long-title] .heading {
+    flex-basis: 100%;
+    align-items: start;
+  }
+}
+
 @media (width < 36em) {
   .actions {
     flex-basis: 100%;

@@ -15,7 +15,7 @@ function usePlanLabel({pro_until: proUntil}) {
     return t('web.plan.free');
   }
   return proUntil
-    ? t('plan.proUntil', {date: formatDate(proUntil)})
+    ? t('plan.proUntil', {date: formatDate(proUntil, 'numeric')})
     : t('billing.title');
 }
 

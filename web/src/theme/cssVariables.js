@@ -82,6 +82,8 @@ export function resolveCssVariables() {
     variables: {
       ...buildVariables('radius', RADII, rem),
       ...buildVariables('font', TEXT_STYLES, formatFont),
+      '--color-row-highlight':
+        'color-mix(in srgb, var(--color-neutral-background) 70%, var(--color-surface))',
       '--shadow-card': '0 1px 4px var(--color-shadow)',
     },
     light: buildSchemeVariables(COLORS.light),

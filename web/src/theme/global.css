@@ -32,6 +32,15 @@ body {
   font-weight: 600;
 }
 
+.mantine-Input-input {
+  text-overflow: ellipsis;
+}
+
+/* Mantine marks the focus only by the border's color, which is close to the resting one. */
+.mantine-Input-input[data-variant='default']:focus-within {
+  box-shadow: inset 0 0 0 1px var(--input-bd);
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 0.375rem;
   font: var(--font-caption-strong);
@@ -66,6 +75,7 @@ body {
     --input-bd: var(--color-control-border);
   }
 
+  .mantine-Notification-root,
   :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
     border-color: var(--color-control-border);
   }

@@ -15,7 +15,7 @@
 }
 
 .option:hover {
-  background: var(--color-background);
+  background: var(--color-row-highlight);
 }
 
 .option:has(:checked) {

@@ -112,3 +112,13 @@
     text-overflow: clip;
   }
 }
+
+/* No word fits across a phone's week column, so the title runs down the block. */
+@container (width < 2.75rem) {
+  .block > .title {
+    margin-left: -0.125rem;
+    line-height: 1;
+    white-space: nowrap;
+    writing-mode: vertical-lr;
+  }
+}

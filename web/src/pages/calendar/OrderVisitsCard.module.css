@@ -9,7 +9,7 @@
 }
 
 .row:hover {
-  background: var(--color-background);
+  background: var(--color-row-highlight);
 }
 
 .row[data-past] {

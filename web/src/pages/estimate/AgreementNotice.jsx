@@ -1,9 +1,9 @@
-import {Button} from '@mantine/core';
 import {useAgreement} from '@smetka/core/hooks/estimate/useAgreement';
 import {BadgeCheck, FileDiff} from 'lucide-react';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import PreviewDialog from '../documents/PreviewDialog';
 import AgreementDialog from './AgreementDialog';
 
@@ -19,12 +19,9 @@ const AgreementNotice = ({group}) => {
         tone={agreement.hasChanges ? 'warning' : 'success'}
         icon={agreement.hasChanges ? FileDiff : BadgeCheck}
         action={
-          <Button
-            size="compact-sm"
-            variant="default"
-            onClick={() => setDialogName('agreement')}>
+          <NoticeButton onClick={() => setDialogName('agreement')}>
             {t('estimate.agreement.details')}
-          </Button>
+          </NoticeButton>
         }>
         {agreement.statusText}
       </Notice>

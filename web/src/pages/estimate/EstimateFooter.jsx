@@ -34,8 +34,10 @@ const EstimateFooter = ({order, estimate: {totals, lineCount, actions}}) => {
       pb={6}>
       <Group gap={4} flex="1 1 16rem">
         {hasPriceItems &&
-          renderButton(ListPlus, t('estimate.picker.open'), () =>
-            actions.openEditor('picker'),
+          renderButton(
+            ListPlus,
+            t('estimate.picker.open'),
+            () => actions.checkCanAddLines() && actions.openEditor('picker'),
           )}
         {renderButton(
           FolderPlus,

@@ -3,6 +3,7 @@ import {useFormat} from '@smetka/core/hooks/useFormat';
 import {CircleCheck, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../components/Notice';
+import NoticeButton from '../../components/NoticeButton';
 import ActionMenu from '../../components/ActionMenu';
 import classes from './EstimateToolbar.module.css';
 import ShortcutsPopover from './ShortcutsPopover';
@@ -70,12 +71,9 @@ const EstimateToolbar = ({estimate, onView}) => {
         <Notice
           tone="info"
           action={
-            <Button
-              size="compact-sm"
-              variant="default"
-              onClick={actions.selectVariant}>
+            <NoticeButton onClick={actions.selectVariant}>
               {t('estimate.variant.select')}
-            </Button>
+            </NoticeButton>
           }>
           {t('estimate.variant.notSelected')}
         </Notice>

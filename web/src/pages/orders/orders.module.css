@@ -40,7 +40,6 @@
 .side {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(min(17rem, 100%), 1fr));
-  align-items: start;
   gap: 1rem;
 }
 

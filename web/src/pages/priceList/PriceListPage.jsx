@@ -32,9 +32,10 @@ const PriceListToolbar = ({list, onOpenEditor}) => {
         value={list.workType}
         onChange={list.setWorkType}
       />
-      <Group gap="xs">
+      <Group gap="xs" flex={{base: 1, xs: 'none'}} wrap="nowrap">
         <Button
           variant="default"
+          flex="1 0 auto"
           leftSection={<Percent size={18} />}
           onClick={() =>
             onOpenEditor(RepricingModal, {workType: list.workType})

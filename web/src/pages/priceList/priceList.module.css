@@ -18,7 +18,7 @@
 }
 
 .item:hover {
-  background: var(--color-background);
+  background: var(--color-row-highlight);
 }
 
 .item:active {
@@ -32,7 +32,6 @@
 
 .price {
   font: var(--font-body-strong);
-  font-variant-numeric: tabular-nums;
 }
 
 .unit {

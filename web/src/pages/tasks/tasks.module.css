@@ -8,7 +8,7 @@
 }
 
 .task:hover {
-  background: var(--color-background);
+  background: var(--color-row-highlight);
 }
 
 .checkbox {

@@ -49,7 +49,7 @@
   inset-inline: 0;
 }
 .row[data-type='section'] {
-  background: var(--color-background);
+  background: var(--color-row-highlight);
   font-weight: 600;
 }
 .row[data-dragged] {

@@ -1,18 +1,15 @@
-import {Button, Stack} from '@mantine/core';
+import {Stack} from '@mantine/core';
 import {CircleAlert} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Notice from '../../../components/Notice';
+import NoticeButton from '../../../components/NoticeButton';
 import SectionLeaveGuard from '../../../components/SectionLeaveGuard';
 
 const renderNotice = (text, actionLabel, onClick) => (
   <Notice
     tone="danger"
     icon={CircleAlert}
-    action={
-      <Button size="compact-sm" variant="default" onClick={onClick}>
-        {actionLabel}
-      </Button>
-    }>
+    action={<NoticeButton onClick={onClick}>{actionLabel}</NoticeButton>}>
     {text}
   </Notice>
 );

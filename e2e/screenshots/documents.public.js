@@ -8,17 +8,11 @@ import {
 import {buildInsert, buildUpdate} from '../../server/test/support/entries.js';
 import {createImage, uploadPhoto} from '../../server/test/support/media.js';
 import {renderPdfPages} from '../../server/test/support/pdf.js';
-import {PHONE_VIEWPORT} from '../support/baseConfig.js';
-import {saveImageRow, takeSettledScreenshot} from '../support/capture.js';
+import {saveImageRow} from '../support/capture.js';
+import {capturePublicPage} from '../support/captureWeb.js';
 import {expect, test} from '../support/fixtures.js';
 
 const PDF_SCALE = 1.4;
-
-const APPEARANCES = [
-  {viewport: PHONE_VIEWPORT, colorScheme: 'light'},
-  {viewport: {width: 320, height: 844}, colorScheme: 'dark'},
-  {viewport: {width: 1024, height: 844}, colorScheme: 'light'},
-];
 
 const WORK_LINES = [
   ['Подготовка', 'Демонтаж плитки', 28, 'м²', 450_00],
@@ -70,16 +64,6 @@ const STARTED_JOB = {
   })),
   photos: Array(7).fill({tag: 'before'}),
 };
-
-async function capturePublicPage(page, name) {
-  const images = [];
-  for (const {viewport, colorScheme} of APPEARANCES) {
-    await page.setViewportSize(viewport);
-    await page.emulateMedia({colorScheme});
-    images.push(await takeSettledScreenshot(page, {fullPage: true}));
-  }
-  await saveImageRow(`public/${name}`, images);
-}
 
 async function uploadPhotos({account, childIds}) {
   const bytes = await createImage({

@@ -13,6 +13,13 @@ test('estimate', async ({page, server, createAccount}) => {
   await captureWebPage(page, 'estimate-empty');
 
   await page.goto(getWebUrl(server, `/orders/${orderId}`));
+  await page.getByRole('button', {name: 'Из прайса'}).click();
+  await page.getByRole('checkbox').first().check();
+  await captureWebPage(page, 'estimate-picker');
+  await page.getByRole('checkbox').first().uncheck();
+  await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+
   await page.getByLabel('Количество: Укладка плитки').fill('30');
   await page.getByLabel('Цена: Гидроизоляция').fill('5оо');
   await page.getByRole('combobox', {name: 'Новая работа'}).fill('укл');

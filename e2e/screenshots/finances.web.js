@@ -12,7 +12,6 @@ test('finances', async ({page, server, createAccount}) => {
     '/finances',
   );
   await page.getByRole('table').waitFor();
-  await page.mouse.move(0, 0);
   await captureWebPage(page, 'finances');
 
   await page.locator('.recharts-bar-rectangle path').nth(3).hover();
@@ -44,7 +43,6 @@ test('finances with a large loss', async ({page, server, createAccount}) => {
   const {orderId} = await account.createOrder(buildLargeLossOrder());
   await signInOnWeb(page, server, account, '/finances');
   await page.getByRole('table').waitFor();
-  await page.mouse.move(0, 0);
   await captureWebPage(page, 'finances-loss', {fullPage: true});
 
   await page.goto(getWebUrl(server, `/orders/${orderId}?section=expenses`));

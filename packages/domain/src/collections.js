@@ -8,17 +8,29 @@ export function sumBy(items, getValue) {
   return sum;
 }
 
+/** Flattens `arrays` by one level. Without a JIT, `concat` is many times faster than `flat` and `flatMap`. */
+export function concatArrays(arrays) {
+  return [].concat(...arrays);
+}
+
+export function splitIntoBatches(items, batchSize) {
+  return Array.from({length: Math.ceil(items.length / batchSize)}, (_, index) =>
+    items.slice(index * batchSize, (index + 1) * batchSize),
+  );
+}
+
 /** Returns a Map from each key to its items, both in their original order. */
 export function groupBy(items, getKey) {
   const itemsByKey = new Map();
-  for (const item of items) {
+  items.forEach(item => {
     const key = getKey(item);
-    if (itemsByKey.has(key)) {
-      itemsByKey.get(key).push(item);
+    const keyItems = itemsByKey.get(key);
+    if (keyItems) {
+      keyItems.push(item);
     } else {
       itemsByKey.set(key, [item]);
     }
-  }
+  });
   return itemsByKey;
 }
 
@@ -45,9 +57,33 @@ export function sortBy(items, getKey) {
     .map(({item}) => item);
 }
 
+/** Returns the first `count` of `items` in the order of `compareItems`, without sorting the others. */
+export function takeSorted(items, count, compareItems) {
+  const firstItems = [];
+  items.forEach(item => {
+    if (
+      firstItems.length < count ||
+      compareItems(item, firstItems[count - 1]) < 0
+    ) {
+      firstItems.push(item);
+      firstItems.sort(compareItems).splice(count);
+    }
+  });
+  return firstItems;
+}
+
+export function isEqualArray(left, right, isEqualItem) {
+  return (
+    left === right ||
+    (left.length === right.length &&
+      left.every((item, index) => isEqualItem(item, right[index])))
+  );
+}
+
 /** Returns whether two JSON values are deeply equal, ignoring the order of object keys. */
 export function isEqualValue(left, right) {
   if (
+    left === right ||
     left === null ||
     right === null ||
     typeof left !== 'object' ||

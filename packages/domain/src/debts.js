@@ -3,14 +3,18 @@ import {compareValues, sumBy} from './collections.js';
 import {countDaysBetween} from './dates.js';
 import {MAX_DATE} from './limits.js';
 
+/** Returns false for an order that is cancelled, or that the client has not confirmed. */
+export function canHaveDebt({status, payment_due}) {
+  return status !== 'cancelled' && (status !== 'new' || payment_due !== null);
+}
+
 /**
  * Returns the debt of `order`, or null when it has none.
  * `isDue` is true for a completed or overdue order; any other debt is only expected.
  * @returns {{owedKopecks: number, dueDate: string | null, overdueDayCount: number, isDue: boolean} | null}
  */
 export function getOrderDebt(order, owedKopecks, today) {
-  const isUnconfirmed = order.status === 'new' && order.payment_due === null;
-  if (owedKopecks === 0 || order.status === 'cancelled' || isUnconfirmed) {
+  if (owedKopecks === 0 || !canHaveDebt(order)) {
     return null;
   }
   const dueDate = order.payment_due ?? order.deadline;

@@ -65,7 +65,9 @@ export function parsePercent(text, maximum = 100) {
 
 /** Returns `qty` × `priceKopecks`, rounded half up to a kopeck. */
 export function calculateLineKopecks(qty, priceKopecks) {
-  return multiplyAndRound(priceKopecks, Math.round(qty * QTY_SCALE), QTY_SCALE);
+  return qty % 1 === 0
+    ? qty * priceKopecks
+    : multiplyAndRound(priceKopecks, Math.round(qty * QTY_SCALE), QTY_SCALE);
 }
 
 /** Returns `percent` of `kopecks`, rounded half up to a kopeck. */

@@ -53,6 +53,17 @@ export function calculateEstimateTotals(
   };
 }
 
+const subtractReceived = (totalKopecks, receivedKopecks) =>
+  Math.max(totalKopecks - receivedKopecks, 0);
+
+/** Returns only the `owedKopecks` of calculateOrderTotals, for a pass over every order. */
+export function calculateOwedKopecks(group) {
+  return subtractReceived(
+    calculateEstimateTotals(group).totalKopecks,
+    sumBy(group.receipts, getSignedReceiptKopecks),
+  );
+}
+
 /** Returns the paid share from 0 to 100, rounded down so that 100 means paid in full. */
 function calculatePaidPercent(receivedKopecks, totalKopecks) {
   if (receivedKopecks <= 0 || totalKopecks === 0) {
@@ -82,7 +93,7 @@ export function calculateOrderTotals(group) {
     billedMaterialsKopecks,
     totalKopecks,
     receivedKopecks,
-    owedKopecks: Math.max(totalKopecks - receivedKopecks, 0),
+    owedKopecks: subtractReceived(totalKopecks, receivedKopecks),
     overpaidKopecks: Math.max(receivedKopecks - totalKopecks, 0),
     paidPercent: calculatePaidPercent(receivedKopecks, totalKopecks),
     materialsKopecks,

@@ -1,10 +1,12 @@
 import {describe, expect, test} from 'vitest';
 import {
+  compareValues,
   groupBy,
   indexById,
   isEqualValue,
   sortBy,
   sumBy,
+  takeSorted,
 } from '../src/collections.js';
 
 const getLength = text => text.length;
@@ -67,4 +69,18 @@ describe('isEqualValue', () => {
   ])('distinguishes %j from %j', (left, right) => {
     expect(isEqualValue(left, right)).toBe(false);
   });
+});
+
+test.each([
+  [
+    [5, 1, 4, 2, 3],
+    [1, 2, 3],
+  ],
+  [
+    [2, 1],
+    [1, 2],
+  ],
+  [[], []],
+])('takes the three smallest of %j', (items, expectedItems) => {
+  expect(takeSorted(items, 3, compareValues)).toEqual(expectedItems);
 });

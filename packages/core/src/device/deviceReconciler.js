@@ -94,19 +94,18 @@ export function startDeviceReconciler({store, i18n, adapters}) {
   function scheduleReconcile() {
     timer ??= setTimeout(() => {
       timer = null;
-      mutex.runExclusive(reconcileDevice).catch(reportError);
+      if (getInputs() !== observedInputs) {
+        observedInputs = getInputs();
+        mutex.runExclusive(reconcileDevice).catch(reportError);
+      }
     }, RECONCILE_DELAY_MS);
   }
 
-  const unsubscribe = store.subscribe(() => {
-    if (getInputs() !== observedInputs) {
-      observedInputs = getInputs();
-      scheduleReconcile();
-    }
-  });
+  const unsubscribe = store.subscribe(scheduleReconcile);
   const removeForegroundListener = lifecycle.addForegroundListener(() => {
     // The calendar or its permission may have changed outside the app.
     appliedEvents = null;
+    observedInputs = null;
     scheduleReconcile();
   });
 

@@ -1,10 +1,12 @@
 // Applies outbox entries on top of confirmed records. A touched record gets `sync_status`
 // ('pending' or 'failed'), and `failed_entry` when the server rejected one of its entries.
-import {groupBy, indexById} from '@smetka/domain/collections';
-import {GROUP_KEYS_BY_TABLE} from '@smetka/domain/orderGroup';
+import {groupBy, indexById, isEqualArray} from '@smetka/domain/collections';
+import {
+  EMPTY_ORDER_GROUP,
+  GROUP_KEYS_BY_TABLE,
+} from '@smetka/domain/orderGroup';
 import {buildRecord} from '@smetka/domain/tables';
 import {weakMapMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
 import {getGroupRecords} from './buckets.js';
 
 /** Returns whether the server refused to create `record`. Lists show such a record, and totals leave it out. */
@@ -77,18 +79,38 @@ function buildVisibleGroup(confirmedGroup, entries) {
   return group;
 }
 
-const resultsByFirstEntry = new WeakMap();
-
-/** Returns `confirmedGroup` with its order's `entries` applied. Equal arguments give the same object. */
-export function applyEntriesToGroup(confirmedGroup, entries) {
-  const cached = resultsByFirstEntry.get(entries[0]);
-  if (
-    cached?.confirmedGroup === confirmedGroup &&
-    shallowEqual(cached.entries, entries)
-  ) {
-    return cached.group;
-  }
-  const group = buildVisibleGroup(confirmedGroup, entries);
-  resultsByFirstEntry.set(entries[0], {confirmedGroup, entries, group});
-  return group;
+/** Memoizes `buildResult(confirmed, entries)`, comparing `entries` by their items. */
+function memoizeByEntries(buildResult) {
+  const cacheByFirstEntry = new WeakMap();
+  return (confirmed, entries) => {
+    let cached = cacheByFirstEntry.get(entries[0]);
+    if (
+      !cached ||
+      cached.confirmed !== confirmed ||
+      !isEqualArray(cached.entries, entries, Object.is)
+    ) {
+      cached = {confirmed, entries, result: buildResult(confirmed, entries)};
+      cacheByFirstEntry.set(entries[0], cached);
+    }
+    return cached.result;
+  };
 }
+
+const applyEntriesToGroup = memoizeByEntries(buildVisibleGroup);
+
+/** Returns a bucket of OrderGroups, which can be undefined, with its orders' `entries` applied. */
+export const applyEntriesToBucket = memoizeByEntries(
+  (confirmedBucket, entries) => {
+    const bucket = {...confirmedBucket};
+    for (const [groupId, groupEntries] of groupBy(
+      entries,
+      entry => entry.group_id,
+    )) {
+      bucket[groupId] = applyEntriesToGroup(
+        bucket[groupId] ?? EMPTY_ORDER_GROUP,
+        groupEntries,
+      );
+    }
+    return bucket;
+  },
+);

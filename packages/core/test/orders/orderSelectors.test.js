@@ -148,9 +148,9 @@ test.each([
   [{filter: 'active'}, ['Ванная']],
   [{filter: 'unpaid'}, ['Крыша']],
 ])('filters %j select %j', (filters, expectedTitles) => {
-  expect(
-    listTitles(filterOrderRows(selectOrderRows(STATE), filters, '2027-01-18')),
-  ).toEqual(expectedTitles);
+  expect(listTitles(filterOrderRows(selectOrderRows(STATE), filters))).toEqual(
+    expectedTitles,
+  );
 });
 
 test('lists each tag once, in alphabetical order', () => {

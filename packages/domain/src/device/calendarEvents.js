@@ -20,6 +20,8 @@ const SEARCH_PAST_DAY_COUNT = 700;
 const normalizeTimestamp = timestamp =>
   `${new Date(timestamp).toISOString().slice(0, 19)}.000Z`;
 
+export const getFirstEventDate = today => addDays(today, -PAST_DAY_COUNT);
+
 /** Returns the dates to read from the calendar. They reach past the planned events, so old copies are found. */
 export function getCalendarSearchRange(today) {
   return {
@@ -33,19 +35,20 @@ export function getCalendarSearchRange(today) {
  * @returns {CalendarEvent[]}
  */
 export function planCalendarEvents({orderGroups, today, formatTitle}) {
-  const endDate = addDays(today, FUTURE_DAY_COUNT);
-  return listScheduleItems(orderGroups, addDays(today, -PAST_DAY_COUNT))
-    .filter(({date}) => date <= endDate)
-    .map(item => ({
-      title: formatTitle(item),
-      location: item.order.address,
-      ...(item.visit
-        ? {
-            startsAt: normalizeTimestamp(item.visit.starts_at),
-            endsAt: normalizeTimestamp(item.visit.ends_at),
-          }
-        : {date: item.date}),
-    }));
+  return listScheduleItems(
+    orderGroups,
+    getFirstEventDate(today),
+    addDays(today, FUTURE_DAY_COUNT),
+  ).map(item => ({
+    title: formatTitle(item),
+    location: item.order.address,
+    ...(item.visit
+      ? {
+          startsAt: normalizeTimestamp(item.visit.starts_at),
+          endsAt: normalizeTimestamp(item.visit.ends_at),
+        }
+      : {date: item.date}),
+  }));
 }
 
 const getEventKey = ({title, location, date, startsAt, endsAt}) =>

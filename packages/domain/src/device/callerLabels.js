@@ -24,11 +24,8 @@ function findCurrentOrder(orders) {
  * Returns one label per phone number, for archived clients too. Clients who share a number get one label.
  * @returns {{phone: string, name: string, address: string}[]}
  */
-export function planCallerLabels({clients, orderGroups}) {
-  const ordersByClientId = groupBy(
-    orderGroups.map(({order}) => order),
-    order => order.client_id,
-  );
+export function planCallerLabels({clients, orders}) {
+  const ordersByClientId = groupBy(orders, order => order.client_id);
   const clientsByPhone = groupBy(
     clients.filter(({phone}) => phone),
     ({phone}) => phone,

@@ -22,11 +22,12 @@ function listSummaries(items, morningTime) {
     id: `summary:${date}`,
     kind: 'summary',
     timestamp: createLocalInstant(date, morningTime).getTime(),
-    items: sortBy(dayItems, ({visit}) =>
-      visit ? Date.parse(visit.starts_at) : Infinity,
-    ),
+    items: dayItems,
   }));
 }
+
+const sortDayItems = items =>
+  sortBy(items, ({visit}) => (visit ? Date.parse(visit.starts_at) : Infinity));
 
 /**
  * Returns the nearest MAX_SCHEDULED_COUNT reminders and morning summaries after `now` (milliseconds).
@@ -38,8 +39,12 @@ export function planNotifications({orderGroups, morningTime, now}) {
     ...items.filter(({kind}) => kind === 'visit').flatMap(listReminders),
     ...listSummaries(items, morningTime),
   ].filter(({timestamp}) => timestamp > now);
-  return sortBy(notifications, ({timestamp}) => timestamp).slice(
-    0,
-    MAX_SCHEDULED_COUNT,
-  );
+  return notifications
+    .sort((left, right) => left.timestamp - right.timestamp)
+    .slice(0, MAX_SCHEDULED_COUNT)
+    .map(notification =>
+      notification.items
+        ? {...notification, items: sortDayItems(notification.items)}
+        : notification,
+    );
 }

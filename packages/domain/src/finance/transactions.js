@@ -64,13 +64,18 @@ export function summarizeTransactions(transactions) {
 
 /** Returns `{month, table, amountKopecks}` for each month in which `records` of `table` moved money. */
 export function sumByMonth(table, records) {
-  const sums = {};
-  for (const record of records) {
+  const sumsByMonth = new Map();
+  const getAmountKopecks = AMOUNT_GETTERS[table];
+  records.forEach(record => {
     if (isTransactionRecord(table, record)) {
       const month = getMonth(record.date);
-      sums[month] ??= {month, table, amountKopecks: 0};
-      sums[month].amountKopecks += AMOUNT_GETTERS[table](record);
+      let sum = sumsByMonth.get(month);
+      if (!sum) {
+        sum = {month, table, amountKopecks: 0};
+        sumsByMonth.set(month, sum);
+      }
+      sum.amountKopecks += getAmountKopecks(record);
     }
-  }
-  return Object.values(sums);
+  });
+  return [...sumsByMonth.values()];
 }

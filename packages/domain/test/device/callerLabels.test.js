@@ -1,6 +1,6 @@
 import {expect, test} from 'vitest';
 import {planCallerLabels} from '../../src/device/callerLabels.js';
-import {buildClient, buildOrderGroup} from '../builders.js';
+import {buildClient, buildOrder} from '../builders.js';
 
 const client = buildClient({
   name: 'Анна Соколова',
@@ -11,9 +11,7 @@ const client = buildClient({
 const planForOrders = (orders, clients = [client]) =>
   planCallerLabels({
     clients,
-    orderGroups: orders.map(order =>
-      buildOrderGroup({order: {client_id: client.id, ...order}}),
-    ),
+    orders: orders.map(order => buildOrder({client_id: client.id, ...order})),
   });
 
 test('labels a number with the address of the order in progress', () => {

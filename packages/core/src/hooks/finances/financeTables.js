@@ -1,4 +1,5 @@
 // The tables that Finances exports, in the shape that formatCsv takes.
+import {weakMapMemoize} from '@reduxjs/toolkit';
 import {getTransactionTitle} from './financeTexts.js';
 
 const buildAmountColumn = (title, t) => ({
@@ -11,17 +12,20 @@ const buildAmountColumn = (title, t) => ({
  * @param {(orderId: string | null) => object | null} findOrderRow
  */
 export function buildTransactionTable(transactions, findOrderRow, t) {
+  // A table has thousands of rows, but few distinct texts and far fewer orders.
+  const translateKey = weakMapMemoize(t);
+  const getOrderRow = weakMapMemoize(findOrderRow);
   const buildRow = transaction => {
     const {table, record, date, amountKopecks} = transaction;
-    const orderRow = findOrderRow(record.order_id);
+    const orderRow = getOrderRow(record.order_id);
     return [
       date,
-      t(
+      translateKey(
         record.kind === 'refund'
           ? 'common.receiptKind.refund'
           : `finances.transactions.types.${table}`,
       ),
-      getTransactionTitle(transaction, t),
+      getTransactionTitle(transaction, translateKey),
       amountKopecks,
       orderRow?.group.order.order_number ?? null,
       orderRow?.group.order.title ?? null,

@@ -12,6 +12,7 @@ import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
 import {
   listCountedTransactions,
   selectListedTransactions,
+  selectRecentTransactions,
 } from '../../redux/selectors/financeSelectors.js';
 import {
   getOrderSearchText,
@@ -20,7 +21,6 @@ import {
 import {useFormat} from '../useFormat.js';
 import {getTransactionTitle} from './financeTexts.js';
 
-const RECENT_TRANSACTION_COUNT = 5;
 const EMPTY_FILTERS = {table: null, query: ''};
 const TABLE_LABEL_KEYS = {
   receipts: 'finances.transactions.receipts',
@@ -93,11 +93,7 @@ export function useTransactions(period) {
 
 export function useRecentTransactions(period) {
   return useSelector(
-    state =>
-      selectListedTransactions(state, period).slice(
-        0,
-        RECENT_TRANSACTION_COUNT,
-      ),
+    state => selectRecentTransactions(state, period),
     shallowEqual,
   );
 }

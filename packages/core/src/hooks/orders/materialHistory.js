@@ -4,15 +4,16 @@ import {createSearchPredicate, normalizeText} from '@smetka/domain/text';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-function keepLatest(materials, getKey) {
+function keepLatest(materialLists, getKey) {
   const materialsByKey = new Map();
-  for (const material of materials) {
+  const addMaterial = material => {
     const key = getKey(material);
     const latest = materialsByKey.get(key);
     if (!latest || material.date >= latest.date) {
       materialsByKey.set(key, material);
     }
-  }
+  };
+  materialLists.forEach(materials => materials.forEach(addMaterial));
   return materialsByKey;
 }
 
@@ -20,11 +21,11 @@ function keepLatest(materials, getKey) {
 export function buildMaterialHistory(groups) {
   // Exact repeats go first, so that each spelling is normalized once.
   const materialsByName = keepLatest(
-    groups.flatMap(group => group.materials),
+    groups.map(group => group.materials),
     material => material.name,
   );
   const entries = Array.from(
-    keepLatest(materialsByName.values(), material =>
+    keepLatest([[...materialsByName.values()]], material =>
       normalizeText(material.name),
     ),
     ([searchText, material]) => ({searchText, material}),

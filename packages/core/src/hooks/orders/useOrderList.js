@@ -4,12 +4,12 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
-import {selectToday} from '../../redux/reducers/todaySlice.js';
 import {
   filterOrderRows,
   searchOrderRows,
   selectOrderRows,
 } from '../../redux/selectors/orderSelectors.js';
+import {useOrderSearchIndex} from '../useOrderSearchIndex.js';
 import {usePlan} from '../usePlan.js';
 
 export const EMPTY_ORDER_FILTERS = {
@@ -34,12 +34,12 @@ export function useOrderList({tab, query, status, tag, filter}, {onCreate}) {
   const {t} = useTranslation();
   const {isPro, usage, checkOrderSlot} = usePlan();
   const allRows = useSelector(selectOrderRows);
-  const today = useSelector(selectToday);
   const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  useOrderSearchIndex();
 
   const filteredRows = useMemo(
-    () => filterOrderRows(allRows, {status, tag, filter}, today),
-    [allRows, filter, status, tag, today],
+    () => filterOrderRows(allRows, {status, tag, filter}),
+    [allRows, filter, status, tag],
   );
   const rowsByTab = useMemo(() => {
     const rows = searchOrderRows(filteredRows, query);

@@ -8,6 +8,7 @@ import {
   searchOrderRows,
   selectOrderRows,
 } from '../../redux/selectors/orderSelectors.js';
+import {useOrderSearchIndex} from '../useOrderSearchIndex.js';
 
 const RECENT_ORDER_COUNT = 4;
 
@@ -15,6 +16,7 @@ const RECENT_ORDER_COUNT = 4;
 export function useSearch(query) {
   const orderRows = useSelector(selectOrderRows);
   const clients = useSelector(selectSortedClients);
+  useOrderSearchIndex();
   return useMemo(
     () =>
       query.trim() === ''

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useMemo, useState} from 'react';
 import {useSelector} from 'react-redux';
 import {selectToday} from '../../redux/reducers/todaySlice.js';
 
@@ -9,10 +9,13 @@ const ROW_LIMIT_STEP = 20;
 export function useShownTasks(rows) {
   const today = useSelector(selectToday);
   const [rowLimit, setRowLimit] = useState(INITIAL_ROW_LIMIT);
-  const shownRows = [
-    ...rows.filter(row => row.date < today).slice(0, rowLimit),
-    ...rows.filter(row => row.date === today).slice(0, rowLimit),
-  ];
+  const shownRows = useMemo(
+    () => [
+      ...rows.filter(row => row.date < today).slice(0, rowLimit),
+      ...rows.filter(row => row.date === today).slice(0, rowLimit),
+    ],
+    [rowLimit, rows, today],
+  );
   return {
     shownRows,
     hiddenCount: rows.length - shownRows.length,

@@ -1,27 +1,75 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {getFirstEventDate} from '@smetka/domain/device/calendarEvents';
 import {listScheduleItems} from '@smetka/domain/device/scheduleItems';
 import {selectSession} from '../reducers/sessionSlice.js';
 import {selectSettings} from '../reducers/settingsSlice.js';
 import {selectToday} from '../reducers/todaySlice.js';
+import {createChunkedSelector} from './chunkedSelector.js';
 import {selectIsPro} from './planSelectors.js';
 import {
   selectAccount,
   selectClientsById,
-  selectOrderGroups,
+  selectGroupChunks,
 } from './recordSelectors.js';
 
-/** Everything that the phone's notifications, calendar and caller labels depend on. */
+const selectIsCalendarActive = state =>
+  selectIsPro(state) && selectSettings(state).isPhoneCalendarEnabled;
+
+/** `(state, startDate)` returns `{order, visits, tasks}` of each order with a plan on `startDate` or later. */
+const selectSchedules = createChunkedSelector(
+  [selectGroupChunks, (_state, startDate) => startDate],
+  (groups, startDate) => {
+    const orders = new Set(
+      listScheduleItems(groups, startDate).map(item => item.order),
+    );
+    return groups
+      .filter(({order}) => orders.has(order))
+      .map(({order, visits, tasks}) => ({order, visits, tasks}));
+  },
+);
+
+const selectUpcomingSchedules = state =>
+  selectSchedules(state, selectToday(state));
+
+const selectCalendarSchedules = state =>
+  selectIsCalendarActive(state)
+    ? selectSchedules(state, getFirstEventDate(selectToday(state)))
+    : null;
+
+const selectOrders = createChunkedSelector([selectGroupChunks], groups =>
+  groups.map(group => group.order),
+);
+
+const selectCallerOrders = state =>
+  selectIsPro(state) && selectSettings(state).isCallerLabelEnabled
+    ? selectOrders(state)
+    : null;
+
+/**
+ * Everything that the phone's notifications, calendar and caller labels depend on. An edit of an estimate,
+ * a payment or a material keeps its identity. `calendarSchedules` and `callerOrders` are null while their feature is off.
+ */
 export const selectDeviceInputs = createSelector(
   [
     selectSession,
     selectSettings,
     selectToday,
-    selectIsPro,
     selectAccount,
     selectClientsById,
-    selectOrderGroups,
+    selectUpcomingSchedules,
+    selectCalendarSchedules,
+    selectCallerOrders,
   ],
-  (session, settings, today, isPro, account, clientsById, orderGroups) => ({
+  (
+    session,
+    settings,
+    today,
+    account,
+    clientsById,
+    upcomingSchedules,
+    calendarSchedules,
+    callerOrders,
+  ) => ({
     // The store is also empty during start-up and after a session expires. Neither may cancel a reminder.
     isSessionSettled:
       session.status === 'signed_in' ||
@@ -30,14 +78,16 @@ export const selectDeviceInputs = createSelector(
     morningTime: account?.morning_time,
     settings,
     today,
-    isPro,
     clientsById,
-    orderGroups,
+    upcomingSchedules,
+    calendarSchedules,
+    callerOrders,
   }),
 );
 
 /** Whether there is a visit, a deadline or a task today or later. */
 export const selectHasPlans = createSelector(
-  [selectOrderGroups, selectToday],
-  (orderGroups, today) => listScheduleItems(orderGroups, today).length > 0,
+  [selectGroupChunks, selectToday],
+  (chunks, today) =>
+    chunks.some(groups => listScheduleItems(groups, today).length > 0),
 );

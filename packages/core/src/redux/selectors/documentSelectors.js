@@ -2,8 +2,13 @@ import {createSelector} from '@reduxjs/toolkit';
 import {isApprovalPending} from '@smetka/domain/agreedEstimate';
 import {findBucketValue} from '../../sync/buckets.js';
 import {selectToday} from '../reducers/todaySlice.js';
-import {selectOrderRow, selectOrderRows} from './orderSelectors.js';
-import {selectAccount} from './recordSelectors.js';
+import {createChunkedSelector} from './chunkedSelector.js';
+import {listOrderRows, selectOrderRow} from './orderSelectors.js';
+import {
+  selectAccount,
+  selectClientsById,
+  selectListedGroupChunks,
+} from './recordSelectors.js';
 
 /**
  * Identifies one document. It is serializable, so a route can carry it.
@@ -42,15 +47,20 @@ export function selectConfirmedDocumentRecords(state, orderId) {
     : null;
 }
 
+const selectPendingApprovalGroups = createChunkedSelector(
+  [selectListedGroupChunks],
+  groups =>
+    groups.filter(
+      ({order, shareLinks}) =>
+        shareLinks.length > 0 &&
+        !order.archived &&
+        order.status !== 'cancelled' &&
+        shareLinks.some(link => isApprovalPending(link, order)),
+    ),
+);
+
 /** Returns the OrderRows with a client's answer that the owner has not accepted, except archived and cancelled orders. */
 export const selectPendingApprovalRows = createSelector(
-  [selectOrderRows],
-  rows =>
-    rows.filter(
-      ({group}) =>
-        group.shareLinks.length > 0 &&
-        !group.order.archived &&
-        group.order.status !== 'cancelled' &&
-        group.shareLinks.some(link => isApprovalPending(link, group.order)),
-    ),
+  [selectPendingApprovalGroups, selectClientsById],
+  listOrderRows,
 );

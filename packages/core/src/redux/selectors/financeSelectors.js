@@ -1,6 +1,6 @@
-// Transactions and their sums. Each selector caches by the identity of its `period` argument.
+// Transactions and their sums.
 import {createSelector} from '@reduxjs/toolkit';
-import {getMonthRange} from '@smetka/domain/dates';
+import {concatArrays, groupBy, takeSorted} from '@smetka/domain/collections';
 import {listTrendMonths} from '@smetka/domain/finance/periods';
 import {
   TRANSACTION_TABLES,
@@ -10,17 +10,19 @@ import {
   sumByMonth,
   summarizeTransactions,
 } from '@smetka/domain/finance/transactions';
-import {MAX_DATE, MIN_DATE} from '@smetka/domain/limits';
 import {EMPTY_ORDER_GROUP} from '@smetka/domain/orderGroup';
 import {memoizeByObject} from '../../memoize.js';
 import {selectToday} from '../reducers/todaySlice.js';
+import {createChunkedSelector} from './chunkedSelector.js';
 import {
   getListedRecords,
   isRejectedInsert,
   selectGeneralExpenses,
+  selectGroupChunks,
   selectListedGeneralExpenses,
-  selectOrderGroups,
 } from './recordSelectors.js';
+
+const RECENT_TRANSACTION_COUNT = 5;
 
 // Cached per record, so that an edit renders only its own row.
 const TRANSACTION_GETTERS = Object.fromEntries(
@@ -30,68 +32,51 @@ const TRANSACTION_GETTERS = Object.fromEntries(
   ]),
 );
 
-/** Returns `group` with its first and last transaction dates, which let a period skip most orders. */
-const getDatedGroup = memoizeByObject(group => {
-  let firstDate = MAX_DATE;
-  let lastDate = MIN_DATE;
-  const includeDate = ({date}) => {
-    firstDate = date < firstDate ? date : firstDate;
-    lastDate = date > lastDate ? date : lastDate;
-  };
-  TRANSACTION_TABLES.forEach(table =>
-    getListedRecords(group, table).forEach(includeDate),
-  );
-  return {group, firstDate, lastDate};
-});
-
-const getMonthlySums = memoizeByObject(group =>
-  TRANSACTION_TABLES.flatMap(table => sumByMonth(table, group[table])),
-);
-
-// Expenses without an order take the shape of one more OrderGroup.
-const selectGeneralGroup = createSelector(
+// Expenses without an order take the shape of one more chunk.
+const selectGeneralChunk = createSelector(
   [selectGeneralExpenses, selectListedGeneralExpenses],
-  (expenses, listedExpenses) => ({
-    ...EMPTY_ORDER_GROUP,
-    expenses,
-    rejectedRecords: {expenses: listedExpenses.filter(isRejectedInsert)},
-  }),
+  (expenses, listedExpenses) => [
+    {
+      ...EMPTY_ORDER_GROUP,
+      expenses,
+      rejectedRecords: {expenses: listedExpenses.filter(isRejectedInsert)},
+    },
+  ],
 );
 
-const selectDatedGroups = createSelector(
-  [selectOrderGroups, selectGeneralGroup],
-  (groups, generalGroup) => groups.concat(generalGroup).map(getDatedGroup),
+const selectTransactionChunks = createSelector(
+  [selectGroupChunks, selectGeneralChunk],
+  (chunks, generalChunk) => [...chunks, generalChunk],
 );
 
-function listGroupsBetween(datedGroups, startDate, endDate) {
-  return datedGroups
-    .filter(
-      ({firstDate, lastDate}) => lastDate >= startDate && firstDate <= endDate,
-    )
-    .map(({group}) => group);
-}
+/** Returns `{table, records}` with the listed records of a chunk, for each of TRANSACTION_TABLES. */
+const listChunkTables = memoizeByObject(groups =>
+  TRANSACTION_TABLES.map(table => ({
+    table,
+    records: concatArrays(groups.map(group => getListedRecords(group, table))),
+  })),
+);
 
-const getPeriodArgument = (state, period) => period;
-
-const selectUnsortedTransactions = createSelector(
-  [selectDatedGroups, getPeriodArgument],
-  (datedGroups, {startDate, endDate}) => {
-    const transactions = [];
-    for (const group of listGroupsBetween(datedGroups, startDate, endDate)) {
-      for (const table of TRANSACTION_TABLES) {
-        for (const record of getListedRecords(group, table)) {
-          if (
-            record.date >= startDate &&
-            record.date <= endDate &&
-            isTransactionRecord(table, record)
-          ) {
-            transactions.push(TRANSACTION_GETTERS[table](record));
-          }
-        }
-      }
-    }
-    return transactions;
-  },
+/** `(state, period)` returns the period's listed transactions. */
+export const selectUnsortedTransactions = createChunkedSelector(
+  [
+    selectTransactionChunks,
+    (_state, period) => period.startDate,
+    (_state, period) => period.endDate,
+  ],
+  (groups, startDate, endDate) =>
+    concatArrays(
+      listChunkTables(groups).map(({table, records}) =>
+        records
+          .filter(
+            record =>
+              record.date >= startDate &&
+              record.date <= endDate &&
+              isTransactionRecord(table, record),
+          )
+          .map(TRANSACTION_GETTERS[table]),
+      ),
+    ),
 );
 
 /** Leaves out the transactions whose insert the server rejected. Lists show them; sums and files do not. */
@@ -103,6 +88,13 @@ export function listCountedTransactions(transactions) {
 export const selectListedTransactions = createSelector(
   [selectUnsortedTransactions],
   transactions => [...transactions].sort(compareNewestFirst),
+);
+
+/** `(state, period)` returns the start of selectListedTransactions. */
+export const selectRecentTransactions = createSelector(
+  [selectUnsortedTransactions],
+  transactions =>
+    takeSorted(transactions, RECENT_TRANSACTION_COUNT, compareNewestFirst),
 );
 
 /** `(state, period)` returns `{receivedKopecks, materialsKopecks, expensesKopecks, profitKopecks, transactionCount}`. */
@@ -117,30 +109,35 @@ export const selectPeriodSummary = createSelector(
   },
 );
 
+const selectMonthlySums = createChunkedSelector(
+  [selectTransactionChunks],
+  groups =>
+    concatArrays(
+      TRANSACTION_TABLES.map(table =>
+        sumByMonth(table, concatArrays(groups.map(group => group[table]))),
+      ),
+    ),
+);
+
+const selectSumsByMonth = createSelector([selectMonthlySums], sums =>
+  groupBy(sums, sum => sum.month),
+);
+
 /** `(state, period)` returns the figures of each `month` in the 12-month trend that shows the period. */
 export const selectTrend = createSelector(
-  [selectDatedGroups, getPeriodArgument, selectToday],
-  (datedGroups, period, today) => {
-    const months = listTrendMonths(period, today);
-    const sumsByMonth = new Map(months.map(month => [month, []]));
-    const addSum = sum => sumsByMonth.get(sum.month)?.push(sum);
-    listGroupsBetween(
-      datedGroups,
-      getMonthRange(months[0]).startDate,
-      getMonthRange(months[months.length - 1]).endDate,
-    ).forEach(group => getMonthlySums(group).forEach(addSum));
-    return months.map(month => ({
+  [selectSumsByMonth, (_state, period) => period, selectToday],
+  (sumsByMonth, period, today) =>
+    listTrendMonths(period, today).map(month => ({
       month,
-      ...summarizeTransactions(sumsByMonth.get(month)),
-    }));
-  },
+      ...summarizeTransactions(sumsByMonth.get(month) ?? []),
+    })),
 );
 
 export const selectHasExpenses = createSelector(
-  [selectDatedGroups],
-  datedGroups =>
-    datedGroups.some(
-      ({group}) => getListedRecords(group, 'expenses').length > 0,
+  [selectTransactionChunks],
+  chunks =>
+    concatArrays(chunks).some(
+      group => getListedRecords(group, 'expenses').length > 0,
     ),
 );
 

@@ -1,7 +1,7 @@
 // Orders as lists, searches and pickers show them.
 import {createSelector} from '@reduxjs/toolkit';
 import {compareValues, sortBy} from '@smetka/domain/collections';
-import {getOrderDebt} from '@smetka/domain/debts';
+import {canHaveDebt} from '@smetka/domain/debts';
 import {isActiveOrder} from '@smetka/domain/orderStatus';
 import {
   buildSearchText,
@@ -9,7 +9,7 @@ import {
   normalizeText,
 } from '@smetka/domain/text';
 import {memoizeByObject} from '../../memoize.js';
-import {getOrderTotals} from './orderTotals.js';
+import {getOwedKopecks} from './orderTotals.js';
 import {
   selectClientsById,
   selectListedOrderGroups,
@@ -46,6 +46,10 @@ function getOrderRow(group, clientsById) {
 const compareRows = (left, right) =>
   right.createdAtMs - left.createdAtMs || compareValues(right.id, left.id);
 
+/** Returns the OrderRows of `groups`, newest first. */
+export const listOrderRows = (groups, clientsById) =>
+  groups.map(group => getOrderRow(group, clientsById)).sort(compareRows);
+
 /** Returns the groups that only `previous` has and those that only `next` has. An edit changes one short range. */
 function diffGroups(previous, next) {
   let start = 0;
@@ -69,19 +73,21 @@ function diffGroups(previous, next) {
   return {removedGroups, addedGroups};
 }
 
-/** Returns `previous.rows` with the changed groups replaced, or null when sorting again is cheaper. */
-function patchRows(previous, groups) {
+/** Returns `previous.rows` with the changed groups and clients replaced, or null when sorting again is cheaper. */
+function patchRows(previous, groups, clientsById) {
   const {removedGroups, addedGroups} = diffGroups(previous.groups, groups);
   if (addedGroups.length > MAX_PATCHED_ROW_COUNT) {
     return null;
   }
   const rows = previous.rows.filter(row => !removedGroups.has(row.group));
   for (const group of addedGroups) {
-    const addedRow = getOrderRow(group, previous.clientsById);
+    const addedRow = getOrderRow(group, clientsById);
     const index = rows.findIndex(row => compareRows(addedRow, row) < 0);
     rows.splice(index === -1 ? rows.length : index, 0, addedRow);
   }
-  return rows;
+  return clientsById === previous.clientsById
+    ? rows
+    : rows.map(row => getOrderRow(row.group, clientsById));
 }
 
 let latestList = null;
@@ -92,12 +98,8 @@ export const selectOrderRows = createSelector(
   (groups, clientsById) => {
     // Sorting thousands of rows after each edit would take longer than a frame.
     const patchedRows =
-      latestList?.clientsById === clientsById
-        ? patchRows(latestList, groups)
-        : null;
-    const rows =
-      patchedRows ??
-      groups.map(group => getOrderRow(group, clientsById)).sort(compareRows);
+      latestList && patchRows(latestList, groups, clientsById);
+    const rows = patchedRows ?? listOrderRows(groups, clientsById);
     latestList = {groups, clientsById, rows};
     return rows;
   },
@@ -143,12 +145,11 @@ export function searchOrderRows(rows, query) {
  * @param {{status?: string, tag?: string, filter?: 'unpaid' | 'active'}} filters
  *   `unpaid` keeps the orders that Debtors counts, and `active` those that take a free-plan slot.
  */
-export function filterOrderRows(rows, {status, tag, filter}, today) {
+export function filterOrderRows(rows, {status, tag, filter}) {
   const isMatch = ({group, group: {order}}) =>
     (!status || order.status === status) &&
     (!tag || order.tags.includes(tag)) &&
     (filter !== 'active' || isActiveOrder(order)) &&
-    (filter !== 'unpaid' ||
-      getOrderDebt(order, getOrderTotals(group).owedKopecks, today) !== null);
+    (filter !== 'unpaid' || (canHaveDebt(order) && getOwedKopecks(group) > 0));
   return status || tag || filter ? rows.filter(isMatch) : rows;
 }

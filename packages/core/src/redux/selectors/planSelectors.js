@@ -2,11 +2,12 @@ import {createSelector} from '@reduxjs/toolkit';
 import {isActiveOrder} from '@smetka/domain/orderStatus';
 import {isProActive} from '@smetka/domain/plan';
 import {selectToday} from '../reducers/todaySlice.js';
+import {createChunkedSelector} from './chunkedSelector.js';
 import {
   isRejectedInsert,
   selectAccount,
+  selectGroupChunks,
   selectListedClients,
-  selectOrderGroups,
 } from './recordSelectors.js';
 
 export function selectIsPro(state) {
@@ -21,10 +22,11 @@ const selectActiveClientCount = createSelector(
       .length,
 );
 
-const selectActiveOrderCount = createSelector(
-  [selectOrderGroups],
-  groups => groups.filter(({order}) => isActiveOrder(order)).length,
+const selectActiveGroups = createChunkedSelector([selectGroupChunks], groups =>
+  groups.filter(({order}) => isActiveOrder(order)),
 );
+
+const selectActiveOrderCount = state => selectActiveGroups(state).length;
 
 /** Returns `{isPro, usage: {clients, orders}}`, the argument of the rules in @smetka/domain/plan. */
 export const selectPlan = createSelector(

@@ -1,21 +1,19 @@
 // Records as the user sees them: confirmed by the server, with the outbox applied on top. None is sorted.
 // A "listed" selector includes records whose insert the server rejected. Totals use the other selectors.
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {groupBy, indexById} from '@smetka/domain/collections';
-import {EMPTY_ORDER_GROUP} from '@smetka/domain/orderGroup';
+import {concatArrays, groupBy, indexById} from '@smetka/domain/collections';
 import {shallowEqual} from 'react-redux';
 import {memoizeByObject} from '../../memoize.js';
 import {getBucketKey, getGroupId, getGroupRecords} from '../../sync/buckets.js';
 import {
   applyEntries,
-  applyEntriesToGroup,
+  applyEntriesToBucket,
   isRejectedInsert,
 } from '../../sync/overlay.js';
 import {selectOutbox} from '../reducers/replicaSlice.js';
 
 export {isRejectedInsert};
 
-const concatArrays = arrays => [].concat(...arrays);
 const getRecordsById = memoizeByObject(indexById);
 
 function createTableSelectors(table) {
@@ -82,16 +80,12 @@ const selectGroupBuckets = createSelector(
   [state => state.replica.buckets.orderGroups, selectOutbox],
   (confirmedBuckets, outbox) => {
     const buckets = {...confirmedBuckets};
-    for (const [groupId, entries] of groupBy(outbox, entry => entry.group_id)) {
-      if (groupId) {
-        const key = getBucketKey('orderGroups', groupId);
-        const confirmedGroup =
-          confirmedBuckets[key]?.[groupId] ?? EMPTY_ORDER_GROUP;
-        buckets[key] = {
-          ...buckets[key],
-          [groupId]: applyEntriesToGroup(confirmedGroup, entries),
-        };
-      }
+    const entriesByKey = groupBy(
+      outbox.filter(entry => entry.group_id),
+      entry => getBucketKey('orderGroups', entry.group_id),
+    );
+    for (const [key, entries] of entriesByKey) {
+      buckets[key] = applyEntriesToBucket(buckets[key], entries);
     }
     return buckets;
   },
@@ -102,22 +96,40 @@ const listBucketGroups = memoizeByObject(bucket =>
   Object.values(bucket).filter(group => group.order),
 );
 
-export const selectListedOrderGroups = createSelector(
+/** A chunk that loses no group keeps its identity. */
+const filterChunks = (chunks, isKept) =>
+  chunks.map(groups => (groups.every(isKept) ? groups : groups.filter(isKept)));
+
+/** Returns the listed OrderGroups as one array per bucket, for createChunkedSelector. */
+export const selectListedGroupChunks = createSelector(
   [selectGroupBuckets, selectDeletedClientIds],
   (buckets, deletedClientIds) => {
-    const groups = concatArrays(Object.values(buckets).map(listBucketGroups));
+    const chunks = Object.values(buckets).map(listBucketGroups);
     return deletedClientIds.size > 0
-      ? groups.filter(({order}) => !deletedClientIds.has(order.client_id))
-      : groups;
+      ? filterChunks(
+          chunks,
+          ({order}) => !deletedClientIds.has(order.client_id),
+        )
+      : chunks;
   },
 );
 
-export const selectOrderGroups = createSelector(
-  [selectListedOrderGroups, selectOutbox],
-  (groups, outbox) =>
+export const selectGroupChunks = createSelector(
+  [selectListedGroupChunks, selectOutbox],
+  (chunks, outbox) =>
     outbox.some(entry => entry.rejection)
-      ? groups.filter(({order}) => !isRejectedInsert(order))
-      : groups,
+      ? filterChunks(chunks, ({order}) => !isRejectedInsert(order))
+      : chunks,
+);
+
+export const selectListedOrderGroups = createSelector(
+  [selectListedGroupChunks],
+  concatArrays,
+);
+
+export const selectOrderGroups = createSelector(
+  [selectGroupChunks],
+  concatArrays,
 );
 
 /** Returns the OrderGroup of `orderId`, or null when the order does not exist. Unchanged groups keep their identity. */

@@ -4,7 +4,7 @@ import {getStarterPriceItems} from '@smetka/domain/industries';
 import {selectSettings} from '../reducers/settingsSlice.js';
 import {
   listCountedTransactions,
-  selectListedTransactions,
+  selectUnsortedTransactions,
 } from './financeSelectors.js';
 import {
   selectAccount,
@@ -16,7 +16,7 @@ const MAX_NEW_ACCOUNT_ORDER_COUNT = 3;
 
 /** `(state, period)` returns the number of the period's receipts, without refunds. */
 export const selectPaymentCount = createSelector(
-  [selectListedTransactions],
+  [selectUnsortedTransactions],
   transactions =>
     listCountedTransactions(transactions).filter(
       ({table, record}) => table === 'receipts' && record.kind !== 'refund',

@@ -1,9 +1,11 @@
 // Visits by time. A cancelled order's visits appear only in that order.
 import {createSelector} from '@reduxjs/toolkit';
 import {sortBy} from '@smetka/domain/collections';
+import {MAX_DATE} from '@smetka/domain/limits';
 import {getDateRangeTimes} from '@smetka/domain/visits';
 import {memoizeByObject} from '../../memoize.js';
-import {getListedRecords, selectListedOrderGroups} from './recordSelectors.js';
+import {createChunkedSelector} from './chunkedSelector.js';
+import {getListedRecords, selectListedGroupChunks} from './recordSelectors.js';
 
 /**
  * A row keeps its identity while its order group does.
@@ -25,13 +27,6 @@ export const getVisitRows = memoizeByObject(group =>
   ),
 );
 
-// Runs after every edit. Without a JIT, concat is faster than flatMap.
-const selectVisitRows = createSelector([selectListedOrderGroups], groups =>
-  [].concat(...groups.map(getVisitRows)),
-);
-
-const isNotCancelled = ({group}) => group.order.status !== 'cancelled';
-
 /** Returns the `rows` that share any time with `times`, in time order. */
 export function filterOverlappingRows(rows, times) {
   const startMs = Date.parse(times.starts_at);
@@ -41,15 +36,33 @@ export function filterOverlappingRows(rows, times) {
   );
 }
 
+// Stored timestamps have this format, so they compare as text.
+const normalizeTimestamp = timestamp => new Date(timestamp).toISOString();
+
+const selectUnsortedVisitsBetween = createChunkedSelector(
+  [
+    selectListedGroupChunks,
+    (_state, startsAt) => normalizeTimestamp(startsAt),
+    (_state, _startsAt, endsAt) => normalizeTimestamp(endsAt),
+  ],
+  (groups, startsAt, endsAt) => {
+    const isOverlapping = visit =>
+      visit.ends_at > startsAt && visit.starts_at < endsAt;
+    return groups
+      .filter(
+        group =>
+          group.order.status !== 'cancelled' &&
+          getListedRecords(group, 'visits').some(isOverlapping),
+      )
+      .flatMap(getVisitRows)
+      .filter(row => isOverlapping(row.visit));
+  },
+);
+
 /** `(state, startsAt, endsAt)` returns the VisitRows that overlap the two ISO timestamps. */
 export const selectVisitsBetween = createSelector(
-  [
-    selectVisitRows,
-    (_state, startsAt) => startsAt,
-    (_state, _startsAt, endsAt) => endsAt,
-  ],
-  (rows, starts_at, ends_at) =>
-    filterOverlappingRows(rows, {starts_at, ends_at}).filter(isNotCancelled),
+  [selectUnsortedVisitsBetween],
+  sortByStart,
 );
 
 /** Returns the VisitRows of the local dates `startDate` to `endDate`, including a visit that started earlier. */
@@ -63,11 +76,12 @@ export const selectVisitsOnDate = (state, date) =>
 
 /** `(state, date)` returns the VisitRows that start after the local `date`, in time order. */
 export const selectVisitsAfterDate = createSelector(
-  [selectVisitRows, (_state, date) => date],
+  [
+    (state, date) => selectVisitsInRange(state, date, MAX_DATE),
+    (_state, date) => date,
+  ],
   (rows, date) => {
     const dayEndMs = Date.parse(getDateRangeTimes(date, date).ends_at);
-    return sortByStart(
-      rows.filter(row => row.startMs >= dayEndMs && isNotCancelled(row)),
-    );
+    return rows.filter(row => row.startMs >= dayEndMs);
   },
 );

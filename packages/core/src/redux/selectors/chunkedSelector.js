@@ -1,0 +1,39 @@
+// Selectors over all orders that recompute only the chunk of orders that an edit changed.
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {concatArrays, isEqualArray} from '@smetka/domain/collections';
+import {shallowEqual} from 'react-redux';
+import {memoizeByObject} from '../../memoize.js';
+
+// More than the date ranges that mounted screens select at one time.
+const MAX_CACHED_ARGUMENT_COUNT = 8;
+
+const isEqualPart = (left, right) => isEqualArray(left, right, shallowEqual);
+
+/**
+ * Returns a selector that concatenates `listItems(groups, ...args)` over all chunks.
+ * Its result keeps its identity while the items stay shallowly equal.
+ * @param {Function[]} inputSelectors selectGroupChunks or selectListedGroupChunks, then a selector for each of `args`.
+ */
+export function createChunkedSelector(inputSelectors, listItems) {
+  const getChunkCache = memoizeByObject(groups =>
+    lruMemoize((...args) => listItems(groups, ...args), {
+      maxSize: MAX_CACHED_ARGUMENT_COUNT,
+    }),
+  );
+  const selectParts = createSelector(
+    inputSelectors,
+    (chunks, ...args) =>
+      chunks
+        .map(groups => getChunkCache(groups)(...args))
+        .filter(items => items.length > 0),
+    {
+      memoize: lruMemoize,
+      memoizeOptions: {
+        maxSize: MAX_CACHED_ARGUMENT_COUNT,
+        resultEqualityCheck: (left, right) =>
+          isEqualArray(left, right, isEqualPart),
+      },
+    },
+  );
+  return createSelector([selectParts], concatArrays);
+}

@@ -1,18 +1,9 @@
 // SQLite before Android 12 takes 999 parameters in a statement, and async-storage binds one per key.
+import {splitIntoBatches} from '@smetka/domain/collections';
 import {Mutex} from 'async-mutex';
 
 const MAX_BATCH_KEY_COUNT = 500;
 const JOURNAL_KEY = '__journal__';
-
-const splitIntoBatches = items =>
-  Array.from(
-    {length: Math.ceil(items.length / MAX_BATCH_KEY_COUNT)},
-    (_, index) =>
-      items.slice(
-        index * MAX_BATCH_KEY_COUNT,
-        (index + 1) * MAX_BATCH_KEY_COUNT,
-      ),
-  );
 
 /**
  * Returns `storage` without a key count limit. A large `setMany` stays atomic: it commits one journal
@@ -25,7 +16,10 @@ export function withBatchedKeys(storage) {
   async function applyJournal() {
     const {[JOURNAL_KEY]: journal} = await storage.getMany([JOURNAL_KEY]);
     if (journal) {
-      for (const batch of splitIntoBatches(JSON.parse(journal))) {
+      for (const batch of splitIntoBatches(
+        JSON.parse(journal),
+        MAX_BATCH_KEY_COUNT,
+      )) {
         await storage.setMany(Object.fromEntries(batch));
       }
       await storage.removeMany([JOURNAL_KEY]);
@@ -46,7 +40,9 @@ export function withBatchedKeys(storage) {
 
     getMany: serializeOperation(async keys => {
       const results = await Promise.all(
-        splitIntoBatches(keys).map(batch => storage.getMany(batch)),
+        splitIntoBatches(keys, MAX_BATCH_KEY_COUNT).map(batch =>
+          storage.getMany(batch),
+        ),
       );
       return Object.assign({}, ...results);
     }),
@@ -61,7 +57,7 @@ export function withBatchedKeys(storage) {
     }),
 
     removeMany: serializeOperation(async keys => {
-      for (const batch of splitIntoBatches(keys)) {
+      for (const batch of splitIntoBatches(keys, MAX_BATCH_KEY_COUNT)) {
         await storage.removeMany(batch);
       }
     }),

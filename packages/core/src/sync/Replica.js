@@ -97,7 +97,11 @@ export class Replica {
             : await listBucketKeys(this.#storage);
         this.#store.dispatch(
           storeBuckets({
-            changedBuckets: await readBuckets(this.#storage, keys),
+            changedBuckets: await readBuckets(
+              this.#storage,
+              keys,
+              this.state.buckets,
+            ),
             checkpoint,
           }),
         );
@@ -127,10 +131,15 @@ export class Replica {
   updateRecords(changedBuckets, checkpointFields) {
     return this.#runExclusive('storage_write_failed', async () => {
       await this.#readOwnCheckpoint();
-      const checkpoint = await writeBuckets(this.#storage, changedBuckets, {
-        ...this.state.checkpoint,
-        ...checkpointFields,
-      });
+      const checkpoint = await writeBuckets(
+        this.#storage,
+        changedBuckets,
+        {
+          ...this.state.checkpoint,
+          ...checkpointFields,
+        },
+        this.state.buckets,
+      );
       this.#store.dispatch(storeBuckets({changedBuckets, checkpoint}));
     });
   }

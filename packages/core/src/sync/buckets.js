@@ -1,4 +1,4 @@
-// Confirmed records, split into hash buckets so that a change rewrites only a small part of storage.
+// Confirmed records, split into hash buckets so that a change copies only a small part of the state.
 // The shape is `{[collection]: {[bucketKey]: {[id]: value}}}`. The `orderGroups` collection holds an
 // OrderGroup per order id, and `tombstones` holds the time at which each recent deletion arrived.
 // Every other collection is a table, and holds the records without an order.
@@ -91,7 +91,10 @@ function removeExpiredTombstones(bucket, serverTimeMs) {
     .forEach(id => delete bucket[id]);
 }
 
-/** Returns new versions of only those buckets that the `records` and `deleted_ids` of a sync response change. */
+/**
+ * Returns new versions of only those buckets that the `records` and `deleted_ids` of a sync response change.
+ * @param {string[]} [likelyGroupIds] Searched first for the deleted ids, which can spare a scan of every order.
+ */
 export function applyPage(
   buckets,
   {
@@ -99,6 +102,7 @@ export function applyPage(
     deleted_ids: deletedIdsByTable,
     server_time: serverTime,
   },
+  likelyGroupIds = [],
 ) {
   const serverTimeMs = Date.parse(serverTime);
   const changedBuckets = {};
@@ -148,23 +152,38 @@ export function applyPage(
   }
 
   for (const [table, ids] of Object.entries(deletedIdsByTable)) {
-    const deletedIds = new Set(ids);
-    const isDeleted = record => deletedIds.has(record.id);
-    for (const bucket of Object.values(buckets.orderGroups)) {
-      for (const [groupId, group] of Object.entries(bucket)) {
-        const groupRecords = getGroupRecords(group, table);
-        if (groupRecords.some(isDeleted)) {
-          updateGroup(groupId, table, records =>
-            records.filter(record => !isDeleted(record)),
-          );
-          groupRecords.filter(isDeleted).forEach(({id}) => addTombstone(id));
-        }
+    const remainingIds = new Set(ids);
+    const isDeleted = record => remainingIds.has(record.id);
+    const markDeleted = id => {
+      remainingIds.delete(id);
+      addTombstone(id);
+    };
+    const deleteFromGroup = (groupId, group = EMPTY_ORDER_GROUP) => {
+      const groupRecords = getGroupRecords(group, table);
+      if (groupRecords.some(isDeleted)) {
+        updateGroup(groupId, table, records =>
+          records.filter(record => !isDeleted(record)),
+        );
+        groupRecords.filter(isDeleted).forEach(({id}) => markDeleted(id));
       }
-    }
+    };
     for (const id of ids) {
       if (table in buckets && findBucketValue(buckets, table, id)) {
         delete copyBucket(table, id)[id];
-        addTombstone(id);
+        markDeleted(id);
+      }
+    }
+    for (const groupId of likelyGroupIds) {
+      deleteFromGroup(
+        groupId,
+        findBucketValue(buckets, 'orderGroups', groupId),
+      );
+    }
+    for (const bucket of Object.values(buckets.orderGroups)) {
+      if (remainingIds.size > 0) {
+        Object.keys(bucket).forEach(groupId =>
+          deleteFromGroup(groupId, bucket[groupId]),
+        );
       }
     }
   }

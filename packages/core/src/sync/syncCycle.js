@@ -64,7 +64,10 @@ async function recoverFromRestore(account) {
 async function storeResponse(replica, batch, response) {
   const {buckets, checkpoint} = replica.state;
   const serverTimeMs = Date.parse(response.server_time);
-  await replica.updateRecords(applyPage(buckets, response), {
+  const likelyGroupIds = batch
+    .filter(entry => entry.op === 'delete' && entry.group_id)
+    .map(entry => entry.group_id);
+  await replica.updateRecords(applyPage(buckets, response, likelyGroupIds), {
     cursor: response.cursor,
     serverTimeMs,
     clockOffsetMs: serverTimeMs - Date.now(),

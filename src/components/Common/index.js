@@ -14,6 +14,7 @@ export {default as IconButton} from './IconButton';
 export {default as IconLabel} from './IconLabel';
 export {default as IconTile} from './IconTile';
 export {default as ListCard} from './ListCard';
+export {default as ListPlaceholder} from './ListPlaceholder';
 export {default as ListRow} from './ListRow';
 export {default as LoadStateCard} from './LoadStateCard';
 export {default as LogoMark} from './LogoMark';

@@ -4,11 +4,13 @@ import {
 } from '@smetka/core/hooks/clients/useClientList';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
+import Users from 'lucide-react-native/icons/users';
 import {useCallback, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ChipGroup,
   IconButton,
+  ListPlaceholder,
   SectionTitle,
   SyncNotice,
 } from '~components/Common';
@@ -19,7 +21,6 @@ import {
   ScreenList,
 } from '~components/Layout';
 import ClientRow from './ClientRow';
-import ClientsPlaceholder from './ClientsPlaceholder';
 
 const ClientsScreen = ({navigation}) => {
   const {t} = useTranslation();
@@ -104,8 +105,13 @@ const ClientsScreen = ({navigation}) => {
                 }}
               />
             )}
-            {list.emptyState && (
-              <ClientsPlaceholder list={list} onChangeFilters={changeFilters} />
+            {list.placeholder && (
+              <ListPlaceholder
+                placeholder={list.placeholder}
+                icon={Users}
+                onCreate={list.createClient}
+                onChangeFilters={changeFilters}
+              />
             )}
           </>
         }

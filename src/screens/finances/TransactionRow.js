@@ -1,8 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
-import {
-  getEditorProps,
-  useTransactionRow,
-} from '@smetka/core/hooks/finances/useTransactions';
+import {getEditorParameters} from '@smetka/core/hooks/editorParameters';
+import {useTransactionRow} from '@smetka/core/hooks/finances/useTransactionRow';
 import {joinDetails} from '@smetka/domain/text';
 import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
@@ -21,6 +19,7 @@ import {
   ListRow,
   SyncStatusLabel,
 } from '~components/Common';
+import {EDITOR_ROUTES_BY_TABLE} from '~routes/editorRoutes';
 
 const ICONS = {
   payment: ArrowDownLeft,
@@ -32,11 +31,6 @@ const ICONS = {
   crew_pay: HardHat,
   delivery: Truck,
   other: Wallet,
-};
-const EDITOR_ROUTES = {
-  receipts: 'ReceiptEdit',
-  materials: 'MaterialEdit',
-  expenses: 'ExpenseEdit',
 };
 
 const TransactionRow = ({transaction, isOrderHidden, isFirst, isLast}) => {
@@ -51,7 +45,10 @@ const TransactionRow = ({transaction, isOrderHidden, isFirst, isLast}) => {
   const handlePress = () => {
     // On Android, a search field under a sheet route keeps the keyboard focus.
     Keyboard.dismiss();
-    navigation.navigate(EDITOR_ROUTES[table], getEditorProps(transaction));
+    navigation.navigate(
+      EDITOR_ROUTES_BY_TABLE[table],
+      getEditorParameters(table, record),
+    );
   };
 
   return (

@@ -2,12 +2,18 @@ import {
   EMPTY_ORDER_FILTERS,
   useOrderList,
 } from '@smetka/core/hooks/orders/useOrderList';
+import Briefcase from 'lucide-react-native/icons/briefcase';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import {useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
-import {ChipGroup, IconButton, SyncNotice} from '~components/Common';
+import {
+  ChipGroup,
+  IconButton,
+  ListPlaceholder,
+  SyncNotice,
+} from '~components/Common';
 import {
   HeaderSearch,
   Screen,
@@ -17,7 +23,6 @@ import {
 import OrderCard from '~components/Orders/OrderCard';
 import AppliedFilters from './AppliedFilters';
 import OrderFilterSheet from './OrderFilterSheet';
-import OrdersPlaceholder from './OrdersPlaceholder';
 
 const INITIAL_FILTERS = {...EMPTY_ORDER_FILTERS, tab: 'active'};
 
@@ -91,8 +96,13 @@ const OrdersScreen = ({navigation, route}) => {
               onChange={tab => changeFilters({tab})}
             />
             <AppliedFilters filters={filters} onChange={changeFilters} />
-            {list.emptyState && (
-              <OrdersPlaceholder list={list} onChangeFilters={changeFilters} />
+            {list.placeholder && (
+              <ListPlaceholder
+                placeholder={list.placeholder}
+                icon={Briefcase}
+                onCreate={list.createOrder}
+                onChangeFilters={changeFilters}
+              />
             )}
           </>
         }

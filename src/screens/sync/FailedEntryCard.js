@@ -5,21 +5,8 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ActionButton, AppText, Card, Notice} from '~components/Common';
+import {EDITOR_ROUTES_BY_TABLE} from '~routes/editorRoutes';
 import EntryRow from './EntryRow';
-
-const EDITOR_ROUTES_BY_TABLE = {
-  accounts: 'BusinessDetails',
-  clients: 'ClientEdit',
-  orders: 'OrderEdit',
-  work_lines: 'WorkLineEdit',
-  receipts: 'ReceiptEdit',
-  materials: 'MaterialEdit',
-  tasks: 'TaskEdit',
-  visits: 'VisitEdit',
-  expenses: 'ExpenseEdit',
-  task_templates: 'TaskTemplateEdit',
-  price_items: 'PriceItemEdit',
-};
 
 function getButtonVariant({isDestructive}, index) {
   if (isDestructive) {

@@ -30,7 +30,7 @@ export function usePendingText() {
 }
 
 /**
- * Returns the one thing that the user should know about sync: `{kind, tone, text}`. `kind` is `failed`,
+ * Returns the sync status with the highest priority: `{kind, tone, text}`. `kind` is `failed`,
  * `pending`, `offline`, `error`, `downloading` (with `progress`), `sending` or `synced`.
  */
 export function useSyncStatus() {

@@ -1,8 +1,6 @@
 import {expect, test} from 'vitest';
-import {
-  getEditorParameters,
-  listEntryActions,
-} from '../../src/hooks/sync/entryActions.js';
+import {getEditorParameters} from '../../src/hooks/editorParameters.js';
+import {listEntryActions} from '../../src/hooks/sync/entryActions.js';
 
 test.each([
   [
@@ -61,7 +59,7 @@ test.each([
   'names a record of %s to its editor',
   (table, groupId, expectedParameters) => {
     expect(
-      getEditorParameters({table, payload: {id: 'record'}, group_id: groupId}),
+      getEditorParameters(table, {id: 'record', order_id: groupId}),
     ).toEqual(expectedParameters);
   },
 );

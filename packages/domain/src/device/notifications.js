@@ -4,7 +4,7 @@ import {MINUTE_MS, createLocalInstant, getLocalDate} from '../dates.js';
 import {listScheduleItems} from './scheduleItems.js';
 
 /** iOS keeps 64 pending notifications, and Notifee 50 on Android. */
-export const MAX_SCHEDULED_COUNT = 50;
+const MAX_SCHEDULED_COUNT = 50;
 
 function listReminders({order, visit}) {
   return [...new Set(visit.reminders)].map(minutesBefore => ({

@@ -1,16 +1,16 @@
 import {Button, Group} from '@mantine/core';
 import {useClientList} from '@smetka/core/hooks/clients/useClientList';
-import {Plus} from 'lucide-react';
+import {Plus, Users} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
 import FilterSelect from '../../components/FilterSelect';
+import ListPlaceholder from '../../components/ListPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import UrlSearchField from '../../components/UrlSearchField';
 import {useEditor} from '../../hooks/useEditor';
 import {useListParams} from '../../hooks/useListParams';
 import ClientModal from './ClientModal';
-import ClientsPlaceholder from './ClientsPlaceholder';
 import ClientsTable from './ClientsTable';
 
 const ClientsPage = () => {
@@ -59,9 +59,14 @@ const ClientsPage = () => {
           )}
         </Group>
       </Group>
-      {list.emptyState && (
+      {list.placeholder && (
         <Card>
-          <ClientsPlaceholder list={list} onChangeFilters={changeFilters} />
+          <ListPlaceholder
+            placeholder={list.placeholder}
+            icon={Users}
+            onCreate={list.createClient}
+            onChangeFilters={changeFilters}
+          />
         </Card>
       )}
       {list.clients.length > 0 && (

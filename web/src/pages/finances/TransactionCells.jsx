@@ -1,5 +1,5 @@
 import {Anchor, Box, Group, Text} from '@mantine/core';
-import {useTransactionRow} from '@smetka/core/hooks/finances/useTransactions';
+import {useTransactionRow} from '@smetka/core/hooks/finances/useTransactionRow';
 import {joinDetails} from '@smetka/domain/text';
 import {
   ArrowDownLeft,

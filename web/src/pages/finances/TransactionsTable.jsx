@@ -1,6 +1,6 @@
 import {Text} from '@mantine/core';
+import {getEditorParameters} from '@smetka/core/hooks/editorParameters';
 import {getTransactionTitle} from '@smetka/core/hooks/finances/financeTexts';
-import {getEditorProps} from '@smetka/core/hooks/finances/useTransactions';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -67,11 +67,8 @@ const TransactionsTable = ({
     [t, format, isOrderHidden],
   );
   const openRecord = useCallback(
-    transaction =>
-      onOpenEditor(
-        MODALS_BY_TABLE[transaction.table],
-        getEditorProps(transaction),
-      ),
+    ({table, record}) =>
+      onOpenEditor(MODALS_BY_TABLE[table], getEditorParameters(table, record)),
     [onOpenEditor],
   );
   return (

@@ -1,16 +1,16 @@
 import {Button, Group} from '@mantine/core';
 import {useOrderList} from '@smetka/core/hooks/orders/useOrderList';
 import {ORDER_STATUSES} from '@smetka/domain/enums';
-import {Plus} from 'lucide-react';
+import {Briefcase, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
 import ChipGroup from '../../components/ChipGroup';
+import ListPlaceholder from '../../components/ListPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import {useEditor} from '../../hooks/useEditor';
 import {useListParams} from '../../hooks/useListParams';
 import OrderFilterBar from './OrderFilterBar';
 import OrderModal from './OrderModal';
-import OrdersPlaceholder from './OrdersPlaceholder';
 import OrdersTable from './OrdersTable';
 
 const OrdersPage = () => {
@@ -44,9 +44,14 @@ const OrdersPage = () => {
         />
         <OrderFilterBar filters={filters} onChange={changeFilters} />
       </Group>
-      {list.emptyState && (
+      {list.placeholder && (
         <Card>
-          <OrdersPlaceholder list={list} onChangeFilters={changeFilters} />
+          <ListPlaceholder
+            placeholder={list.placeholder}
+            icon={Briefcase}
+            onCreate={list.createOrder}
+            onChangeFilters={changeFilters}
+          />
         </Card>
       )}
       {list.rows.length > 0 && (

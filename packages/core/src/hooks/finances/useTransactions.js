@@ -1,4 +1,4 @@
-// Lists of transactions and their rows.
+// Lists of transactions.
 import {
   TRANSACTION_TABLES,
   summarizeTransactions,
@@ -8,7 +8,7 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {shallowEqual, useSelector} from 'react-redux';
 import {memoizeByObject} from '../../memoize.js';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
+import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {
   listCountedTransactions,
   selectListedTransactions,
@@ -60,7 +60,7 @@ export function useTransactions(period) {
   const {t} = useTranslation();
   const {formatAmount} = useFormat();
   const [filters, setFilters] = useState(EMPTY_FILTERS);
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
+  const isDownloading = useSelector(selectIsDownloading);
   const searchedTransactions = useSearchedTransactions(period, filters.query);
 
   const filterByTable = table =>
@@ -96,49 +96,4 @@ export function useRecentTransactions(period) {
     state => selectRecentTransactions(state, period),
     shallowEqual,
   );
-}
-
-function getAppearance({table, record}) {
-  if (table === 'receipts') {
-    return record.kind === 'refund'
-      ? {iconKey: 'refund', tone: 'danger'}
-      : {iconKey: 'payment', tone: 'success'};
-  }
-  return table === 'expenses'
-    ? {iconKey: record.category, tone: 'warning'}
-    : {iconKey: 'material', tone: 'neutral'};
-}
-
-const ID_PROP_NAMES = {
-  receipts: 'receiptId',
-  materials: 'materialId',
-  expenses: 'expenseId',
-};
-
-/** Returns the route parameters or modal props that open the editor of `transaction`. */
-export function getEditorProps({table, record}) {
-  return {orderId: record.order_id, [ID_PROP_NAMES[table]]: record.id};
-}
-
-/** Returns the texts of one row. `iconKey` is `payment`, `refund`, `material` or an expense category. */
-export function useTransactionRow(transaction) {
-  const {t} = useTranslation();
-  const {formatAmount, formatRelativeDate} = useFormat();
-  const {record, date, amountKopecks} = transaction;
-  const {orderTitle, clientName} = useSelector(state => {
-    const orderRow = selectOrderRow(state, record.order_id);
-    return {
-      orderTitle: orderRow?.group.order.title,
-      clientName: orderRow?.client?.name,
-    };
-  }, shallowEqual);
-  return {
-    ...getAppearance(transaction),
-    title: getTransactionTitle(transaction, t),
-    dateText: formatRelativeDate(date),
-    orderTitle,
-    clientName,
-    amountText: formatAmount(amountKopecks, {hasPlusSign: true}),
-    amountTone: amountKopecks > 0 ? 'success' : undefined,
-  };
 }

@@ -3,14 +3,23 @@ import {FREE_ORDER_LIMIT} from '@smetka/domain/plan';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {selectDownloadProgress} from '../../redux/reducers/replicaSlice.js';
 import {
   filterOrderRows,
   searchOrderRows,
   selectOrderRows,
 } from '../../redux/selectors/orderSelectors.js';
+import {useArchiveTabs} from '../useArchiveTabs.js';
 import {useOrderSearchIndex} from '../useOrderSearchIndex.js';
 import {usePlan} from '../usePlan.js';
+
+const PLACEHOLDER_TEXT_KEYS = {
+  noRecords: 'orders.empty.noOrders',
+  noActive: 'orders.empty.noActive',
+  message: 'orders.empty.message',
+  action: 'orders.empty.action',
+  archiveMessage: 'orders.empty.archiveMessage',
+  show: 'orders.filters.show',
+};
 
 export const EMPTY_ORDER_FILTERS = {
   query: '',
@@ -26,15 +35,13 @@ export const getStatusOptions = t =>
   }));
 
 /**
- * The orders list. `emptyState` is null, `noOrders`, `otherTab` (only that tab has matches),
- * `noResults`, `noActive` or `noArchived`.
+ * The orders list. Its result includes that of useArchiveTabs.
  * @param {object} filters The keys of EMPTY_ORDER_FILTERS, and `tab`: `active` or `archive`.
  */
 export function useOrderList({tab, query, status, tag, filter}, {onCreate}) {
   const {t} = useTranslation();
   const {isPro, usage, checkOrderSlot} = usePlan();
   const allRows = useSelector(selectOrderRows);
-  const isDownloading = useSelector(state => selectDownloadProgress(state) < 1);
   useOrderSearchIndex();
 
   const filteredRows = useMemo(
@@ -48,38 +55,17 @@ export function useOrderList({tab, query, status, tag, filter}, {onCreate}) {
       archive: rows.filter(row => row.group.order.archived),
     };
   }, [filteredRows, query]);
-  const tabOptions = [
-    {
-      value: 'active',
-      label: t('orders.list.active'),
-      count: rowsByTab.active.length,
-    },
-    {
-      value: 'archive',
-      label: t('orders.list.archive'),
-      count: rowsByTab.archive.length,
-    },
-  ];
-  const otherTab = tabOptions.find(({value}) => value !== tab);
-
-  function getEmptyState() {
-    if (rowsByTab[tab].length > 0 || isDownloading) {
-      return null;
-    }
-    if (query.trim() || status || tag || filter) {
-      return otherTab.count > 0 ? 'otherTab' : 'noResults';
-    }
-    if (tab === 'archive') {
-      return 'noArchived';
-    }
-    return allRows.length === 0 ? 'noOrders' : 'noActive';
-  }
+  const tabs = useArchiveTabs({
+    tab,
+    itemsByTab: rowsByTab,
+    hasFilters: Boolean(query.trim() || status || tag || filter),
+    emptyFilters: EMPTY_ORDER_FILTERS,
+    textKeys: PLACEHOLDER_TEXT_KEYS,
+  });
 
   return {
     rows: rowsByTab[tab],
-    tabOptions,
-    otherTab,
-    emptyState: getEmptyState(),
+    ...tabs,
     usageText: isPro
       ? t('orders.list.activeCount', {count: usage.orders})
       : t('orders.list.freeUsage', {

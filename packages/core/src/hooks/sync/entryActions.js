@@ -1,30 +1,7 @@
 // What the user can do about a failed entry.
 import {isPlanErrorCode} from '@smetka/domain/plan';
 import {TABLES} from '@smetka/domain/tables';
-
-/** The tables that have an editor, with the parameter that names the record to it. */
-const ID_PARAMETERS_BY_TABLE = {
-  accounts: null,
-  clients: 'clientId',
-  orders: 'orderId',
-  work_lines: 'workLineId',
-  receipts: 'receiptId',
-  materials: 'materialId',
-  tasks: 'taskId',
-  visits: 'visitId',
-  expenses: 'expenseId',
-  task_templates: 'templateId',
-  price_items: 'priceItemId',
-};
-
-/** Returns the route parameters or props that open the record of `entry` in its editor. */
-export function getEditorParameters({table, payload, group_id: orderId}) {
-  const idParameter = ID_PARAMETERS_BY_TABLE[table];
-  return {
-    ...(orderId && {orderId}),
-    ...(idParameter && {[idParameter]: payload.id}),
-  };
-}
+import {hasEditor} from '../editorParameters.js';
 
 export const isRejectedAsDeleted = ({rejection}) =>
   ['parent_not_found', 'record_not_found'].includes(rejection.code);
@@ -56,7 +33,7 @@ export function listEntryActions({table, op, payload, rejection}, hasRecord) {
   return [
     isMovable && 'move',
     isPlanErrorCode(rejection.code) && 'upgrade',
-    hasRecord && table in ID_PARAMETERS_BY_TABLE && 'correct',
+    hasRecord && hasEditor(table) && 'correct',
     getRestoreAction({table, rejection}),
     'retry',
     'discard',

@@ -11,12 +11,13 @@ import {
   retryFailedEntry,
   saveChanges,
 } from '../../redux/thunks/outboxThunks.js';
+import {getEditorParameters} from '../editorParameters.js';
 import {getDeleteQuestion} from '../questions.js';
 import {useAsyncAction} from '../useAsyncAction.js';
 import {useErrorText} from '../useErrorText.js';
 import {useFeedback} from '../useFeedback.js';
 import {useFormat} from '../useFormat.js';
-import {getEditorParameters, listEntryActions} from './entryActions.js';
+import {listEntryActions} from './entryActions.js';
 import {formatDescription, listDependentTexts} from './entryTexts.js';
 import {useEntryDescription} from './useEntryDescription.js';
 
@@ -72,7 +73,14 @@ export function useFailedEntry(entry, {onCorrect, onMove, onRestore}) {
   const handlersByAction = {
     move: () => onMove(entry.id),
     upgrade: () => showUpsell(entry.rejection.code),
-    correct: () => onCorrect(entry.table, getEditorParameters(entry)),
+    correct: () =>
+      onCorrect(
+        entry.table,
+        getEditorParameters(entry.table, {
+          id: entry.payload.id,
+          order_id: entry.group_id,
+        }),
+      ),
     restoreOrder: onRestore,
     restoreClient: onRestore,
     retry: () => dispatch(retryFailedEntry(entry.id)),

@@ -49,6 +49,15 @@ test('does not present yesterday’s start of an overnight visit as today’s', 
   expect(screen.getByTestId('visit-card')).toHaveTextContent(/^…0:30Kitchen/);
 });
 
+test('marks the visit of a completed order', async () => {
+  await renderToday({
+    orders: [{...ORDER, status: 'completed'}],
+    visits: [buildOrderVisit(TODAY, '10:00')],
+  });
+
+  expect(screen.getByTestId('visit-card')).toHaveTextContent(/Completed/);
+});
+
 test('offers no directions or call without an address or a phone', async () => {
   await renderToday({visits: [buildOrderVisit(TODAY, '10:00')]});
 

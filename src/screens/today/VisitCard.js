@@ -13,6 +13,7 @@ import {
   SyncStatusLabel,
   Touchable,
 } from '~components/Common';
+import OrderStatusBadge from '~components/Orders/OrderStatusBadge';
 import useIsNarrow from '~hooks/useIsNarrow';
 import {MAX_FONT_SCALE} from '~theme/typography';
 import useTheme from '~theme/useTheme';
@@ -68,6 +69,11 @@ const VisitCard = ({row, isCurrent}) => {
               {text}
             </AppText>
           ))}
+          {order.status === 'completed' && (
+            <View style={styles.status}>
+              <OrderStatusBadge status={order.status} />
+            </View>
+          )}
           <SyncStatusLabel record={row.visit} />
         </Touchable>
         {!hasButtonRow && (
@@ -113,6 +119,7 @@ const styles = StyleSheet.create({
   time: {minHeight: MIN_TOUCH_SIZE},
   bar: {width: 3, borderRadius: 2},
   texts: {flex: 1},
+  status: {alignItems: 'flex-start', marginVertical: 4},
   icons: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -10},
   button: {flex: 1},
 });

@@ -16,7 +16,7 @@ import {usePlan} from '../usePlan.js';
 const MAX_UPCOMING_VISIT_COUNT = 3;
 
 /**
- * The Today screen. `currentVisitId` is the first of today's visits that has not ended, if any.
+ * The Today screen. `currentVisitId` is the first of today's visits that has not ended and whose order is not completed.
  * `emptyState` is null, `noOrders` or `noPlans`.
  */
 export function useToday({onCreateOrder}) {
@@ -46,7 +46,9 @@ export function useToday({onCreateOrder}) {
       visitRows.length > 0 && t('visits.count', {count: visitRows.length}),
     ]),
     visitRows,
-    currentVisitId: visitRows.find(row => row.endMs > nowMs)?.id,
+    currentVisitId: visitRows.find(
+      row => row.endMs > nowMs && row.group.order.status !== 'completed',
+    )?.id,
     upcomingRows: laterRows.slice(0, MAX_UPCOMING_VISIT_COUNT),
     taskRows,
     approvalRows,

@@ -1,8 +1,5 @@
 // Reads synced records in the form that clients receive them.
-import {
-  EMPTY_ORDER_GROUP,
-  GROUP_KEYS_BY_TABLE,
-} from '@smetka/domain/orderGroup';
+import {GROUP_KEYS_BY_TABLE} from '@smetka/domain/orderGroup';
 import {TABLE_NAMES} from '@smetka/domain/tables';
 import {RECORD_SCHEMAS} from '../http/apiContract.js';
 
@@ -27,19 +24,30 @@ export function queryLiveRows(database, table, accountId) {
   return database(table).where({account_id: accountId, deletion_id: null});
 }
 
+/** Returns the select list whose JSON is a record of `table`. */
+export function buildColumnList(table) {
+  return Object.entries(RECORD_SCHEMAS[table].properties).map(
+    ([field, {format}]) =>
+      format === 'date-time' ? `format_timestamp(${field}) AS ${field}` : field,
+  );
+}
+
+const buildOrderRecordsSql = (table, orderIdColumn) =>
+  `(SELECT coalesce(json_agg(record ORDER BY id), '[]') FROM (
+     SELECT ${buildColumnList(table)} FROM ${table}
+     WHERE account_id = :accountId AND ${orderIdColumn} = :orderId AND deletion_id IS NULL
+   ) AS record)`;
+
+const SELECT_ORDER_GROUP_SQL = `
+  SELECT ${buildOrderRecordsSql('orders', 'id')} -> 0 AS "order",
+    ${Object.entries(GROUP_KEYS_BY_TABLE).map(([table, key]) => `${buildOrderRecordsSql(table, 'order_id')} AS "${key}"`)}`;
+
 /** Returns the OrderGroup of `orderId`, or null when the account has no such order. */
 export async function findOrderGroup(database, accountId, orderId) {
-  const queryRecords = table =>
-    queryLiveRows(database, table, accountId).select(getRecordFields(table));
-  const order = await queryRecords('orders').where({id: orderId}).first();
-  if (!order) {
-    return null;
-  }
-  const group = {...EMPTY_ORDER_GROUP, order};
-  for (const [table, key] of Object.entries(GROUP_KEYS_BY_TABLE)) {
-    group[key] = await queryRecords(table)
-      .where({order_id: orderId})
-      .orderBy('id');
-  }
-  return group;
+  const {
+    rows: [group],
+  } = await database
+    .raw(SELECT_ORDER_GROUP_SQL, {accountId, orderId})
+    .options({name: 'select_order_group'});
+  return group.order ? group : null;
 }

@@ -1,6 +1,6 @@
 // Reads one page of changes. Each changed row has its own version, so a page is a range of versions.
 import {TABLE_NAMES} from '@smetka/domain/tables';
-import {RECORD_SCHEMAS} from '../http/apiContract.js';
+import {buildColumnList} from '../database/records.js';
 import {INITIAL_VERSION} from './cursor.js';
 import {isRecordId} from './validateEntry.js';
 
@@ -26,13 +26,6 @@ const PAGE_END_SQL = `
          WHERE account_id = :accountId AND deletion_id IS NULL AND ${IN_PAGE}`,
     ).join(' UNION ALL ')}) AS sizes
   ) AS totals WHERE total_byte_count > ${PAGE_LARGE_ROW_BYTES}`;
-
-function buildColumnList(table) {
-  return Object.entries(RECORD_SCHEMAS[table].properties).map(
-    ([field, {format}]) =>
-      format === 'date-time' ? `format_timestamp(${field}) AS ${field}` : field,
-  );
-}
 
 /** Returns a statement with one JSON array column per table, and one for tombstones. */
 function buildSelectSql(condition) {

@@ -128,7 +128,7 @@ test('a free line is added by touch in a narrow window', async ({
   await page.setViewportSize({width: 320, height: 568});
 
   await getEntry(page).fill('Roofing');
-  await getCell(page, 'Price: New work').tap();
+  await getCell(page, 'Price: New work line').tap();
   await typeCells(page, '12 345 678,90');
   await page.getByRole('button', {name: 'Add', exact: true}).tap();
 

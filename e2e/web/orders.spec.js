@@ -65,6 +65,21 @@ test('creates an order for an archived client and opens its page', async ({
     .toMatchObject([{archived: false}]);
 });
 
+test('focuses the first estimate line of a new order', async ({
+  page,
+  server,
+  createAccount,
+}) => {
+  await signInOnWeb(page, server, await createAccount(), '/orders');
+
+  await clickButton(page, 'New order');
+  await getInput(page, 'Title').fill('Balcony');
+  await getInput(page, 'Client').fill('Anna');
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('combobox', {name: 'New work'})).toBeFocused();
+});
+
 test('fills a material from a suggestion', async ({
   page,
   server,

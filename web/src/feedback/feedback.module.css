@@ -11,8 +11,13 @@
   width: 100%;
   min-height: 2.75rem;
   padding: 0.5rem 0.75rem;
+  border: 1px solid var(--color-border);
   border-radius: var(--radius-control);
   outline-offset: -2px;
+}
+
+.option + .option {
+  margin-top: 0.5rem;
 }
 
 .option:is(:hover, :active, [aria-current='true']) {

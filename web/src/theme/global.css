@@ -75,6 +75,10 @@ body {
     --input-bd: var(--color-control-border);
   }
 
+  .mantine-Modal-content {
+    box-shadow: 0 0 0 1px var(--color-border);
+  }
+
   .mantine-Notification-root,
   :is(.mantine-Checkbox-input, .mantine-Radio-radio):not(:checked) {
     border-color: var(--color-control-border);

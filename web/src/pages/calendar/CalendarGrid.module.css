@@ -122,3 +122,9 @@
     writing-mode: vertical-lr;
   }
 }
+
+@container (width < 0.75rem) {
+  .block > .title {
+    opacity: 0;
+  }
+}

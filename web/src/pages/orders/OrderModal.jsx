@@ -21,7 +21,7 @@ const OrderModal = ({onClose, ...formOptions}) => {
   const handleSaved = orderId => {
     onClose();
     if (!formOptions.orderId) {
-      navigate(`/orders/${orderId}`);
+      navigate(`/orders/${orderId}`, {state: {isNewOrder: true}});
     }
   };
   const {form, title, statusOptions, tagSuggestions} = useOrderForm({

@@ -72,8 +72,11 @@
   text-align: left;
 }
 
+.comparison tr > :not(:first-child) {
+  width: 20%;
+}
+
 .comparison tr > :last-child {
-  width: 22%;
   background: var(--color-warning-background);
 }
 

@@ -3,6 +3,7 @@ import {VisuallyHidden} from '@mantine/core';
 import {useCallback, useState} from 'react';
 import {flushSync} from 'react-dom';
 import {useTranslation} from 'react-i18next';
+import {useLocation} from 'react-router';
 import {useRowDrag} from '../../../hooks/useRowDrag';
 import EntryRow from './EntryRow';
 import classes from './EstimateTable.module.css';
@@ -56,6 +57,12 @@ const EstimateTable = ({estimate, entryRequest, onEntryRequest}) => {
     draggedKey ?? focusedKey,
   );
   const {pastedRows, clearPastedRows} = usePastedRows(actions);
+  const {state} = useLocation();
+  // On a touch screen, the focus would open the keyboard over the new order.
+  const shouldFocusEntry =
+    state?.isNewOrder &&
+    estimate.lineCount === 0 &&
+    !window.matchMedia('(pointer: coarse)').matches;
   const handleCancelSection = useCallback(
     () => onEntryRequest(null),
     [onEntryRequest],
@@ -84,7 +91,9 @@ const EstimateTable = ({estimate, entryRequest, onEntryRequest}) => {
   };
 
   const renderersByType = {
-    entry: () => <EntryRow entry={entry} focusRequest={entryRequest} />,
+    entry: () => (
+      <EntryRow entry={entry} focusRequest={entryRequest ?? shouldFocusEntry} />
+    ),
     section: row => (
       <SectionRow
         section={row.section}

@@ -53,7 +53,8 @@ const FeedbackProvider = ({children}) => {
       confirmAction: question =>
         openDialog(ConfirmDialog, question).then(Boolean),
       chooseOption: question => openDialog(OptionMenu, question),
-      showUpsell: code => openDialog(UpsellSheet, {code}),
+      showUpsell: (code, onSlotReleased) =>
+        openDialog(UpsellSheet, {code, onSlotReleased}),
     };
   }, []);
 

@@ -14,7 +14,7 @@ import ReminderFields from './ReminderFields';
 
 const VisitEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();
-  const {checkOrderSlot} = usePlan();
+  const {runWithOrderSlot} = usePlan();
   const scrollRef = useRef(null);
   const {hasDragHint, ...params} = route.params ?? {};
   const editor = useVisitForm({...params, onClose: () => navigation.goBack()});
@@ -50,7 +50,7 @@ const VisitEditSheet = ({navigation, route}) => {
             icon={Plus}
             variant="chip"
             label={t('visits.editor.createOrder')}
-            onPress={() => checkOrderSlot() && createOrder()}
+            onPress={() => runWithOrderSlot(createOrder)}
             style={styles.orderLink}
           />
         )}

@@ -4,13 +4,14 @@ import {View} from 'react-native';
 import {ActionButton, AppText, Divider, ListRow} from '~components/Common';
 import {BottomSheet} from '~components/Layout';
 
-const SlotReleaseSheet = ({table, onClose}) => {
-  const {title, hint, actionLabel, rows, releaseSlot} = useSlotRelease(
-    table,
-    onClose,
-  );
+const SlotReleaseSheet = ({table, onReleased, onClose}) => {
+  const {title, hint, actionLabel, rows, releaseSlot, bulkAction} =
+    useSlotRelease(table, onReleased);
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <BottomSheet
+      title={title}
+      footer={bulkAction && <ActionButton {...bulkAction} />}
+      onClose={onClose}>
       <AppText color="secondaryText">{hint}</AppText>
       <View>
         {rows.map(({record, ...texts}) => (

@@ -11,13 +11,18 @@ import ProOffer from './ProOffer';
 import PurchaseButton from './PurchaseButton';
 import SlotReleaseSheet from './SlotReleaseSheet';
 
-const UpsellSheet = ({code, onClose}) => {
+const UpsellSheet = ({code, onSlotReleased, onClose}) => {
   const {t} = useTranslation();
   const {title, message, benefits, slotTable, releaseLabel} = useUpsell(
     code,
     onClose,
   );
   const [step, setStep] = useState('summary');
+
+  const handleReleased = () => {
+    onClose();
+    onSlotReleased?.();
+  };
 
   const buttons = (
     <>
@@ -59,7 +64,11 @@ const UpsellSheet = ({code, onClose}) => {
         </BottomSheet>
       )}
       {step === 'release' && (
-        <SlotReleaseSheet table={slotTable} onClose={onClose} />
+        <SlotReleaseSheet
+          table={slotTable}
+          onReleased={handleReleased}
+          onClose={onClose}
+        />
       )}
     </Overlay>
   );

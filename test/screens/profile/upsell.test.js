@@ -40,7 +40,6 @@ test('saves the open form after a client is archived in the upsell', async () =>
 
   await pressText('Choose a client to archive');
   await pressLabel('Archive: Boris');
-  await pressText('Save');
 
   expect((await readOutbox()).map(entry => entry.payload)).toMatchObject([
     {id: clients[1].id, archived: true},
@@ -50,7 +49,11 @@ test('saves the open form after a client is archived in the upsell', async () =>
 });
 
 test('undoes the archiving from its message', async () => {
-  const {readOutbox} = await saveOrderForNewClient({clients});
+  const {readOutbox} = await renderApp({
+    records: {clients},
+    route: ['Clients'],
+  });
+  await pressLabel('New client');
   await pressText('Choose a client to archive');
   await pressLabel('Archive: Boris');
 
@@ -60,6 +63,38 @@ test('undoes the archiving from its message', async () => {
     true,
     false,
   ]);
+});
+
+test('archives every client without an active order in one step', async () => {
+  const {readOutbox} = await saveOrderForNewClient({
+    clients,
+    orders: [buildClientOrder(clients[0])],
+  });
+  await pressText('Choose a client to archive');
+
+  await pressText('Archive all 4');
+
+  const archivedIds = (await readOutbox())
+    .filter(entry => entry.payload.archived)
+    .map(entry => entry.payload.id);
+  expect(archivedIds.sort()).toEqual(
+    clients
+      .slice(1)
+      .map(client => client.id)
+      .sort(),
+  );
+});
+
+test('opens the order editor after an order is completed in the upsell', async () => {
+  await renderApp({
+    records: {clients, orders: clients.map(client => buildClientOrder(client))},
+  });
+  await pressLabel('New order');
+  await pressText('Choose an order to complete');
+
+  await pressLabel('Complete: Job for Vera');
+
+  expect(await screen.findByLabelText('Title')).toBeOnTheScreen();
 });
 
 test('does not offer to archive a client with an active order', async () => {

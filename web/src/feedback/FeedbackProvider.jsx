@@ -12,7 +12,7 @@ const UpsellDialog = lazy(() => import('../pages/plan/UpsellDialog'));
 
 const FeedbackProvider = ({children}) => {
   const [dialogs, setDialogs] = useState([]);
-  const [upsellCode, setUpsellCode] = useState(null);
+  const [upsell, setUpsell] = useState(null);
 
   const feedback = useMemo(() => {
     /** Resolves with the argument of the dialog's `onClose`. */
@@ -32,7 +32,7 @@ const FeedbackProvider = ({children}) => {
       showMessage,
       confirmAction: question => openDialog(ConfirmDialog, question),
       chooseOption: question => openDialog(OptionsDialog, question),
-      showUpsell: setUpsellCode,
+      showUpsell: (code, onSlotReleased) => setUpsell({code, onSlotReleased}),
     };
   }, []);
 
@@ -43,9 +43,7 @@ const FeedbackProvider = ({children}) => {
     <FeedbackContext value={feedback}>
       {children}
       <Suspense>
-        {upsellCode && (
-          <UpsellDialog code={upsellCode} onClose={() => setUpsellCode(null)} />
-        )}
+        {upsell && <UpsellDialog {...upsell} onClose={() => setUpsell(null)} />}
       </Suspense>
       {dialogs.map(({id, Component, props}) => (
         <Component key={id} {...props} />

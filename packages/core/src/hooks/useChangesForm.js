@@ -1,6 +1,6 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {isPlanErrorCode} from '@smetka/domain/plan';
-import {useRef} from 'react';
+import {useEffect, useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
@@ -26,7 +26,13 @@ export function useChangesForm({schema, defaultValues, buildChanges, onSaved}) {
   const isSavingRef = useRef(false);
   // The typed values of the last save. The form stays mounted while its sheet or screen closes.
   const savedJsonRef = useRef(null);
+  // A save that resumes after the upsell has to use the current records.
+  const submitFormRef = useRef(null);
   const {isDirty} = form.formState;
+
+  useEffect(() => {
+    submitFormRef.current = submitForm;
+  });
 
   const isSaved = () =>
     savedJsonRef.current === JSON.stringify(form.getValues());
@@ -44,7 +50,7 @@ export function useChangesForm({schema, defaultValues, buildChanges, onSaved}) {
       if (!isPlanErrorCode(error.code) && error.field in form.getValues()) {
         form.setError(error.field, {message: error.code}, {shouldFocus: true});
       } else {
-        reportError(error);
+        reportError(error, () => submitFormRef.current());
       }
     }
   }

@@ -8,7 +8,8 @@ import {createContext, useContext} from 'react';
  * @property {(question: {title: string, message?: string, confirmLabel: string, cancelLabel?: string, isDestructive?: boolean}) => Promise<boolean>} confirmAction
  * @property {(question: {title?: string, message?: string, options: FeedbackOption[]}) => Promise<unknown>} chooseOption
  *   Resolves with the chosen `value`, or null, after the menu has closed.
- * @property {(code: string) => void} showUpsell `code` is a plan error code, such as `order_limit_reached`.
+ * @property {(code: string, onSlotReleased?: () => void) => void} showUpsell `code` is a plan error code, such as
+ *   `order_limit_reached`. `onSlotReleased` resumes the refused action after the user frees a slot.
  *
  * @typedef {{value: unknown, label: string, description?: string, isSelected?: boolean, isDestructive?: boolean}} FeedbackOption
  */

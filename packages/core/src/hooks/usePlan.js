@@ -4,25 +4,29 @@ import {useSelector} from 'react-redux';
 import {selectPlan} from '../redux/selectors/planSelectors.js';
 import {useFeedback} from './useFeedback.js';
 
-/** Returns `isPro`, `usage`, and checks that show the upsell and return false when the plan forbids an action. */
+/**
+ * Returns `isPro`, `usage` and the plan's checks. `checkPro()` shows the upsell and returns false on the free plan.
+ * `runWithOrderSlot(action)` and `runWithClientSlot(action)` call `action` at once, or after the upsell frees a slot.
+ */
 export function usePlan() {
   const plan = useSelector(selectPlan);
   const {showUpsell} = useFeedback();
 
   return useMemo(() => {
-    const checkAllowed = (isAllowed, code) => {
-      if (!isAllowed) {
-        showUpsell(code);
-      }
-      return isAllowed;
-    };
+    const runWithSlot = (table, code, action) =>
+      hasFreeSlot(table, plan) ? action() : showUpsell(code, action);
     return {
       ...plan,
-      checkPro: () => checkAllowed(plan.isPro, 'pro_required'),
-      checkOrderSlot: () =>
-        checkAllowed(hasFreeSlot('orders', plan), 'order_limit_reached'),
-      checkClientSlot: () =>
-        checkAllowed(hasFreeSlot('clients', plan), 'client_limit_reached'),
+      checkPro: () => {
+        if (!plan.isPro) {
+          showUpsell('pro_required');
+        }
+        return plan.isPro;
+      },
+      runWithOrderSlot: action =>
+        runWithSlot('orders', 'order_limit_reached', action),
+      runWithClientSlot: action =>
+        runWithSlot('clients', 'client_limit_reached', action),
     };
   }, [plan, showUpsell]);
 }

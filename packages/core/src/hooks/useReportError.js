@@ -5,18 +5,18 @@ import {useAdapters} from './useAdapters.js';
 import {useErrorText} from './useErrorText.js';
 import {useFeedback} from './useFeedback.js';
 
-/** Returns `reportError(error)`, which shows the upsell for a plan error and a message for any other. */
+/** Returns `reportError(error, onSlotReleased?)`, which shows the upsell for a plan error and a message for any other. */
 export function useReportError() {
   const {crashReporter} = useAdapters();
   const {showMessage, showUpsell} = useFeedback();
   const getErrorText = useErrorText();
   return useCallback(
-    error => {
+    (error, onSlotReleased) => {
       if (!(error instanceof DomainError)) {
         crashReporter?.reportError(error);
       }
       if (isPlanErrorCode(error.code)) {
-        showUpsell(error.code);
+        showUpsell(error.code, onSlotReleased);
       } else {
         showMessage({text: getErrorText(error.code), isError: true});
       }

@@ -5,14 +5,14 @@ import {selectRecord} from '../redux/selectors/recordSelectors.js';
 import {useFeedback} from './useFeedback.js';
 import {useSaveChanges} from './useSaveChanges.js';
 
-/** Returns `showUndoMessage(text, update)`. Its Undo reverts the fields of `update`, a saved result of createUpdate. */
+/** Returns `showUndoMessage(text, ...updates)`. Its Undo reverts the fields of `updates`, saved results of createUpdate. */
 export function useUndoMessage() {
   const {t} = useTranslation();
   const store = useStore();
   const {showMessage} = useFeedback();
   const saveChanges = useSaveChanges();
 
-  function revertUpdate({table, record, fields}) {
+  function createReverseUpdate({table, record, fields}) {
     // The record can have been edited or deleted while the message was shown.
     const current = selectRecord(store.getState(), table, record) ?? {
       id: record.id,
@@ -20,12 +20,15 @@ export function useUndoMessage() {
     const previousFields = Object.fromEntries(
       Object.keys(fields).map(name => [name, record[name]]),
     );
-    return saveChanges([createUpdate(table, current, previousFields)]);
+    return createUpdate(table, current, previousFields);
   }
 
-  return (text, update) =>
+  return (text, ...updates) =>
     showMessage({
       text,
-      action: {label: t('common.undo'), onPress: () => revertUpdate(update)},
+      action: {
+        label: t('common.undo'),
+        onPress: () => saveChanges(updates.map(createReverseUpdate)),
+      },
     });
 }

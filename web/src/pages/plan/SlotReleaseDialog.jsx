@@ -3,11 +3,9 @@ import {useSlotRelease} from '@smetka/core/hooks/plan/useSlotRelease';
 import Dialog from '../../components/Dialog';
 import ListRow from '../../components/ListRow';
 
-const SlotReleaseDialog = ({table, onClose}) => {
-  const {title, hint, actionLabel, rows, releaseSlot} = useSlotRelease(
-    table,
-    onClose,
-  );
+const SlotReleaseDialog = ({table, onReleased, onClose}) => {
+  const {title, hint, actionLabel, rows, releaseSlot, bulkAction} =
+    useSlotRelease(table, onReleased);
   return (
     <Dialog title={title} onClose={onClose}>
       <Text c="dimmed" mb="xs">
@@ -27,6 +25,11 @@ const SlotReleaseDialog = ({table, onClose}) => {
           }
         />
       ))}
+      {bulkAction && (
+        <Button fullWidth mt="sm" onClick={bulkAction.onPress}>
+          {bulkAction.label}
+        </Button>
+      )}
     </Dialog>
   );
 };

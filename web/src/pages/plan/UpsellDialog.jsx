@@ -9,7 +9,7 @@ import Dialog from '../../components/Dialog';
 import IconTile from '../../components/IconTile';
 import SlotReleaseDialog from './SlotReleaseDialog';
 
-const UpsellDialog = ({code, onClose}) => {
+const UpsellDialog = ({code, onSlotReleased, onClose}) => {
   const {t} = useTranslation();
   const {title, message, benefits, slotTable, releaseLabel} = useUpsell(
     code,
@@ -17,8 +17,19 @@ const UpsellDialog = ({code, onClose}) => {
   );
   const [isReleasing, setIsReleasing] = useState(false);
 
+  const handleReleased = () => {
+    onClose();
+    onSlotReleased?.();
+  };
+
   if (isReleasing) {
-    return <SlotReleaseDialog table={slotTable} onClose={onClose} />;
+    return (
+      <SlotReleaseDialog
+        table={slotTable}
+        onReleased={handleReleased}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <Dialog

@@ -55,7 +55,7 @@ const PAGES = [
 export function useSearchSections(query, {onNavigate, onOpenEditor}) {
   const {t} = useTranslation();
   const {formatUnitPrice} = useLineFormat();
-  const {checkOrderSlot, checkClientSlot} = usePlan();
+  const {runWithOrderSlot, runWithClientSlot} = usePlan();
   const {hasQuery, orderRows, clients} = useSearch(query);
   const priceItems = useSelector(selectSortedPriceItems);
   const isMatch = createSearchPredicate(query);
@@ -66,12 +66,12 @@ export function useSearchSections(query, {onNavigate, onOpenEditor}) {
     {
       labelKey: 'orders.form.newTitle',
       icon: Plus,
-      onSelect: () => checkOrderSlot() && onOpenEditor(OrderModal),
+      onSelect: () => runWithOrderSlot(() => onOpenEditor(OrderModal)),
     },
     {
       labelKey: 'clients.form.newTitle',
       icon: UserPlus,
-      onSelect: () => checkClientSlot() && onOpenEditor(ClientModal),
+      onSelect: () => runWithClientSlot(() => onOpenEditor(ClientModal)),
     },
   ];
   const pageSection = {

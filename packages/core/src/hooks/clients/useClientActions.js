@@ -18,7 +18,7 @@ export function useClientActions(
 ) {
   const {t} = useTranslation();
   const {showMessage} = useFeedback();
-  const {checkOrderSlot} = usePlan();
+  const {runWithOrderSlot} = usePlan();
   const saveChanges = useSaveChanges();
   const showUndoMessage = useUndoMessage();
 
@@ -44,7 +44,7 @@ export function useClientActions(
   });
 
   return {
-    createOrder: () => checkOrderSlot() && onCreateOrder(),
+    createOrder: () => runWithOrderSlot(onCreateOrder),
     unarchiveClient,
     menuItems: [
       {value: 'edit', label: t('common.edit'), onPress: onEdit},

@@ -27,7 +27,7 @@ export const EMPTY_CLIENT_FILTERS = {query: '', tag: null};
  */
 export function useClientList({tab, query, tag}, {onCreate}) {
   const {t} = useTranslation();
-  const {isPro, usage, checkClientSlot} = usePlan();
+  const {isPro, usage, runWithClientSlot} = usePlan();
   const allClients = useSelector(selectSortedClients);
   const tags = useSelector(selectClientTags);
 
@@ -60,6 +60,6 @@ export function useClientList({tab, query, tag}, {onCreate}) {
           used: usage.clients,
           limit: FREE_CLIENT_LIMIT,
         }),
-    createClient: () => checkClientSlot() && onCreate(),
+    createClient: () => runWithClientSlot(onCreate),
   };
 }

@@ -11,7 +11,7 @@ import {useOrderStatus} from './useOrderStatus.js';
  */
 export function useOrderActions(row, callbacks) {
   const {t} = useTranslation();
-  const {checkOrderSlot, checkPro} = usePlan();
+  const {runWithOrderSlot, checkPro} = usePlan();
   const status = useOrderStatus(row, callbacks);
   const {order} = row.group;
   const deleteOrder = useCascadeDelete({
@@ -31,7 +31,7 @@ export function useOrderActions(row, callbacks) {
     {
       value: 'copy',
       label: t('orders.actions.copy'),
-      onPress: () => checkOrderSlot() && callbacks.onCopy(),
+      onPress: () => runWithOrderSlot(callbacks.onCopy),
     },
     order.archived && {
       value: 'unarchive',

@@ -40,7 +40,7 @@ export const getStatusOptions = t =>
  */
 export function useOrderList({tab, query, status, tag, filter}, {onCreate}) {
   const {t} = useTranslation();
-  const {isPro, usage, checkOrderSlot} = usePlan();
+  const {isPro, usage, runWithOrderSlot} = usePlan();
   const allRows = useSelector(selectOrderRows);
   useOrderSearchIndex();
 
@@ -72,6 +72,6 @@ export function useOrderList({tab, query, status, tag, filter}, {onCreate}) {
           used: usage.orders,
           limit: FREE_ORDER_LIMIT,
         }),
-    createOrder: () => checkOrderSlot() && onCreate(),
+    createOrder: () => runWithOrderSlot(onCreate),
   };
 }

@@ -46,15 +46,26 @@ export function useSlotRelease(table, onReleased) {
   const {usage} = useSelector(selectPlan);
   const remainingCount = usage[table] - FREE_LIMITS[table] + 1;
 
-  async function releaseSlot(record) {
-    const update = createUpdate(listedTable, record, fields);
-    const isSaved = await saveChanges([update]);
+  async function releaseSlots(releasedRecords) {
+    const updates = releasedRecords.map(record =>
+      createUpdate(listedTable, record, fields),
+    );
+    const isSaved = await saveChanges(updates);
     if (isSaved && hasFreeSlot(table, selectPlan(store.getState()))) {
       onReleased();
-      showUndoMessage(t(`plan.upsell.${table}.released`), update);
+      showUndoMessage(
+        updates.length > 1
+          ? t('plan.upsell.clients.archivedAll')
+          : t(`plan.upsell.${table}.released`),
+        ...updates,
+      );
     }
   }
 
+  const canReleaseAll =
+    listedTable === 'clients' &&
+    records.length > 1 &&
+    records.length <= MAX_ROW_COUNT;
   const hints = [
     listedTable === table && records.length > 0
       ? t(`plan.upsell.${table}.listHint`)
@@ -75,6 +86,10 @@ export function useSlotRelease(table, onReleased) {
         record.address,
       ]),
     })),
-    releaseSlot,
+    releaseSlot: record => releaseSlots([record]),
+    bulkAction: canReleaseAll && {
+      label: t('plan.upsell.clients.archiveAll', {total: records.length}),
+      onPress: () => releaseSlots(records),
+    },
   };
 }

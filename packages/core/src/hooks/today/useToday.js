@@ -22,7 +22,7 @@ const MAX_UPCOMING_VISIT_COUNT = 3;
 export function useToday({onCreateOrder}) {
   const {t} = useTranslation();
   const {today, formatDate} = useFormat();
-  const {checkOrderSlot} = usePlan();
+  const {runWithOrderSlot} = usePlan();
   const nowMs = useCurrentTime();
   const visitRows = useSelector(state => selectVisitsOnDate(state, today));
   const laterRows = useSelector(state => selectVisitsAfterDate(state, today));
@@ -56,6 +56,6 @@ export function useToday({onCreateOrder}) {
     isDownloading,
     // The sums of a partial download would be wrong.
     isMoneyShown: hasOrders && !isDownloading,
-    createOrder: () => checkOrderSlot() && onCreateOrder(),
+    createOrder: () => runWithOrderSlot(onCreateOrder),
   };
 }

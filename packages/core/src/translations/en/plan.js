@@ -64,6 +64,8 @@ export default {
       listHint:
         'These clients have no active orders. Their contacts and history are kept.',
       action: 'Archive',
+      archiveAll: 'Archive all {{total}}',
+      archivedAll: 'Clients archived. There is room for more',
       released: 'Client archived. There is room for another',
       empty:
         'Every client has an active order. First complete the orders of one of them.',

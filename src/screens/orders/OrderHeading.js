@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useNextVisitText} from '@smetka/core/hooks/orders/useNextVisitText';
 import {useOrderDetails} from '@smetka/core/hooks/orders/useOrderDetails';
 import {useLinkActions} from '@smetka/core/hooks/useLinkActions';
+import {useProfitVisibility} from '@smetka/core/hooks/useProfitVisibility';
 import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -33,6 +34,7 @@ const OrderHeading = ({row}) => {
   const {callPhone, openDirections} = useLinkActions();
   const {clientName, scheduleText} = useOrderDetails(row);
   const visitText = useNextVisitText(row.group);
+  const {isProfitHidden} = useProfitVisibility();
   const isNarrow = useIsNarrow();
   const {client} = row;
   const {order} = row.group;
@@ -40,7 +42,7 @@ const OrderHeading = ({row}) => {
     {key: 'address', icon: MapPin, text: order.address},
     {key: 'schedule', icon: Calendar, text: scheduleText},
     {key: 'visit', icon: CalendarClock, text: visitText},
-    {key: 'tags', icon: Tag, text: order.tags.join(', ')},
+    {key: 'tags', icon: Tag, text: !isProfitHidden && order.tags.join(', ')},
   ].filter(({text}) => text);
   return (
     <View style={[styles.heading, {backgroundColor: colors.header}]}>

@@ -18,6 +18,14 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Returns `unit` as Russian writes it after «за»: «смена» gives «смену». An abbreviation does not change. */
+export function getAccusativeUnit(unit) {
+  return unit.replace(
+    /^([а-яё]{3,})([ая])$/i,
+    (_unit, stem, ending) => stem + ({а: 'у', я: 'ю'}[ending] ?? ending),
+  );
+}
+
 /** Returns the element of `texts` that equals `text` after normalizeText, or undefined. */
 export function findEqualText(texts, text) {
   const normalizedText = normalizeText(text);

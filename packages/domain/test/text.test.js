@@ -3,6 +3,7 @@ import {
   buildSearchText,
   capitalizeText,
   createSearchPredicate,
+  getAccusativeUnit,
   getInitials,
   normalizeText,
 } from '../src/text.js';
@@ -67,4 +68,14 @@ describe('search', () => {
       expect(isMatch(query, CLIENT_VALUES)).toBe(false);
     },
   );
+});
+
+test.each([
+  ['смена', 'смену'],
+  ['неделя', 'неделю'],
+  ['рейс', 'рейс'],
+  ['га', 'га'],
+  ['пог. м', 'пог. м'],
+])('getAccusativeUnit turns %s into %s', (unit, expectedUnit) => {
+  expect(getAccusativeUnit(unit)).toBe(expectedUnit);
 });

@@ -1,20 +1,29 @@
 import {useAgreement} from '@smetka/core/hooks/estimate/useAgreement';
 import {useEditorGroup} from '@smetka/core/hooks/useEditorGroup';
+import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import BadgeX from 'lucide-react-native/icons/badge-x';
+import Signature from 'lucide-react-native/icons/signature';
 import {Fragment, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {
   ActionButton,
   AppText,
   Divider,
   ListRow,
   ProGate,
-  TextButton,
 } from '~components/Common';
 import {BottomSheet} from '~components/Layout';
 
 const renderRow = ({title, description, value}) => (
   <ListRow title={title} subtitle={description} value={value} />
+);
+
+const ActionRow = rowProps => (
+  <>
+    <Divider />
+    <ListRow {...rowProps} />
+  </>
 );
 
 /** The agreed estimate and, for Pro, what changed since. */
@@ -68,35 +77,28 @@ const AgreementSheet = ({navigation, route}) => {
           </AppText>
         )}
       </View>
-      <View style={styles.links}>
+      <View>
         {agreement.canOpenChangeOrder && (
-          <TextButton
-            label={t('estimate.agreement.markSigned')}
+          <ActionRow
+            icon={Signature}
+            title={t('estimate.agreement.markSigned')}
             onPress={agreement.markChangeOrderSigned}
           />
         )}
-        <TextButton
-          label={t('estimate.agreement.agreeAgain')}
+        <ActionRow
+          icon={BadgeCheck}
+          title={t('estimate.agreement.agreeAgain')}
           onPress={agreement.agreeAgain}
         />
-        <TextButton
-          color="danger"
-          label={t('estimate.agreement.revoke')}
+        <ActionRow
+          icon={BadgeX}
+          title={t('estimate.agreement.revoke')}
+          titleColor="danger"
           onPress={agreement.revokeAgreement}
         />
       </View>
     </BottomSheet>
   );
 };
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 16,
-    marginTop: -8,
-  },
-});
 
 export default AgreementSheet;

@@ -1,6 +1,4 @@
 import {useOrderMoney} from '@smetka/core/hooks/orders/useOrderMoney';
-import {isActiveOrder} from '@smetka/domain/orderStatus';
-import Check from 'lucide-react-native/icons/check';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Plus from 'lucide-react-native/icons/plus';
@@ -14,14 +12,14 @@ import {
   StatusBadge,
   TextButton,
 } from '~components/Common';
+import NextStatusButton from './NextStatusButton';
 
 const LONG_AMOUNT_LENGTH = 11;
 
-const MoneyCard = ({group, onAddReceipt, onComplete}) => {
+const MoneyCard = ({group, onAddReceipt, onChangeStatus}) => {
   const {t} = useTranslation();
   const money = useOrderMoney(group);
   const {balance, totals} = money;
-  const isPaid = totals.totalKopecks > 0 && totals.owedKopecks === 0;
   const paidText = t('orders.money.paidPercent', {percent: totals.paidPercent});
   return (
     <Card style={styles.card}>
@@ -80,14 +78,7 @@ const MoneyCard = ({group, onAddReceipt, onComplete}) => {
           label={t('orders.receipts.record')}
           onPress={onAddReceipt}
         />
-        {isPaid && isActiveOrder(group.order) && (
-          <TextButton
-            icon={Check}
-            color="success"
-            label={t('orders.actions.complete')}
-            onPress={onComplete}
-          />
-        )}
+        <NextStatusButton group={group} onChangeStatus={onChangeStatus} />
         {money.dueText !== '' && (
           <AppText
             variant="caption"

@@ -54,7 +54,7 @@ const OrderContent = ({row, sectionKey}) => {
             <MoneyCard
               group={group}
               onAddReceipt={addReceipt}
-              onComplete={() => actions.changeStatus('completed')}
+              onChangeStatus={actions.changeStatus}
             />
             <OrderNotes notes={group.order.notes} />
           </>

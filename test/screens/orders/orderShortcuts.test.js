@@ -59,6 +59,17 @@ test('one tap completes a paid order', async () => {
   expect((await readOutbox())[0].payload.status).toBe('completed');
 });
 
+test('one tap starts a new order that has an advance', async () => {
+  const {readOutbox} = await renderOrder({
+    order: {status: 'new'},
+    receipts: [{amount_kopecks: 30_000}],
+  });
+
+  await pressText('Start the job');
+
+  expect((await readOutbox())[0].payload.status).toBe('in_progress');
+});
+
 test('the order menu changes the status', async () => {
   const {readOutbox} = await renderOrder();
 

@@ -18,7 +18,11 @@ export function useReportError() {
       if (isPlanErrorCode(error.code)) {
         showUpsell(error.code, onSlotReleased);
       } else {
-        showMessage({text: getErrorText(error.code), isError: true});
+        // Being offline is a normal condition.
+        showMessage({
+          text: getErrorText(error.code),
+          isError: error.code !== 'network_unavailable',
+        });
       }
     },
     [crashReporter, getErrorText, showMessage, showUpsell],

@@ -1,5 +1,6 @@
 import {Text, Title, UnstyledButton} from '@mantine/core';
 import {useFormat} from '@smetka/core/hooks/useFormat';
+import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
@@ -20,7 +21,7 @@ const WorkTypeRow = memo(({workType, count}) => {
 });
 
 const PriceItemRow = memo(({item, onOpenEditor}) => {
-  const {t} = useTranslation();
+  const {formatPerUnit} = useLineFormat();
   const {formatAmount} = useFormat();
   return (
     <UnstyledButton
@@ -32,9 +33,7 @@ const PriceItemRow = memo(({item, onOpenEditor}) => {
         <SyncStatusLabel record={item} isCompact={!item.failed_entry} />
       </span>
       <span className={classes.price}>{formatAmount(item.price_kopecks)}</span>
-      <span className={classes.unit}>
-        {item.unit && t('priceList.item.perUnit', {unit: item.unit})}
-      </span>
+      <span className={classes.unit}>{formatPerUnit(item.unit)}</span>
     </UnstyledButton>
   );
 });

@@ -89,6 +89,7 @@ export default {
   actions: {
     title: 'Order actions',
     changeStatus: 'Change status',
+    start: 'Start the job',
     complete: 'Mark as completed',
     copy: 'Make a copy',
     archive: 'Archive',

@@ -95,6 +95,7 @@ export default {
   actions: {
     title: 'Действия с заказом',
     changeStatus: 'Сменить статус',
+    start: 'Взять в работу',
     complete: 'Завершить заказ',
     copy: 'Сделать копию',
     archive: 'В архив',

@@ -6,28 +6,44 @@ import {listInvoices} from '../billing/invoiceService.js';
 import {readAccountRecords} from '../database/accountTransaction.js';
 import {
   RECORD_TABLE_NAMES,
-  getRecordFields,
+  buildColumnList,
   pickRecordFields,
   queryLiveRows,
 } from '../database/records.js';
 import {getAccountToday} from './accountService.js';
 
-async function loadRecordsByTable({transaction, account}) {
-  const recordsByTable = {accounts: [pickRecordFields('accounts', account)]};
-  for (const table of RECORD_TABLE_NAMES) {
-    recordsByTable[table] = await queryLiveRows(transaction, table, account.id)
-      .select(getRecordFields(table))
-      .orderBy('sync_version');
+const RECORDS_PER_QUERY = 2000;
+
+/** Returns the JSON array of a table's records as Buffers, which take a fraction of the memory of parsed rows. */
+async function loadJsonParts({transaction, account}, table) {
+  const jsonColumn = transaction.raw(
+    `(SELECT CAST(to_json(record) AS text) FROM (SELECT ${buildColumnList(table)}) AS record) AS json`,
+  );
+  const loadRows = sinceVersion =>
+    queryLiveRows(transaction, table, account.id)
+      .select('sync_version', jsonColumn)
+      .where('sync_version', '>', sinceVersion)
+      .orderBy('sync_version')
+      .limit(RECORDS_PER_QUERY);
+  const parts = [];
+  let rows = await loadRows(0);
+  while (rows.length > 0) {
+    const separator = parts.length > 0 ? ',\n' : '';
+    parts.push(Buffer.from(separator + rows.map(row => row.json).join(',\n')));
+    rows = await loadRows(rows.at(-1).sync_version);
   }
-  return {
-    ...recordsByTable,
-    billing_invoices: await listInvoices(transaction, account.id),
-  };
+  return [Buffer.from('[\n'), ...parts, Buffer.from('\n]\n')];
 }
 
 /** Returns the archive `name` and the storage `key` of each uploaded image. */
-function listImages({accounts: [account], orders, photos}) {
-  const ordersById = indexById(orders);
+async function listImages({transaction, account}) {
+  const queryRows = table => queryLiveRows(transaction, table, account.id);
+  const ordersById = indexById(
+    await queryRows('orders').select('id', 'order_number'),
+  );
+  const photos = await queryRows('photos')
+    .select('id', 'order_id', 'tag', 'storage_path')
+    .orderBy('sync_version');
   const photoImages = photos.map(photo => ({
     name: `photos/${ordersById.get(photo.order_id).order_number}/${photo.tag}-${photo.id}.jpg`,
     key: photo.storage_path,
@@ -37,14 +53,29 @@ function listImages({accounts: [account], orders, photos}) {
   );
 }
 
-async function* generateFiles({mediaStorage, logger}, recordsByTable) {
-  for (const [table, records] of Object.entries(recordsByTable)) {
-    yield {
-      name: `records/${table}.json`,
-      input: JSON.stringify(records, null, 2),
-    };
+const encodeJsonParts = records => [
+  Buffer.from(JSON.stringify(records, null, 2)),
+];
+
+async function loadContents(scope) {
+  const {transaction, account} = scope;
+  const partsByTable = {
+    accounts: encodeJsonParts([pickRecordFields('accounts', account)]),
+    billing_invoices: encodeJsonParts(
+      await listInvoices(transaction, account.id),
+    ),
+  };
+  for (const table of RECORD_TABLE_NAMES) {
+    partsByTable[table] = await loadJsonParts(scope, table);
   }
-  for (const {name, key} of listImages(recordsByTable)) {
+  return {account, partsByTable, images: await listImages(scope)};
+}
+
+async function* generateFiles({mediaStorage, logger}, {partsByTable, images}) {
+  for (const [table, parts] of Object.entries(partsByTable)) {
+    yield {name: `records/${table}.json`, input: Readable.from(parts)};
+  }
+  for (const {name, key} of images) {
     const input = await mediaStorage.readObject(key);
     if (input) {
       yield {name, input};
@@ -56,13 +87,9 @@ async function* generateFiles({mediaStorage, logger}, recordsByTable) {
 
 /** Returns `{fileName, archive}`. The `archive` stream reads each image only when its consumer is ready for it. */
 export async function exportAccount(context, accountId) {
-  const recordsByTable = await readAccountRecords(
-    context,
-    accountId,
-    loadRecordsByTable,
-  );
+  const contents = await readAccountRecords(context, accountId, loadContents);
   return {
-    fileName: `smetka-${getAccountToday(recordsByTable.accounts[0])}.zip`,
-    archive: Readable.fromWeb(makeZip(generateFiles(context, recordsByTable))),
+    fileName: `smetka-${getAccountToday(contents.account)}.zip`,
+    archive: Readable.fromWeb(makeZip(generateFiles(context, contents))),
   };
 }

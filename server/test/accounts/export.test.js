@@ -2,6 +2,7 @@ import {TABLE_NAMES} from '@smetka/domain/tables';
 import {strFromU8, unzipSync} from 'fflate';
 import {beforeAll, expect, test, vi} from 'vitest';
 import {createPopulatedAccount} from '../support/accountData.js';
+import {createTestAccount} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
 
 const server = useTestServer({settings: {LOG_LEVEL: 'silent'}});
@@ -11,8 +12,8 @@ let files;
 
 const downloadExport = () =>
   account.api.get('/account/export').responseType('blob');
-const readRecords = table =>
-  JSON.parse(strFromU8(files[`records/${table}.json`]));
+const readRecords = (table, archive = files) =>
+  JSON.parse(strFromU8(archive[`records/${table}.json`]));
 
 beforeAll(async () => {
   account = await createPopulatedAccount(server);
@@ -38,6 +39,18 @@ test('holds a record as sync returns it', async () => {
   expect(readRecords('materials')).toEqual(
     await account.readRecords('materials'),
   );
+});
+
+test('holds a table that is empty, and one that takes several queries', async () => {
+  const {api, createOrder} = await createTestAccount(server);
+  await createOrder({tasks: Array(2001).fill({})});
+
+  const archive = unzipSync(
+    (await api.get('/account/export').responseType('blob')).body,
+  );
+
+  expect(readRecords('visits', archive)).toEqual([]);
+  expect(readRecords('tasks', archive)).toHaveLength(2001);
 });
 
 test('holds the logo and the live photos by order number', () => {

@@ -85,7 +85,7 @@ export async function spawnServerProcess(settings) {
       }
     });
   });
-  return {url, logMessages, stopProcess};
+  return {url, pid: child.pid, logMessages, stopProcess};
 }
 
 /** Runs spawnServerProcess for the rest of the current test. */

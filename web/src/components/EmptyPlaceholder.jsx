@@ -20,7 +20,7 @@ const EmptyPlaceholder = ({
     py="xl"
     ta="center">
     <IconTile icon={icon} tone={tone} size={80} isRound />
-    <Stack gap={6} maw="100%">
+    <Stack gap={6} maw="100%" style={{textWrap: 'balance'}}>
       <Title order={2}>{title}</Title>
       {message && <Text c="dimmed">{message}</Text>}
     </Stack>

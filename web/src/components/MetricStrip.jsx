@@ -1,8 +1,8 @@
 import Card from './Card';
 import classes from './Metric.module.css';
 
-const MetricStrip = ({children}) => (
-  <Card className={classes.strip}>{children}</Card>
+const MetricStrip = cardProps => (
+  <Card className={classes.strip} {...cardProps} />
 );
 
 export default MetricStrip;

@@ -48,7 +48,11 @@ const OrderSelect = selectProps => {
       searchable
       allowDeselect={false}
       placeholder={t('orders.picker.title')}
-      nothingFoundMessage={t('common.noResults.title')}
+      nothingFoundMessage={
+        rows.length > 0
+          ? t('common.noResults.title')
+          : t('orders.picker.emptyMessage')
+      }
       data={options}
       filter={filterOptions}
       renderOption={renderOption}

@@ -4,13 +4,15 @@ import {Eye, EyeOff} from 'lucide-react';
 import MetricStrip from '../../components/MetricStrip';
 import MetricTile from '../../components/MetricTile';
 
+const TOGGLE_INSET = 40;
+
 const MoneyStrip = ({group}) => {
   const money = useOrderMoney(group);
   const owedTone = money.totals.owedKopecks > 0 ? 'warning' : undefined;
   const balance = {...money.balance, tone: money.balance.tone ?? owedTone};
   return (
     <Box pos="relative">
-      <MetricStrip>
+      <MetricStrip pr={{sm: TOGGLE_INSET}}>
         {[money.total, money.received, balance, ...money.costMetrics].map(
           ({key, ...metric}) => (
             <MetricTile key={key} {...metric} />

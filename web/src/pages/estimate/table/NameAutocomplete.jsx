@@ -52,6 +52,7 @@ const NameAutocomplete = ({value, errorId, onChangeText, onPick}) => {
     <Combobox
       store={combobox}
       position="bottom-start"
+      preventPositionChangeWhenVisible={false}
       shadow="md"
       width="min(34rem, 100vw - 2rem)"
       keepMounted={false}

@@ -2,11 +2,11 @@
 import {usePhotoActions} from '@smetka/core/hooks/photos/usePhotoActions';
 import {usePhotoDetails} from '@smetka/core/hooks/photos/usePhotoDetails';
 import {usePhotoViewer} from '@smetka/core/hooks/photos/usePhotoViewer';
-import {COLORS, SPACING} from '@smetka/core/tokens';
+import {COLORS, MIN_TOUCH_SIZE, SPACING} from '@smetka/core/tokens';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {IconButton, Notice} from '~components/Common';
 import {Screen, ScreenHeader} from '~components/Layout';
 import {ThemeContext} from '~theme/useTheme';
@@ -39,12 +39,20 @@ const ViewerContent = ({viewer, onClose}) => {
         subtitle={timeText}
         actions={
           <>
-            <IconButton
-              icon={Share2}
-              variant="header"
-              label={t('photos.viewer.share')}
-              onPress={actions.sharePhoto}
-            />
+            {actions.isSharing ? (
+              <ActivityIndicator
+                aria-label={t('common.loading')}
+                color={COLORS.dark.headerText}
+                style={styles.spinner}
+              />
+            ) : (
+              <IconButton
+                icon={Share2}
+                variant="header"
+                label={t('photos.viewer.share')}
+                onPress={actions.sharePhoto}
+              />
+            )}
             <IconButton
               icon={Trash}
               variant="header"
@@ -87,6 +95,7 @@ const PhotoViewerScreen = ({navigation, route: {params}}) => {
 };
 
 const styles = StyleSheet.create({
+  spinner: {width: MIN_TOUCH_SIZE},
   stage: {flex: 1},
   notice: {marginHorizontal: SPACING.gutter},
   // A temporary status is drawn over the image, so that it does not resize it.

@@ -6,7 +6,7 @@ import {createUpdate} from '../../changes.js';
 import {selectUploadJobs} from '../../redux/reducers/uploadsSlice.js';
 import {
   deletePhoto,
-  loadPhotoPath,
+  exportPhoto,
   retryPhotoUpload,
 } from '../../redux/thunks/photoThunks.js';
 import {getDeleteQuestion} from '../questions.js';
@@ -26,10 +26,10 @@ export function usePhotoActions(photo) {
   const updatePhoto = fields =>
     saveChanges([createUpdate('photos', photo, fields)]);
 
-  const [sharePhoto] = useAsyncAction(async () => {
+  const [sharePhoto, isSharing] = useAsyncAction(async () => {
     const time = getLocalTime(photo.taken_at).replace(':', '-');
     await sharing.shareFile({
-      path: await dispatch(loadPhotoPath(photo, 'full')),
+      path: await dispatch(exportPhoto(photo)),
       fileName: `${t(`photos.tags.${photo.tag}`)} ${getLocalDate(photo.taken_at)} ${time}.jpg`,
       mimeType: 'image/jpeg',
     });
@@ -67,6 +67,7 @@ export function usePhotoActions(photo) {
     toggleVisibility: () =>
       updatePhoto({is_client_visible: !photo.is_client_visible}),
     sharePhoto,
+    isSharing,
     requestDelete,
     refusalAction,
   };

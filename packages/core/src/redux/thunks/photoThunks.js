@@ -2,6 +2,7 @@
 import {DomainError} from '@smetka/domain/errors';
 import {FREE_PHOTO_LIMIT, hasFreePhotoSlot} from '@smetka/domain/plan';
 import {createDelete, createInsert} from '../../changes.js';
+import {downloadPhoto} from '../../services/photoService.js';
 import {selectIsPro} from '../selectors/planSelectors.js';
 import {saveChanges} from './outboxThunks.js';
 import {
@@ -64,3 +65,20 @@ export const retryPhotoUpload =
 export const loadPhotoPath =
   (photo, size) => async (_dispatch, _getState, extra) =>
     requireAccount(extra).loadPhotoPath(photo, size);
+
+/**
+ * Downloads the server's JPEG of `photo` and resolves with its path.
+ * The local file is never shared: it can be the original, with GPS metadata or in another format.
+ */
+export const exportPhoto = photo => async (_dispatch, _getState, extra) => {
+  const {id: accountId, api} = requireAccount(extra);
+  if (!photo.storage_path) {
+    throw new DomainError(
+      'photo_not_uploaded',
+      `Photo ${photo.id} has no storage_path`,
+    );
+  }
+  const path = `${accountId}/exports/photo.jpg`;
+  await downloadPhoto(api, {photoId: photo.id, size: 'full', path});
+  return path;
+};

@@ -175,7 +175,7 @@ describe('stage certificate', () => {
       order,
     });
 
-    await pressText('Walls');
+    await pressLabel('Actions: Walls');
     await pressText('Rename');
     await fillField('Name', 'Plaster');
     await pressText('Save');

@@ -4,7 +4,7 @@ import {compareValues} from '@smetka/domain/collections';
 import {hasProPlan} from '../accounts/accountService.js';
 import {changeAccountRecords} from '../database/accountTransaction.js';
 import {getRecordFields, queryLiveRows} from '../database/records.js';
-import {ApiError} from '../http/errors.js';
+import {ApiError, createRecordNotFoundError} from '../http/errors.js';
 
 // 32 hexadecimal characters. Messengers treat the "_" and "-" of base64url as markup or punctuation.
 const TOKEN_BYTE_COUNT = 16;
@@ -43,11 +43,7 @@ export function findOrCreateLink(context, accountId, fields) {
         .where({id: settings.order_id})
         .first('id');
       if (!order) {
-        throw new ApiError(
-          404,
-          'record_not_found',
-          `No order has the id ${settings.order_id}`,
-        );
+        throw createRecordNotFoundError('orders', settings.order_id);
       }
       const activeLink = await queryLiveRows(
         transaction,
@@ -87,7 +83,7 @@ export async function updateLink(
       sync_version: takeSyncVersion(),
     });
   if (rowCount === 0) {
-    throw new ApiError(404, 'record_not_found', `No link has the id ${linkId}`);
+    throw createRecordNotFoundError('share_links', linkId);
   }
 }
 

@@ -147,7 +147,9 @@ describe('user text', () => {
   });
 
   test('line breaks in a variant name print as spaces', async () => {
-    const order = {variant_names: {1: `Под${'\n'.repeat(100)}ключ`}};
+    const order = {
+      variant_names: {1: `Под${'\n'.repeat(100)}ключ`, 2: 'Эконом'},
+    };
 
     expect(await renderText('estimate', {order}, 'variants=1,2')).toContain(
       'Под ключ',

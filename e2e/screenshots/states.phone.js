@@ -32,6 +32,8 @@ test('offline work', async ({page, createAccount, signInOnPhone}) => {
   await account.createOrder(SAMPLE_ORDER);
   await signInOnPhone(page, account);
   await page.context().setOffline(true);
+  await page.evaluate(() => window.adapters.lifecycle.enterForeground());
+  await page.getByText(/^Нет связи/).waitFor();
   await capturePhoneScreen(page, 'today-offline');
 
   await openOrderOnPhone(page, SAMPLE_ORDER.order.title);
@@ -83,6 +85,6 @@ test('long estimate', async ({page, createAccount, signInOnPhone}) => {
   await pressButton(page, /^Спальня/);
   await page
     .getByTestId('order-sections')
-    .evaluate(element => (element.scrollTop = 440));
+    .evaluate(element => (element.scrollTop = 400));
   await capturePhoneScreen(page, 'estimate-collapsed');
 });

@@ -1,13 +1,16 @@
 import {StyleSheet, View} from 'react-native';
 import Chip from './Chip';
 
+// Up to this many options give up padding to stay in one row.
+const MAX_SINGLE_ROW_COUNT = 4;
+
 /** One choice among `options` (`{value, label}`). They share the width and wrap when they do not fit. */
 const SegmentedControl = ({options, value, onChange, label}) => (
   <View role="radiogroup" aria-label={label} style={styles.row}>
     {options.map(option => (
       <Chip
         key={String(option.value)}
-        isDense
+        isDense={options.length <= MAX_SINGLE_ROW_COUNT}
         role="radio"
         aria-checked={option.value === value}
         label={option.label}

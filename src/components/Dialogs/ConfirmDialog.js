@@ -22,7 +22,10 @@ const ConfirmDialog = ({
           role="alertdialog"
           aria-modal
           aria-label={title}
-          style={[styles.dialog, {backgroundColor: colors.surface}]}>
+          style={[
+            styles.dialog,
+            {backgroundColor: colors.surface, borderColor: colors.border},
+          ]}>
           <ScrollView bounces={false} contentContainerStyle={styles.texts}>
             <AppText variant="heading" role="heading">
               {title}
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     gap: 10,
     padding: 20,
+    borderWidth: 1,
     borderRadius: RADII.sheet,
   },
   texts: {gap: 6, paddingBottom: 8},

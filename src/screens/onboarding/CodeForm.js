@@ -6,12 +6,14 @@ import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
 import {ActionButton, AppText, Card, TextButton} from '~components/Common';
 import {FieldError} from '~components/Form';
+import useIsNarrow from '~hooks/useIsNarrow';
 import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
 const CodeForm = ({step, isSubmitting}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
+  const isNarrow = useIsNarrow();
   const [code, setCode] = useState('');
   const {editContact} = step;
 
@@ -49,7 +51,8 @@ const CodeForm = ({step, isSubmitting}) => {
             variant="caption"
             color="secondaryText"
             style={styles.sentText}>
-            {step.sentText}
+            {/* A phone number takes its own line, or it would wrap at a hyphen. */}
+            {isNarrow ? step.sentText.replace(' +', '\n+') : step.sentText}
           </AppText>
           <TextButton
             variant="captionStrong"

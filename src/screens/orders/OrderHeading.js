@@ -41,7 +41,7 @@ const OrderHeading = ({row}) => {
   const details = [
     {key: 'address', icon: MapPin, text: order.address},
     {key: 'schedule', icon: Calendar, text: scheduleText},
-    {key: 'visit', icon: CalendarClock, text: visitText},
+    {key: 'visit', icon: CalendarClock, text: !scheduleText && visitText},
     {key: 'tags', icon: Tag, text: !isProfitHidden && order.tags.join(', ')},
   ].filter(({text}) => text);
   return (

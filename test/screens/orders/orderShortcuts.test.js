@@ -4,7 +4,6 @@ import {renderApp} from '../../support/renderApp';
 import {
   chooseOrderAction,
   fillField,
-  pressLabel,
   pressText,
   renderOrder,
 } from './orderSteps';

@@ -35,7 +35,7 @@ export default {
     increase: 'Поднять',
     decrease: 'Снизить',
     rounding: 'Округлять до',
-    summary: 'Позиций с новой ценой: {{itemCount}}.',
+    summary: 'Новых цен: {{itemCount}}.',
     saved: 'Изменено цен: {{itemCount}}',
   },
   import: {

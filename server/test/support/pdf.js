@@ -1,7 +1,7 @@
 // Reads a rendered PDF with PDFium, the engine of Chrome and Android. Also used by e2e tests.
 import {PDFiumLibrary} from '@hyzyla/pdfium';
-import decodeQr from 'jsqr';
 import sharp from 'sharp';
+import {decodeImageQrCode} from './qrImage.js';
 
 const QR_RENDER_SCALE = 3;
 
@@ -38,12 +38,7 @@ export function renderPdfPages(bytes, scale) {
 
 /** Returns the text of the first QR code that the rendered pages show, or null. */
 export async function decodePdfQrCode(bytes) {
-  const codes = await mapPages(bytes, async page => {
-    const {data, width, height} = await page.render({
-      scale: QR_RENDER_SCALE,
-      render: 'bitmap',
-    });
-    return decodeQr(data, width, height, {inversionAttempts: 'dontInvert'});
-  });
-  return codes.find(Boolean)?.data ?? null;
+  const images = await renderPdfPages(bytes, QR_RENDER_SCALE);
+  const texts = await Promise.all(images.map(decodeImageQrCode));
+  return texts.find(Boolean) ?? null;
 }

@@ -29,14 +29,17 @@ async function requireAccount(query) {
   return account;
 }
 
-/** Runs `readRecords({transaction, account})` while no other transaction can change the account's records. */
+/** Runs `readRecords({transaction, account})` on one snapshot. It takes no lock, so it neither delays a writer nor writes to disk. */
 export function readAccountRecords({database}, accountId, readRecords) {
-  return database.transaction(async transaction => {
-    const account = await requireAccount(
-      transaction('accounts').where({id: accountId}).forShare(),
-    );
-    return readRecords({transaction, account});
-  });
+  return database.transaction(
+    async transaction => {
+      const account = await requireAccount(
+        transaction('accounts').where({id: accountId}),
+      );
+      return readRecords({transaction, account});
+    },
+    {isolationLevel: 'repeatable read', readOnly: true},
+  );
 }
 
 /**

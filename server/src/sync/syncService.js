@@ -28,7 +28,7 @@ export async function syncAccount(context, session, request) {
   }
 
   const runTransaction = applyEntries => {
-    const lockAccount =
+    const openAccount =
       entries.length > 0 ? changeAccountRecords : readAccountRecords;
     const handleRequest = async scope => {
       const sinceVersion = await resolveCursor(scope, cursor);
@@ -50,7 +50,7 @@ export async function syncAccount(context, session, request) {
         server_time: new Date().toISOString(),
       };
     };
-    return lockAccount(context, session.accountId, handleRequest, session.id);
+    return openAccount(context, session.accountId, handleRequest, session.id);
   };
 
   try {

@@ -100,6 +100,18 @@ test('the viewer pages and deletes by keyboard', async ({
   await expect(getPhotoTiles(page)).toHaveText(['Before', 'After']);
 });
 
+test('a click zooms only the open photo', async ({page, startWithPhotos}) => {
+  await startWithPhotos(['before', 'detail']);
+  const getImage = name => page.getByRole('dialog').getByRole('img', {name});
+  await getPhotoTiles(page).first().click();
+
+  await getImage('“Before” photo').click();
+  await expect(getImage('“Before” photo')).toHaveCSS('scale', '2.5');
+  await page.keyboard.press('ArrowRight');
+
+  await expect(getImage('“Detail” photo')).toHaveCSS('scale', 'none');
+});
+
 test('sign-out asks about a refused photo and clears every file', async ({
   page,
   context,

@@ -19,6 +19,7 @@ import Dialog from '../../components/Dialog';
 import IconButton from '../../components/IconButton';
 import Notice from '../../components/Notice';
 import NoticeButton from '../../components/NoticeButton';
+import ZoomableImage from './ZoomableImage';
 import classes from './photos.module.css';
 import {STATUS_ICONS} from './statusIcons';
 
@@ -26,10 +27,10 @@ const FullImage = ({photo, title}) => {
   const {uri, errorText, handleDecodeError} = useFullPhoto(photo);
   if (uri) {
     return (
-      <img
+      <ZoomableImage
+        key={uri}
         src={uri}
         alt={title}
-        draggable={false}
         onError={handleDecodeError}
       />
     );

@@ -68,8 +68,15 @@
   background: var(--color-viewer-background);
 }
 
-.stage img {
+.zoomableImage {
   object-fit: contain;
+  cursor: zoom-in;
+}
+
+.zoomableImage[data-zoomed] {
+  scale: 2.5;
+  cursor: zoom-out;
+  touch-action: none;
 }
 
 .arrow {

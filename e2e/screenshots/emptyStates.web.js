@@ -9,7 +9,9 @@ async function capturePaths(page, server, pathsByName) {
     await page.goto(getWebUrl(server, path));
     await page.getByRole('heading', {level: 1}).waitFor();
     await waitForWebSync(page);
-    await page.getByRole('progressbar').waitFor({state: 'hidden'});
+    await page
+      .getByRole('progressbar', {name: 'Загрузка'})
+      .waitFor({state: 'hidden'});
     await captureWebPage(page, name);
   }
 }

@@ -10,7 +10,7 @@ export const STORAGE_VERSION = 1;
 
 const CHECKPOINT_KEY = 'checkpoint';
 const BUCKET_KEY_PREFIX = 'records/';
-// One batch is parsed while storage reads the next, and its text can then be freed.
+// Reading all keys at once would hold the text of the whole account in memory.
 const KEYS_PER_READ = 250;
 
 export const INITIAL_CHECKPOINT = Object.freeze({
@@ -68,11 +68,9 @@ export async function readBuckets(storage, storageKeys, currentBuckets) {
       .forEach(id => delete bucket[id]);
     Object.assign(bucket, JSON.parse(json));
   };
-  await Promise.all(
-    splitIntoBatches(storageKeys, KEYS_PER_READ).map(async keys =>
-      Object.entries(await storage.getMany(keys)).forEach(addShard),
-    ),
-  );
+  for (const keys of splitIntoBatches(storageKeys, KEYS_PER_READ)) {
+    Object.entries(await storage.getMany(keys)).forEach(addShard);
+  }
   return buckets;
 }
 

@@ -1,5 +1,5 @@
 import {addPeriods, getPeriodIndex} from '@smetka/domain/calendar';
-import {useEffect} from 'react';
+import {useEffect, useRef} from 'react';
 import {Gesture} from 'react-native-gesture-handler';
 import {clamp, useSharedValue, withTiming} from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
@@ -14,6 +14,7 @@ const TIMING = {duration: 200};
 const usePager = ({view, date, shiftPeriod}, pageWidth) => {
   const currentIndex = getPeriodIndex(view, date);
   const position = useSharedValue(currentIndex);
+  const isReleasingRef = useRef(false);
 
   useEffect(() => {
     const isAdjacent = Math.abs(position.get() - currentIndex) <= 1;
@@ -21,6 +22,11 @@ const usePager = ({view, date, shiftPeriod}, pageWidth) => {
   }, [currentIndex, position]);
 
   const handleSwipe = pageOffset => {
+    // After a slow render, `position` has settled before the release arrives as a press.
+    isReleasingRef.current = true;
+    setTimeout(() => {
+      isReleasingRef.current = false;
+    }, 0);
     if (!shiftPeriod(pageOffset)) {
       position.set(withTiming(currentIndex, TIMING));
     }
@@ -58,7 +64,7 @@ const usePager = ({view, date, shiftPeriod}, pageWidth) => {
     guardPress:
       handlePress =>
       (...args) => {
-        if (Number.isInteger(position.get())) {
+        if (!isReleasingRef.current && Number.isInteger(position.get())) {
           handlePress(...args);
         }
       },

@@ -1,7 +1,7 @@
 import {pasteRows, typeCells} from '../support/estimateActions.js';
 import {ROWS, getCell, getEntry, test} from '../support/estimateFixtures.js';
 import {expect} from '../support/fixtures.js';
-import {getWebMetric} from '../support/orderActions.js';
+import {addReceiptOnWeb, getWebMetric} from '../support/orderActions.js';
 import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
 
 async function chooseMenuItem(page, rowName, itemName) {
@@ -159,6 +159,19 @@ test('opening another section asks before a half-typed line is discarded', async
   await page.getByRole('button', {name: 'Materials', exact: true}).click();
   await page.getByRole('button', {name: 'Keep editing'}).click();
 
+  await expect(getEntry(page)).toHaveValue('Grouting');
+});
+
+test('recording a payment keeps a half-typed line without a question', async ({
+  page,
+  openEstimate,
+}) => {
+  await openEstimate(ROWS);
+  await getEntry(page).fill('Grouting');
+
+  await addReceiptOnWeb(page, '500');
+
+  await expect(getWebMetric(page, 'Received')).toContainText('500 ₽');
   await expect(getEntry(page)).toHaveValue('Grouting');
 });
 

@@ -5,6 +5,7 @@ import {useBlocker} from 'react-router';
 /**
  * While mounted, lets the user leave the page only when `confirmLeave` resolves with true.
  * `isDiscardedBy(searchParams)` returns whether a new query string of the same page also discards the input.
+ * A navigation with `state.isOptional` is cancelled without a question.
  */
 const NavigationBlocker = ({confirmLeave, isDiscardedBy}) => {
   const blocker = useBlocker(
@@ -14,7 +15,9 @@ const NavigationBlocker = ({confirmLeave, isDiscardedBy}) => {
       Boolean(isDiscardedBy?.(new URLSearchParams(nextLocation.search))),
   );
   const resolveNavigation = useEffectEvent(async () =>
-    (await confirmLeave()) ? blocker.proceed() : blocker.reset(),
+    !blocker.location.state?.isOptional && (await confirmLeave())
+      ? blocker.proceed()
+      : blocker.reset(),
   );
 
   useWindowEvent('beforeunload', event => event.preventDefault());

@@ -26,18 +26,21 @@ const OrderContent = ({row, onOpenEditor}) => {
   const {id: orderId, group} = row;
   const sectionKey = searchParams.get('section');
 
-  const openSection = section =>
-    setSearchParams({section}, {replace: true, preventScrollReset: true});
+  const openSection = (section, state) =>
+    setSearchParams(
+      {section},
+      {replace: true, preventScrollReset: true, state},
+    );
   const openDocuments = () => setIsDocumentsOpen(true);
   const closeDocuments = () =>
     isDocumentsOpen ? setIsDocumentsOpen(false) : openSection('workLines');
   const editOrder = () => onOpenEditor(OrderModal, {orderId});
   const addReceipt = () => {
-    openSection('receipts');
+    openSection('receipts', {isOptional: true});
     onOpenEditor(ReceiptModal, {orderId});
   };
   const addExpense = () => {
-    openSection('expenses');
+    openSection('expenses', {isOptional: true});
     onOpenEditor(ExpenseModal, {orderId});
   };
   const actions = useOrderActions(row, {

@@ -56,7 +56,7 @@ export const BASE_CONFIG = {
   // The server and the packages are plain ES modules, which need no transformation.
   build: {external: ['**/server/**', '**/packages/**']},
   use: {
-    launchOptions: {executablePath: findChromium()},
+    launchOptions: {executablePath: findChromium(), args: ['--disable-gpu']},
     actionTimeout: 20_000,
     timezoneId: process.env.TZ,
     screenshot: 'only-on-failure',

@@ -32,12 +32,10 @@ export function grantPro(context, accountId, proUntil) {
     context,
     accountId,
     ({transaction, takeSyncVersion}) =>
-      transaction('accounts')
-        .where({id: accountId})
-        .update({
-          plan: 'pro',
-          pro_until: proUntil,
-          sync_version: takeSyncVersion(),
-        }),
+      transaction('accounts').where({id: accountId}).update({
+        plan: 'pro',
+        pro_until: proUntil,
+        sync_version: takeSyncVersion(),
+      }),
   );
 }

@@ -54,13 +54,10 @@ test('logs an unexpected error without its properties, and hides it from the cli
     Object.assign(new Error('unexpected'), {detail: CONTACT}),
   );
 
-  await api
-    .post('/auth/code')
-    .send({contact: CONTACT})
-    .expect(500, {
-      code: 'server_error',
-      message: 'The server failed to handle the request',
-    });
+  await api.post('/auth/code').send({contact: CONTACT}).expect(500, {
+    code: 'server_error',
+    message: 'The server failed to handle the request',
+  });
   await waitForLines(2);
 
   expect(JSON.parse(lines[0]).error.stack).toContain('Error: unexpected');

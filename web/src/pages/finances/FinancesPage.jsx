@@ -1,6 +1,6 @@
 import {Button, Text} from '@mantine/core';
 import {useFinances} from '@smetka/core/hooks/finances/useFinances';
-import {Plus} from 'lucide-react';
+import {Crown, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import MetricStrip from '../../components/MetricStrip';
 import MetricTile from '../../components/MetricTile';
@@ -47,7 +47,9 @@ const FinancesPage = () => {
             <ExportButton onClick={finances.exportTransactions} />
             <Button
               color="accent"
-              leftSection={<Plus size={18} />}
+              leftSection={
+                finances.isPro ? <Plus size={18} /> : <Crown size={18} />
+              }
               onClick={finances.addExpense}>
               {t('finances.expenses.single')}
             </Button>

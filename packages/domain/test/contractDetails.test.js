@@ -55,6 +55,14 @@ test.each([
   expect(buildReprint(edits)).toEqual(buildReprint({}));
 });
 
+test('a reprint gains no warranty or terms that were set afterwards', () => {
+  const withoutTerms = {account: {warranty_months: null, contract_terms: ''}};
+
+  expect(buildReprint({account: BASE_FIELDS.account}, withoutTerms)).toEqual(
+    buildReprint({}, withoutTerms),
+  );
+});
+
 test('a reprint keeps the business details after Pro expires', () => {
   expect(buildReprint({account: {plan: 'free'}}).blocks).toEqual(
     buildReprint({}).blocks,
@@ -72,7 +80,6 @@ test.each([
   ['client', 'details', 'Паспорт 4500 123456'],
   ['account', 'business_name', 'Новый дом'],
   ['account', 'inn', '123456789047'],
-  ['account', 'contract_terms', 'Мусор вывозим.'],
 ])('a blank %s.%s can be filled in afterwards', (recordName, field, value) => {
   const model = buildReprint(
     {[recordName]: {[field]: value}},

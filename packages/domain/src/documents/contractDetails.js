@@ -21,8 +21,8 @@ const IDENTITY_FIELDS = [
 const RULES_BY_RECORD = {
   account: {
     defaults: TABLES.accounts.defaults,
-    // A null rate prints as «Без НДС», so it is not a blank.
-    fixedFields: ['vat_rate'],
+    // No VAT, no warranty period and no extra terms are terms themselves, so they are not blanks.
+    fixedFields: ['vat_rate', 'warranty_months', 'contract_terms'],
     fillableGroups: [
       ['industry'],
       ['business_name'],
@@ -30,8 +30,6 @@ const RULES_BY_RECORD = {
       ['legal_form', ...IDENTITY_FIELDS],
       ['details'],
       ['bank_name', 'bank_bik', 'bank_account', 'bank_correspondent_account'],
-      ['warranty_months'],
-      ['contract_terms'],
     ],
   },
   client: {

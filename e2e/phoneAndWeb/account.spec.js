@@ -57,6 +57,7 @@ test('a phone revoked on the web has to sign in again', async ({
     .getByRole('button', {name: 'Disconnect'})
     .click();
 
+  await expect(phone.getByRole('button', {name: 'Get a code'})).toBeVisible();
   await expect(phone.getByText(/^Sign in again/)).toBeVisible();
   await expect(page.getByText('Pixel 8')).toBeHidden();
   await expect(page.getByText('This device')).toBeVisible();
@@ -80,6 +81,7 @@ test('deleting the account on the phone erases it and signs the web version out'
   await pressButton(phone, 'Delete permanently');
 
   await expect(phone.getByRole('textbox')).toHaveValue('');
+  await expect(page.getByRole('button', {name: 'Get a code'})).toBeVisible();
   await expect(page.getByText(/^Sign in again/)).toBeVisible();
   expect(
     await phone.evaluate(

@@ -2,7 +2,7 @@
 import {isEqualValue} from './collections.js';
 import {DomainError} from './errors.js';
 import {isActiveOrder} from './orderStatus.js';
-import {TABLES} from './tables.js';
+import {IDENTITY_FIELDS, TABLES} from './tables.js';
 
 export const FREE_CLIENT_LIMIT = 5;
 export const FREE_ORDER_LIMIT = 5;
@@ -25,12 +25,7 @@ const SLOT_RULES = {
 export const PRO_FIELDS = {
   accounts: [
     'legal_form',
-    'legal_name',
-    'legal_address',
-    'inn',
-    'kpp',
-    'ogrn',
-    'signer_name',
+    ...IDENTITY_FIELDS,
     'details',
     'bank_name',
     'bank_bik',

@@ -2,15 +2,18 @@
 
 const ORDER_PARENT = {table: 'orders', field: 'order_id'};
 
-const PARTY_DEFAULTS = {
+const IDENTITY_DEFAULTS = {
   legal_name: '',
   legal_address: '',
   inn: '',
   kpp: '',
   ogrn: '',
   signer_name: '',
-  details: '',
 };
+const PARTY_DEFAULTS = {...IDENTITY_DEFAULTS, details: ''};
+
+/** The fields that identify an account or a client as a legal party. */
+export const IDENTITY_FIELDS = Object.keys(IDENTITY_DEFAULTS);
 
 /**
  * `requiredFields` must be in an insert. `defaults` fill the other client-writable fields.

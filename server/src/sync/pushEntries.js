@@ -20,7 +20,14 @@ async function removeReplays({transaction, account}, entries) {
       .whereRaw('id = ANY(?)', [entries.map(entry => entry.id)])
       .pluck('id'),
   );
-  return entries.filter(({id}) => !seenIds.has(id) && seenIds.add(id));
+  const newEntries = [];
+  for (const entry of entries) {
+    if (!seenIds.has(entry.id)) {
+      seenIds.add(entry.id);
+      newEntries.push(entry);
+    }
+  }
+  return newEntries;
 }
 
 function buildResult(entries, rejections) {

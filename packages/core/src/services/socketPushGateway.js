@@ -17,7 +17,7 @@ export function createSocketPushGateway(apiUrl) {
   return {
     register({getSessionToken}) {
       let retryTimer;
-      const socket = io(apiUrl || undefined, {
+      const socket = io(apiUrl, {
         transports: ['websocket'],
         forceNew: true,
         reconnectionDelayMax: MAX_RECONNECT_DELAY_MS,

@@ -2,17 +2,8 @@
 // records them as `contract_details`, so a reprint matches the signed copy.
 import {isEqualValue} from '../collections.js';
 import {isProActive} from '../plan.js';
-import {TABLES} from '../tables.js';
+import {IDENTITY_FIELDS, TABLES} from '../tables.js';
 import {getIndustryTexts, getPrintedAccount} from './context.js';
-
-const IDENTITY_FIELDS = [
-  'legal_name',
-  'legal_address',
-  'inn',
-  'kpp',
-  'ogrn',
-  'signer_name',
-];
 
 /**
  * `fixedFields` always print as recorded. A blank in one of `fillableGroups` takes the current value

@@ -4,23 +4,29 @@ import {resetSession} from './sessionSlice.js';
 
 const OFFLINE_CODE = 'network_unavailable';
 
-const initialState = {isSyncing: false, errorCode: null, lastSyncedAtMs: null};
+const initialState = {
+  errorCode: null,
+  lastSyncedAtMs: null,
+  hasDisconnectedInCycle: false,
+};
 
 const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    startSync: state => ({...state, isSyncing: true}),
-    finishSync: (_state, {payload: lastSyncedAtMs}) => ({
-      ...initialState,
+    startSync: state => ({...state, hasDisconnectedInCycle: false}),
+    finishSync: (state, {payload: lastSyncedAtMs}) => ({
+      ...state,
+      // The last response may have arrived before the disconnect, so it proves no connection.
+      errorCode: state.hasDisconnectedInCycle ? OFFLINE_CODE : null,
       lastSyncedAtMs,
     }),
-    failSync: (state, {payload: errorCode}) => ({
+    failSync: (state, {payload: errorCode}) => ({...state, errorCode}),
+    markOffline: state => ({
       ...state,
-      isSyncing: false,
-      errorCode,
+      errorCode: OFFLINE_CODE,
+      hasDisconnectedInCycle: true,
     }),
-    markOffline: state => ({...state, errorCode: OFFLINE_CODE}),
   },
   extraReducers: builder => builder.addCase(resetSession, () => initialState),
 });

@@ -6,7 +6,13 @@ process.env.TZ = 'Europe/Moscow';
 export default defineConfig({
   test: {
     projects: [
-      {test: {name: 'packages', include: ['packages/*/test/**/*.test.js']}},
+      {
+        test: {
+          name: 'packages',
+          include: ['packages/*/test/**/*.test.js'],
+          unstubEnvs: true,
+        },
+      },
       {test: {name: 'web', include: ['web/test/**/*.test.js']}},
       {
         test: {

@@ -2,7 +2,7 @@ import {buildOrder, buildReceipt} from '@smetka/domain/test/builders';
 import {expect, test, vi} from 'vitest';
 import {createChunkedSelector} from '../src/redux/selectors/chunkedSelector.js';
 import {selectGroupChunks} from '../src/redux/selectors/recordSelectors.js';
-import {buildState} from './finances/buildState.js';
+import {buildState} from './buildState.js';
 
 const kitchen = buildOrder({id: 'order-01', title: 'Кухня'});
 const bathroom = buildOrder({id: 'order-02', title: 'Ванная'});

@@ -1,9 +1,5 @@
-import {afterEach, expect, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {formatDate, formatNearDate, formatTime} from '../src/dateFormats.js';
-
-afterEach(() => {
-  vi.unstubAllEnvs();
-});
 
 test.each([
   ['dayMonth', 'ru', '18 января'],

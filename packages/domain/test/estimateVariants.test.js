@@ -39,11 +39,11 @@ test.each([
   [3, false],
 ])(
   'after a downgrade with variant 2 selected, variant %i takes new lines: %s',
-  (variant, isExpected) => {
+  (variant, expectedResult) => {
     expect(
       canInsertWorkLine(buildOrder({selected_variant: 2}), variant, {
         isPro: false,
       }),
-    ).toBe(isExpected);
+    ).toBe(expectedResult);
   },
 );

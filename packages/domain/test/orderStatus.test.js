@@ -43,7 +43,7 @@ describe.each(['completed', 'cancelled'])('status %s', status => {
     expect(canArchiveClient([buildOrder({status})])).toBe(true);
   });
 
-  test('leaves the archived flag alone when it is set', () => {
+  test('does not change the archived flag when it is set', () => {
     expect(buildStatusFields(status)).toEqual({status});
   });
 });

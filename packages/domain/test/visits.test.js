@@ -1,11 +1,9 @@
-import {afterEach, expect, test, vi} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {
   getDefaultVisitStart,
   getMinuteOfDay,
   moveVisitTimes,
 } from '../src/visits.js';
-
-afterEach(() => vi.unstubAllEnvs());
 
 test.each([
   ['2027-01-18', '2027-01-18T09:41+03:00', '2027-01-18T07:00:00.000Z'],

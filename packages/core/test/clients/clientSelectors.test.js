@@ -10,7 +10,7 @@ import {
   selectClientSummaryGetter,
   selectSortedClients,
 } from '../../src/redux/selectors/clientSelectors.js';
-import {buildState} from '../finances/buildState.js';
+import {buildState} from '../buildState.js';
 
 const listNames = clients => clients.map(client => client.name);
 

@@ -1,6 +1,6 @@
 // Runs the real core on the stand-ins. The server answers sign-in, and otherwise only what a test gives it.
 import {buildAccount} from '@smetka/domain/test/builders';
-import {afterEach, beforeEach, expect, test, vi} from 'vitest';
+import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
 import {FakeCallerLabels} from '../../../../dev/standIns/FakeCallerLabels.js';
 import {FakeNotifications} from '../../../../dev/standIns/FakeNotifications.js';
 import {FakePhoneCalendar} from '../../../../dev/standIns/FakePhoneCalendar.js';
@@ -28,8 +28,12 @@ const visit = {
   ends_at: '2027-01-19T09:00:00.000Z',
 };
 
-const FILLED_PHONE = {notificationCount: 2, hasCalendar: true, labelCount: 1};
-const EMPTY_PHONE = {notificationCount: 0, hasCalendar: false, labelCount: 0};
+const RECONCILED_STATE = {
+  notificationCount: 2,
+  hasCalendar: true,
+  labelCount: 1,
+};
+const CLEARED_STATE = {notificationCount: 0, hasCalendar: false, labelCount: 0};
 
 let device;
 let adapters;
@@ -42,6 +46,11 @@ async function runAction(action) {
   await waitForReconcile();
 }
 
+function enterForeground() {
+  device.foreground.emitEvent();
+  return waitForReconcile();
+}
+
 function signInToProAccount() {
   const account = buildAccount({plan: 'pro', pro_until: '2027-01-18'});
   responses = {
@@ -50,7 +59,7 @@ function signInToProAccount() {
   return runAction(signIn(account.contact, '123456'));
 }
 
-const describePhone = () => ({
+const getAdapterState = () => ({
   notificationCount: adapters.notifications.scheduled.length,
   hasCalendar: adapters.phoneCalendar.hasCalendar,
   labelCount: adapters.callerLabels.labels.length,
@@ -109,26 +118,28 @@ test('schedules the reminder and the summary of an unsent visit', () => {
   ]);
 });
 
-test('counts a full day in Russian and shortens its list', async () => {
-  device.dispatch(updateSettings({language: 'ru'}));
-  await runAction(
-    saveChanges(
-      Array.from({length: 6}, () =>
-        createInsert('tasks', {
-          order_id: order.id,
-          title: 'Замер',
-          due: '2027-01-19',
-        }),
-      ),
-    ),
-  );
+describe('the summary of a visit and six tasks in Russian', () => {
+  let summary;
 
-  const [, summary] = adapters.notifications.scheduled;
-  expect(summary.title).toBe('Сегодня: 1 выезд, 6 задач');
-  expect(summary.body.split('\n').slice(4)).toEqual([
-    'Замер · Ремонт ванной',
-    'и ещё 2',
-  ]);
+  beforeEach(async () => {
+    const task = {order_id: order.id, title: 'Замер', due: '2027-01-19'};
+    device.dispatch(updateSettings({language: 'ru'}));
+    await runAction(
+      saveChanges(Array.from({length: 6}, () => createInsert('tasks', task))),
+    );
+    [, summary] = adapters.notifications.scheduled;
+  });
+
+  test('counts both kinds in its title', () => {
+    expect(summary.title).toBe('Сегодня: 1 выезд, 6 задач');
+  });
+
+  test('lists five items and counts the rest', () => {
+    expect(summary.body.split('\n').slice(4)).toEqual([
+      'Замер · Ремонт ванной',
+      'и ещё 2',
+    ]);
+  });
 });
 
 test('moves the reminder and the calendar event with their visit', async () => {
@@ -159,10 +170,9 @@ test('restores what the system lost on a return to the foreground', async () => 
   await adapters.notifications.clearNotifications();
   await adapters.phoneCalendar.removeCalendar();
 
-  device.foreground.emitEvent();
-  await waitForReconcile();
+  await enterForeground();
 
-  expect(describePhone()).toEqual(FILLED_PHONE);
+  expect(getAdapterState()).toEqual(RECONCILED_STATE);
 });
 
 test('adds no calendar event after a restart', async () => {
@@ -176,7 +186,7 @@ test('keeps everything when the app closes', async () => {
   await device.stopApp();
   await waitForReconcile();
 
-  expect(describePhone()).toEqual(FILLED_PHONE);
+  expect(getAdapterState()).toEqual(RECONCILED_STATE);
 });
 
 test('keeps everything when the session expires', async () => {
@@ -186,13 +196,13 @@ test('keeps everything when the session expires', async () => {
   await waitForReconcile();
 
   expect(device.state.session.status).toBe('signed_out');
-  expect(describePhone()).toEqual(FILLED_PHONE);
+  expect(getAdapterState()).toEqual(RECONCILED_STATE);
 });
 
 test('clears the phone on sign-out', async () => {
   await runAction(signOut());
 
-  expect(describePhone()).toEqual(EMPTY_PHONE);
+  expect(getAdapterState()).toEqual(CLEARED_STATE);
 });
 
 test('clears the phone at the next start when the app closed during sign-out', async () => {
@@ -200,13 +210,13 @@ test('clears the phone at the next start when the app closed during sign-out', a
   await device.restartApp();
   await waitForReconcile();
 
-  expect(describePhone()).toEqual(EMPTY_PHONE);
+  expect(getAdapterState()).toEqual(CLEARED_STATE);
 });
 
 test('carries no data and no toggle over to another account', async () => {
   await signInToProAccount();
 
-  expect(describePhone()).toEqual(EMPTY_PHONE);
+  expect(getAdapterState()).toEqual(CLEARED_STATE);
   expect(device.state.settings).toMatchObject({
     isPhoneCalendarEnabled: false,
     isCallerLabelEnabled: false,
@@ -216,10 +226,9 @@ test('carries no data and no toggle over to another account', async () => {
 test('keeps only the notifications when Pro ends', async () => {
   vi.setSystemTime('2027-01-19T00:01:00+03:00');
 
-  device.foreground.emitEvent();
-  await waitForReconcile();
+  await enterForeground();
 
-  expect(describePhone()).toEqual({...EMPTY_PHONE, notificationCount: 1});
+  expect(getAdapterState()).toEqual({...CLEARED_STATE, notificationCount: 1});
 });
 
 test('removes the calendar once its permission is back', async () => {
@@ -227,8 +236,7 @@ test('removes the calendar once its permission is back', async () => {
   await runAction(updateSettings({isPhoneCalendarEnabled: false}));
 
   adapters.phoneCalendar.permissionStatus = 'granted';
-  device.foreground.emitEvent();
-  await waitForReconcile();
+  await enterForeground();
 
   expect(adapters.phoneCalendar.hasCalendar).toBe(false);
 });
@@ -240,5 +248,5 @@ test('reports a calendar failure and still clears the rest', async () => {
   await runAction(signOut());
 
   expect(adapters.crashReporter.reportError).toHaveBeenCalledWith(error);
-  expect(describePhone()).toEqual({...EMPTY_PHONE, hasCalendar: true});
+  expect(getAdapterState()).toEqual({...CLEARED_STATE, hasCalendar: true});
 });

@@ -41,7 +41,7 @@ describe('reconcileNotifications', () => {
     ]);
   });
 
-  test('leaves an unchanged notification alone', async () => {
+  test('does not reschedule an unchanged notification', async () => {
     const {scheduleNotification} = await runReconciler({
       scheduled: [{...reminder, isStale: false}],
       planned: [reminder],

@@ -5,7 +5,7 @@ import {
 import {buildOrderGroup} from '@smetka/domain/test/builders';
 import {expect, test} from 'vitest';
 import {selectPendingApprovalRows} from '../../src/redux/selectors/documentSelectors.js';
-import {createSignedInDevice} from '../sync/FakeServer.js';
+import {buildState} from '../buildState.js';
 
 const group = buildOrderGroup();
 const approval = buildLinkApproval(group, {
@@ -22,8 +22,8 @@ test.each([
   ['an archived order', {status: 'completed', archived: true}, {}, 0],
 ])(
   'pending approvals with %s',
-  async (_name, orderFields, linkFields, expectedCount) => {
-    const {device} = await createSignedInDevice({
+  (_name, orderFields, linkFields, expectedCount) => {
+    const state = buildState({
       orders: [{...group.order, ...orderFields}],
       share_links: [
         {
@@ -36,6 +36,6 @@ test.each([
       ],
     });
 
-    expect(selectPendingApprovalRows(device.state)).toHaveLength(expectedCount);
+    expect(selectPendingApprovalRows(state)).toHaveLength(expectedCount);
   },
 );

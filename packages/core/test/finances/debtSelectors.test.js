@@ -9,7 +9,7 @@ import {
   selectDebtRows,
   selectDebtSummary,
 } from '../../src/redux/selectors/debtSelectors.js';
-import {buildState} from './buildState.js';
+import {buildState} from '../buildState.js';
 
 const ANNA = buildClient();
 const IGOR = buildClient({name: 'Игорь'});

@@ -9,13 +9,13 @@ import {
   buildOrder,
   buildReceipt,
 } from '@smetka/domain/test/builders';
-import {afterEach, describe, expect, test, vi} from 'vitest';
+import {describe, expect, test, vi} from 'vitest';
 import {
   selectListedTransactions,
   selectPeriodSummary,
   selectTrend,
 } from '../../src/redux/selectors/financeSelectors.js';
-import {buildState} from './buildState.js';
+import {buildState} from '../buildState.js';
 
 const JANUARY = buildMonthPeriod('2027-01');
 const FEBRUARY = buildMonthPeriod('2027-02');
@@ -64,8 +64,6 @@ const JOB = {
     {category: 'crew_pay', amount_kopecks: 25_000_00, date: '2027-01-10'},
   ],
 };
-
-afterEach(() => vi.unstubAllEnvs());
 
 describe('selectPeriodSummary', () => {
   test('subtracts refunds, material costs and order expenses', () => {

@@ -11,11 +11,7 @@ import {
   selectOrderRows,
   selectOrderTags,
 } from '../../src/redux/selectors/orderSelectors.js';
-import {
-  EMPTY_BUCKETS,
-  applyPage,
-  mergeBuckets,
-} from '../../src/sync/buckets.js';
+import {buildState} from '../buildState.js';
 
 const IGOR = buildClient({name: 'Игорь Ёлкин', phone: '+79123456789'});
 const ANNA = buildClient();
@@ -42,15 +38,6 @@ const FENCE = buildOrder({
   tags: ['дача'],
 });
 
-const buildState = (records, buckets = EMPTY_BUCKETS) => ({
-  replica: {
-    buckets: mergeBuckets(
-      buckets,
-      applyPage(buckets, {records, deleted_ids: {}}),
-    ),
-    outbox: [],
-  },
-});
 const listTitles = rows => rows.map(row => row.group.order.title);
 
 const STATE = buildState({
@@ -71,10 +58,7 @@ test('replaces only the row of a changed order', () => {
   const rows = selectOrderRows(STATE);
 
   const nextRows = selectOrderRows(
-    buildState(
-      {receipts: [buildReceipt({order_id: FENCE.id})]},
-      STATE.replica.buckets,
-    ),
+    buildState({receipts: [buildReceipt({order_id: FENCE.id})]}, STATE.replica),
   );
 
   expect(nextRows.map((row, index) => row === rows[index])).toEqual([
@@ -88,7 +72,7 @@ test('finds an order by the new name of its client', () => {
   searchOrderRows(selectOrderRows(STATE), 'игорь');
 
   const nextRows = selectOrderRows(
-    buildState({clients: [{...IGOR, name: 'Пётр'}]}, STATE.replica.buckets),
+    buildState({clients: [{...IGOR, name: 'Пётр'}]}, STATE.replica),
   );
 
   expect(listTitles(searchOrderRows(nextRows, 'петр'))).toEqual(['Крыша']);
@@ -105,7 +89,7 @@ test.each([
 
     const nextState = buildState(
       {orders: [buildOrder({title: 'Баня', created_at})]},
-      STATE.replica.buckets,
+      STATE.replica,
     );
 
     expect(listTitles(selectOrderRows(nextState))).toEqual(expectedTitles);

@@ -5,7 +5,7 @@ import {
   buildPriceRows,
   selectPriceGroups,
 } from '../../src/redux/selectors/priceListSelectors.js';
-import {buildState} from '../finances/buildState.js';
+import {buildState} from '../buildState.js';
 
 const STATE = buildState({
   price_items: [

@@ -1,7 +1,7 @@
 import {buildOrder, buildTask} from '@smetka/domain/test/builders';
 import {expect, test} from 'vitest';
 import {selectDueTaskRows} from '../../src/redux/selectors/taskSelectors.js';
-import {buildState} from '../finances/buildState.js';
+import {buildState} from '../buildState.js';
 
 function listDueTitles(tasks, orderFields) {
   const order = buildOrder(orderFields);

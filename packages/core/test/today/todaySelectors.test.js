@@ -12,7 +12,7 @@ import {
   selectFirstSteps,
   selectPaymentCount,
 } from '../../src/redux/selectors/todaySelectors.js';
-import {buildState} from '../finances/buildState.js';
+import {buildState} from '../buildState.js';
 
 const ACCOUNT = buildAccount();
 const STARTER_ITEMS = getStarterPriceItems('renovation', 'ru').map(

@@ -1,8 +1,4 @@
-import {
-  EMPTY_BUCKETS,
-  applyPage,
-  mergeBuckets,
-} from '../../src/sync/buckets.js';
+import {EMPTY_BUCKETS, applyPage, mergeBuckets} from '../src/sync/buckets.js';
 
 /** Returns a store state in which `records`, by table, are confirmed on top of `buckets`. */
 export function buildState(

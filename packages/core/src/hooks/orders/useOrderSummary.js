@@ -73,9 +73,7 @@ function describeBalance(order, totals, debt, t, {formatAmount}) {
 }
 
 /** Returns the texts of an order in a list. `balance` is null for an order that is cancelled or has no price. */
-export function useOrderSummary(group) {
-  const {t} = useTranslation();
-  const format = useFormat();
+export function buildOrderSummary(group, t, format) {
   const {order} = group;
   const totals = getOrderTotals(group);
   const debt = getOrderDebt(order, totals.owedKopecks, format.today);
@@ -100,4 +98,9 @@ export function useOrderSummary(group) {
             total: format.formatAmount(totals.totalKopecks),
           }),
   };
+}
+
+export function useOrderSummary(group) {
+  const {t} = useTranslation();
+  return buildOrderSummary(group, t, useFormat());
 }

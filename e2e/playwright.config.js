@@ -7,8 +7,6 @@ import {
 } from './support/baseConfig.js';
 
 export default defineConfig(BASE_CONFIG, {
-  // A test that passes on its retry is reported as flaky.
-  retries: process.env.CI ? 1 : 0,
   use: {locale: 'en-GB'},
   projects: [
     ...BUILD_PROJECTS,

@@ -1,11 +1,8 @@
 import {buildUpdate} from '../../server/test/support/entries.js';
-import {
-  BATHROOM_ORDER,
-  chooseLogo,
-  openDocumentsOnPhone,
-} from '../support/documentActions.js';
+import {chooseLogo, openDocumentsOnPhone} from '../support/documentActions.js';
 import {expect, test} from '../support/fixtures.js';
-import {getVisibleText, pressButton} from '../support/phoneActions.js';
+import {getVisibleText, pressButton} from '../support/pageActions.js';
+import {BATHROOM_ORDER} from '../support/sampleDocuments.js';
 
 const getLogo = page => page.getByRole('img', {name: 'Logo', exact: true});
 

@@ -1,14 +1,12 @@
 import {
   PHONE_HOUR_HEIGHT,
-  buildTimes,
   expectServerVisits,
-  fixClock,
-  getTimestamp,
   getVisitBlock,
   holdVisit,
 } from '../support/calendarActions.js';
 import {test as baseTest, expect} from '../support/fixtures.js';
-import {getVisibleText, openTab, pressButton} from '../support/phoneActions.js';
+import {getVisibleText, openTab, pressButton} from '../support/pageActions.js';
+import {buildTimes, fixClock, getTimestamp} from '../support/sampleWeek.js';
 
 const VISIT_TIMES = buildTimes('19 10:00', '19 12:00');
 

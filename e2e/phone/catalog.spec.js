@@ -1,14 +1,14 @@
 import {buildInsert} from '../../server/test/support/entries.js';
+import {expect, test} from '../support/fixtures.js';
 import {
   SAMPLE_PRICE_LINES,
   buildCsvFile,
   chooseImportFile,
-  openFromProfile,
   readPricesByName,
-} from '../support/catalogActions.js';
-import {expect, test} from '../support/fixtures.js';
+} from '../support/importActions.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
+import {openFromProfile} from '../support/phoneActions.js';
 
 test('applies a task template offline and syncs its tasks later', async ({
   page,

@@ -6,7 +6,7 @@ import {
   getVisibleText,
   openTab,
   pressButton,
-} from '../support/phoneActions.js';
+} from '../support/pageActions.js';
 import {createRegularClient} from '../support/sampleClients.js';
 
 let account;

@@ -1,7 +1,5 @@
 import {decodePdfQrCode} from '../../server/test/support/pdf.js';
 import {
-  FREE_BATHROOM_ORDER,
-  createBusinessAccount,
   openDocumentsOnPhone,
   sharePdfOnPhone,
 } from '../support/documentActions.js';
@@ -11,9 +9,13 @@ import {
   getField,
   getVisibleText,
   openTab,
-  pickDateTime,
   pressButton,
-} from '../support/phoneActions.js';
+} from '../support/pageActions.js';
+import {pickDateTime} from '../support/phoneActions.js';
+import {
+  FREE_BATHROOM_ORDER,
+  createBusinessAccount,
+} from '../support/sampleDocuments.js';
 
 test('acceptance check 8: the contract PDF has the client, address, cost and advance', async ({
   page,

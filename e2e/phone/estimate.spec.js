@@ -1,7 +1,7 @@
 import {buildInsert} from '../../server/test/support/entries.js';
 import {expect, test} from '../support/fixtures.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
 import {
   buildWorkLines,
   readLineDescriptions,

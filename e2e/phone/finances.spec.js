@@ -1,6 +1,6 @@
 import {expect, test} from '../support/fixtures.js';
 import {addReceiptOnPhone, openOrderOnPhone} from '../support/orderActions.js';
-import {openTab, pressButton} from '../support/phoneActions.js';
+import {openTab, pressButton} from '../support/pageActions.js';
 import {buildOverdueOrder} from '../support/sampleFinances.js';
 import {KITCHEN_ORDER} from '../support/sampleOrders.js';
 

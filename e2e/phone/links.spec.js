@@ -1,12 +1,12 @@
 import {
   approveByLink,
   copyLinkOnPhone,
-  createBusinessAccount,
   openDocumentsOnPhone,
   sharePdfOnPhone,
 } from '../support/documentActions.js';
 import {expect, test} from '../support/fixtures.js';
-import {getVisibleText, pressButton} from '../support/phoneActions.js';
+import {getVisibleText, pressButton} from '../support/pageActions.js';
+import {createBusinessAccount} from '../support/sampleDocuments.js';
 
 test.beforeEach(async ({page, createAccount, signInOnPhone}) => {
   const {account} = await createBusinessAccount(createAccount);

@@ -4,17 +4,11 @@ import {
   getField,
   getVisibleText,
   openTab,
-  pickDateTime,
   pressButton,
-} from '../support/phoneActions.js';
+} from '../support/pageActions.js';
+import {pickDateTime} from '../support/phoneActions.js';
+import {createActiveOrders} from '../support/sampleAccounts.js';
 import {KITCHEN_ORDER} from '../support/sampleOrders.js';
-
-async function createOrders(account, orderCount) {
-  const {clientId} = await account.createOrder({order: {title: 'Kitchen'}});
-  for (let index = 1; index < orderCount; index++) {
-    await account.createOrder({order: {client_id: clientId}});
-  }
-}
 
 test('acceptance check 2: an advance and a tranche reduce Owed', async ({
   page,
@@ -73,7 +67,7 @@ test('acceptance check 4: a sixth order needs a free slot', async ({
   signInOnPhone,
 }) => {
   const account = await createAccount();
-  await createOrders(account, 5);
+  await createActiveOrders(account, ['Kitchen', 'B', 'C', 'D', 'E']);
   await signInOnPhone(page, account);
   await openTab(page, 'Orders');
 
@@ -153,7 +147,7 @@ test('keeps an offline order and says why it failed when another device took the
   signInOnPhone,
 }) => {
   const account = await createAccount();
-  await createOrders(account, 4);
+  await createActiveOrders(account, ['A', 'B', 'C', 'D']);
   await signInOnPhone(page, account);
   await page.context().setOffline(true);
   await openTab(page, 'Orders');

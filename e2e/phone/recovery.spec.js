@@ -1,6 +1,5 @@
 // Failed entries and deleted records, against the real server.
 import {buildDelete} from '../../server/test/support/entries.js';
-import {createDeletedOrder, runOffline} from '../support/accountActions.js';
 import {expect, test} from '../support/fixtures.js';
 import {addReceiptOnPhone, openOrderOnPhone} from '../support/orderActions.js';
 import {
@@ -8,7 +7,9 @@ import {
   getVisibleText,
   openTab,
   pressButton,
-} from '../support/phoneActions.js';
+  runOffline,
+} from '../support/pageActions.js';
+import {createDeletedOrder} from '../support/sampleAccounts.js';
 import {KITCHEN_ORDER} from '../support/sampleOrders.js';
 
 /** Records 30 000 ₽ offline on "Kitchen" while another device deletes that order. */

@@ -1,21 +1,19 @@
+import {createTestContact} from '../../server/test/support/testAccount.js';
+import {approveByLink} from '../support/documentActions.js';
+import {expect, test} from '../support/fixtures.js';
+import {getField, getVisibleText, pressButton} from '../support/pageActions.js';
+import {enterForeground} from '../support/phoneActions.js';
+import {createSampleDay, setPageTime} from '../support/sampleDay.js';
 import {
-  approveByLink,
   createApprovalLink,
   createBusinessAccount,
-} from '../support/documentActions.js';
-import {expect, test} from '../support/fixtures.js';
-import {
-  getField,
-  getVisibleText,
-  pressButton,
-} from '../support/phoneActions.js';
-import {createSampleDay, setPageTime} from '../support/sampleDay.js';
+} from '../support/sampleDocuments.js';
 
 test('acceptance check 1: a new account has an empty Today and the starter price list', async ({
   page,
   signInOnPhone,
 }) => {
-  await signInOnPhone(page, {contact: `${crypto.randomUUID()}@example.com`});
+  await signInOnPhone(page, {contact: createTestContact()});
 
   await page.getByRole('radio', {name: 'Renovation'}).click();
   await pressButton(page, 'Continue');
@@ -31,11 +29,11 @@ test('acceptance check 1: a new account has an empty Today and the starter price
   await expect(page.getByTestId('price-item')).toContainText('Priming walls');
 });
 
-test('the first steps stay away after they are done and the app restarts', async ({
+test('the first steps remain hidden after they are done and the app restarts', async ({
   page,
   signInOnPhone,
 }) => {
-  await signInOnPhone(page, {contact: `${crypto.randomUUID()}@example.com`});
+  await signInOnPhone(page, {contact: createTestContact()});
   await page.getByRole('radio', {name: 'Renovation'}).click();
   await pressButton(page, 'Continue');
 
@@ -85,21 +83,23 @@ test.describe('on a working day', () => {
     ]);
   });
 
-  test('one tap opens the directions or calls the client of any visit', async ({
-    page,
-  }) => {
+  test('one tap opens the directions to any visit', async ({page}) => {
     const cards = page.getByTestId('visit-card');
 
     await pressButton(cards.first(), 'Directions');
     await pressButton(cards.last(), 'Directions');
-    await pressButton(cards.last(), 'Call');
 
-    expect(
-      await page.evaluate(() => window.adapters.links.openedAddresses),
-    ).toEqual(['ул. Гагарина, 14, кв. 52', 'Садовая, 7']);
-    expect(
-      await page.evaluate(() => window.adapters.links.calledPhones),
-    ).toEqual(['+79005550133']);
+    await expect
+      .poll(() => page.evaluate(() => window.adapters.links.openedAddresses))
+      .toEqual(['ул. Гагарина, 14, кв. 52', 'Садовая, 7']);
+  });
+
+  test('one tap calls the client of a visit', async ({page}) => {
+    await pressButton(page.getByTestId('visit-card').last(), 'Call');
+
+    await expect
+      .poll(() => page.evaluate(() => window.adapters.links.calledPhones))
+      .toEqual(['+79005550133']);
   });
 
   test('a task checked offline is counted as unsent until it syncs', async ({
@@ -118,10 +118,11 @@ test.describe('on a working day', () => {
     await expect(notice).toBeVisible();
     await page.context().setOffline(false);
     await expect(notice).toBeHidden();
-    const tasks = await account.readRecords('tasks');
-    expect(tasks.filter(task => task.done)).toMatchObject([
-      {title: 'Заказать затирку'},
-    ]);
+    await expect
+      .poll(async () =>
+        (await account.readRecords('tasks')).filter(task => task.done),
+      )
+      .toMatchObject([{title: 'Заказать затирку'}]);
   });
 
   test('the unsent count also appears while a request has no response', async ({
@@ -161,7 +162,7 @@ test.describe('on a working day', () => {
 
   test('a day without visits lists the next ones', async ({page}) => {
     await setPageTime(page, '08:00', '2026-06-21');
-    await page.evaluate(() => window.adapters.lifecycle.enterForeground());
+    await enterForeground(page);
 
     await expect(page.getByTestId('upcoming-visits')).toHaveText(
       'Ремонт ваннойTomorrow, 11:00–18:00',

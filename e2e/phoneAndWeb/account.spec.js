@@ -1,12 +1,12 @@
 import {confirmInvoice} from '../../server/src/billing/invoiceService.js';
-import {createActiveOrders} from '../support/accountActions.js';
 import {expect, test} from '../support/fixtures.js';
 import {
   getField,
   getVisibleText,
   openTab,
   pressButton,
-} from '../support/phoneActions.js';
+} from '../support/pageActions.js';
+import {createActiveOrders} from '../support/sampleAccounts.js';
 import {signInOnWeb} from '../support/webActions.js';
 
 test('Pro bought on the web unlocks the phone without a restart', async ({

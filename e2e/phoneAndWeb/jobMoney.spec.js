@@ -6,7 +6,7 @@ import {decodePdfQrCode} from '../../server/test/support/pdf.js';
 import {copyLinkOnPhone, sharePdfOnPhone} from '../support/documentActions.js';
 import {expect, test} from '../support/fixtures.js';
 import {addReceiptOnWeb, getWebMetric} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
 import {signInOnWeb} from '../support/webActions.js';
 
 const EXPECTED_ORDER_METRICS = [

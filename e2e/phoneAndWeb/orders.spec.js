@@ -4,7 +4,7 @@ import {
   getWebMetric,
   openOrderOnPhone,
 } from '../support/orderActions.js';
-import {getVisibleText} from '../support/phoneActions.js';
+import {getVisibleText} from '../support/pageActions.js';
 import {KITCHEN_ORDER} from '../support/sampleOrders.js';
 import {signInOnWeb} from '../support/webActions.js';
 

@@ -1,7 +1,5 @@
 import {
   PHONE_HOUR_HEIGHT,
-  createBusyWeek,
-  fixClock,
   getVisitBlock,
   holdVisit,
 } from '../support/calendarActions.js';
@@ -11,7 +9,8 @@ import {
   takeSettledScreenshot,
 } from '../support/capture.js';
 import {test} from '../support/fixtures.js';
-import {openTab, pressButton} from '../support/phoneActions.js';
+import {openTab, pressButton} from '../support/pageActions.js';
+import {createBusyWeek, fixClock} from '../support/sampleWeek.js';
 
 test('calendar and visits', async ({page, createAccount, signInOnPhone}) => {
   const account = await createAccount({isPro: true});

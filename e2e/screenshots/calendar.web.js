@@ -1,6 +1,6 @@
-import {createBusyWeek, fixClock} from '../support/calendarActions.js';
 import {captureWebPage} from '../support/captureWeb.js';
 import {test} from '../support/fixtures.js';
+import {createBusyWeek, fixClock} from '../support/sampleWeek.js';
 import {signInOnWeb} from '../support/webActions.js';
 
 test('calendar and visits', async ({page, server, createAccount}) => {

@@ -1,17 +1,17 @@
 import {capturePhoneScreen} from '../support/capture.js';
+import {test} from '../support/fixtures.js';
 import {
   SAMPLE_PRICE_LINES,
   buildCsvFile,
-  buildOrderWithTasks,
   chooseImportFile,
-  openFromProfile,
-} from '../support/catalogActions.js';
-import {test} from '../support/fixtures.js';
+} from '../support/importActions.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
+import {openFromProfile} from '../support/phoneActions.js';
+import {buildOrderWithTasks} from '../support/sampleOrders.js';
 
 test('tasks', async ({page, createAccount, signInOnPhone}) => {
-  const account = await createAccount({demoName: 'pro', isPro: true});
+  const account = await createAccount({demoName: 'pro'});
   await account.createOrder(buildOrderWithTasks());
   await signInOnPhone(page, account);
   await openOrderOnPhone(page, 'Душевая на Речной');
@@ -39,10 +39,7 @@ test('tasks', async ({page, createAccount, signInOnPhone}) => {
 });
 
 test('price list', async ({page, createAccount, signInOnPhone}) => {
-  await signInOnPhone(
-    page,
-    await createAccount({demoName: 'pro', isPro: true}),
-  );
+  await signInOnPhone(page, await createAccount({demoName: 'pro'}));
   await openFromProfile(page, /^Шаблоны задач/);
   await capturePhoneScreen(page, 'task-templates');
   await pressButton(page, 'Назад');

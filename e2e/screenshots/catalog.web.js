@@ -1,16 +1,16 @@
 import {captureWebPage} from '../support/captureWeb.js';
+import {test} from '../support/fixtures.js';
 import {
   SAMPLE_PRICE_LINES,
   buildCsvFile,
-  buildOrderWithTasks,
   chooseImportFile,
-} from '../support/catalogActions.js';
-import {test} from '../support/fixtures.js';
-import {pressButton} from '../support/phoneActions.js';
+} from '../support/importActions.js';
+import {pressButton} from '../support/pageActions.js';
+import {buildOrderWithTasks} from '../support/sampleOrders.js';
 import {getWebUrl, signInOnWeb} from '../support/webActions.js';
 
 test('tasks', async ({page, server, createAccount}) => {
-  const account = await createAccount({demoName: 'pro', isPro: true});
+  const account = await createAccount({demoName: 'pro'});
   const {orderId} = await account.createOrder(buildOrderWithTasks());
   await signInOnWeb(page, server, account, `/orders/${orderId}?section=tasks`);
   await page.getByTestId('task-row').first().waitFor();
@@ -26,7 +26,7 @@ test('tasks', async ({page, server, createAccount}) => {
 });
 
 test('price list', async ({page, server, createAccount}) => {
-  const account = await createAccount({demoName: 'pro', isPro: true});
+  const account = await createAccount({demoName: 'pro'});
   await signInOnWeb(page, server, account, '/price-list');
   await page.getByTestId('price-item').first().waitFor();
   await captureWebPage(page, 'price-list');

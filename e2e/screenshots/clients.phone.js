@@ -1,6 +1,7 @@
 import {capturePhoneScreen} from '../support/capture.js';
 import {test} from '../support/fixtures.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
+import {enterForeground} from '../support/phoneActions.js';
 import {LARGE_ORDER} from '../support/sampleOrders.js';
 
 test('clients', async ({page, createAccount, signInOnPhone}) => {
@@ -19,7 +20,7 @@ test('client states', async ({page, createAccount, signInOnPhone}) => {
   await capturePhoneScreen(page, 'clients-empty');
 
   await account.createOrder(LARGE_ORDER);
-  await page.evaluate(() => window.adapters.lifecycle.enterForeground());
+  await enterForeground(page);
   await page.getByTestId('client-row').waitFor();
   await capturePhoneScreen(page, 'clients-long-texts');
 

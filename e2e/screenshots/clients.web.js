@@ -1,6 +1,6 @@
 import {captureWebPage} from '../support/captureWeb.js';
 import {test} from '../support/fixtures.js';
-import {pressButton} from '../support/phoneActions.js';
+import {pressButton} from '../support/pageActions.js';
 import {signInOnWeb} from '../support/webActions.js';
 
 test('clients and search', async ({page, server, createAccount}) => {

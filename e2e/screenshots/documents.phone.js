@@ -1,15 +1,17 @@
 import {buildUpdate} from '../../server/test/support/entries.js';
 import {capturePhoneScreen} from '../support/capture.js';
 import {
-  FREE_BATHROOM_ORDER,
   approveByLink,
   chooseLogo,
-  createApprovalLink,
-  createBusinessAccount,
   openDocumentsOnPhone,
 } from '../support/documentActions.js';
 import {test} from '../support/fixtures.js';
-import {getField, pressButton} from '../support/phoneActions.js';
+import {getField, pressButton} from '../support/pageActions.js';
+import {
+  FREE_BATHROOM_ORDER,
+  createApprovalLink,
+  createBusinessAccount,
+} from '../support/sampleDocuments.js';
 
 test('documents on Pro', async ({
   page,

@@ -1,13 +1,12 @@
 import sharp from 'sharp';
 import {captureWebPage} from '../support/captureWeb.js';
+import {approveByLink, chooseLogo} from '../support/documentActions.js';
+import {expect, test} from '../support/fixtures.js';
+import {pressButton} from '../support/pageActions.js';
 import {
-  approveByLink,
-  chooseLogo,
   createApprovalLink,
   createBusinessAccount,
-} from '../support/documentActions.js';
-import {expect, test} from '../support/fixtures.js';
-import {pressButton} from '../support/phoneActions.js';
+} from '../support/sampleDocuments.js';
 import {signInOnWeb} from '../support/webActions.js';
 
 /** The browser's PDF viewer reports no event, and is one flat color until it has drawn a page. */

@@ -1,11 +1,11 @@
 import {capturePhoneScreen} from '../support/capture.js';
 import {test} from '../support/fixtures.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
 import {buildAgreedOrder} from '../support/sampleEstimates.js';
 
 test('estimate', async ({page, createAccount, signInOnPhone}) => {
-  const account = await createAccount({demoName: 'pro', isPro: true});
+  const account = await createAccount({demoName: 'pro'});
   await account.createOrder(buildAgreedOrder());
   await signInOnPhone(page, account);
   await openOrderOnPhone(page, 'Санузел на Лесной');

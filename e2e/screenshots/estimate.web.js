@@ -5,7 +5,7 @@ import {buildAgreedOrder} from '../support/sampleEstimates.js';
 import {getWebUrl, signInOnWeb} from '../support/webActions.js';
 
 test('estimate', async ({page, server, createAccount}) => {
-  const account = await createAccount({demoName: 'pro', isPro: true});
+  const account = await createAccount({demoName: 'pro'});
   const {orderId} = await account.createOrder(buildAgreedOrder());
   const emptyOrder = await account.createOrder();
   await signInOnWeb(page, server, account, `/orders/${emptyOrder.orderId}`);

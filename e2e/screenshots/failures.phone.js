@@ -2,8 +2,8 @@
 import {capturePhoneScreen} from '../support/capture.js';
 import {test} from '../support/fixtures.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {pressButton} from '../support/phoneActions.js';
-import {SAMPLE_ORDER} from '../support/photoActions.js';
+import {pressButton} from '../support/pageActions.js';
+import {SAMPLE_ORDER} from '../support/sampleOrders.js';
 
 test('start-up failure', async ({page, previewUrl}) => {
   await page.addInitScript(() => delete IDBObjectStore.prototype.get);

@@ -1,6 +1,6 @@
 import {capturePhoneScreen} from '../support/capture.js';
 import {test} from '../support/fixtures.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
 import {buildLargeLossOrder} from '../support/sampleFinances.js';
 
 const scrollToTrend = page =>

@@ -1,6 +1,6 @@
 import {capturePhoneScreen} from '../support/capture.js';
 import {expect, test} from '../support/fixtures.js';
-import {pressButton} from '../support/phoneActions.js';
+import {pressButton} from '../support/pageActions.js';
 
 const PHONE = '+79005550142';
 

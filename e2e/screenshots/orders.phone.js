@@ -2,7 +2,8 @@ import {buildDelete} from '../../server/test/support/entries.js';
 import {capturePhoneScreen} from '../support/capture.js';
 import {expect, test} from '../support/fixtures.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
+import {enterForeground} from '../support/phoneActions.js';
 import {DEMO_ORDER_TITLE, LARGE_ORDER} from '../support/sampleOrders.js';
 
 test('orders list', async ({page, createAccount, signInOnPhone}) => {
@@ -66,7 +67,7 @@ test('order states', async ({page, createAccount, signInOnPhone}) => {
   await capturePhoneScreen(page, 'orders-empty');
 
   const {orderId} = await account.createOrder(LARGE_ORDER);
-  await page.evaluate(() => window.adapters.lifecycle.enterForeground());
+  await enterForeground(page);
   await expect(page.getByTestId('order-card')).toBeVisible();
   await capturePhoneScreen(page, 'orders-large');
 
@@ -79,7 +80,7 @@ test('order states', async ({page, createAccount, signInOnPhone}) => {
 
   await pressButton(page, 'Отмена');
   await account.syncEntries([buildDelete('orders', orderId)]);
-  await page.evaluate(() => window.adapters.lifecycle.enterForeground());
+  await enterForeground(page);
   await expect(page.getByText('Этого заказа больше нет')).toBeVisible();
   await capturePhoneScreen(page, 'order-deleted');
 });

@@ -1,16 +1,15 @@
 import {capturePhoneScreen} from '../support/capture.js';
 import {test} from '../support/fixtures.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {openTab, pressButton} from '../support/phoneActions.js';
+import {chooseFiles, openTab, pressButton} from '../support/pageActions.js';
+import {getPhotoTiles} from '../support/photoActions.js';
+import {SAMPLE_ORDER} from '../support/sampleOrders.js';
 import {
   NON_IMAGE_FILE,
-  SAMPLE_ORDER,
   SAMPLE_TAGS,
-  choosePhotos,
   createOrderWithPhotos,
   createPhotoFile,
-  getPhotoTiles,
-} from '../support/photoActions.js';
+} from '../support/samplePhotos.js';
 
 test('photo grid and viewer', async ({page, createAccount, signInOnPhone}) => {
   const account = await createAccount();
@@ -42,10 +41,10 @@ test('unsent photos', async ({page, createAccount, signInOnPhone}) => {
   await page.mouse.wheel(0, 420);
   await capturePhoneScreen(page, 'photos-empty');
 
-  await choosePhotos(page, 'Галерея', [NON_IMAGE_FILE]);
+  await chooseFiles(page, 'Галерея', [NON_IMAGE_FILE]);
   await page.getByRole('button', {name: /Нужно изображение/}).waitFor();
   await page.context().setOffline(true);
-  await choosePhotos(page, 'Сделать фото', [await createPhotoFile()]);
+  await chooseFiles(page, 'Сделать фото', [await createPhotoFile()]);
   await capturePhoneScreen(page, 'photos-unsent');
 
   await pressButton(page, '1 фото не отправилось');

@@ -1,13 +1,12 @@
 import {captureWebPage} from '../support/captureWeb.js';
 import {test} from '../support/fixtures.js';
+import {dragFiles, getPhotoTiles} from '../support/photoActions.js';
+import {SAMPLE_ORDER} from '../support/sampleOrders.js';
 import {
   NON_IMAGE_FILE,
-  SAMPLE_ORDER,
   SAMPLE_TAGS,
   createOrderWithPhotos,
-  dragFiles,
-  getPhotoTiles,
-} from '../support/photoActions.js';
+} from '../support/samplePhotos.js';
 import {getWebUrl, signInOnWeb} from '../support/webActions.js';
 
 test('photos', async ({page, server, createAccount}) => {

@@ -1,14 +1,18 @@
 import {buildDelete} from '../../server/test/support/entries.js';
+import {capturePhoneScreen} from '../support/capture.js';
+import {test} from '../support/fixtures.js';
+import {openOrderOnPhone} from '../support/orderActions.js';
+import {
+  getField,
+  openTab,
+  pressButton,
+  runOffline,
+} from '../support/pageActions.js';
 import {
   createActiveOrders,
   createDeletedOrder,
   createDeviceSession,
-  runOffline,
-} from '../support/accountActions.js';
-import {capturePhoneScreen} from '../support/capture.js';
-import {test} from '../support/fixtures.js';
-import {openOrderOnPhone} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
+} from '../support/sampleAccounts.js';
 
 async function addReceipt(page, orderTitle, amountText) {
   await openOrderOnPhone(page, orderTitle);

@@ -1,13 +1,13 @@
 import {confirmInvoice} from '../../server/src/billing/invoiceService.js';
 import {buildDelete} from '../../server/test/support/entries.js';
+import {captureWebPage} from '../support/captureWeb.js';
+import {test} from '../support/fixtures.js';
+import {pressButton, runOffline} from '../support/pageActions.js';
 import {
   createActiveOrders,
   createDeletedOrder,
   createDeviceSession,
-  runOffline,
-} from '../support/accountActions.js';
-import {captureWebPage} from '../support/captureWeb.js';
-import {test} from '../support/fixtures.js';
+} from '../support/sampleAccounts.js';
 import {
   getWebUrl,
   signInOnWeb,
@@ -15,9 +15,6 @@ import {
 } from '../support/webActions.js';
 
 const FULL_PAGE = {fullPage: true};
-
-const clickButton = (page, name) =>
-  page.getByRole('button', {name}).last().click();
 
 test('profile', async ({page, server, createAccount}) => {
   const account = await createAccount({demoName: 'pro'});
@@ -27,7 +24,7 @@ test('profile', async ({page, server, createAccount}) => {
   await page.getByText('Pixel 8').waitFor();
   await captureWebPage(page, 'profile', FULL_PAGE);
 
-  await clickButton(page, 'Удалить аккаунт');
+  await pressButton(page, 'Удалить аккаунт');
   await captureWebPage(page, 'account-deletion');
   await page.keyboard.press('Escape');
 
@@ -42,7 +39,7 @@ test('buying Pro', async ({page, server, createAccount}) => {
   await page.getByRole('radio', {name: 'На год'}).click();
   await captureWebPage(page, 'pro', FULL_PAGE);
 
-  await clickButton(page, 'Получить счёт');
+  await pressButton(page, /^Получить счёт/);
   await page.getByAltText('QR-код для оплаты').waitFor();
   await captureWebPage(page, 'pro-invoice', FULL_PAGE);
 
@@ -62,7 +59,7 @@ test('upsell', async ({page, server, createAccount}) => {
     'Детская',
   ]);
   await signInOnWeb(page, server, account, '/orders');
-  await clickButton(page, 'Новый заказ');
+  await pressButton(page, 'Новый заказ');
   await page.getByText('Подробнее о Pro').waitFor();
   await captureWebPage(page, 'upsell');
 });
@@ -80,7 +77,7 @@ test('sync', async ({page, server, createAccount}) => {
   );
   await waitForServiceWorker(page);
   await runOffline(page, async () => {
-    await clickButton(page, 'Записать оплату');
+    await pressButton(page, 'Записать оплату');
     await page.getByRole('dialog').getByLabel('Сумма').fill('30 000');
     await page.keyboard.press('Enter');
     await page.getByRole('dialog').waitFor({state: 'hidden'});

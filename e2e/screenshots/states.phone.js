@@ -2,8 +2,9 @@
 import {capturePhoneScreen} from '../support/capture.js';
 import {test} from '../support/fixtures.js';
 import {openOrderOnPhone} from '../support/orderActions.js';
-import {getField, openTab, pressButton} from '../support/phoneActions.js';
-import {SAMPLE_ORDER} from '../support/photoActions.js';
+import {getField, openTab, pressButton} from '../support/pageActions.js';
+import {enterForeground, submitPhoneSignIn} from '../support/phoneActions.js';
+import {SAMPLE_ORDER} from '../support/sampleOrders.js';
 
 test('first download', async ({page, server, previewUrl, createAccount}) => {
   const {contact} = await createAccount();
@@ -17,12 +18,7 @@ test('first download', async ({page, server, previewUrl, createAccount}) => {
     },
     {times: 1},
   );
-  await page.goto(previewUrl);
-  await page.getByRole('checkbox').click();
-  await page.getByRole('textbox').fill(contact);
-  await pressButton(page, 'Получить код');
-  await page.getByTestId('code-input').waitFor();
-  await page.getByTestId('code-input').fill(server.codeSender.getCode(contact));
+  await submitPhoneSignIn(page, {server, previewUrl}, contact);
   await openTab(page, 'Заказы');
   await capturePhoneScreen(page, 'first-download');
 });
@@ -32,7 +28,7 @@ test('offline work', async ({page, createAccount, signInOnPhone}) => {
   await account.createOrder(SAMPLE_ORDER);
   await signInOnPhone(page, account);
   await page.context().setOffline(true);
-  await page.evaluate(() => window.adapters.lifecycle.enterForeground());
+  await enterForeground(page);
   await page.getByText(/^Нет связи/).waitFor();
   await capturePhoneScreen(page, 'today-offline');
 

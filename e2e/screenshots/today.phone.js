@@ -1,16 +1,16 @@
 import {capturePhoneScreen} from '../support/capture.js';
-import {
-  approveByLink,
-  createApprovalLink,
-  createBusinessAccount,
-} from '../support/documentActions.js';
+import {approveByLink} from '../support/documentActions.js';
 import {test} from '../support/fixtures.js';
-import {pressButton} from '../support/phoneActions.js';
+import {pressButton} from '../support/pageActions.js';
 import {
   buildVisitFields,
   createSampleDay,
   setPageTime,
 } from '../support/sampleDay.js';
+import {
+  createApprovalLink,
+  createBusinessAccount,
+} from '../support/sampleDocuments.js';
 import {LARGE_ORDER} from '../support/sampleOrders.js';
 
 test('today and search', async ({page, createAccount, signInOnPhone}) => {

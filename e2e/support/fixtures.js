@@ -11,6 +11,7 @@ import {
   PREVIEW_BUILD_DIRECTORY,
   WEB_BUILD_DIRECTORY,
 } from './baseConfig.js';
+import {submitPhoneSignIn} from './phoneActions.js';
 
 // Every test signs in from the same address.
 const HIGH_LIMIT = {points: 100_000, duration: 60};
@@ -18,6 +19,14 @@ const RATE_LIMITS = {
   codesPerAddress: HIGH_LIMIT,
   signInAttemptsPerAddress: HIGH_LIMIT,
 };
+
+/** Provides `page` to a test, and fails the test after an uncaught error in the page. */
+async function provideCheckedPage(page, use) {
+  const pageErrors = [];
+  page.on('pageerror', error => pageErrors.push(error));
+  await use(page);
+  expect.soft(pageErrors).toEqual([]);
+}
 
 export {expect};
 
@@ -53,18 +62,12 @@ export const test = baseTest.extend({
     {scope: 'worker'},
   ],
 
-  /** An uncaught error in the page fails the test. */
-  page: async ({page}, use) => {
-    const pageErrors = [];
-    page.on('pageerror', error => pageErrors.push(error));
-    await use(page);
-    expect(pageErrors).toEqual([]);
-  },
+  page: ({page}, use) => provideCheckedPage(page, use),
 
   /** A page of a second device, with its own storage. */
   otherPhone: async ({browser}, use) => {
     const page = await browser.newPage({viewport: PHONE_VIEWPORT});
-    await use(page);
+    await provideCheckedPage(page, use);
     await page.close();
   },
 
@@ -85,15 +88,7 @@ export const test = baseTest.extend({
   /** `signInOnPhone(page, account)` opens the preview, signs in by code and waits for the first download. */
   signInOnPhone: ({server, previewUrl}, use) =>
     use(async (page, {contact}) => {
-      await page.goto(previewUrl);
-      await page.getByRole('checkbox').click();
-      await page.getByRole('textbox').fill(contact);
-      await page.getByRole('textbox').press('Enter');
-      await page.getByTestId('code-input').waitFor();
-      await Promise.all([
-        page.waitForResponse('**/sync'),
-        page.getByTestId('code-input').fill(server.codeSender.getCode(contact)),
-      ]);
+      await submitPhoneSignIn(page, {server, previewUrl}, contact);
       await expect(page.getByTestId('download-progress')).toBeHidden();
     }),
 });

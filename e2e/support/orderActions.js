@@ -1,5 +1,5 @@
 // Steps on an order that several flows share.
-import {getField, openTab, pressButton} from './phoneActions.js';
+import {getField, openTab, pressButton} from './pageActions.js';
 
 /** Opens the card of the unarchived order `title`, in either language. */
 export async function openOrderOnPhone(page, title) {

@@ -1,21 +1,5 @@
-// Steps that many phone flows share. Earlier screens stay mounted, so each step targets what is on top.
-
-/** Presses the topmost visible button whose accessible name is `name`, or matches it as a pattern. */
-export function pressButton(page, name) {
-  return page.getByRole('button', {name, exact: true}).last().click();
-}
-
-export function openTab(page, name) {
-  return page.getByRole('tab', {name}).last().click();
-}
-
-export function getField(page, label) {
-  return page.getByRole('textbox', {name: label, exact: true}).last();
-}
-
-export function getVisibleText(page, text) {
-  return page.getByText(text, {exact: true}).filter({visible: true});
-}
+// Steps in the phone preview.
+import {pressButton} from './pageActions.js';
 
 /** Sets the date (YYYY-MM-DD) or time (HH:mm) field `label`. */
 export async function pickDateTime(page, label, value) {
@@ -23,3 +7,24 @@ export async function pickDateTime(page, label, value) {
   await page.getByTestId('date-time-input').fill(value);
   await page.getByTestId('date-time-confirm').click();
 }
+
+/** Opens the screen behind the Profile row whose name matches `rowPattern`. */
+export async function openFromProfile(page, rowPattern) {
+  await pressButton(page, /^(Profile|Профиль)$/);
+  await pressButton(page, rowPattern);
+}
+
+/** Opens the preview at `previewUrl`, and enters `contact` and the code that `server` sent. */
+export async function submitPhoneSignIn(page, {server, previewUrl}, contact) {
+  const codeInput = page.getByTestId('code-input');
+  await page.goto(previewUrl);
+  await page.getByRole('checkbox').click();
+  await page.getByRole('textbox').fill(contact);
+  await page.getByRole('textbox').press('Enter');
+  await codeInput.waitFor();
+  await codeInput.fill(server.codeSender.getCode(contact));
+  await codeInput.waitFor({state: 'detached'});
+}
+
+export const enterForeground = page =>
+  page.evaluate(() => window.adapters.lifecycle.enterForeground());

@@ -1,4 +1,5 @@
 // Descriptions for `account.createOrder`.
+import {addDays, getLocalDate} from '@smetka/domain/dates';
 
 export const DEMO_ORDER_TITLE = 'Ремонт ванной под ключ';
 
@@ -6,6 +7,12 @@ export const DEMO_ORDER_TITLE = 'Ремонт ванной под ключ';
 export const KITCHEN_ORDER = {
   order: {title: 'Kitchen', status: 'in_progress'},
   work_lines: [{price_kopecks: 100_000_00}],
+};
+
+export const SAMPLE_ORDER = {
+  client: {name: 'Анна Соколова'},
+  order: {title: 'Ремонт ванной', status: 'in_progress'},
+  work_lines: [{name: 'Укладка плитки', qty: 28, price_kopecks: 240_000}],
 };
 
 /** Long texts and large amounts, which no layout may clip. */
@@ -40,3 +47,25 @@ export const LARGE_ORDER = {
     {name: 'Затирка эпоксидная', qty: 2.5, unit: 'кг', is_purchased: false},
   ],
 };
+
+/** Returns an order with a done, an overdue, an offset and an undated task. */
+export function buildOrderWithTasks() {
+  const today = getLocalDate();
+  const tasks = [
+    {title: 'Демонтаж', done: true, is_client_visible: true},
+    {title: 'Заказать затирку', due: addDays(today, -2)},
+    {title: 'Штукатурка и стяжка', offset_days: 9, is_client_visible: true},
+    {
+      title:
+        'Согласовать с управляющей компанией отключение стояка горячей воды',
+    },
+  ];
+  return {
+    order: {
+      title: 'Душевая на Речной',
+      status: 'in_progress',
+      start_date: addDays(today, -4),
+    },
+    tasks: tasks.map((task, index) => ({...task, sort: index + 1})),
+  };
+}

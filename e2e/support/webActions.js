@@ -4,11 +4,18 @@ import {expect} from '@playwright/test';
 
 export const getWebUrl = (server, path = '/') => `${server.url}/app${path}`;
 
+export const getDialogField = (page, label) =>
+  page.getByRole('dialog').getByLabel(label, {exact: true});
+
+export const readClipboard = page =>
+  page.evaluate(() => navigator.clipboard.readText());
+
 export async function requestCode(page, contact) {
   await page.getByRole('checkbox').check();
   await page.getByRole('textbox').fill(contact);
   await page.getByRole('textbox').press('Enter');
   await expect(page.getByRole('textbox')).toHaveCount(6);
+  await expect(page.getByRole('textbox').first()).toBeFocused();
 }
 
 export async function submitSignIn(page, server, contact) {
@@ -48,7 +55,9 @@ export async function findAxeViolations(page) {
         .map(transition => transition.finished),
     ),
   );
-  const {violations} = await new AxeBuilder({page}).analyze();
+  const {violations} = await new AxeBuilder({page})
+    .options({resultTypes: ['violations']})
+    .analyze();
   return violations
     .filter(({impact}) => impact === 'serious' || impact === 'critical')
     .flatMap(({id, nodes}) => nodes.map(node => `${id}: ${node.html}`));

@@ -1,11 +1,12 @@
 import {PHONE_VIEWPORT} from '../support/baseConfig.js';
-import {
-  buildTimes,
-  expectServerVisits,
-  fixClock,
-} from '../support/calendarActions.js';
+import {expectServerVisits} from '../support/calendarActions.js';
 import {test as baseTest, expect} from '../support/fixtures.js';
-import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+import {buildTimes, fixClock} from '../support/sampleWeek.js';
+import {
+  findAxeViolations,
+  getDialogField,
+  signInOnWeb,
+} from '../support/webActions.js';
 
 const VISIT_TIMES = buildTimes('19 10:00', '19 12:00');
 
@@ -27,8 +28,6 @@ const test = baseTest.extend({
 });
 
 const getVisit = page => page.getByRole('button', {name: /Wiring/});
-const getField = (page, name) =>
-  page.getByRole('dialog').getByLabel(name, {exact: true});
 
 /** Returns the visit's bounding box, which spans two hours. The tests aim at the middle of a 15-minute step. */
 async function measureVisit(page) {
@@ -127,7 +126,7 @@ test('clicking an empty slot creates a visit at that time', async ({
   const {centerX, y, hourHeight} = await measureVisit(page);
 
   await page.mouse.click(centerX, y + 5.15 * hourHeight);
-  await getField(page, 'Order').fill('wir');
+  await getDialogField(page, 'Order').fill('wir');
   await page.getByRole('option', {name: /Wiring/}).click();
   await page.getByRole('button', {name: 'Save'}).click();
 
@@ -146,17 +145,17 @@ test('selecting a range of slots fills in both times', async ({page}) => {
     {distanceY: 2.25 * hourHeight},
   );
 
-  await expect(getField(page, 'Start')).toHaveValue('13:00');
-  await expect(getField(page, 'End')).toHaveValue('15:30');
+  await expect(getDialogField(page, 'Start')).toHaveValue('13:00');
+  await expect(getDialogField(page, 'End')).toHaveValue('15:30');
 });
 
 test('the end follows a start that is typed key by key', async ({page}) => {
   await getVisit(page).click();
 
-  await getField(page, 'Start').clear();
-  await getField(page, 'Start').pressSequentially('14:30');
+  await getDialogField(page, 'Start').clear();
+  await getDialogField(page, 'Start').pressSequentially('14:30');
 
-  await expect(getField(page, 'End')).toHaveValue('16:30');
+  await expect(getDialogField(page, 'End')).toHaveValue('16:30');
 });
 
 test('a reload keeps the view and the period', async ({page}) => {

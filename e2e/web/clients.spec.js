@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures.js';
-import {getField, pressButton} from '../support/phoneActions.js';
+import {getField, pressButton} from '../support/pageActions.js';
 import {createRegularClient} from '../support/sampleClients.js';
 import {
   findAxeViolations,

@@ -4,17 +4,22 @@ import {
   decodePdfQrCode,
   extractPdfText,
 } from '../../server/test/support/pdf.js';
+import {approveByLink} from '../support/documentActions.js';
+import {expect, test} from '../support/fixtures.js';
+import {getWebMetric} from '../support/orderActions.js';
+import {getField, pressButton} from '../support/pageActions.js';
 import {
   BATHROOM_ORDER,
   FREE_BATHROOM_ORDER,
-  approveByLink,
   createApprovalLink,
   createBusinessAccount,
-} from '../support/documentActions.js';
-import {expect, test} from '../support/fixtures.js';
-import {getWebMetric} from '../support/orderActions.js';
-import {getField, pressButton} from '../support/phoneActions.js';
-import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+} from '../support/sampleDocuments.js';
+import {
+  findAxeViolations,
+  readClipboard,
+  signInOnWeb,
+  waitForServiceWorker,
+} from '../support/webActions.js';
 
 const openDocuments = (page, server, {account, orderId}) =>
   signInOnWeb(page, server, account, `/orders/${orderId}?section=documents`);
@@ -88,6 +93,7 @@ test('offline, a long estimate is drawn from local records, a screen at a time',
     await createBusinessAccount(createAccount, {work_lines}),
   );
   await page.getByTestId('report-link').waitFor();
+  await waitForServiceWorker(page);
   await page.context().setOffline(true);
 
   await pressButton(page, /^Estimate\s*Стандарт/);
@@ -140,7 +146,10 @@ test('a copied link opens the report until it is revoked', async ({
   const panel = page.getByTestId('report-link');
   await pressButton(panel, 'Create a link');
   await pressButton(panel, 'Copy');
-  const url = await page.evaluate(() => navigator.clipboard.readText());
+  await expect
+    .poll(() => readClipboard(page))
+    .toContain(`${server.url}/share/`);
+  const url = await readClipboard(page);
   expect((await request.get(url)).status()).toBe(200);
   expect(await findAxeViolations(page)).toEqual([]);
 

@@ -1,10 +1,13 @@
 import {readFile} from 'node:fs/promises';
 import {expect, test} from '../support/fixtures.js';
 import {getWebMetric} from '../support/orderActions.js';
+import {pressButton} from '../support/pageActions.js';
 import {buildOverdueOrder} from '../support/sampleFinances.js';
 import {
   findAxeViolations,
+  getDialogField,
   getWebUrl,
+  readClipboard,
   signInOnWeb,
   waitForWebSync,
 } from '../support/webActions.js';
@@ -32,11 +35,6 @@ const JUNE_ORDER = {
   ],
 };
 
-const clickButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
-const getInput = (page, label) =>
-  page.getByRole('dialog').getByLabel(label, {exact: true});
-
 test.describe('on Pro', () => {
   test.use({permissions: ['clipboard-read', 'clipboard-write']});
 
@@ -58,7 +56,7 @@ test.describe('on Pro', () => {
   test('downloads the month as CSV for Russian Excel', async ({page}) => {
     const [download] = await Promise.all([
       page.waitForEvent('download'),
-      clickButton(page, 'Export CSV'),
+      pressButton(page, 'Export CSV'),
     ]);
 
     expect(download.suggestedFilename()).toBe('Finances 2026-06.csv');
@@ -75,10 +73,10 @@ test.describe('on Pro', () => {
   });
 
   test('keeps a custom range through a reload', async ({page, server}) => {
-    await clickButton(page, 'Period: June 2026');
-    await clickButton(page, 'Custom range');
+    await pressButton(page, 'Period: June 2026');
+    await pressButton(page, 'Custom range');
     expect(await findAxeViolations(page)).toEqual([]);
-    await getInput(page, 'To').fill('02.06.2026');
+    await getDialogField(page, 'To').fill('02.06.2026');
     await page.keyboard.press('Enter');
     await expect(page).toHaveURL(getWebUrl(server, RANGE_PATH));
 
@@ -88,7 +86,7 @@ test.describe('on Pro', () => {
   });
 
   test('selects a month by a click on its bar', async ({page}) => {
-    await clickButton(page, 'Next month');
+    await pressButton(page, 'Next month');
     await expect(getWebMetric(page, 'Profit')).toHaveText('Profit0 ₽');
 
     const bar = page.locator('.recharts-bar-rectangle path').first();
@@ -104,10 +102,10 @@ test.describe('on Pro', () => {
   }) => {
     await page.getByRole('table').getByText('Crew pay').click();
     expect(await findAxeViolations(page)).toEqual([]);
-    await getInput(page, 'Amount').fill('20 000');
-    await getInput(page, 'Order').fill('Fence');
+    await getDialogField(page, 'Amount').fill('20 000');
+    await getDialogField(page, 'Order').fill('Fence');
     await page.getByRole('option', {name: /Fence/}).click();
-    await clickButton(page, 'Save');
+    await pressButton(page, 'Save');
     await page.getByRole('dialog').waitFor({state: 'hidden'});
     await waitForWebSync(page);
 
@@ -120,8 +118,8 @@ test.describe('on Pro', () => {
   test('says when a new expense falls outside the shown month', async ({
     page,
   }) => {
-    await clickButton(page, 'Expense');
-    await getInput(page, 'Amount').fill('700');
+    await pressButton(page, 'Expense');
+    await getDialogField(page, 'Amount').fill('700');
     await page.keyboard.press('Enter');
 
     await expect(
@@ -136,10 +134,10 @@ test.describe('on Pro', () => {
     expect(await findAxeViolations(page)).toEqual([]);
 
     await row.getByRole('button', {name: 'Remind'}).click();
-    await clickButton(page, 'Copy');
+    await pressButton(page, 'Copy');
 
     await expect
-      .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+      .poll(() => readClipboard(page))
       .toMatch(/(?=.*Fence).*1\s000\s₽/s);
   });
 

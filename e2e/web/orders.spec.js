@@ -1,17 +1,16 @@
 import {buildDelete} from '../../server/test/support/entries.js';
 import {expect, test} from '../support/fixtures.js';
 import {addReceiptOnWeb, getWebMetric} from '../support/orderActions.js';
+import {pressButton} from '../support/pageActions.js';
 import {KITCHEN_ORDER, LARGE_ORDER} from '../support/sampleOrders.js';
 import {
   findAxeViolations,
+  getDialogField,
   signInOnWeb,
+  waitForServiceWorker,
   waitForWebSync,
 } from '../support/webActions.js';
 
-const clickButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
-const getInput = (page, label) =>
-  page.getByRole('dialog').getByLabel(label, {exact: true});
 const getTitles = page => page.getByRole('table').getByRole('link');
 
 test('keeps the search, filters and sort through a reload', async ({
@@ -33,7 +32,7 @@ test('keeps the search, filters and sort through a reload', async ({
   await page.getByRole('searchbox').pressSequentially('roof');
   await page.getByPlaceholder('Status').click();
   await page.getByRole('option', {name: 'Scheduled'}).click();
-  await clickButton(page, 'Order');
+  await pressButton(page, 'Order');
   await expect(page).toHaveURL(/\?query=roof&status=scheduled&sort=title$/);
   await page.reload();
 
@@ -52,11 +51,11 @@ test('creates an order for an archived client and opens its page', async ({
   });
   await signInOnWeb(page, server, account, '/orders');
 
-  await clickButton(page, 'New order');
-  await getInput(page, 'Title').fill('Balcony');
-  await getInput(page, 'Client').fill('елкин');
+  await pressButton(page, 'New order');
+  await getDialogField(page, 'Title').fill('Balcony');
+  await getDialogField(page, 'Client').fill('елкин');
   await page.getByRole('option', {name: 'Игорь Ёлкин'}).click();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('heading', {level: 1})).toHaveText('Balcony');
   await expect(page.getByText('пр. Мира, 108', {exact: true})).toBeVisible();
@@ -72,10 +71,10 @@ test('focuses the first estimate line of a new order', async ({
 }) => {
   await signInOnWeb(page, server, await createAccount(), '/orders');
 
-  await clickButton(page, 'New order');
-  await getInput(page, 'Title').fill('Balcony');
-  await getInput(page, 'Client').fill('Anna');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'New order');
+  await getDialogField(page, 'Title').fill('Balcony');
+  await getDialogField(page, 'Client').fill('Anna');
+  await pressButton(page, 'Save');
 
   await expect(page.getByRole('combobox', {name: 'New work'})).toBeFocused();
 });
@@ -97,11 +96,11 @@ test('fills a material from a suggestion', async ({
     `/orders/${orderId}?section=materials`,
   );
 
-  await clickButton(page, 'Add a material');
-  await getInput(page, 'Name').fill('adh');
+  await pressButton(page, 'Add a material');
+  await getDialogField(page, 'Name').fill('adh');
   await page.getByRole('option', {name: 'Tile adhesive'}).click();
-  await getInput(page, 'Quantity').fill('4');
-  await clickButton(page, 'Save');
+  await getDialogField(page, 'Quantity').fill('4');
+  await pressButton(page, 'Save');
 
   await expect(getWebMetric(page, 'Materials')).toHaveText('Materials10 000 ₽');
 });
@@ -115,11 +114,11 @@ test('offers to record the balance when an unpaid order is completed', async ({
   const {orderId} = await account.createOrder(KITCHEN_ORDER);
   await signInOnWeb(page, server, account, `/orders/${orderId}`);
 
-  await clickButton(page, 'Status: In progress');
+  await pressButton(page, 'Status: In progress');
   await page.getByRole('menuitem', {name: 'Completed'}).click();
-  await clickButton(page, 'Record a payment');
-  await clickButton(page, 'Whole balance');
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Record a payment');
+  await pressButton(page, 'Whole balance');
+  await pressButton(page, 'Save');
 
   await expect(getWebMetric(page, 'Owed')).toHaveText('Owed0 ₽');
 });
@@ -136,6 +135,7 @@ test('syncs the receipts of two tabs that edit offline', async ({
   const otherTab = await context.newPage();
   await otherTab.goto(page.url());
   await waitForWebSync(otherTab);
+  await waitForServiceWorker(otherTab);
 
   await context.setOffline(true);
   await addReceiptOnWeb(page, '30 000');
@@ -163,17 +163,17 @@ test('keeps a typed receipt when another device deletes the order', async ({
     account,
     `/orders/${orderId}?section=receipts`,
   );
-  await clickButton(page, 'Record a payment');
-  await getInput(page, 'Amount').fill('500');
+  await pressButton(page, 'Record a payment');
+  await getDialogField(page, 'Amount').fill('500');
 
   await account.syncEntries([buildDelete('orders', orderId)]);
   await expect(page.getByText('This order no longer exists')).toBeVisible();
-  await clickButton(page, 'Save');
+  await pressButton(page, 'Save');
 
   await expect(
     page.getByText('The order or client was deleted on another device'),
   ).toBeVisible();
-  await expect(getInput(page, 'Amount')).toHaveValue('500');
+  await expect(getDialogField(page, 'Amount')).toHaveValue('500');
 });
 
 test('finds an order by its client in the order picker', async ({
@@ -189,11 +189,11 @@ test('finds an order by its client in the order picker', async ({
   });
   await signInOnWeb(page, server, account, '/calendar');
 
-  await clickButton(page, 'New visit');
-  await getInput(page, 'Order').fill('елкин');
+  await pressButton(page, 'New visit');
+  await getDialogField(page, 'Order').fill('елкин');
   await page.getByRole('option').click();
 
-  await expect(getInput(page, 'Order')).toHaveValue('Roof');
+  await expect(getDialogField(page, 'Order')).toHaveValue('Roof');
 });
 
 test('has no serious accessibility violation in its editors', async ({
@@ -211,9 +211,9 @@ test('has no serious accessibility violation in its editors', async ({
   );
 
   for (const buttonName of ['Edit order', /^Керамогранит/, 'Payment']) {
-    await clickButton(page, buttonName);
+    await pressButton(page, buttonName);
     await page.getByRole('dialog').waitFor();
     expect(await findAxeViolations(page)).toEqual([]);
-    await clickButton(page, 'Cancel');
+    await pressButton(page, 'Cancel');
   }
 });

@@ -1,13 +1,15 @@
 import {test as baseTest, expect} from '../support/fixtures.js';
+import {chooseFiles} from '../support/pageActions.js';
 import {
-  NON_IMAGE_FILE,
-  choosePhotos,
   countUploadedPhotos,
-  createOrderWithPhotos,
-  createPhotoFile,
   dragFiles,
   getPhotoTiles,
 } from '../support/photoActions.js';
+import {
+  NON_IMAGE_FILE,
+  createOrderWithPhotos,
+  createPhotoFile,
+} from '../support/samplePhotos.js';
 import {
   findAxeViolations,
   getWebUrl,
@@ -121,7 +123,7 @@ test('sign-out asks about a refused photo and clears every file', async ({
   const account = await startWithPhotos(['before']);
   const readStorage = async () =>
     JSON.stringify(await context.storageState({indexedDB: true}));
-  await choosePhotos(page, 'Add photos', [NON_IMAGE_FILE]);
+  await chooseFiles(page, 'Add photos', [NON_IMAGE_FILE]);
   await expect(getPhotoTiles(page).first()).toHaveAccessibleName(
     /Not sent: Choose a JPEG/,
   );

@@ -1,13 +1,13 @@
 import {buildWorkbook} from '../../server/test/imports/workbookBuilder.js';
 import {buildInsert} from '../../server/test/support/entries.js';
+import {expect, test} from '../support/fixtures.js';
 import {
   SAMPLE_PRICE_LINES,
   buildCsvFile,
   chooseImportFile,
   readPricesByName,
-} from '../support/catalogActions.js';
-import {expect, test} from '../support/fixtures.js';
-import {pressButton} from '../support/phoneActions.js';
+} from '../support/importActions.js';
+import {pressButton} from '../support/pageActions.js';
 import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
 
 const EXISTING_ITEM = {

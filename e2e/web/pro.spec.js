@@ -2,7 +2,11 @@ import {readFile} from 'node:fs/promises';
 import {decodePdfQrCode} from '../../server/test/support/pdf.js';
 import {decodeImageQrCode} from '../../server/test/support/qrImage.js';
 import {expect, test} from '../support/fixtures.js';
-import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+import {
+  findAxeViolations,
+  readClipboard,
+  signInOnWeb,
+} from '../support/webActions.js';
 
 test.use({permissions: ['clipboard-read', 'clipboard-write']});
 
@@ -42,9 +46,7 @@ test('copies one transfer detail', async ({page}) => {
   // The details are in the account's document language.
   await page.getByRole('button', {name: 'Copy: Счёт'}).click();
 
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    '40702810900000002851',
-  );
+  await expect.poll(() => readClipboard(page)).toBe('40702810900000002851');
 });
 
 test('shows the unpaid invoice again after a reload', async ({page}) => {

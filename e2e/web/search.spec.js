@@ -1,6 +1,6 @@
 import {buildInsert} from '../../server/test/support/entries.js';
 import {expect, test} from '../support/fixtures.js';
-import {getField} from '../support/phoneActions.js';
+import {getField} from '../support/pageActions.js';
 import {createRegularClient} from '../support/sampleClients.js';
 import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
 

@@ -1,6 +1,6 @@
 import {buildUpdate} from '../../server/test/support/entries.js';
 import {expect, test} from '../support/fixtures.js';
-import {getField, pressButton} from '../support/phoneActions.js';
+import {getField, pressButton} from '../support/pageActions.js';
 import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
 
 const TASKS = ['Prime', 'Paint', 'Clean'].map((title, index) => ({

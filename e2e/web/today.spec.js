@@ -1,5 +1,5 @@
 import {expect, test} from '../support/fixtures.js';
-import {pressButton} from '../support/phoneActions.js';
+import {pressButton} from '../support/pageActions.js';
 import {createSampleDay, setPageTime} from '../support/sampleDay.js';
 import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
 

@@ -1,4 +1,4 @@
-// Steps and server state for the tests of the profile and the sync screen.
+// Server state for the tests of the profile, the plan limits and the sync screen.
 import {createSession} from '../../server/src/auth/sessions.js';
 import {buildDelete} from '../../server/test/support/entries.js';
 
@@ -20,13 +20,6 @@ export function createDeviceSession(server, account, deviceName, platform) {
     deviceName,
     platform,
   });
-}
-
-/** Runs `makeEdits` while `page` is offline, so the server sees the other devices' edits first. */
-export async function runOffline(page, makeEdits) {
-  await page.context().setOffline(true);
-  await makeEdits();
-  await page.context().setOffline(false);
 }
 
 /** Stores an active order for each of `titles`, all of one client. */

@@ -1,15 +1,11 @@
 // Stands in for the system date and time pickers with the browser's own input.
 import {useState} from 'react';
 import {COLORS, MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
-
-/** Returns the local `{date: 'YYYY-MM-DD', time: 'HH:MM'}` of `value`. */
-function splitLocalDateTime(value) {
-  const offsetMs = value.getTimezoneOffset() * MILLISECONDS_PER_MINUTE;
-  const text = new Date(value.getTime() - offsetMs).toISOString();
-  return {date: text.slice(0, 10), time: text.slice(11, 16)};
-}
+import {
+  createLocalInstant,
+  getLocalDate,
+  getLocalTime,
+} from '@smetka/domain/dates';
 
 const BrowserDateTimePicker = ({
   mode,
@@ -22,7 +18,10 @@ const BrowserDateTimePicker = ({
   onConfirm,
   onCancel,
 }) => {
-  const [parts, setParts] = useState(() => splitLocalDateTime(value));
+  const [parts, setParts] = useState({
+    date: getLocalDate(value),
+    time: getLocalTime(value),
+  });
   const colorScheme = isDark ? 'dark' : 'light';
   const colors = COLORS[colorScheme];
 
@@ -63,7 +62,7 @@ const BrowserDateTimePicker = ({
         type="button"
         data-testid="date-time-confirm"
         disabled={!parts[mode]}
-        onClick={() => onConfirm(new Date(`${parts.date}T${parts.time}`))}
+        onClick={() => onConfirm(createLocalInstant(parts.date, parts.time))}
         style={{
           ...styles.control,
           background: colors.primary,

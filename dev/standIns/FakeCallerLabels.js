@@ -2,16 +2,13 @@
 export class FakeCallerLabels {
   labels = [];
   missingRequirements = [];
-  grantsRequests = true;
 
   getMissingRequirements = async () => [...this.missingRequirements];
 
   requestRequirement = async requirement => {
-    if (this.grantsRequests) {
-      this.missingRequirements = this.missingRequirements.filter(
-        name => name !== requirement,
-      );
-    }
+    this.missingRequirements = this.missingRequirements.filter(
+      name => name !== requirement,
+    );
   };
 
   setLabels = async labels => {

@@ -1,6 +1,4 @@
 // Every phone adapter in memory. Each one records its calls in a public field, for tests to read.
-import {FakePushGateway} from '../FakePushGateway.js';
-import {FakeStorage} from '../FakeStorage.js';
 import {FakeCallerLabels} from './FakeCallerLabels.js';
 import FakeDateTimePicker from './FakeDateTimePicker.js';
 import {FakeEmitter} from './FakeEmitter.js';
@@ -8,6 +6,8 @@ import {FakeFiles} from './FakeFiles.js';
 import {FakeNotifications} from './FakeNotifications.js';
 import FakePdfView from './FakePdfView.js';
 import {FakePhoneCalendar} from './FakePhoneCalendar.js';
+import {FakePushGateway} from './FakePushGateway.js';
+import {FakeStorage} from './FakeStorage.js';
 
 /** Returns an async function that appends its argument to `calls`. */
 const createRecorder = calls => async argument => {

@@ -1,7 +1,7 @@
 // The real client core on in-memory adapters, with a network and a storage that a test can break.
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
 import {setImmediate} from 'node:timers/promises';
-import {FakePushGateway} from '../../../../dev/FakePushGateway.js';
+import {FakePushGateway} from '../../../../dev/standIns/FakePushGateway.js';
 import {FakeEmitter} from '../../../../dev/standIns/FakeEmitter.js';
 import {createDelete, createInsert, createUpdate} from '../../src/changes.js';
 import {createCore} from '../../src/createCore.js';

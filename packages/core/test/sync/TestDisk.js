@@ -1,4 +1,4 @@
-import {FakeStorage} from '../../../../dev/FakeStorage.js';
+import {FakeStorage} from '../../../../dev/standIns/FakeStorage.js';
 import {FakeFiles} from '../../../../dev/standIns/FakeFiles.js';
 
 /** What survives a restart of the app: storages, credentials and files. */

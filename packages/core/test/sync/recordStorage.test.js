@@ -1,6 +1,6 @@
 import {buildOrder} from '@smetka/domain/test/builders';
 import {expect, test} from 'vitest';
-import {FakeStorage} from '../../../../dev/FakeStorage.js';
+import {FakeStorage} from '../../../../dev/standIns/FakeStorage.js';
 import {
   EMPTY_BUCKETS,
   applyPage,

@@ -1,6 +1,8 @@
+import {FakeEmitter} from './FakeEmitter.js';
+
 /** A PushGateway without a connection. A test calls `deliverMessage` in place of the server. */
 export class FakePushGateway {
-  #listeners = new Set();
+  #emitter = new FakeEmitter();
   isRegistered = false;
 
   register() {
@@ -11,13 +13,12 @@ export class FakePushGateway {
   }
 
   onMessage(listener) {
-    this.#listeners.add(listener);
-    return () => this.#listeners.delete(listener);
+    return this.#emitter.addListener(listener);
   }
 
   deliverMessage() {
     if (this.isRegistered) {
-      this.#listeners.forEach(listener => listener());
+      this.#emitter.emitEvent();
     }
   }
 }

@@ -1,12 +1,11 @@
 // Loads the images that a document model refers to.
 import sharp from 'sharp';
 import {getThumbnailKey} from '../media/mediaStorage.js';
-import {renderQrCode} from './qrCode.js';
 
 const LOGO_SIZE_PX = {width: 320, height: 160};
 
 // A JPEG is embedded as it is, while a transparent PNG would be decoded in JavaScript.
-async function loadLogo(mediaStorage, logoPath) {
+async function readLogo(mediaStorage, logoPath) {
   const bytes = await mediaStorage.readObject(logoPath);
   return (
     bytes &&
@@ -18,26 +17,22 @@ async function loadLogo(mediaStorage, logoPath) {
   );
 }
 
-/** Returns a Map from each storage path and QR payload in `model` to its image, or to null for a lost file. */
+async function measureImage(bytes) {
+  const {width, height} = await sharp(bytes).metadata();
+  return {bytes, width, height};
+}
+
+/** Returns a Map from each storage path in `model` to its JPEG as `{bytes, width, height}`, or to null for a lost file. */
 export async function loadDocumentImages(mediaStorage, {issuer, blocks}) {
-  const promisesByKey = new Map();
-  if (issuer.logoPath) {
-    promisesByKey.set(issuer.logoPath, loadLogo(mediaStorage, issuer.logoPath));
+  const photoPaths = blocks
+    .filter(block => block.type === 'photos')
+    .flatMap(block => block.items.map(item => item.storagePath));
+  async function loadEntry(path) {
+    const bytes = await (path === issuer.logoPath
+      ? readLogo(mediaStorage, path)
+      : mediaStorage.readObject(getThumbnailKey(path)));
+    return [path, bytes && (await measureImage(bytes))];
   }
-  for (const block of blocks) {
-    if (block.qrPayload) {
-      promisesByKey.set(block.qrPayload, renderQrCode(block.qrPayload));
-    }
-    for (const {storagePath} of block.type === 'photos' ? block.items : []) {
-      promisesByKey.set(
-        storagePath,
-        mediaStorage.readObject(getThumbnailKey(storagePath)),
-      );
-    }
-  }
-  return new Map(
-    await Promise.all(
-      Array.from(promisesByKey, async ([key, promise]) => [key, await promise]),
-    ),
-  );
+  const paths = [issuer.logoPath, ...photoPaths].filter(Boolean);
+  return new Map(await Promise.all(paths.map(loadEntry)));
 }

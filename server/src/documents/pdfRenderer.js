@@ -6,7 +6,7 @@ import {hashContent} from './contentHash.js';
 import {loadDocumentImages} from './documentImages.js';
 
 /** Part of every ETag. Increment it when a change in pdf/ alters the output for the same model. */
-const LAYOUT_VERSION = 1;
+const LAYOUT_VERSION = 2;
 
 const MAX_CACHE_BYTES = 8 * 1024 * 1024;
 const MAX_QUEUED_DOCUMENT_COUNT = 100;
@@ -14,6 +14,7 @@ const MAX_QUEUED_DOCUMENT_COUNT = 100;
 // The JSON length of a model with about 300 lines.
 const LONG_MODEL_LENGTH = 40_000;
 const SHORT_POOL_IDLE_TIMEOUT_MS = 10 * 60_000;
+const LONG_POOL_IDLE_TIMEOUT_MS = 60_000;
 
 // A worker takes about 90 MB, and a larger young generation does not make it faster.
 function createPool(logger, idleTimeout) {
@@ -33,8 +34,8 @@ export function getDocumentKey(model) {
 /** Idle workers do not keep the process alive, so the renderer needs no shutdown. */
 export function createPdfRenderer({logger, mediaStorage}) {
   const shortPool = createPool(logger, SHORT_POOL_IDLE_TIMEOUT_MS);
-  // A long document delays no short one, and its worker exits at once to release the memory.
-  const longPool = createPool(logger, 0);
+  // A long document delays no short one, and its worker exits sooner to release the memory.
+  const longPool = createPool(logger, LONG_POOL_IDLE_TIMEOUT_MS);
 
   async function renderInWorker(model) {
     const pool =
@@ -50,20 +51,23 @@ export function createPdfRenderer({logger, mediaStorage}) {
       );
     }
     const images = await loadDocumentImages(mediaStorage, model);
-    return Buffer.from(await pool.run({model, images}));
+    const bytes = Buffer.from(await pool.run({model, images}));
+    return {bytes, fileName: model.fileName};
   }
 
   const cache = new LRUCache({
     maxSize: MAX_CACHE_BYTES,
-    sizeCalculation: bytes => bytes.length,
+    sizeCalculation: pdf => pdf.bytes.length,
     // An entry that is evicted while it renders must still resolve.
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleValue, {context}) => renderInWorker(context),
   });
 
   return {
-    /** Returns the PDF of `model`. Concurrent calls with equal models share one rendering. */
-    renderPdf: (model, key = getDocumentKey(model)) =>
-      cache.fetch(key, {context: model}),
+    /** Resolves with `{bytes, fileName}`. `key` is from getDocumentKey, and concurrent calls with one key share a rendering. */
+    renderPdf: (model, key) => cache.fetch(key, {context: model}),
+
+    /** Returns the result of renderPdf for `key` if it is still cached. */
+    findPdf: key => cache.get(key),
   };
 }

@@ -1,12 +1,12 @@
 import sharp from 'sharp';
-import {encode} from 'uqr';
+import {encodeQrCode} from './qrMatrix.js';
 
-// Viewers smooth an image that they enlarge, so a module takes several pixels.
+// Browsers smooth an image that they enlarge, so a module takes several pixels.
 const MODULE_SIZE_PX = 6;
 
-/** Returns the QR code of `payload` as a grayscale PNG, which a PDF embeds without decoding. */
+/** Returns the QR code of `payload` as a grayscale PNG. */
 export function renderQrCode(payload) {
-  const {data, size} = encode(payload, {ecc: 'M', border: 4});
+  const {data, size} = encodeQrCode(payload);
   const pixels = Buffer.concat(
     data.map(modules => Buffer.from(modules.map(isDark => (isDark ? 0 : 255)))),
   );

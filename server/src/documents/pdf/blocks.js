@@ -1,195 +1,182 @@
-// The pdfmake nodes of every block type except the table. A page may break between the nodes of a block.
-import {buildFittedText, buildText} from './text.js';
+// The boxes of every block type except the table. A page may break between the boxes of a block.
 import {
+  addBackground,
+  buildRectangle,
+  buildShapeBox,
+  buildSpacer,
+  joinColumns,
+  padBox,
+  stackBoxes,
+} from './boxes.js';
+import {keepWithPrevious} from './pagination.js';
+import {buildLines, buildText, measureText} from './text.js';
+import {
+  CELL_PADDING_X,
   COLORS,
   COLUMN_GAP,
   CONTENT_WIDTH,
   TEXT_STYLES,
-  buildRule,
   getColumnWidth,
 } from './theme.js';
 
-const PANEL_PADDING = 10;
-const QR_SIZE = 124;
-const DETAIL_LABEL_WIDTH = 74;
-const CHECK_MARK_WIDTH = 16;
+const TOTALS_WIDTH = getColumnWidth(2) - CELL_PADDING_X;
+const MAX_TOTAL_VALUE_WIDTH = 160;
+const PANEL_PADDING = 8;
+const PANEL_RADIUS = 6;
+const QR_SIZE = 112;
+const DETAIL_LABEL_GAP = 10;
+const CHECK_MARK_SIZE = 12;
+const CHECK_MARK_GAP = 4;
 const PHOTOS_PER_ROW = 3;
+const SIGNATURE_HEIGHT = 20;
 
 /** By item count. The last of several fields starts at the middle of the page, so that rows of fields align. */
 const FIELD_WIDTH_DIVISORS = {1: [1], 2: [2, 2], 3: [4, 4, 2]};
 
-function buildEqualColumns(stacks, columnCount, marginTop) {
-  const width = getColumnWidth(columnCount);
-  return {
-    columns: stacks.map(stack => ({width, stack})),
-    columnGap: COLUMN_GAP,
-    marginTop,
-  };
-}
+const buildColumns = (columns, marginTop) =>
+  padBox(joinColumns(columns, COLUMN_GAP), {top: marginTop});
 
-function buildGrid(stacks, columnCount, marginTop) {
-  return Array.from(
-    {length: Math.ceil(stacks.length / columnCount)},
-    (_, rowIndex) => ({
-      ...buildEqualColumns(
-        stacks.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-        columnCount,
-        marginTop,
-      ),
-      unbreakable: true,
-    }),
-  );
+/** Returns `image`, a value of loadDocumentImages, scaled to fit `maxWidth` and `maxHeight`. */
+export function buildImage({bytes, width, height}, maxWidth, maxHeight) {
+  const scale = Math.min(maxWidth / width, maxHeight / height);
+  return buildShapeBox('image', width * scale, height * scale, {bytes});
 }
 
 function buildHeading({text, isPageStart}) {
-  const style = isPageStart
-    ? TEXT_STYLES.title
-    : {...TEXT_STYLES.heading, marginTop: 12};
-  // A table repeats its heading on every page, so line breaks must not make it taller than one.
-  return [buildText(text.replace(/\s+/g, ' '), style)];
+  const box = buildText(
+    // A table repeats its heading on every page, so line breaks must not make it taller than one.
+    text.replace(/\s+/g, ' '),
+    CONTENT_WIDTH,
+    isPageStart ? TEXT_STYLES.title : TEXT_STYLES.heading,
+  );
+  return [isPageStart ? {...box, isPageStart} : padBox(box, {top: 12})];
 }
 
 function buildParagraph({text}) {
-  return [buildText(text, {marginTop: 5})];
+  const [firstLine, ...lines] = buildLines(text, CONTENT_WIDTH);
+  // Neither the first nor the last line is alone on its page.
+  return [
+    padBox(firstLine, {top: 5}),
+    ...lines.map((line, index) =>
+      index === 0 || index === lines.length - 1 ? keepWithPrevious(line) : line,
+    ),
+  ];
 }
 
 function buildFields({items}) {
   const columns = items.map(({label, value, details}, index) => {
     const width = getColumnWidth(FIELD_WIDTH_DIVISORS[items.length][index]);
-    const stack = [
-      buildText(label, TEXT_STYLES.caption),
-      buildFittedText(value, width, TEXT_STYLES.strong),
-      ...details.map(detail =>
-        buildFittedText(detail, width, TEXT_STYLES.detail),
-      ),
-    ];
-    return {width, stack};
+    return stackBoxes([
+      buildText(label, width, TEXT_STYLES.caption),
+      buildText(value, width, TEXT_STYLES.strong),
+      ...details.map(detail => buildText(detail, width, TEXT_STYLES.detail)),
+    ]);
   });
-  return [{columns, columnGap: COLUMN_GAP, marginTop: 7}];
+  return [buildColumns(columns, 7)];
+}
+
+function buildTotalsRow({label, value, isPrimary}) {
+  const style = isPrimary ? TEXT_STYLES.total : TEXT_STYLES.body;
+  const valueWidth = Math.min(measureText(value, style), MAX_TOTAL_VALUE_WIDTH);
+  return buildColumns(
+    [
+      buildText(label, TOTALS_WIDTH - COLUMN_GAP - valueWidth, style),
+      buildText(value, valueWidth, style, 'right'),
+    ],
+    1,
+  );
 }
 
 function buildTotals({rows, note}) {
-  const rowNodes = rows.map(({label, value, isPrimary}) => ({
-    ...(isPrimary && TEXT_STYLES.total),
-    margin: [24, 0, 5, 2],
-    columns: [
-      buildText(label),
-      buildText(value, {width: 'auto', noWrap: true}),
-    ],
-  }));
-  return [
-    {
-      ...buildEqualColumns([[buildText(note)], rowNodes], 2, 10),
-      marginBottom: 4,
-    },
+  const columns = [
+    padBox(buildText(note, getColumnWidth(2)), {top: 1}),
+    stackBoxes(rows.map(buildTotalsRow)),
   ];
+  return [padBox(buildColumns(columns, 8), {bottom: 2})];
 }
 
-function buildPayment({title, hint, qrPayload, details}, images) {
+function buildPaymentDetails(details, width) {
+  const {caption, detail} = TEXT_STYLES;
+  const labelWidth =
+    Math.max(...details.map(({label}) => measureText(label, caption))) +
+    DETAIL_LABEL_GAP;
+  return details.map(({label, value}) =>
+    joinColumns([
+      buildText(label, labelWidth, caption),
+      buildText(value, width - labelWidth, detail),
+    ]),
+  );
+}
+
+function buildPayment({title, hint, qrPayload, details}) {
   const panelWidth = CONTENT_WIDTH - 2 * PANEL_PADDING;
   const textWidth = qrPayload ? panelWidth - QR_SIZE - COLUMN_GAP : panelWidth;
-  const detailNodes = details.map(({label, value}) => ({
-    ...TEXT_STYLES.caption,
-    columnGap: 0,
-    columns: [
-      buildText(label, {width: DETAIL_LABEL_WIDTH}),
-      buildText(value, {
-        width: textWidth - DETAIL_LABEL_WIDTH,
-        color: COLORS.text,
-      }),
-    ],
-  }));
-  const textNodes = [
-    buildFittedText(title, textWidth, TEXT_STYLES.heading),
-    hint &&
-      buildFittedText(hint, textWidth, {
-        ...TEXT_STYLES.caption,
-        marginBottom: 4,
-      }),
-    ...detailNodes,
+  const textBoxes = [
+    buildText(title, textWidth, TEXT_STYLES.heading),
+    hint && buildText(hint, textWidth, TEXT_STYLES.caption),
+    buildSpacer(4),
+    ...buildPaymentDetails(details, textWidth),
   ];
   const columns = [
-    qrPayload && {image: Buffer.from(images.get(qrPayload)), width: QR_SIZE},
-    {width: textWidth, stack: textNodes.filter(Boolean)},
+    qrPayload && buildShapeBox('qrCode', QR_SIZE, QR_SIZE, {qrPayload}),
+    stackBoxes(textBoxes.filter(Boolean)),
   ];
-  const getPadding = () => PANEL_PADDING;
+  const panel = padBox(joinColumns(columns.filter(Boolean), COLUMN_GAP), {
+    top: PANEL_PADDING,
+    bottom: PANEL_PADDING,
+    sides: PANEL_PADDING,
+  });
   return [
-    {
-      margin: [0, 6, 0, 4],
-      table: {
-        widths: [panelWidth],
-        body: [
-          [
-            {
-              columns: columns.filter(Boolean),
-              columnGap: COLUMN_GAP,
-              fillColor: COLORS.background,
-            },
-          ],
-        ],
-      },
-      layout: {
-        hLineWidth: () => 0,
-        vLineWidth: () => 0,
-        paddingLeft: getPadding,
-        paddingRight: getPadding,
-        paddingTop: getPadding,
-        paddingBottom: getPadding,
-      },
-    },
+    padBox(addBackground(panel, COLORS.background, PANEL_RADIUS), {
+      top: 6,
+      bottom: 3,
+    }),
   ];
-}
-
-function buildCheckMark(isDone) {
-  const stroke = {
-    lineWidth: 0.9,
-    lineColor: isDone ? COLORS.success : COLORS.controlBorder,
-  };
-  const circle = {type: 'ellipse', x: 5, y: 6.5, r1: 4.5, r2: 4.5, ...stroke};
-  const tick = {
-    type: 'polyline',
-    points: [
-      {x: 3, y: 6.6},
-      {x: 4.5, y: 8.1},
-      {x: 7.2, y: 5.1},
-    ],
-    ...stroke,
-  };
-  return {width: CHECK_MARK_WIDTH, canvas: isDone ? [circle, tick] : [circle]};
 }
 
 function buildChecklist({items}) {
-  return items.map(({text, isDone}) => ({
-    marginTop: 4,
-    unbreakable: true,
-    columns: [
-      buildCheckMark(isDone),
-      buildText(text, {width: CONTENT_WIDTH - CHECK_MARK_WIDTH}),
-    ],
-  }));
+  const textWidth = CONTENT_WIDTH - CHECK_MARK_SIZE - CHECK_MARK_GAP;
+  return items.map(({text, isDone}) => {
+    const mark = buildShapeBox('checkMark', CHECK_MARK_SIZE, CHECK_MARK_SIZE, {
+      isDone,
+    });
+    return padBox(
+      joinColumns([mark, buildText(text, textWidth)], CHECK_MARK_GAP),
+      {top: 4},
+    );
+  });
 }
 
 function buildPhotos({items}, images) {
   const size = getColumnWidth(PHOTOS_PER_ROW);
-  const stacks = items
+  const cells = items
     .filter(({storagePath}) => images.get(storagePath))
-    .map(({storagePath, caption}) => [
-      buildText(caption, {...TEXT_STYLES.caption, marginBottom: 2}),
-      {image: Buffer.from(images.get(storagePath)), fit: [size, size]},
-    ]);
-  return buildGrid(stacks, PHOTOS_PER_ROW, 8);
+    .map(({storagePath, caption}) =>
+      stackBoxes([
+        buildText(caption, size, TEXT_STYLES.caption),
+        buildSpacer(2),
+        buildImage(images.get(storagePath), size, size),
+      ]),
+    );
+  const rows = [];
+  while (cells.length > 0) {
+    rows.push(buildColumns(cells.splice(0, PHOTOS_PER_ROW), 8));
+  }
+  return rows;
 }
 
 function buildSignatures({items}) {
-  const stacks = items.map(({label, name}) => [
-    buildText(label, {...TEXT_STYLES.strong, marginBottom: 22}),
-    buildRule(getColumnWidth(2) - 24, COLORS.controlBorder, 0.5),
-    buildFittedText(name, getColumnWidth(2), {
-      ...TEXT_STYLES.detail,
-      marginTop: 3,
-    }),
-  ]);
-  return [buildEqualColumns(stacks, 2, 14)];
+  const width = getColumnWidth(2);
+  const columns = items.map(({label, name}) =>
+    stackBoxes([
+      buildText(label, width, TEXT_STYLES.strong),
+      buildSpacer(SIGNATURE_HEIGHT),
+      buildRectangle(width - 24, 0.5, COLORS.controlBorder),
+      buildSpacer(3),
+      buildText(name, width, TEXT_STYLES.detail),
+    ]),
+  );
+  return [buildColumns(columns, 12)];
 }
 
 const BUILDERS_BY_TYPE = {
@@ -203,6 +190,7 @@ const BUILDERS_BY_TYPE = {
   signatures: buildSignatures,
 };
 
-export function buildBlockNodes(blocks, images) {
-  return blocks.flatMap(block => BUILDERS_BY_TYPE[block.type](block, images));
+/** @returns {import('./pagination.js').FlowBox[]} */
+export function buildBlock(block, images) {
+  return BUILDERS_BY_TYPE[block.type](block, images);
 }

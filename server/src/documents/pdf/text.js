@@ -1,89 +1,125 @@
-// Text nodes. pdfmake has no font fallback, so text is split into runs by glyph coverage.
-import {create as parseFont} from 'fontkit';
-import {FONTS, MAIN_FONT} from './fonts.js';
-import {BODY_FONT_SIZE} from './theme.js';
+// Text as boxes: wrapped into lines, and split into runs by the font that has each character.
+import {sumBy} from '@smetka/domain/collections';
+import {LineBreaker} from 'linebreak';
+import {stackBoxes} from './boxes.js';
+import {findGlyph} from './fonts.js';
+import {LINE_HEIGHT_EM, TEXT_STYLES} from './theme.js';
 
-const PARSED_FONTS = Object.entries(FONTS).map(([name, {normal}]) => ({
-  name,
-  font: parseFont(normal),
-}));
-const MAIN_FONTS_BY_WEIGHT = {
-  normal: PARSED_FONTS[0].font,
-  bold: parseFont(FONTS[MAIN_FONT].bold),
-};
-const MAX_FALLBACK_GLYPH_WIDTH_EM = 2;
-
-const MAIN_FONT_TEXT_PATTERN = /^[\n -~\u00A0А-яЁё«»№₽²×—−·]*$/;
+const PLAIN_TEXT_PATTERN = /^[ -~\u00A0А-яЁё«»№₽²×—−·]*$/;
+const LINE_BREAK_PATTERN = /[\n\u2028\u2029]/;
 const INVISIBLE_PATTERN =
-  /(?!\n)[\p{Cc}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
+  /[\p{Cc}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
-function findFontName(character) {
-  return MAIN_FONT_TEXT_PATTERN.test(character)
-    ? MAIN_FONT
-    : PARSED_FONTS.find(({font}) =>
-        font.hasGlyphForCodePoint(character.codePointAt(0)),
-      )?.name;
+/** The share of a line's unused width that precedes its text. */
+const ALIGNMENT_FACTORS = {left: 0, center: 0.5, right: 1};
+
+/** Splits `text` at its line breaks. Every character of the result has a glyph. */
+function listParagraphs(text, {weight}) {
+  if (PLAIN_TEXT_PATTERN.test(text)) {
+    return [text];
+  }
+  return text.split(LINE_BREAK_PATTERN).map(paragraph =>
+    paragraph
+      .normalize()
+      .replaceAll('\t', ' ')
+      .replace(INVISIBLE_PATTERN, '')
+      .replace(/./gu, character =>
+        findGlyph(character, weight) ? character : REPLACEMENT_CHARACTER,
+      ),
+  );
 }
 
-function splitByFont(text) {
+function splitByFont(text, {weight, fontSize}) {
   const runs = [];
-  for (const sourceCharacter of text
-    .normalize()
-    .replace(/\t/g, ' ')
-    .replace(INVISIBLE_PATTERN, '')) {
-    const character = findFontName(sourceCharacter)
-      ? sourceCharacter
-      : REPLACEMENT_CHARACTER;
-    const font = findFontName(character);
-    if (runs.at(-1)?.font === font) {
-      runs.at(-1).text += character;
-    } else {
-      runs.push({text: character, font});
+  let run = {end: 0};
+  for (const character of text) {
+    const {font, widthEm} = findGlyph(character, weight);
+    if (run.font !== font) {
+      run = {font, start: run.end, end: run.end, width: 0};
+      runs.push(run);
     }
+    run.end += character.length;
+    run.width += widthEm * fontSize;
   }
   return runs;
 }
 
-/** Returns a pdfmake text node in which every character has a glyph. */
-export function buildText(text, style) {
-  return {
-    text: MAIN_FONT_TEXT_PATTERN.test(text) ? text : splitByFont(text),
-    ...style,
-  };
+const sumWidths = runs => sumBy(runs, run => run.width);
+const measureLine = (text, style) => sumWidths(splitByFont(text, style));
+
+/** Returns the width that `text` needs in order not to wrap. */
+export function measureText(text, style = TEXT_STYLES.body) {
+  return Math.ceil(
+    Math.max(
+      ...listParagraphs(text, style).map(line => measureLine(line, style)),
+    ),
+  );
 }
 
-const widthsByWeight = {normal: new Map(), bold: new Map()};
+/** Yields the parts of `text` between which a line may break: words, or the characters of one wider than `width`. */
+function* generateSegments(text, width, style) {
+  const breaker = new LineBreaker(text);
+  let start = 0;
+  while (start < text.length) {
+    const word = text.slice(start, breaker.nextBreak().position);
+    yield* measureLine(word.trimEnd(), style) > width ? word : [word];
+    start += word.length;
+  }
+}
 
-/** Returns the width of `character` in em. A glyph of a fallback font counts as the widest one. */
-function getCharacterWidth(character, weight) {
-  const widths = widthsByWeight[weight];
-  if (!widths.has(character)) {
-    const font = MAIN_FONTS_BY_WEIGHT[weight];
-    const glyph = font.glyphForCodePoint(character.codePointAt(0));
-    if (glyph.id === 0) {
-      return MAX_FALLBACK_GLYPH_WIDTH_EM;
+function wrapParagraph(text, width, style) {
+  if (measureLine(text, style) <= width) {
+    return [text];
+  }
+  const lines = [''];
+  let lineWidth = 0;
+  for (const segment of generateSegments(text, width, style)) {
+    const visibleWidth = measureLine(segment.trimEnd(), style);
+    if (visibleWidth > 0 && lineWidth + visibleWidth > width) {
+      lines.push('');
+      lineWidth = 0;
     }
-    widths.set(character, glyph.advanceWidth / font.unitsPerEm);
+    lines[lines.length - 1] += segment;
+    lineWidth += measureLine(segment, style);
   }
-  return widths.get(character);
+  return lines.map(line => line.trimEnd());
 }
 
-/** Returns the width of `text` on one line, in points. */
-export function measureText(
+function buildLine(text, width, style, alignment) {
+  const runs = splitByFont(text, style);
+  const height = style.fontSize * LINE_HEIGHT_EM;
+  const shapes = [];
+  let x = (width - sumWidths(runs)) * ALIGNMENT_FACTORS[alignment];
+  for (const run of runs) {
+    const properties = {
+      text: text.slice(run.start, run.end),
+      font: run.font,
+      style,
+    };
+    shapes.push({type: 'text', x, y: 0, width: run.width, height, properties});
+    x += run.width;
+  }
+  return {width, height, shapes};
+}
+
+/** Returns one box of `width` for each line of `text`. */
+export function buildLines(
   text,
-  {bold = false, fontSize = BODY_FONT_SIZE} = {},
+  width,
+  style = TEXT_STYLES.body,
+  alignment = 'left',
 ) {
-  let widthEm = 0;
-  for (const character of text) {
-    widthEm += getCharacterWidth(character, bold ? 'bold' : 'normal');
+  const lines = [];
+  for (const paragraph of listParagraphs(text, style)) {
+    for (const line of wrapParagraph(paragraph, width, style)) {
+      lines.push(buildLine(line, width, style, alignment));
+    }
   }
-  return widthEm * fontSize;
+  return lines;
 }
 
-/** Like buildText. pdfmake lays out text word by word, unless it is told that the text fits in `maxWidth`. */
-export function buildFittedText(text, maxWidth, style) {
-  const node = buildText(text, style);
-  node.noWrap = measureText(text, style) <= maxWidth;
-  return node;
+/** Like buildLines, as one box. */
+export function buildText(text, width, style, alignment) {
+  return stackBoxes(buildLines(text, width, style, alignment));
 }

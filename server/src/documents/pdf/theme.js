@@ -1,11 +1,15 @@
 // Sizes, in points, and the light design tokens that a PDF uses.
 
-const A4_WIDTH = 595;
+export const PAGE_SIZE = {width: 595.28, height: 841.89};
 
-/** Left, top, right, bottom. The left margin leaves room for binding. */
-export const PAGE_MARGINS = [50, 40, 40, 52];
-export const CONTENT_WIDTH = A4_WIDTH - PAGE_MARGINS[0] - PAGE_MARGINS[2];
+/** The left margin leaves room for binding, and the bottom one holds the footer. */
+export const PAGE_MARGINS = {left: 50, top: 40, right: 40, bottom: 52};
+export const CONTENT_WIDTH =
+  PAGE_SIZE.width - PAGE_MARGINS.left - PAGE_MARGINS.right;
+export const CONTENT_HEIGHT =
+  PAGE_SIZE.height - PAGE_MARGINS.top - PAGE_MARGINS.bottom;
 export const COLUMN_GAP = 16;
+export const CELL_PADDING_X = 5;
 
 export const COLORS = {
   text: '#10375C',
@@ -19,26 +23,22 @@ export const COLORS = {
   success: '#15803D',
 };
 
-export const BODY_FONT_SIZE = 9.5;
+export const LINE_HEIGHT_EM = 1.35;
+
+const body = {fontSize: 9.5, weight: 'normal', color: COLORS.text};
+const strong = {...body, weight: 'bold'};
+const detail = {...body, fontSize: 8.5};
 
 export const TEXT_STYLES = {
-  title: {fontSize: 16, bold: true},
-  total: {fontSize: 12, bold: true},
-  heading: {fontSize: 11, bold: true},
-  strong: {bold: true},
-  detail: {fontSize: 8.5},
-  caption: {fontSize: 8.5, color: COLORS.secondaryText},
+  title: {...strong, fontSize: 16},
+  total: {...strong, fontSize: 12},
+  heading: {...strong, fontSize: 11},
+  strong,
+  body,
+  detail,
+  caption: {...detail, color: COLORS.secondaryText},
 };
 
-/** Columns have fixed widths, because pdfmake widens a flexible one past the page to fit a long word. */
 export function getColumnWidth(columnCount) {
   return (CONTENT_WIDTH - COLUMN_GAP * (columnCount - 1)) / columnCount;
-}
-
-export function buildRule(width, lineColor, lineWidth) {
-  return {
-    canvas: [
-      {type: 'line', x1: 0, y1: 0, x2: width, y2: 0, lineColor, lineWidth},
-    ],
-  };
 }

@@ -21,7 +21,7 @@ const UpsellSheet = ({code, onSlotReleased, onClose}) => {
 
   const handleReleased = () => {
     onClose();
-    onSlotReleased?.();
+    return onSlotReleased?.();
   };
 
   const buttons = (

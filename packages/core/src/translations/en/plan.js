@@ -51,7 +51,10 @@ export default {
       listTitle: 'Which order is finished?',
       listHint: 'The estimate, payments and any debt stay in the order.',
       action: 'Complete',
-      released: 'Order completed. There is room for another',
+      archiveHint:
+        'A client with no other active order is archived, to make room for a new one.',
+      released: '“{{name}}” completed',
+      releasedWithClient: '“{{name}}” completed and its client archived',
       empty: 'There are no active orders.',
     },
     clients: {
@@ -66,11 +69,11 @@ export default {
       action: 'Archive',
       archiveAll: 'Archive all {{total}}',
       archivedAll: 'Clients archived. There is room for more',
-      released: 'Client archived. There is room for another',
+      released: '{{name}} is now archived',
       empty:
         'Every client has an active order. First complete the orders of one of them.',
     },
-    remaining: 'Slots to free up:  {{count}}.',
+    remaining: 'Slots to free up: {{count}}.',
     photosTitle: 'Already {{count}} photos in this order',
     photosMessage: 'Delete a photo or switch to Pro',
     proTitle: 'This comes with Pro',

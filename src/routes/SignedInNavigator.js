@@ -3,33 +3,8 @@ import {selectAccount} from '@smetka/core/redux/selectors/recordSelectors';
 import {useSelector} from 'react-redux';
 import useDeviceIntegrations from '~hooks/useDeviceIntegrations';
 import IndustryScreen from '~screens/onboarding/IndustryScreen';
-import calendarRoutes from '~screens/calendar/routes';
-import clientsRoutes from '~screens/clients/routes';
-import documentsRoutes from '~screens/documents/routes';
-import estimateRoutes from '~screens/estimate/routes';
-import financesRoutes from '~screens/finances/routes';
-import ordersRoutes from '~screens/orders/routes';
-import photosRoutes from '~screens/photos/routes';
-import priceListRoutes from '~screens/priceList/routes';
-import profileRoutes from '~screens/profile/routes';
-import tasksRoutes from '~screens/tasks/routes';
-import todayRoutes from '~screens/today/routes';
 import TabNavigator from './TabNavigator';
-
-/** Each feature lists its full `screens` and its `sheets` by route name. */
-const FEATURE_ROUTES = [
-  calendarRoutes,
-  clientsRoutes,
-  documentsRoutes,
-  estimateRoutes,
-  financesRoutes,
-  ordersRoutes,
-  photosRoutes,
-  priceListRoutes,
-  profileRoutes,
-  tasksRoutes,
-  todayRoutes,
-];
+import {SCREENS_BY_NAME, SHEETS_BY_NAME} from './featureRoutes';
 
 const SHEET_OPTIONS = {
   presentation: 'transparentModal',
@@ -39,12 +14,10 @@ const SHEET_OPTIONS = {
 
 const Stack = createNativeStackNavigator();
 
-const renderRoutes = kind =>
-  FEATURE_ROUTES.flatMap(routes => Object.entries(routes[kind] ?? {})).map(
-    ([name, component]) => (
-      <Stack.Screen key={name} name={name} component={component} />
-    ),
-  );
+const renderRoutes = componentsByName =>
+  Object.entries(componentsByName).map(([name, component]) => (
+    <Stack.Screen key={name} name={name} component={component} />
+  ));
 
 const SignedInNavigator = () => {
   const hasIndustry = useSelector(state =>
@@ -57,9 +30,9 @@ const SignedInNavigator = () => {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="Industry" component={IndustryScreen} />
-          {renderRoutes('screens')}
+          {renderRoutes(SCREENS_BY_NAME)}
           <Stack.Group screenOptions={SHEET_OPTIONS}>
-            {renderRoutes('sheets')}
+            {renderRoutes(SHEETS_BY_NAME)}
           </Stack.Group>
         </>
       ) : (

@@ -12,7 +12,7 @@ import {
   TextButton,
 } from '~components/Common';
 import {FieldError, LabeledInput} from '~components/Form';
-import {OverlaySheet} from '~components/Layout';
+import {BottomSheet} from '~components/Layout';
 
 /** The columns are too narrow for an error, so the first error goes under the row. */
 const DimensionRow = ({fields, children}) => (
@@ -36,12 +36,20 @@ const DimensionRow = ({fields, children}) => (
   </View>
 );
 
-/** `onSelect` receives the chosen `{qty, unit}`. */
-const RoomCalculatorSheet = ({orderId, onSelect, onClose}) => {
+/**
+ * Returns the chosen `{qty, unit}` to the line editor as its `roomResult` parameter.
+ * It is a route, because Android shows no keyboard for `autoFocus` inside the Modal of an Overlay.
+ */
+const RoomCalculatorSheet = ({navigation, route}) => {
   const {t} = useTranslation();
-  const calculator = useRoomCalculator(orderId);
+  const calculator = useRoomCalculator(route.params.orderId);
+  const returnResult = ({qty, unit}) =>
+    navigation.popTo('WorkLineEdit', {roomResult: {qty, unit}}, {merge: true});
+
   return (
-    <OverlaySheet title={t('estimate.room.title')} onClose={onClose}>
+    <BottomSheet
+      title={t('estimate.room.title')}
+      onClose={() => navigation.goBack()}>
       <DimensionRow fields={calculator.fields} />
       {calculator.openings.map(({id, fields, removeOpening}) => (
         <DimensionRow key={id} fields={fields}>
@@ -73,12 +81,12 @@ const RoomCalculatorSheet = ({orderId, onSelect, onClose}) => {
               titleColor={result.qty ? 'text' : 'secondaryText'}
               value={result.text}
               disabled={!result.qty}
-              onPress={() => onSelect(result)}
+              onPress={() => returnResult(result)}
             />
           </Fragment>
         ))}
       </View>
-    </OverlaySheet>
+    </BottomSheet>
   );
 };
 

@@ -2,7 +2,7 @@ import {useWorkLineForm} from '@smetka/core/hooks/estimate/useWorkLineForm';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import FolderPlus from 'lucide-react-native/icons/folder-plus';
 import Ruler from 'lucide-react-native/icons/ruler';
-import {useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {SummaryLine, SyncStatusLabel, TextButton} from '~components/Common';
@@ -16,7 +16,6 @@ import {
   SuggestionChips,
   TextField,
 } from '~components/Form';
-import RoomCalculatorSheet from './RoomCalculatorSheet';
 
 const WorkLineEditSheet = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -26,111 +25,106 @@ const WorkLineEditSheet = ({navigation, route}) => {
     onClose: () => navigation.goBack(),
   });
   const {form, line, sectionSuggestions, variantOptions} = editor;
-  const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
   const [isSectionRequested, setIsSectionRequested] = useState(false);
   const hasSectionField =
     isSectionRequested ||
     sectionSuggestions.length > 0 ||
     Boolean(route.params.section);
 
+  const {orderId, roomResult} = route.params;
+  const applyRoomResult = useEffectEvent(editor.applyRoomResult);
+
+  useEffect(() => {
+    if (roomResult) {
+      applyRoomResult(roomResult);
+    }
+  }, [roomResult]);
+
   const handleOpenCalculator = () => {
     Keyboard.dismiss();
-    setIsCalculatorOpen(true);
-  };
-  const handleRoomResult = result => {
-    editor.applyRoomResult(result);
-    setIsCalculatorOpen(false);
+    navigation.navigate('RoomCalculator', {orderId});
   };
 
   return (
-    <>
-      <FormSheet
-        form={form}
-        title={form.isNew ? t('estimate.line.new') : t('estimate.line.title')}
-        summary={
-          <SummaryLine
-            variant="body"
-            label={t('estimate.line.amount')}
-            value={formatAmount(editor.amountKopecks)}
-          />
-        }
-        onDelete={editor.deleteLine}>
-        {line?.failed_entry && <SyncStatusLabel record={line} />}
-        <TextField
-          name="name"
-          nextName="unit"
-          label={t('estimate.line.name')}
-          autoFocus={form.isNew}
+    <FormSheet
+      form={form}
+      title={form.isNew ? t('estimate.line.new') : t('estimate.line.title')}
+      summary={
+        <SummaryLine
+          variant="body"
+          label={t('estimate.line.amount')}
+          value={formatAmount(editor.amountKopecks)}
         />
-        <View style={styles.unitRow}>
-          <TextField
-            name="unit"
-            nextName="qty"
-            label={t('estimate.line.unit')}
-            autoCapitalize="none"
-            style={styles.unitField}
-          />
-          <View style={styles.unitChips}>
-            <SuggestionChips name="unit" suggestions={editor.unitSuggestions} />
-          </View>
+      }
+      onDelete={editor.deleteLine}>
+      {line?.failed_entry && <SyncStatusLabel record={line} />}
+      <TextField
+        name="name"
+        nextName="unit"
+        label={t('estimate.line.name')}
+        autoFocus={form.isNew}
+      />
+      <View style={styles.unitRow}>
+        <TextField
+          name="unit"
+          nextName="qty"
+          label={t('estimate.line.unit')}
+          autoCapitalize="none"
+          style={styles.unitField}
+        />
+        <View style={styles.unitChips}>
+          <SuggestionChips name="unit" suggestions={editor.unitSuggestions} />
         </View>
-        <FieldRow>
-          <DecimalField
-            name="qty"
-            nextName="price_kopecks"
-            label={t('estimate.line.quantity')}
+      </View>
+      <FieldRow>
+        <DecimalField
+          name="qty"
+          nextName="price_kopecks"
+          label={t('estimate.line.quantity')}
+        />
+        <AmountField name="price_kopecks" label={t('estimate.line.price')} />
+      </FieldRow>
+      <View style={styles.links}>
+        {editor.hasRoomCalculator && (
+          <TextButton
+            icon={Ruler}
+            label={t('estimate.room.open')}
+            onPress={handleOpenCalculator}
           />
-          <AmountField name="price_kopecks" label={t('estimate.line.price')} />
-        </FieldRow>
-        <View style={styles.links}>
-          {editor.hasRoomCalculator && (
-            <TextButton
-              icon={Ruler}
-              label={t('estimate.room.open')}
-              onPress={handleOpenCalculator}
-            />
-          )}
-          {!hasSectionField && (
-            <TextButton
-              icon={FolderPlus}
-              label={t('estimate.section.label')}
-              onPress={() => setIsSectionRequested(true)}
-            />
-          )}
-        </View>
-        {hasSectionField && (
-          <TextField
-            name="section"
+        )}
+        {!hasSectionField && (
+          <TextButton
+            icon={FolderPlus}
             label={t('estimate.section.label')}
-            placeholder={t('estimate.section.placeholder')}
-            autoFocus={isSectionRequested}
+            onPress={() => setIsSectionRequested(true)}
           />
         )}
-        {sectionSuggestions.length > 0 && (
-          <SuggestionChips name="section" suggestions={sectionSuggestions} />
-        )}
-        {variantOptions.length > 1 && (
-          <ChoiceField
-            name="variant"
-            label={t('estimate.variant.label')}
-            options={variantOptions}
-          />
-        )}
-        {editor.canSaveToPriceList && (
-          <CheckboxField
-            name="shouldSaveToPriceList"
-            label={t('estimate.line.saveToPriceList')}
-          />
-        )}
-      </FormSheet>
-      {isCalculatorOpen && (
-        <RoomCalculatorSheet
-          orderId={route.params.orderId}
-          onSelect={handleRoomResult}
-          onClose={() => setIsCalculatorOpen(false)}
+      </View>
+      {hasSectionField && (
+        <TextField
+          name="section"
+          label={t('estimate.section.label')}
+          placeholder={t('estimate.section.placeholder')}
+          autoFocus={isSectionRequested}
         />
       )}
-    </>
+      {sectionSuggestions.length > 0 && (
+        <SuggestionChips name="section" suggestions={sectionSuggestions} />
+      )}
+      {variantOptions.length > 1 && (
+        <ChoiceField
+          name="variant"
+          label={t('estimate.variant.label')}
+          options={variantOptions}
+        />
+      )}
+      {editor.canSaveToPriceList && (
+        <CheckboxField
+          name="shouldSaveToPriceList"
+          label={t('estimate.line.saveToPriceList')}
+        />
+      )}
+    </FormSheet>
   );
 };
 

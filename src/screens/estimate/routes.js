@@ -1,6 +1,7 @@
 import AgreementSheet from './AgreementSheet';
 import DiscountSheet from './DiscountSheet';
 import EstimateNameSheet from './EstimateNameSheet';
+import RoomCalculatorSheet from './RoomCalculatorSheet';
 import WorkLineEditSheet from './WorkLineEditSheet';
 import WorkLinePickerScreen from './WorkLinePickerScreen';
 
@@ -10,6 +11,7 @@ export default {
     EstimateAgreement: AgreementSheet,
     EstimateDiscount: DiscountSheet,
     EstimateName: EstimateNameSheet,
+    RoomCalculator: RoomCalculatorSheet,
     WorkLineEdit: WorkLineEditSheet,
   },
 };

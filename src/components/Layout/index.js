@@ -1,5 +1,6 @@
 export {default as BottomSheet} from './BottomSheet';
 export {default as HeaderSearch} from './HeaderSearch';
+export {default as ListHeader} from './ListHeader';
 export {default as MissingRecordScreen} from './MissingRecordScreen';
 export {default as Overlay} from './Overlay';
 export {default as OverlaySheet} from './OverlaySheet';

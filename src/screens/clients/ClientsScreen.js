@@ -3,9 +3,8 @@ import {
   useClientList,
 } from '@smetka/core/hooks/clients/useClientList';
 import Archive from 'lucide-react-native/icons/archive';
-import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
-import {useCallback, useRef, useState} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ChipGroup,
@@ -14,30 +13,20 @@ import {
   SectionTitle,
   SyncNotice,
 } from '~components/Common';
-import {
-  HeaderSearch,
-  Screen,
-  ScreenHeader,
-  ScreenList,
-} from '~components/Layout';
+import {ListHeader, Screen, ScreenList} from '~components/Layout';
+import useListFilters from '~hooks/useListFilters';
 import ClientRow from './ClientRow';
+
+const INITIAL_FILTERS = {...EMPTY_CLIENT_FILTERS, tab: 'active'};
 
 const ClientsScreen = ({navigation}) => {
   const {t} = useTranslation();
-  const listRef = useRef(null);
-  const [filters, setFilters] = useState({
-    ...EMPTY_CLIENT_FILTERS,
-    tab: 'active',
-  });
+  const {listRef, filters, changeFilters} = useListFilters(INITIAL_FILTERS);
   const list = useClientList(filters, {
     onCreate: () => navigation.navigate('ClientEdit'),
   });
   const isArchive = filters.tab === 'archive';
 
-  const changeFilters = changes => {
-    setFilters(current => ({...current, ...changes}));
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  };
   const toggleArchive = () => changeFilters({tab: list.otherTab.value});
   const openClient = useCallback(
     clientId => navigation.navigate('Client', {clientId}),
@@ -46,31 +35,23 @@ const ClientsScreen = ({navigation}) => {
 
   return (
     <Screen>
-      <ScreenHeader
+      <ListHeader
         title={t('common.tabs.clients')}
         subtitle={list.usageText}
-        actions={
-          <IconButton
-            icon={Plus}
-            variant="accent"
-            label={t('clients.form.newTitle')}
-            onPress={list.createClient}
-          />
-        }>
-        <HeaderSearch
-          value={filters.query}
-          placeholder={t('clients.list.search')}
-          onChangeText={query => changeFilters({query})}>
-          <IconButton
-            icon={Archive}
-            variant={isArchive ? 'soft' : 'headerSoft'}
-            role="switch"
-            aria-checked={isArchive}
-            label={t('orders.list.archive')}
-            onPress={toggleArchive}
-          />
-        </HeaderSearch>
-      </ScreenHeader>
+        createLabel={t('clients.form.newTitle')}
+        onCreate={list.createClient}
+        query={filters.query}
+        searchPlaceholder={t('clients.list.search')}
+        onChangeFilters={changeFilters}>
+        <IconButton
+          icon={Archive}
+          variant={isArchive ? 'soft' : 'headerSoft'}
+          role="switch"
+          aria-checked={isArchive}
+          label={t('orders.list.archive')}
+          onPress={toggleArchive}
+        />
+      </ListHeader>
       <ScreenList
         ref={listRef}
         data={list.clients}

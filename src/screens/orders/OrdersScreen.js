@@ -3,9 +3,8 @@ import {
   useOrderList,
 } from '@smetka/core/hooks/orders/useOrderList';
 import Briefcase from 'lucide-react-native/icons/briefcase';
-import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {
@@ -14,13 +13,9 @@ import {
   ListPlaceholder,
   SyncNotice,
 } from '~components/Common';
-import {
-  HeaderSearch,
-  Screen,
-  ScreenHeader,
-  ScreenList,
-} from '~components/Layout';
+import {ListHeader, Screen, ScreenList} from '~components/Layout';
 import OrderCard from '~components/Orders/OrderCard';
+import useListFilters from '~hooks/useListFilters';
 import AppliedFilters from './AppliedFilters';
 import OrderFilterSheet from './OrderFilterSheet';
 
@@ -28,18 +23,13 @@ const INITIAL_FILTERS = {...EMPTY_ORDER_FILTERS, tab: 'active'};
 
 const OrdersScreen = ({navigation, route}) => {
   const {t} = useTranslation();
-  const listRef = useRef(null);
-  const [filters, setFilters] = useState(INITIAL_FILTERS);
+  const {listRef, filters, changeFilters} = useListFilters(INITIAL_FILTERS);
   const [isFilterSheetOpen, setIsFilterSheetOpen] = useState(false);
   const list = useOrderList(filters, {
     onCreate: () => navigation.navigate('OrderEdit'),
   });
   const requestedFilter = route.params?.filter;
 
-  const changeFilters = useCallback(changes => {
-    setFilters(current => ({...current, ...changes}));
-    listRef.current?.scrollToOffset({offset: 0, animated: false});
-  }, []);
   const openOrder = useCallback(
     orderId => navigation.navigate('Order', {orderId}),
     [navigation],
@@ -59,29 +49,21 @@ const OrdersScreen = ({navigation, route}) => {
 
   return (
     <Screen>
-      <ScreenHeader
+      <ListHeader
         title={t('common.tabs.orders')}
         subtitle={list.usageText}
-        actions={
-          <IconButton
-            icon={Plus}
-            variant="accent"
-            label={t('orders.form.newTitle')}
-            onPress={list.createOrder}
-          />
-        }>
-        <HeaderSearch
-          value={filters.query}
-          placeholder={t('orders.list.search')}
-          onChangeText={query => changeFilters({query})}>
-          <IconButton
-            icon={SlidersHorizontal}
-            variant="headerSoft"
-            label={t('orders.filters.title')}
-            onPress={openFilterSheet}
-          />
-        </HeaderSearch>
-      </ScreenHeader>
+        createLabel={t('orders.form.newTitle')}
+        onCreate={list.createOrder}
+        query={filters.query}
+        searchPlaceholder={t('orders.list.search')}
+        onChangeFilters={changeFilters}>
+        <IconButton
+          icon={SlidersHorizontal}
+          variant="headerSoft"
+          label={t('orders.filters.title')}
+          onPress={openFilterSheet}
+        />
+      </ListHeader>
       <ScreenList
         ref={listRef}
         data={list.rows}

@@ -1,35 +1,74 @@
 // Dates as people read them, in Russian and English.
+// The names are listed here because the first Intl.DateTimeFormat adds over 20 ms to the app's start.
+import {getWeekdayIndex} from './dates.js';
 
 export const LOCALES = {ru: 'ru-RU', en: 'en-GB'};
 
-const OPTIONS_BY_STYLE = {
-  dayMonth: {day: 'numeric', month: 'long'},
-  dayMonthYear: {day: 'numeric', month: 'long', year: 'numeric'},
-  weekdayDayMonth: {weekday: 'long', day: 'numeric', month: 'long'},
-  numeric: {day: '2-digit', month: '2-digit', year: 'numeric'},
-  shortWeekday: {weekday: 'short'},
-  month: {month: 'long'},
-  shortMonth: {month: 'short'},
+const splitNames = text => text.split(' ');
+
+const ENGLISH_MONTHS = splitNames(
+  'January February March April May June July August September October November December',
+);
+
+const CONVENTIONS_BY_LANGUAGE = {
+  ru: {
+    months: splitNames(
+      'январь февраль март апрель май июнь июль август сентябрь октябрь ноябрь декабрь',
+    ),
+    monthsAfterDay: splitNames(
+      'января февраля марта апреля мая июня июля августа сентября октября ноября декабря',
+    ),
+    shortMonths: splitNames(
+      'янв. февр. март апр. май июнь июль авг. сент. окт. нояб. дек.',
+    ),
+    weekdays: splitNames(
+      'понедельник вторник среда четверг пятница суббота воскресенье',
+    ),
+    shortWeekdays: splitNames('пн вт ср чт пт сб вс'),
+    weekdaySeparator: ', ',
+    numberSeparator: '.',
+    yearSuffix: ' г.',
+  },
+  en: {
+    months: ENGLISH_MONTHS,
+    monthsAfterDay: ENGLISH_MONTHS,
+    shortMonths: splitNames('Jan Feb Mar Apr May Jun Jul Aug Sept Oct Nov Dec'),
+    weekdays: splitNames(
+      'Monday Tuesday Wednesday Thursday Friday Saturday Sunday',
+    ),
+    shortWeekdays: splitNames('Mon Tue Wed Thu Fri Sat Sun'),
+    weekdaySeparator: ' ',
+    numberSeparator: '/',
+    yearSuffix: '',
+  },
 };
 
-const formatsByKey = new Map();
+const getMonthIndex = date => Number(date.slice(5, 7)) - 1;
+
+const formatDayMonth = (date, {monthsAfterDay}) =>
+  `${Number(date.slice(8))} ${monthsAfterDay[getMonthIndex(date)]}`;
+
+const FORMATTERS_BY_STYLE = {
+  dayMonth: formatDayMonth,
+  dayMonthYear: (date, conventions) =>
+    `${formatDayMonth(date, conventions)} ${date.slice(0, 4)}${conventions.yearSuffix}`,
+  weekdayDayMonth: (date, conventions) =>
+    conventions.weekdays[getWeekdayIndex(date)] +
+    conventions.weekdaySeparator +
+    formatDayMonth(date, conventions),
+  numeric: (date, {numberSeparator}) =>
+    date.split('-').reverse().join(numberSeparator),
+  shortWeekday: (date, {shortWeekdays}) => shortWeekdays[getWeekdayIndex(date)],
+  month: (date, {months}) => months[getMonthIndex(date)],
+  shortMonth: (date, {shortMonths}) => shortMonths[getMonthIndex(date)],
+};
 
 /**
  * Formats a YYYY-MM-DD `date`: style `dayMonth` gives "18 января".
- * @param {keyof typeof OPTIONS_BY_STYLE} style
+ * @param {keyof typeof FORMATTERS_BY_STYLE} style
  */
 export function formatDate(date, style, language) {
-  const key = `${language}/${style}`;
-  if (!formatsByKey.has(key)) {
-    formatsByKey.set(
-      key,
-      new Intl.DateTimeFormat(LOCALES[language], {
-        ...OPTIONS_BY_STYLE[style],
-        timeZone: 'UTC',
-      }),
-    );
-  }
-  return formatsByKey.get(key).format(new Date(`${date}T12:00:00Z`));
+  return FORMATTERS_BY_STYLE[style](date, CONVENTIONS_BY_LANGUAGE[language]);
 }
 
 /** Formats `date` as "18 января", with the year when it differs from the year of `today`. */

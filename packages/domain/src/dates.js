@@ -65,7 +65,7 @@ export function countDaysBetween(startDate, endDate) {
 }
 
 /** Returns 0 for Monday to 6 for Sunday. */
-function getWeekdayIndex(date) {
+export function getWeekdayIndex(date) {
   // Day 0, 1 January 1970, was a Thursday.
   return (getDayIndex(date) + 3) % 7;
 }

@@ -1,5 +1,11 @@
-import {expect, test, vi} from 'vitest';
-import {formatDate, formatNearDate, formatTime} from '../src/dateFormats.js';
+import {describe, expect, test, vi} from 'vitest';
+import {
+  LOCALES,
+  formatDate,
+  formatNearDate,
+  formatTime,
+} from '../src/dateFormats.js';
+import {addDays} from '../src/dates.js';
 
 test.each([
   ['dayMonth', 'ru', '18 января'],
@@ -35,4 +41,27 @@ test.each([
   ['10:00', '10:00'],
 ])('formats the time %s as %s', (time, expectedText) => {
   expect(formatTime(time)).toBe(expectedText);
+});
+
+describe.each(['ru', 'en'])('every date of a year in %s', language => {
+  const dates = Array.from({length: 365}, (_, index) =>
+    addDays('2027-01-01', index),
+  );
+
+  test.each([
+    ['dayMonth', {day: 'numeric', month: 'long'}],
+    ['numeric', {day: '2-digit', month: '2-digit', year: 'numeric'}],
+    ['shortWeekday', {weekday: 'short'}],
+    ['month', {month: 'long'}],
+    ['shortMonth', {month: 'short'}],
+  ])('matches Intl in style %s', (style, options) => {
+    const reference = new Intl.DateTimeFormat(LOCALES[language], {
+      ...options,
+      timeZone: 'UTC',
+    });
+
+    expect(dates.map(date => formatDate(date, style, language))).toEqual(
+      dates.map(date => reference.format(new Date(date))),
+    );
+  });
 });

@@ -4,9 +4,9 @@ export class FakeStorage {
   readError = null;
   writeError = null;
 
-  async getAllKeys() {
+  async getAllKeys(prefix = '') {
     throwIfSet(this.readError);
-    return [...this.values.keys()];
+    return [...this.values.keys()].filter(key => key.startsWith(prefix));
   }
 
   async getMany(keys) {

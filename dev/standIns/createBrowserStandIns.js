@@ -12,7 +12,8 @@ const openStore = name => idb.createStore(`preview-${name}`, 'entries');
 function openStorage(name) {
   const store = openStore(`storage-${name}`);
   return {
-    getAllKeys: () => idb.keys(store),
+    getAllKeys: async (prefix = '') =>
+      (await idb.keys(store)).filter(key => key.startsWith(prefix)),
     getMany: async keys => {
       const values = await idb.getMany(keys, store);
       return Object.fromEntries(

@@ -1,7 +1,8 @@
 // SYNC_SEED_COUNT and SYNC_FIRST_SEED choose the seeds. A failure is shrunk to a short list of steps.
+import {isPatchLogFull} from '@smetka/core/sync/recordStorage';
 import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
 import fc from 'fast-check';
-import {expect, test} from 'vitest';
+import {beforeEach, expect, test, vi} from 'vitest';
 import {runSimulation} from './simulation/Simulation.js';
 import {EDITED_TABLES} from './simulation/fieldValues.js';
 import {stepList} from './simulation/steps.js';
@@ -13,8 +14,19 @@ const SEEDS = Array.from(
   (_value, index) => Number(SYNC_FIRST_SEED) + index,
 );
 const SHRINK_TIME_LIMIT_MS = 30_000;
+const MAX_PATCH_COUNT = 3;
+
+vi.mock('@smetka/core/sync/recordStorage', {spy: true});
 
 const server = useSyncServer({shouldValidateResponses: false});
+
+// A seed is too short to fill the real log, and compaction must meet the same faults.
+beforeEach(() => {
+  isPatchLogFull.mockImplementation(
+    ({firstPatchIndex, nextPatchIndex}) =>
+      nextPatchIndex - firstPatchIndex > MAX_PATCH_COUNT,
+  );
+});
 
 test('the simulation edits every table that a client can write', () => {
   expect(EDITED_TABLES).toEqual(

@@ -3,12 +3,12 @@ import {resolveBatch} from '@smetka/core/sync/outbox';
 import {mergeFields} from '@smetka/domain/fieldMerge';
 import fc from 'fast-check';
 import {afterEach, expect, test, vi} from 'vitest';
-import {applyPage} from '@smetka/core/sync/buckets';
+import {buildPatch} from '@smetka/core/sync/patches';
 import {runSimulation} from './simulation/Simulation.js';
 import {stepList} from './simulation/steps.js';
 import {useSyncServer} from './support/devices.js';
 
-vi.mock('@smetka/core/sync/buckets', {spy: true});
+vi.mock('@smetka/core/sync/patches', {spy: true});
 vi.mock('@smetka/core/sync/outbox', {spy: true});
 vi.mock('@smetka/domain/fieldMerge', {spy: true});
 
@@ -47,9 +47,9 @@ test('the simulation detects a client that drops rejected entries', async () => 
 });
 
 test('the simulation detects a client that ignores deletions', async () => {
-  const actual = await vi.importActual('@smetka/core/sync/buckets');
-  applyPage.mockImplementation((buckets, page) =>
-    actual.applyPage(buckets, {...page, deleted_ids: {}}),
+  const actual = await vi.importActual('@smetka/core/sync/patches');
+  buildPatch.mockImplementation((buckets, page) =>
+    actual.buildPatch(buckets, {...page, deleted_ids: {}}),
   );
 
   await expect(runSimulations()).rejects.toThrow(

@@ -67,6 +67,12 @@ test('keeps an emoji that lies on a chunk boundary', async () => {
   expect(bucket.slice(-4)).toBe('a🔨b');
 });
 
+test('lists only the keys with a prefix', async () => {
+  await openStorage().setMany({'outbox/1': '{}', 'records/1': '{}'});
+
+  expect(await openStorage().getAllKeys('outbox/')).toEqual(['outbox/1']);
+});
+
 test('lists a chunked value as one key', async () => {
   await openStorage().setMany({bucket: LONG_VALUE});
 

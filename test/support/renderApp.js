@@ -1,9 +1,11 @@
 // Renders the whole app on the stand-ins, with the real store. The server is unreachable unless a test answers.
-import {EMPTY_BUCKETS, applyPage} from '@smetka/core/sync/buckets';
+import {EMPTY_BUCKETS} from '@smetka/core/sync/buckets';
 import {readOutbox, writeOutboxEntries} from '@smetka/core/sync/outboxStorage';
+import {applyPatches} from '@smetka/core/sync/patches';
 import {
   INITIAL_CHECKPOINT,
-  writeBuckets,
+  listChangedKeys,
+  replaceBuckets,
 } from '@smetka/core/sync/recordStorage';
 import {buildAccount} from '@smetka/domain/test/builders';
 import {act, render, waitFor} from '@testing-library/react-native';
@@ -51,11 +53,11 @@ export async function renderApp({
   const account = buildAccount(accountFields);
   const storage = adapters.openStorage(`account-${account.id}`);
   if (accountFields) {
-    const buckets = applyPage(EMPTY_BUCKETS, {
-      records: {...records, accounts: [account]},
-      deleted_ids: {},
-    });
-    await writeBuckets(storage, buckets, {
+    const buckets = applyPatches(EMPTY_BUCKETS, [
+      {records: {...records, accounts: [account]}},
+    ]);
+    const storageKeys = listChangedKeys(EMPTY_BUCKETS, buckets);
+    await replaceBuckets(storage, buckets, storageKeys, {
       ...INITIAL_CHECKPOINT,
       downloadProgress: 1,
     });

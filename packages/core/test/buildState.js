@@ -1,4 +1,5 @@
-import {EMPTY_BUCKETS, applyPage, mergeBuckets} from '../src/sync/buckets.js';
+import {EMPTY_BUCKETS} from '../src/sync/buckets.js';
+import {applyPatches} from '../src/sync/patches.js';
 
 /** Returns a store state in which `records`, by table, are confirmed on top of `buckets`. */
 export function buildState(
@@ -8,10 +9,7 @@ export function buildState(
   return {
     today,
     replica: {
-      buckets: mergeBuckets(
-        buckets,
-        applyPage(buckets, {records, deleted_ids: {}}),
-      ),
+      buckets: applyPatches(buckets, [{records}]),
       outbox,
     },
   };

@@ -34,8 +34,19 @@ export function groupBy(items, getKey) {
   return itemsByKey;
 }
 
+/** Returns an object with the keys of `object` and the values `getValue(value, key)`. */
+export function mapValues(object, getValue) {
+  const result = {};
+  Object.keys(object).forEach(key => {
+    result[key] = getValue(object[key], key);
+  });
+  return result;
+}
+
 export function indexById(records) {
-  return new Map(records.map(record => [record.id, record]));
+  const recordsById = new Map();
+  records.forEach(record => recordsById.set(record.id, record));
+  return recordsById;
 }
 
 /** Compares two strings by code unit or two numbers. `localeCompare` can stall for seconds on Android. */

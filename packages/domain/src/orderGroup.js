@@ -3,6 +3,7 @@
  * @typedef {object} OrderGroup
  * @property {object} order
  * @property {object[]} workLines Lines of every variant.
+ * @property {number} [selectedWorkKopecks] The sum of the selected variant's lines, on a group that is unchanged since a device stored it.
  * @property {object[]} receipts
  * @property {object[]} materials
  * @property {object[]} photos

@@ -32,17 +32,27 @@ export function calculateDiscountKopecks(
   return Math.min(discount_kopecks ?? 0, workKopecks);
 }
 
+function calculateWorkKopecks(group, variant) {
+  const knownKopecks =
+    variant === group.order.selected_variant ? group.selectedWorkKopecks : null;
+  return (
+    knownKopecks ??
+    sumBy(group.workLines, line =>
+      line.variant === variant ? getWorkLineKopecks(line) : 0,
+    )
+  );
+}
+
 /**
  * Returns the price of one estimate variant.
  * @param {import('./orderGroup.js').OrderGroup} group
  */
 export function calculateEstimateTotals(
-  {order, workLines, materials},
-  variant = order.selected_variant,
+  group,
+  variant = group.order.selected_variant,
 ) {
-  const workKopecks = sumBy(workLines, line =>
-    line.variant === variant ? getWorkLineKopecks(line) : 0,
-  );
+  const {order, materials} = group;
+  const workKopecks = calculateWorkKopecks(group, variant);
   const discountKopecks = calculateDiscountKopecks(order, workKopecks);
   const billedMaterialsKopecks = sumBy(materials, getMaterialBilledKopecks);
   return {

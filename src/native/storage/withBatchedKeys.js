@@ -36,7 +36,7 @@ export function withBatchedKeys(storage) {
     });
 
   return {
-    getAllKeys: serializeOperation(() => storage.getAllKeys()),
+    getAllKeys: serializeOperation(prefix => storage.getAllKeys(prefix)),
 
     getMany: serializeOperation(async keys => {
       const results = await Promise.all(

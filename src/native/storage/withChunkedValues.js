@@ -46,8 +46,10 @@ export function withChunkedValues(storage) {
   }
 
   return {
-    getAllKeys: async () =>
-      (await storage.getAllKeys()).filter(key => !key.includes(MARKER)),
+    getAllKeys: async (prefix = '') =>
+      (await storage.getAllKeys()).filter(
+        key => key.startsWith(prefix) && !key.includes(MARKER),
+      ),
 
     async getMany(keys) {
       const rows = await storage.getMany(keys);

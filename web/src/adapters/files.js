@@ -51,11 +51,7 @@ async function getFileUri(path) {
   return objectUrlsByPath.get(path).url;
 }
 
-async function listPaths(directory) {
-  return (await storage.getAllKeys()).filter(path =>
-    path.startsWith(`${directory}/`),
-  );
-}
+const listPaths = directory => storage.getAllKeys(`${directory}/`);
 
 async function listFiles(directory) {
   return (await listPaths(directory))
@@ -72,7 +68,7 @@ export const files = {
   importFile: (pickedFile, path) => writeBlob(path, pickedFile.blob),
   writeTextFile: (path, text) =>
     writeBlob(path, new Blob([text], {type: 'text/plain'})),
-  hasFile: async path => (await storage.getAllKeys()).includes(path),
+  hasFile: async path => (await storage.getAllKeys(path)).includes(path),
   getFileUri,
   listFiles,
   removeFile: path => removePaths([path]),

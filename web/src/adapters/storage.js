@@ -11,13 +11,13 @@ const runTransaction = createStore('smetka', 'entries');
 
 export function openStorage(name) {
   const getStoreKey = key => [name, key];
-  // IndexedDB sorts an array after every string.
-  const keyRange = IDBKeyRange.bound([name], [name, []]);
+  const getKeyRange = prefix =>
+    IDBKeyRange.bound(getStoreKey(prefix), getStoreKey(`${prefix}\uffff`));
 
   return {
-    async getAllKeys() {
+    async getAllKeys(prefix = '') {
       const storeKeys = await runTransaction('readonly', store =>
-        promisifyRequest(store.getAllKeys(keyRange)),
+        promisifyRequest(store.getAllKeys(getKeyRange(prefix))),
       );
       return storeKeys.map(([, key]) => key);
     },
@@ -38,7 +38,7 @@ export function openStorage(name) {
     removeMany: keys => delMany(keys.map(getStoreKey), runTransaction),
     clear: () =>
       runTransaction('readwrite', store => {
-        store.delete(keyRange);
+        store.delete(getKeyRange(''));
         return promisifyRequest(store.transaction);
       }),
   };

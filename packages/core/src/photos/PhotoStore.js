@@ -59,9 +59,7 @@ export class PhotoStore {
   }
 
   async #readJobs() {
-    const keys = (await this.#storage.getAllKeys()).filter(key =>
-      key.startsWith(JOB_KEY_PREFIX),
-    );
+    const keys = await this.#storage.getAllKeys(JOB_KEY_PREFIX);
     const jobs = Object.fromEntries(
       Object.entries(await this.#storage.getMany(keys))
         // Another browser tab can remove a key between the two reads.

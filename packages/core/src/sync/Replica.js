@@ -1,3 +1,4 @@
+import {isEqualValue, splitIntoBatches} from '@smetka/domain/collections';
 import {DomainError} from '@smetka/domain/errors';
 import {Mutex} from 'async-mutex';
 import {
@@ -6,17 +7,26 @@ import {
   replaceOutbox,
   storeBuckets,
 } from '../redux/reducers/replicaSlice.js';
+import {EMPTY_BUCKETS} from './buckets.js';
 import {
   readOutbox,
   removeOutboxEntries,
   writeOutboxEntries,
 } from './outboxStorage.js';
+import {applyPatches} from './patches.js';
 import {
-  listBucketKeys,
+  listChangedKeys,
   readBuckets,
   readCheckpoint,
+  readPatches,
+  removePatches,
+  replaceBuckets,
   writeBuckets,
+  writePatch,
 } from './recordStorage.js';
+
+// An edit waits for at most one write of a compaction.
+const BUCKETS_PER_WRITE = 16;
 
 /**
  * One account's data on this device. Every change is written to storage first and dispatched second,
@@ -28,6 +38,8 @@ export class Replica {
   #onStorageCleared;
   #mutex = new Mutex();
   #isClosed = false;
+  /** The buckets in storage, which lack the patches of the log. */
+  #storedBuckets = EMPTY_BUCKETS;
 
   /** @param {() => void} onStorageCleared Called when another tab or the browser has cleared `storage`. */
   constructor(storage, store, onStorageCleared) {
@@ -82,29 +94,29 @@ export class Replica {
     return checkpoint;
   }
 
+  /** Returns the confirmed records at `checkpoint`. */
+  async #readRecords({firstPatchIndex, nextPatchIndex}) {
+    const {buckets, checkpoint: loaded} = this.state;
+    const readLog = startIndex =>
+      readPatches(this.#storage, startIndex, nextPatchIndex);
+    if (loaded.storageId && loaded.firstPatchIndex === firstPatchIndex) {
+      return applyPatches(buckets, await readLog(loaded.nextPatchIndex));
+    }
+    // Read first: a compaction stores the buckets before it removes the patches.
+    const patches = await readLog(firstPatchIndex);
+    this.#storedBuckets = await readBuckets(this.#storage);
+    return applyPatches(this.#storedBuckets, patches);
+  }
+
   /** Loads whatever storage has that the store lacks: everything at start, later another tab's writes. */
   loadChanges() {
     return this.#runExclusive('storage_read_failed', async () => {
       // Read first: a writer stores a record before it removes the record's entry.
       const outbox = await readOutbox(this.#storage);
       const checkpoint = await this.#readOwnCheckpoint();
-      const missedWriteCount =
-        checkpoint.revision - this.state.checkpoint.revision;
-      if (missedWriteCount > 0) {
-        const keys =
-          missedWriteCount === 1
-            ? checkpoint.changedKeys
-            : await listBucketKeys(this.#storage);
-        this.#store.dispatch(
-          storeBuckets({
-            changedBuckets: await readBuckets(
-              this.#storage,
-              keys,
-              this.state.buckets,
-            ),
-            checkpoint,
-          }),
-        );
+      if (!isEqualValue(checkpoint, this.state.checkpoint)) {
+        const buckets = await this.#readRecords(checkpoint);
+        this.#store.dispatch(storeBuckets({buckets, checkpoint}));
       }
       this.#store.dispatch(replaceOutbox(outbox));
     });
@@ -128,20 +140,57 @@ export class Replica {
     });
   }
 
-  updateRecords(changedBuckets, checkpointFields) {
+  #writeRecords(accessStorage) {
     return this.#runExclusive('storage_write_failed', async () => {
       await this.#readOwnCheckpoint();
-      const checkpoint = await writeBuckets(
-        this.#storage,
-        changedBuckets,
-        {
-          ...this.state.checkpoint,
-          ...checkpointFields,
-        },
-        this.state.buckets,
-      );
-      this.#store.dispatch(storeBuckets({changedBuckets, checkpoint}));
+      await accessStorage(this.state);
     });
+  }
+
+  /** @param {import('./patches.js').Patch} patch */
+  updateRecords(patch, checkpointFields) {
+    return this.#writeRecords(async state => {
+      const buckets = applyPatches(state.buckets, [patch]);
+      const checkpoint = await writePatch(this.#storage, patch, {
+        ...state.checkpoint,
+        ...checkpointFields,
+      });
+      this.#store.dispatch(storeBuckets({buckets, checkpoint}));
+    });
+  }
+
+  #replaceBuckets(buckets, storageKeys, checkpointFields) {
+    return this.#writeRecords(async state => {
+      const checkpoint = await replaceBuckets(
+        this.#storage,
+        buckets,
+        storageKeys,
+        {...state.checkpoint, ...checkpointFields},
+      );
+      this.#storedBuckets = buckets;
+      this.#store.dispatch(storeBuckets({buckets, checkpoint}));
+      await removePatches(this.#storage);
+    });
+  }
+
+  /** Replaces every confirmed record, in one transaction. */
+  replaceRecords(buckets, checkpointFields) {
+    const storageKeys = listChangedKeys(this.state.buckets, buckets);
+    return this.#replaceBuckets(buckets, storageKeys, checkpointFields);
+  }
+
+  /** Moves the patch log into the buckets. Only the sync cycle calls it, so no patch arrives meanwhile. */
+  async compactRecords() {
+    const {buckets} = this.state;
+    for (const storageKeys of splitIntoBatches(
+      listChangedKeys(this.#storedBuckets, buckets),
+      BUCKETS_PER_WRITE,
+    )) {
+      await this.#writeRecords(() =>
+        writeBuckets(this.#storage, buckets, storageKeys),
+      );
+    }
+    await this.#replaceBuckets(buckets, []);
   }
 
   /** Waits for the changes already requested, and refuses later ones, such as a late sync response. */

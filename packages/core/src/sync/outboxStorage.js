@@ -3,9 +3,7 @@
 const KEY_PREFIX = 'outbox/';
 
 export async function readOutbox(storage) {
-  const keys = (await storage.getAllKeys()).filter(key =>
-    key.startsWith(KEY_PREFIX),
-  );
+  const keys = await storage.getAllKeys(KEY_PREFIX);
   // Another browser tab can remove an entry between the two reads.
   return Object.values(await storage.getMany(keys))
     .filter(Boolean)

@@ -1,7 +1,9 @@
 // One sync cycle: sends the outbox and stores pages until nothing is left in either direction.
 import {postSync} from '../services/syncService.js';
-import {EMPTY_BUCKETS, applyPage, mergeBuckets} from './buckets.js';
+import {EMPTY_BUCKETS} from './buckets.js';
 import {rejectUnsafeDeletes, resolveBatch, takeNextBatch} from './outbox.js';
+import {applyPatches, buildPatch} from './patches.js';
+import {isPatchLogFull} from './recordStorage.js';
 import {buildRecoveryEntries} from './recovery.js';
 
 async function downloadAllRecords({id, api}) {
@@ -17,28 +19,15 @@ async function downloadAllRecords({id, api}) {
       cursor: download.cursor,
       entries: [],
     });
-    download.buckets = mergeBuckets(
-      download.buckets,
-      applyPage(download.buckets, page),
-    );
+    download.buckets = applyPatches(download.buckets, [
+      buildPatch(download.buckets, page),
+    ]);
     download.cursor = page.cursor;
     Object.values(page.deleted_ids)
       .flat()
       .forEach(deletedId => download.deletedIds.add(deletedId));
   } while (page.has_more);
   return download;
-}
-
-/** Returns `newBuckets`, plus an empty bucket for each one that only `oldBuckets` have. */
-function buildReplacementBuckets(oldBuckets, newBuckets) {
-  const replacements = {};
-  for (const [collection, bucketsByKey] of Object.entries(oldBuckets)) {
-    const emptyBuckets = Object.fromEntries(
-      Object.keys(bucketsByKey).map(key => [key, {}]),
-    );
-    replacements[collection] = {...emptyBuckets, ...newBuckets[collection]};
-  }
-  return replacements;
 }
 
 /** The entries are stored before the records are replaced, so an interrupted recovery runs again. */
@@ -52,13 +41,10 @@ async function recoverFromRestore(account) {
       download,
     ),
   }));
-  await replica.updateRecords(
-    buildReplacementBuckets(replica.state.buckets, download.buckets),
-    {
-      cursor: download.cursor,
-      downloadProgress: 1,
-    },
-  );
+  await replica.replaceRecords(download.buckets, {
+    cursor: download.cursor,
+    downloadProgress: 1,
+  });
 }
 
 async function storeResponse(replica, batch, response) {
@@ -67,8 +53,9 @@ async function storeResponse(replica, batch, response) {
   const likelyGroupIds = batch
     .filter(entry => entry.op === 'delete' && entry.group_id)
     .map(entry => entry.group_id);
-  await replica.updateRecords(applyPage(buckets, response, likelyGroupIds), {
+  await replica.updateRecords(buildPatch(buckets, response, likelyGroupIds), {
     cursor: response.cursor,
+    fencingToken: response.fencing_token,
     serverTimeMs,
     clockOffsetMs: serverTimeMs - Date.now(),
     downloadProgress: Math.max(checkpoint.downloadProgress, response.progress),
@@ -82,10 +69,12 @@ async function storeResponse(replica, batch, response) {
 async function exchangeBatch({id, api, replica}) {
   await replica.updateOutbox(() => rejectUnsafeDeletes(replica.state));
   const batch = takeNextBatch(replica.state.outbox);
+  const {cursor, fencingToken} = replica.state.checkpoint;
   try {
     const response = await postSync(api, {
       accountId: id,
-      cursor: replica.state.checkpoint.cursor,
+      cursor,
+      fencingToken,
       entries: batch,
     });
     await storeResponse(replica, batch, response);
@@ -132,5 +121,8 @@ export async function runSyncCycle(account, findRetriableEntries) {
       })),
     }));
     await drainOutbox(account);
+  }
+  if (isPatchLogFull(account.replica.state.checkpoint)) {
+    await account.replica.compactRecords();
   }
 }

@@ -30,7 +30,7 @@ export class TestDisk {
       return storage;
     }
     return {
-      getAllKeys: () => storage.getAllKeys(),
+      getAllKeys: prefix => storage.getAllKeys(prefix),
       getMany: keys => storage.getMany(keys),
       setMany: values => this.#runWrite(() => storage.setMany(values)),
       removeMany: keys => this.#runWrite(() => storage.removeMany(keys)),

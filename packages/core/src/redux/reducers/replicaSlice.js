@@ -6,7 +6,7 @@ import {
   isEqualValue,
 } from '@smetka/domain/collections';
 import {shallowEqual} from 'react-redux';
-import {EMPTY_BUCKETS, mergeBuckets} from '../../sync/buckets.js';
+import {EMPTY_BUCKETS} from '../../sync/buckets.js';
 import {INITIAL_CHECKPOINT} from '../../sync/recordStorage.js';
 import {resetSession} from './sessionSlice.js';
 
@@ -29,8 +29,8 @@ const replicaSlice = createSlice({
   name: 'replica',
   initialState,
   reducers: {
-    storeBuckets(state, {payload: {changedBuckets, checkpoint}}) {
-      state.buckets = mergeBuckets(original(state).buckets, changedBuckets);
+    storeBuckets(state, {payload: {buckets, checkpoint}}) {
+      state.buckets = buckets;
       state.checkpoint = checkpoint;
     },
     putOutboxEntries(state, {payload: entries}) {

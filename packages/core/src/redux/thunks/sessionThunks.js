@@ -12,7 +12,6 @@ import {
 } from '../../services/authService.js';
 import {createSessionApiClient} from '../../services/sessionApiClient.js';
 import {Replica} from '../../sync/Replica.js';
-import {applyPage} from '../../sync/buckets.js';
 import {startSyncEngine} from '../../sync/syncEngine.js';
 import {
   markSignedIn,
@@ -99,19 +98,14 @@ const openAccount =
     );
 
     await replica.loadChanges();
-    if (replica.state.checkpoint.revision === 0) {
+    if (!replica.state.checkpoint.storageId) {
       // A browser can evict the account's storage and keep the session.
       if (!accountRecord) {
         dispatch(resetSession());
         dispatch(markSignedOut(contact));
         return;
       }
-      await replica.updateRecords(
-        applyPage(replica.state.buckets, {
-          records: {accounts: [accountRecord]},
-          deleted_ids: {},
-        }),
-      );
+      await replica.updateRecords({records: {accounts: [accountRecord]}});
     }
     await photoStore.loadJobs();
     const api = createSessionApiClient(adapters, {

@@ -8,6 +8,13 @@ export function sumBy(items, getValue) {
   return sum;
 }
 
+/** Returns the sum of each property over `summaries`, which have the numeric properties of `emptySummary`. */
+export function addSummaries(emptySummary, summaries) {
+  return mapValues(emptySummary, (_, key) =>
+    sumBy(summaries, summary => summary[key]),
+  );
+}
+
 /** Flattens `arrays` by one level. Without a JIT, `concat` is many times faster than `flat` and `flatMap`. */
 export function concatArrays(arrays) {
   return [].concat(...arrays);
@@ -76,11 +83,37 @@ export function takeSorted(items, count, compareItems) {
       firstItems.length < count ||
       compareItems(item, firstItems[count - 1]) < 0
     ) {
-      firstItems.push(item);
-      firstItems.sort(compareItems).splice(count);
+      const index = firstItems.findIndex(
+        other => compareItems(item, other) < 0,
+      );
+      firstItems.splice(index === -1 ? firstItems.length : index, 0, item);
+      firstItems.splice(count);
     }
   });
   return firstItems;
+}
+
+/** Returns the items that only `previous` has and those that only `next` has. It is fast when one short range differs. */
+export function diffArrays(previous, next) {
+  let start = 0;
+  let previousEnd = previous.length;
+  let nextEnd = next.length;
+  while (start < nextEnd && previous[start] === next[start]) {
+    start++;
+  }
+  while (
+    previousEnd > start &&
+    nextEnd > start &&
+    previous[previousEnd - 1] === next[nextEnd - 1]
+  ) {
+    previousEnd--;
+    nextEnd--;
+  }
+  const removedItems = new Set(previous.slice(start, previousEnd));
+  const addedItems = next
+    .slice(start, nextEnd)
+    .filter(item => !removedItems.delete(item));
+  return {removedItems: [...removedItems], addedItems};
 }
 
 export function isEqualArray(left, right, isEqualItem) {

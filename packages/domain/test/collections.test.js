@@ -1,6 +1,8 @@
 import {describe, expect, test} from 'vitest';
 import {
+  addSummaries,
   compareValues,
+  diffArrays,
   groupBy,
   indexById,
   isEqualValue,
@@ -14,6 +16,31 @@ const getLength = text => text.length;
 test('sums the selected values', () => {
   expect(sumBy(['a', 'bcd'], getLength)).toBe(4);
 });
+
+test('adds summaries by property', () => {
+  expect(
+    addSummaries({count: 0, sum: 0}, [
+      {count: 1, sum: 5},
+      {count: 2, sum: -7},
+    ]),
+  ).toEqual({count: 3, sum: -2});
+});
+
+test.each([
+  ['abcd', 'abcd', '', ''],
+  ['abcd', 'axcd', 'b', 'x'],
+  ['abcd', 'dcba', '', ''],
+  ['abcd', 'bc', 'ad', ''],
+  ['', 'ab', '', 'ab'],
+])(
+  'the change from "%s" to "%s" removes "%s" and adds "%s"',
+  (previous, next, removed, added) => {
+    expect(diffArrays([...previous], [...next])).toEqual({
+      removedItems: [...removed],
+      addedItems: [...added],
+    });
+  },
+);
 
 test('groups items in their original order', () => {
   expect([...groupBy(['bb', 'a', 'cc'], getLength)]).toEqual([

@@ -10,7 +10,7 @@ import {
 import {describe, expect, test} from 'vitest';
 import {
   selectFirstSteps,
-  selectPaymentCount,
+  selectReceiptSummary,
 } from '../../src/redux/selectors/todaySelectors.js';
 import {buildState} from '../buildState.js';
 
@@ -66,15 +66,20 @@ describe('selectFirstSteps', () => {
   });
 });
 
-test('selectPaymentCount omits refunds, materials and other months', () => {
+test('selectReceiptSummary subtracts a refund, and omits materials and other months', () => {
   const order = buildOrder();
   const state = buildState({
     orders: [order],
     materials: [buildMaterial({order_id: order.id})],
-    receipts: [{}, {kind: 'refund'}, {date: '2026-12-31'}].map(fields =>
-      buildReceipt({order_id: order.id, ...fields}),
-    ),
+    receipts: [
+      {},
+      {kind: 'refund', amount_kopecks: 100},
+      {date: '2026-12-31'},
+    ].map(fields => buildReceipt({order_id: order.id, ...fields})),
   });
 
-  expect(selectPaymentCount(state, buildMonthPeriod('2027-01'))).toBe(1);
+  expect(selectReceiptSummary(state, buildMonthPeriod('2027-01'))).toEqual({
+    receivedKopecks: 49_900,
+    paymentCount: 1,
+  });
 });

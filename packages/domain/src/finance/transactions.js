@@ -1,5 +1,5 @@
 // Money that came in or went out, and its sums.
-import {getMonth} from '../dates.js';
+import {sumBy} from '../collections.js';
 import {getMaterialCostKopecks, getSignedReceiptKopecks} from '../totals.js';
 
 /**
@@ -47,7 +47,7 @@ export function compareNewestFirst(left, right) {
 
 /**
  * Returns the figures of a period. Materials and expenses are positive; the other two can be negative.
- * @param {{table: string, amountKopecks: number}[]} transactions Transactions, or results of sumByMonth.
+ * @param {{table: string, amountKopecks: number}[]} transactions Transactions, or sums of them.
  */
 export function summarizeTransactions(transactions) {
   const sums = {receipts: 0, materials: 0, expenses: 0};
@@ -62,20 +62,7 @@ export function summarizeTransactions(transactions) {
   };
 }
 
-/** Returns `{month, table, amountKopecks}` for each month in which `records` of `table` moved money. */
-export function sumByMonth(table, records) {
-  const sumsByMonth = new Map();
-  const getAmountKopecks = AMOUNT_GETTERS[table];
-  records.forEach(record => {
-    if (isTransactionRecord(table, record)) {
-      const month = getMonth(record.date);
-      let sum = sumsByMonth.get(month);
-      if (!sum) {
-        sum = {month, table, amountKopecks: 0};
-        sumsByMonth.set(month, sum);
-      }
-      sum.amountKopecks += getAmountKopecks(record);
-    }
-  });
-  return [...sumsByMonth.values()];
+/** Returns the sum of the transactions that `records` of `table` make. */
+export function sumRecords(table, records) {
+  return sumBy(records, AMOUNT_GETTERS[table]);
 }

@@ -5,6 +5,7 @@ import {selectIsDownloading} from '../../redux/reducers/replicaSlice.js';
 import {
   selectDebtRows,
   selectDebtSummary,
+  selectOverdueClientCount,
 } from '../../redux/selectors/debtSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {useCsvExport} from '../useCsvExport.js';
@@ -59,10 +60,11 @@ export function useDebtorsLink() {
   const summary = useSelector(state =>
     selectIsPro(state) ? selectDebtSummary(state) : null,
   );
+  const overdueClientCount = useSelector(selectOverdueClientCount);
   if (!summary) {
     return {caption: t('finances.debtors.hint')};
   }
-  const {dueKopecks, expectedKopecks, overdueClientCount} = summary;
+  const {dueKopecks, expectedKopecks} = summary;
   if (overdueClientCount > 0) {
     return {
       caption: t('finances.debtors.overdueClients', {

@@ -1,9 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectDebtSummary} from '../../redux/selectors/debtSelectors.js';
-import {selectPeriodSummary} from '../../redux/selectors/financeSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
-import {selectPaymentCount} from '../../redux/selectors/todaySelectors.js';
+import {selectReceiptSummary} from '../../redux/selectors/todaySelectors.js';
 import {usePeriod} from '../finances/usePeriod.js';
 import {useFormat} from '../useFormat.js';
 
@@ -40,10 +39,9 @@ export function useTodayMoney() {
   const {today, formatAmount, formatDate} = useFormat();
   const period = usePeriod();
   const debts = useSelector(selectDebtSummary);
-  const {receivedKopecks} = useSelector(state =>
-    selectPeriodSummary(state, period),
+  const {receivedKopecks, paymentCount} = useSelector(state =>
+    selectReceiptSummary(state, period),
   );
-  const paymentCount = useSelector(state => selectPaymentCount(state, period));
 
   return {
     canOpenDebtors: useSelector(selectIsPro),

@@ -10,22 +10,18 @@ const MAX_CACHED_ARGUMENT_COUNT = 8;
 const isEqualPart = (left, right) => isEqualArray(left, right, shallowEqual);
 
 /**
- * Returns a selector that concatenates `listItems(groups, ...args)` over all chunks.
+ * Returns a selector of one array per chunk: `listItems(groups, ...args)`.
  * Its result keeps its identity while the items stay shallowly equal.
  * @param {Function[]} inputSelectors selectGroupChunks or selectListedGroupChunks, then a selector for each of `args`.
  */
-export function createChunkedSelector(inputSelectors, listItems) {
-  const getChunkCache = memoizeByObject(groups =>
-    lruMemoize((...args) => listItems(groups, ...args), {
-      maxSize: MAX_CACHED_ARGUMENT_COUNT,
-    }),
+export function createPartsSelector(inputSelectors, listItems) {
+  const getPartGetter = lruMemoize(
+    (...args) => memoizeByObject(groups => listItems(groups, ...args)),
+    {maxSize: MAX_CACHED_ARGUMENT_COUNT},
   );
-  const selectParts = createSelector(
+  return createSelector(
     inputSelectors,
-    (chunks, ...args) =>
-      chunks
-        .map(groups => getChunkCache(groups)(...args))
-        .filter(items => items.length > 0),
+    (chunks, ...args) => chunks.map(getPartGetter(...args)),
     {
       memoize: lruMemoize,
       memoizeOptions: {
@@ -35,5 +31,12 @@ export function createChunkedSelector(inputSelectors, listItems) {
       },
     },
   );
-  return createSelector([selectParts], concatArrays);
+}
+
+/** Like createPartsSelector, with the parts concatenated. */
+export function createChunkedSelector(inputSelectors, listItems) {
+  return createSelector(
+    [createPartsSelector(inputSelectors, listItems)],
+    concatArrays,
+  );
 }

@@ -1,13 +1,15 @@
 // Unpaid balances, per order and in total.
 import {createSelector} from '@reduxjs/toolkit';
+import {addSummaries, concatArrays} from '@smetka/domain/collections';
 import {
   canHaveDebt,
   compareDebts,
   getOrderDebt,
   summarizeDebts,
 } from '@smetka/domain/debts';
+import {memoizeByObject} from '../../memoize.js';
 import {selectToday} from '../reducers/todaySlice.js';
-import {createChunkedSelector} from './chunkedSelector.js';
+import {createPartsSelector} from './chunkedSelector.js';
 import {getOwedKopecks} from './orderTotals.js';
 import {selectClientsById, selectGroupChunks} from './recordSelectors.js';
 
@@ -16,8 +18,8 @@ import {selectClientsById, selectGroupChunks} from './recordSelectors.js';
  * @typedef {import('./orderSelectors.js').OrderRow & {debt: object}} DebtRow
  */
 
-/** Returns `{group, debt}` for every order with a debt, unsorted. */
-const selectOrderDebts = createChunkedSelector(
+/** Returns `{group, debt}` for every order with a debt, as one array per chunk. */
+const selectDebtParts = createPartsSelector(
   [selectGroupChunks, selectToday],
   (groups, today) =>
     groups
@@ -43,26 +45,35 @@ function getDebtRow({group, debt}, clientsById, today) {
 
 /** Returns the DebtRow of every order with a debt, most overdue first. */
 export const selectDebtRows = createSelector(
-  [selectOrderDebts, selectClientsById, selectToday],
-  (orderDebts, clientsById, today) =>
-    orderDebts
+  [selectDebtParts, selectClientsById, selectToday],
+  (parts, clientsById, today) =>
+    concatArrays(parts)
       .map(orderDebt => getDebtRow(orderDebt, clientsById, today))
       .sort((left, right) => compareDebts(left.debt, right.debt)),
 );
 
-const getClientId = row => row.group.order.client_id;
-const countClients = rows => new Set(rows.map(getClientId)).size;
-const summarizeRows = rows => summarizeDebts(rows.map(row => row.debt));
-
-/** Returns the sums of summarizeDebts over all orders, with the counts of orders and clients behind them. */
-export const selectDebtSummary = createSelector([selectOrderDebts], rows => {
-  const dueRows = rows.filter(row => row.debt.isDue);
+const summarizePart = memoizeByObject(orderDebts => {
+  const debts = orderDebts.map(({debt}) => debt);
+  const dueOrderCount = debts.filter(debt => debt.isDue).length;
   return {
-    ...summarizeRows(rows),
-    dueOrderCount: dueRows.length,
-    expectedOrderCount: rows.length - dueRows.length,
-    overdueClientCount: countClients(
-      dueRows.filter(row => row.debt.overdueDayCount > 0),
-    ),
+    dueOrderCount,
+    expectedOrderCount: debts.length - dueOrderCount,
+    ...summarizeDebts(debts),
   };
 });
+
+/** Returns the sums of summarizeDebts over all orders, with the counts of orders behind them. */
+export const selectDebtSummary = createSelector([selectDebtParts], parts =>
+  addSummaries(summarizePart([]), parts.map(summarizePart)),
+);
+
+const listOverdueClientIds = memoizeByObject(orderDebts =>
+  orderDebts
+    .filter(({debt}) => debt.overdueDayCount > 0)
+    .map(({group}) => group.order.client_id),
+);
+
+export const selectOverdueClientCount = createSelector(
+  [selectDebtParts],
+  parts => new Set(concatArrays(parts.map(listOverdueClientIds))).size,
+);

@@ -1,19 +1,25 @@
 // Transactions and their sums.
 import {createSelector} from '@reduxjs/toolkit';
-import {concatArrays, groupBy, takeSorted} from '@smetka/domain/collections';
+import {
+  addSummaries,
+  concatArrays,
+  groupBy,
+  takeSorted,
+} from '@smetka/domain/collections';
+import {getMonth} from '@smetka/domain/dates';
 import {listTrendMonths} from '@smetka/domain/finance/periods';
 import {
   TRANSACTION_TABLES,
   buildTransaction,
   compareNewestFirst,
   isTransactionRecord,
-  sumByMonth,
+  sumRecords,
   summarizeTransactions,
 } from '@smetka/domain/finance/transactions';
 import {EMPTY_ORDER_GROUP} from '@smetka/domain/orderGroup';
 import {memoizeByObject} from '../../memoize.js';
 import {selectToday} from '../reducers/todaySlice.js';
-import {createChunkedSelector} from './chunkedSelector.js';
+import {createChunkedSelector, createPartsSelector} from './chunkedSelector.js';
 import {
   getListedRecords,
   isRejectedInsert,
@@ -49,34 +55,55 @@ const selectTransactionChunks = createSelector(
   (chunks, generalChunk) => [...chunks, generalChunk],
 );
 
-/** Returns `{table, records}` with the listed records of a chunk, for each of TRANSACTION_TABLES. */
-const listChunkTables = memoizeByObject(groups =>
-  TRANSACTION_TABLES.map(table => ({
-    table,
-    records: concatArrays(groups.map(group => getListedRecords(group, table))),
-  })),
+function splitTableByMonth(groups, table) {
+  const tableRecords = concatArrays(
+    groups.map(group => getListedRecords(group, table)),
+  ).filter(record => isTransactionRecord(table, record));
+  return Array.from(
+    groupBy(tableRecords, record => getMonth(record.date)),
+    ([month, records]) => ({
+      month,
+      table,
+      records,
+      amountKopecks: sumRecords(
+        table,
+        records.filter(record => !isRejectedInsert(record)),
+      ),
+    }),
+  );
+}
+
+/** Returns `{month, table, records, amountKopecks}` for each month and table in which a chunk has listed transactions. */
+const splitChunkByMonth = memoizeByObject(groups =>
+  concatArrays(
+    TRANSACTION_TABLES.map(table => splitTableByMonth(groups, table)),
+  ),
 );
 
-/** `(state, period)` returns the period's listed transactions. */
-export const selectUnsortedTransactions = createChunkedSelector(
+const selectTransactionParts = createPartsSelector(
   [
     selectTransactionChunks,
     (_state, period) => period.startDate,
     (_state, period) => period.endDate,
   ],
-  (groups, startDate, endDate) =>
-    concatArrays(
-      listChunkTables(groups).map(({table, records}) =>
-        records
-          .filter(
-            record =>
-              record.date >= startDate &&
-              record.date <= endDate &&
-              isTransactionRecord(table, record),
-          )
-          .map(TRANSACTION_GETTERS[table]),
-      ),
-    ),
+  (groups, startDate, endDate) => {
+    const startMonth = getMonth(startDate);
+    const endMonth = getMonth(endDate);
+    return concatArrays(
+      splitChunkByMonth(groups)
+        .filter(({month}) => month >= startMonth && month <= endMonth)
+        .map(({table, records}) =>
+          records
+            .filter(({date}) => date >= startDate && date <= endDate)
+            .map(TRANSACTION_GETTERS[table]),
+        ),
+    );
+  },
+);
+
+const selectUnsortedTransactions = createSelector(
+  [selectTransactionParts],
+  concatArrays,
 );
 
 /** Leaves out the transactions whose insert the server rejected. Lists show them; sums and files do not. */
@@ -97,26 +124,23 @@ export const selectRecentTransactions = createSelector(
     takeSorted(transactions, RECENT_TRANSACTION_COUNT, compareNewestFirst),
 );
 
+const summarizePart = memoizeByObject(listedTransactions => {
+  const transactions = listCountedTransactions(listedTransactions);
+  return {
+    transactionCount: transactions.length,
+    ...summarizeTransactions(transactions),
+  };
+});
+
 /** `(state, period)` returns `{receivedKopecks, materialsKopecks, expensesKopecks, profitKopecks, transactionCount}`. */
 export const selectPeriodSummary = createSelector(
-  [selectUnsortedTransactions],
-  listedTransactions => {
-    const transactions = listCountedTransactions(listedTransactions);
-    return {
-      ...summarizeTransactions(transactions),
-      transactionCount: transactions.length,
-    };
-  },
+  [selectTransactionParts],
+  parts => addSummaries(summarizePart([]), parts.map(summarizePart)),
 );
 
 const selectMonthlySums = createChunkedSelector(
   [selectTransactionChunks],
-  groups =>
-    concatArrays(
-      TRANSACTION_TABLES.map(table =>
-        sumByMonth(table, concatArrays(groups.map(group => group[table]))),
-      ),
-    ),
+  splitChunkByMonth,
 );
 
 const selectSumsByMonth = createSelector([selectMonthlySums], sums =>

@@ -1,6 +1,6 @@
 // Orders as lists, searches and pickers show them.
 import {createSelector} from '@reduxjs/toolkit';
-import {compareValues, sortBy} from '@smetka/domain/collections';
+import {compareValues, diffArrays, sortBy} from '@smetka/domain/collections';
 import {canHaveDebt} from '@smetka/domain/debts';
 import {isActiveOrder} from '@smetka/domain/orderStatus';
 import {
@@ -50,44 +50,29 @@ const compareRows = (left, right) =>
 export const listOrderRows = (groups, clientsById) =>
   groups.map(group => getOrderRow(group, clientsById)).sort(compareRows);
 
-/** Returns the groups that only `previous` has and those that only `next` has. An edit changes one short range. */
-function diffGroups(previous, next) {
-  let start = 0;
-  let previousEnd = previous.length;
-  let nextEnd = next.length;
-  while (start < nextEnd && previous[start] === next[start]) {
-    start++;
-  }
-  while (
-    previousEnd > start &&
-    nextEnd > start &&
-    previous[previousEnd - 1] === next[nextEnd - 1]
-  ) {
-    previousEnd--;
-    nextEnd--;
-  }
-  const removedGroups = new Set(previous.slice(start, previousEnd));
-  const addedGroups = next
-    .slice(start, nextEnd)
-    .filter(group => !removedGroups.delete(group));
-  return {removedGroups, addedGroups};
-}
-
 /** Returns `previous.rows` with the changed groups and clients replaced, or null when sorting again is cheaper. */
 function patchRows(previous, groups, clientsById) {
-  const {removedGroups, addedGroups} = diffGroups(previous.groups, groups);
+  const {removedItems, addedItems: addedGroups} = diffArrays(
+    previous.groups,
+    groups,
+  );
   if (addedGroups.length > MAX_PATCHED_ROW_COUNT) {
     return null;
   }
+  const removedGroups = new Set(removedItems);
   const rows = previous.rows.filter(row => !removedGroups.has(row.group));
   for (const group of addedGroups) {
     const addedRow = getOrderRow(group, clientsById);
     const index = rows.findIndex(row => compareRows(addedRow, row) < 0);
     rows.splice(index === -1 ? rows.length : index, 0, addedRow);
   }
-  return clientsById === previous.clientsById
-    ? rows
-    : rows.map(row => getOrderRow(row.group, clientsById));
+  if (clientsById === previous.clientsById) {
+    return rows;
+  }
+  const clients = new Set(clientsById.values());
+  return rows.map(row =>
+    clients.has(row.client) ? row : getOrderRow(row.group, clientsById),
+  );
 }
 
 let latestList = null;

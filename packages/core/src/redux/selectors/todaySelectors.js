@@ -1,26 +1,38 @@
 // What only the Today screen derives from the records.
 import {createSelector} from '@reduxjs/toolkit';
+import {concatArrays} from '@smetka/domain/collections';
+import {sumRecords} from '@smetka/domain/finance/transactions';
 import {getStarterPriceItems} from '@smetka/domain/industries';
 import {selectSettings} from '../reducers/settingsSlice.js';
-import {
-  listCountedTransactions,
-  selectUnsortedTransactions,
-} from './financeSelectors.js';
+import {createChunkedSelector} from './chunkedSelector.js';
 import {
   selectAccount,
+  selectGroupChunks,
   selectListedOrderGroups,
   selectListedPriceItems,
 } from './recordSelectors.js';
 
 const MAX_NEW_ACCOUNT_ORDER_COUNT = 3;
 
-/** `(state, period)` returns the number of the period's receipts, without refunds. */
-export const selectPaymentCount = createSelector(
-  [selectUnsortedTransactions],
-  transactions =>
-    listCountedTransactions(transactions).filter(
-      ({table, record}) => table === 'receipts' && record.kind !== 'refund',
-    ).length,
+const selectPeriodReceipts = createChunkedSelector(
+  [
+    selectGroupChunks,
+    (_state, period) => period.startDate,
+    (_state, period) => period.endDate,
+  ],
+  (groups, startDate, endDate) =>
+    concatArrays(groups.map(group => group.receipts)).filter(
+      ({date}) => date >= startDate && date <= endDate,
+    ),
+);
+
+/** `(state, period)` returns the period's `receivedKopecks`, and its `paymentCount` without refunds. */
+export const selectReceiptSummary = createSelector(
+  [selectPeriodReceipts],
+  receipts => ({
+    receivedKopecks: sumRecords('receipts', receipts),
+    paymentCount: receipts.filter(({kind}) => kind !== 'refund').length,
+  }),
 );
 
 const selectIsStarterPriceList = createSelector(

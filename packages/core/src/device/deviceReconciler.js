@@ -53,11 +53,10 @@ export function startDeviceReconciler({store, i18n, adapters}) {
     if (!hasPhoneCalendar) {
       store.dispatch(updateSettings({hasPhoneCalendar: true}));
     }
-    if (!isEqualValue(events, appliedEvents)) {
-      appliedEvents = null;
-      await reconcilePhoneCalendar(phoneCalendar, events);
-      appliedEvents = events;
-    }
+    const previousEvents = appliedEvents;
+    appliedEvents = null;
+    await reconcilePhoneCalendar(phoneCalendar, events, previousEvents);
+    appliedEvents = events;
   }
 
   async function applyCallerLabels(labels) {

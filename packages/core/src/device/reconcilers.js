@@ -3,7 +3,9 @@ import {indexById, isEqualValue} from '@smetka/domain/collections';
 import {MINUTE_MS, getLocalDate} from '@smetka/domain/dates';
 import {
   diffCalendarEvents,
+  findChangedStarts,
   getCalendarSearchRange,
+  getEventStart,
 } from '@smetka/domain/device/calendarEvents';
 
 // Android can deliver an inexact alarm this much later than its timestamp.
@@ -46,13 +48,28 @@ export async function reconcileNotifications(
 const hasPermission = async phoneCalendar =>
   (await phoneCalendar.getPermissionStatus()) === 'granted';
 
-export async function reconcilePhoneCalendar(phoneCalendar, plannedEvents) {
-  if (!(await hasPermission(phoneCalendar))) {
+/** @param {object[] | null} appliedEvents The plan of the last run, unless the calendar may have changed since. */
+export async function reconcilePhoneCalendar(
+  phoneCalendar,
+  plannedEvents,
+  appliedEvents = null,
+) {
+  const changedStarts =
+    appliedEvents && findChangedStarts(appliedEvents, plannedEvents);
+  if (changedStarts?.size === 0 || !(await hasPermission(phoneCalendar))) {
     return;
   }
+  const existingEvents = await phoneCalendar.listEvents(
+    getCalendarSearchRange(getLocalDate()),
+  );
+  // Comparing thousands of events after each edit would take longer than a frame.
+  const filterCompared = events =>
+    existingEvents.length === appliedEvents?.length
+      ? events.filter(event => changedStarts.has(getEventStart(event)))
+      : events;
   const {missingEvents, obsoleteIds} = diffCalendarEvents(
-    await phoneCalendar.listEvents(getCalendarSearchRange(getLocalDate())),
-    plannedEvents,
+    filterCompared(existingEvents),
+    filterCompared(plannedEvents),
   );
   await phoneCalendar.removeEvents(obsoleteIds);
   if (missingEvents.length > 0) {

@@ -17,12 +17,11 @@ export function formatItemTitle({kind, order, task}, t) {
   return t(`device.itemTitle.${kind}`, {order: order.title, task: task?.title});
 }
 
-function formatReminder({timestamp, order, visit}, {t, language, clientsById}) {
+function formatReminder({timestamp, order, visit}, {t, language, clientName}) {
   const date = getLocalDate(visit.starts_at);
   // "Tomorrow" is relative to the moment at which the reminder appears.
   const dayCount = countDaysBetween(getLocalDate(timestamp), date);
   const titleKey = ['today', 'tomorrow'][dayCount] ?? 'later';
-  const clientName = clientsById.get(order.client_id)?.name;
   return {
     title: t(`device.reminder.${titleKey}`, {
       date: formatDate(date, 'dayMonth', language),

@@ -1,6 +1,14 @@
 // Runs the real core on the stand-ins. The server answers sign-in, and otherwise only what a test gives it.
 import {buildAccount} from '@smetka/domain/test/builders';
-import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {
+  afterEach,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import {FakeCallerLabels} from '../../../../dev/standIns/FakeCallerLabels.js';
 import {FakeNotifications} from '../../../../dev/standIns/FakeNotifications.js';
 import {FakePhoneCalendar} from '../../../../dev/standIns/FakePhoneCalendar.js';
@@ -58,6 +66,9 @@ function signInToProAccount() {
   };
   return runAction(signIn(account.contact, '123456'));
 }
+
+const findReminder = () =>
+  adapters.notifications.scheduled.find(({kind}) => kind === 'reminder');
 
 const getAdapterState = () => ({
   notificationCount: adapters.notifications.scheduled.length,
@@ -156,6 +167,23 @@ test('moves the reminder and the calendar event with their visit', async () => {
   expect(adapters.phoneCalendar.events).toMatchObject([
     {title: 'Visit: Ремонт ванной', startsAt: '2027-01-19T11:00:00.000Z'},
   ]);
+});
+
+test('a reminder follows a renamed client', async () => {
+  await runAction(
+    saveChanges([createUpdate('clients', client, {name: 'Анна Орлова'})]),
+  );
+
+  expect(findReminder().body).toContain('Анна Орлова');
+});
+
+test('a reminder shows the time of a new time zone', async () => {
+  vi.stubEnv('TZ', 'Asia/Yekaterinburg');
+  onTestFinished(() => vi.unstubAllEnvs());
+
+  await enterForeground();
+
+  expect(findReminder().title).toContain('12:00');
 });
 
 test('removes everything that belonged to a deleted client', async () => {

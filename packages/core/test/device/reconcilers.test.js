@@ -124,6 +124,25 @@ describe('reconcilePhoneCalendar', () => {
     expect(phoneCalendar.events).toMatchObject([{date: '2027-02-01'}]);
   });
 
+  test('keeps an unchanged event on the date of a changed one', async () => {
+    const phoneCalendar = createCalendar('granted');
+    const appliedEvents = [event, {...event, title: 'Срок: Кухня'}];
+    await reconcilePhoneCalendar(phoneCalendar, appliedEvents);
+
+    await reconcilePhoneCalendar(phoneCalendar, [event], appliedEvents);
+
+    expect(phoneCalendar.events).toEqual([{...event, id: 'event-1'}]);
+  });
+
+  test('adds the unchanged events too when the calendar has lost them', async () => {
+    const phoneCalendar = createCalendar('granted');
+    const laterEvent = {...event, date: '2027-02-01'};
+
+    await reconcilePhoneCalendar(phoneCalendar, [event, laterEvent], [event]);
+
+    expect(phoneCalendar.events).toMatchObject([event, laterEvent]);
+  });
+
   test('does nothing without the permission', async () => {
     const phoneCalendar = createCalendar('denied');
 

@@ -1,4 +1,5 @@
 // Decides which events the phone calendar should hold.
+import {diffArrays} from '../collections.js';
 import {addDays} from '../dates.js';
 import {listScheduleItems} from './scheduleItems.js';
 
@@ -53,6 +54,21 @@ export function planCalendarEvents({orderGroups, today, formatTitle}) {
 
 const getEventKey = ({title, location, date, startsAt, endsAt}) =>
   JSON.stringify([title, location, date, startsAt, endsAt]);
+
+export const getEventStart = event => event.date ?? event.startsAt;
+
+/** Returns the Set of starts at which two plans have different events. */
+export function findChangedStarts(previousEvents, nextEvents) {
+  const {removedItems, addedItems} = diffArrays(previousEvents, nextEvents);
+  const listDifference = (events, otherEvents) =>
+    diffCalendarEvents(otherEvents, events).missingEvents;
+  return new Set(
+    [
+      ...listDifference(removedItems, addedItems),
+      ...listDifference(addedItems, removedItems),
+    ].map(getEventStart),
+  );
+}
 
 /** Compares events by content, so no stored mapping can be lost and cause duplicates. */
 export function diffCalendarEvents(existingEvents, plannedEvents) {

@@ -1,6 +1,6 @@
 // Decides which local notifications should exist.
-import {groupBy, sortBy} from '../collections.js';
-import {MINUTE_MS, createLocalInstant, getLocalDate} from '../dates.js';
+import {concatArrays, groupBy, sortBy, takeSorted} from '../collections.js';
+import {MINUTE_MS, createLocalInstant} from '../dates.js';
 import {listScheduleItems} from './scheduleItems.js';
 
 /** iOS keeps 64 pending notifications, and Notifee 50 on Android. */
@@ -29,22 +29,34 @@ function listSummaries(items, morningTime) {
 const sortDayItems = items =>
   sortBy(items, ({visit}) => (visit ? Date.parse(visit.starts_at) : Infinity));
 
+/** Returns the schedule `items` of one order from `today` on, and the `reminders` of those visits. */
+export function planOrderSchedule(orderGroup, today) {
+  const items = listScheduleItems([orderGroup], today);
+  return {
+    items,
+    reminders: items
+      .filter(({kind}) => kind === 'visit')
+      .flatMap(listReminders),
+  };
+}
+
+const compareTimestamps = (left, right) => left.timestamp - right.timestamp;
+
 /**
  * Returns the nearest MAX_SCHEDULED_COUNT reminders and morning summaries after `now` (milliseconds).
  * A reminder has `order` and `visit`. A summary has the day's schedule `items`, visits first.
+ * @param {{orderSchedules: object[], morningTime: string, now: number}} options With results of planOrderSchedule.
  */
-export function planNotifications({orderGroups, morningTime, now}) {
-  const items = listScheduleItems(orderGroups, getLocalDate(now));
-  const notifications = [
-    ...items.filter(({kind}) => kind === 'visit').flatMap(listReminders),
-    ...listSummaries(items, morningTime),
-  ].filter(({timestamp}) => timestamp > now);
-  return notifications
-    .sort((left, right) => left.timestamp - right.timestamp)
-    .slice(0, MAX_SCHEDULED_COUNT)
-    .map(notification =>
+export function planNotifications({orderSchedules, morningTime, now}) {
+  const items = concatArrays(orderSchedules.map(schedule => schedule.items));
+  const notifications = concatArrays([
+    ...orderSchedules.map(schedule => schedule.reminders),
+    listSummaries(items, morningTime),
+  ]).filter(({timestamp}) => timestamp > now);
+  return takeSorted(notifications, MAX_SCHEDULED_COUNT, compareTimestamps).map(
+    notification =>
       notification.items
         ? {...notification, items: sortDayItems(notification.items)}
         : notification,
-    );
+  );
 }

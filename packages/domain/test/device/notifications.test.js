@@ -1,6 +1,9 @@
 import {describe, expect, test} from 'vitest';
 import {addDays} from '../../src/dates.js';
-import {planNotifications} from '../../src/device/notifications.js';
+import {
+  planNotifications,
+  planOrderSchedule,
+} from '../../src/device/notifications.js';
 import {buildOrderGroup, buildTask, buildVisit} from '../builders.js';
 
 const parseLocalTime = text => Date.parse(`${text}:00+03:00`);
@@ -13,7 +16,9 @@ const buildVisitAt = (localTime, fields) =>
 
 const planForGroup = (group, localNow = '2027-01-18T09:41') =>
   planNotifications({
-    orderGroups: [buildOrderGroup(group)],
+    orderSchedules: [
+      planOrderSchedule(buildOrderGroup(group), localNow.slice(0, 10)),
+    ],
     morningTime: '07:30',
     now: parseLocalTime(localNow),
   });

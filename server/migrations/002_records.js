@@ -126,9 +126,11 @@ const COLUMNS_BY_TABLE = {
 
 export async function up(knex) {
   for (const [table, columns] of Object.entries(COLUMNS_BY_TABLE)) {
+    // A required parent's key already ties a row to its account, and each foreign key slows an insert.
+    const hasRequiredParent = /(client|order)_id uuid NOT NULL/.test(columns);
     await knex.raw(`
       CREATE TABLE ${table} (
-        account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
+        account_id uuid NOT NULL ${hasRequiredParent ? '' : 'REFERENCES accounts ON DELETE CASCADE'},
         id uuid NOT NULL,
         updated_at timestamptz NOT NULL DEFAULT now(),
         field_timestamps jsonb,

@@ -29,6 +29,8 @@ import {createSyncRoutes} from './sync/syncRoutes.js';
 import {createTrashRoutes} from './trash/trashRoutes.js';
 
 const MAX_JSON_BODY_BYTES = 16 * 1024;
+// Each chunk of output is one round trip to a zlib thread.
+const COMPRESSION_CHUNK_BYTES = 64 * 1024;
 
 const ROUTE_FACTORIES = [
   createSyncRoutes,
@@ -66,7 +68,12 @@ export function createApp(dependencies) {
 
   app.use(createRequestLogger(context.logger));
   app.use(createSecurityHeaders());
-  app.use(compression());
+  app.use(
+    compression({
+      chunkSize: COMPRESSION_CHUNK_BYTES,
+      brotli: {chunkSize: COMPRESSION_CHUNK_BYTES},
+    }),
+  );
   app.use(createAssetRoutes(), createWebAppRoutes(context));
 
   app.use(forbidCaching, createSessionResolver(context));

@@ -94,11 +94,19 @@ export function listSessions(database, currentSession) {
     .orderBy('last_used_at', 'desc');
 }
 
-/** Returns `{id, accountId}` for a valid `sessionToken`, otherwise undefined. */
-export function findSession(database, sessionToken) {
-  return database('session_tokens')
-    .join('sessions', 'sessions.id', 'session_id')
-    .where({token_hash: hashToken(sessionToken)})
-    .where('session_tokens.expires_at', '>', new Date())
-    .first('sessions.id', 'account_id as accountId');
+/**
+ * Returns `{id, accountId, syncState}` for a valid `sessionToken`, otherwise undefined.
+ * `syncState` holds the account's columns that answer a poll without changes.
+ */
+export async function findSession(database, sessionToken) {
+  const {rows} = await database
+    .raw(
+      `SELECT sessions.id, account_id AS "accountId",
+         json_build_object('last_sync_version', last_sync_version, 'last_commit_id', last_commit_id) AS "syncState"
+       FROM session_tokens JOIN sessions ON sessions.id = session_id JOIN accounts ON accounts.id = account_id
+       WHERE token_hash = ? AND session_tokens.expires_at > ?`,
+      [hashToken(sessionToken), new Date()],
+    )
+    .options({name: 'find_session'});
+  return rows[0];
 }

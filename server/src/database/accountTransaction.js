@@ -1,28 +1,37 @@
 // The account's row lock orders all writes to its records, so sync versions become visible in order.
 import {randomUUID} from 'node:crypto';
 import {ApiError} from '../http/errors.js';
+import {buildColumnList} from './records.js';
 
 /** The PostgreSQL notification channel on which commits are announced. */
 export const CHANGE_CHANNEL = 'account_changed';
 
+const SELECT_ACCOUNT_SQL = `
+  SELECT ${buildColumnList('accounts')}, sync_version, last_sync_version, last_commit_id, last_order_number
+  FROM accounts WHERE id = ?`;
+
 function recordCommit(transaction, account, sourceSessionId) {
-  return transaction.raw(
-    `WITH new_commit AS (INSERT INTO commits (account_id, id) VALUES (:id, :last_commit_id))
+  return transaction
+    .raw(
+      `WITH new_commit AS (INSERT INTO commits (account_id, id) VALUES (:id, :last_commit_id))
      UPDATE accounts
      SET last_commit_id = :last_commit_id,
          last_sync_version = :last_sync_version,
          last_order_number = :last_order_number
      WHERE id = :id
      RETURNING pg_notify('${CHANGE_CHANNEL}', :notification)`,
-    {
-      ...account,
-      notification: JSON.stringify({accountId: account.id, sourceSessionId}),
-    },
-  );
+      {
+        ...account,
+        notification: JSON.stringify({accountId: account.id, sourceSessionId}),
+      },
+    )
+    .options({name: 'record_commit'});
 }
 
 async function requireAccount(query) {
-  const account = await query.first();
+  const {
+    rows: [account],
+  } = await query;
   if (!account) {
     throw new ApiError(401, 'unauthorized', 'The account no longer exists');
   }
@@ -34,7 +43,9 @@ export function readAccountRecords({database}, accountId, readRecords) {
   return database.transaction(
     async transaction => {
       const account = await requireAccount(
-        transaction('accounts').where({id: accountId}),
+        transaction
+          .raw(SELECT_ACCOUNT_SQL, [accountId])
+          .options({name: 'select_account'}),
       );
       return readRecords({transaction, account});
     },
@@ -55,7 +66,9 @@ export function changeAccountRecords(
 ) {
   return database.transaction(async transaction => {
     const account = await requireAccount(
-      transaction('accounts').where({id: accountId}).forNoKeyUpdate(),
+      transaction
+        .raw(`${SELECT_ACCOUNT_SQL} FOR NO KEY UPDATE`, [accountId])
+        .options({name: 'lock_account'}),
     );
     const commitId = randomUUID();
     const takeSyncVersion = () => {

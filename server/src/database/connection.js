@@ -23,6 +23,8 @@ export function getConnectionOptions(databaseUrl) {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    // Statements that a transaction starts together are sent without waiting, and still run in order.
+    pipeline: true,
     // Releases an account's lock when the host of the process that holds it has stopped answering.
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   };

@@ -12,6 +12,19 @@ export function getRecordFields(table) {
   return Object.keys(RECORD_SCHEMAS[table].properties);
 }
 
+const TIMESTAMP_FIELDS_BY_TABLE = new Map(
+  TABLE_NAMES.map(table => [
+    table,
+    getRecordFields(table).filter(
+      field => RECORD_SCHEMAS[table].properties[field].format === 'date-time',
+    ),
+  ]),
+);
+
+export function getTimestampFields(table) {
+  return TIMESTAMP_FIELDS_BY_TABLE.get(table);
+}
+
 /** Returns `row` without the columns that only the server uses. */
 export function pickRecordFields(table, row) {
   return Object.fromEntries(
@@ -26,9 +39,10 @@ export function queryLiveRows(database, table, accountId) {
 
 /** Returns the select list whose JSON is a record of `table`. */
 export function buildColumnList(table) {
-  return Object.entries(RECORD_SCHEMAS[table].properties).map(
-    ([field, {format}]) =>
-      format === 'date-time' ? `format_timestamp(${field}) AS ${field}` : field,
+  return getRecordFields(table).map(field =>
+    getTimestampFields(table).includes(field)
+      ? `format_timestamp(${field}) AS ${field}`
+      : field,
   );
 }
 

@@ -6,13 +6,13 @@ export const API_CONTRACT = await dereference(
   fileURLToPath(new URL('../../openapi.yaml', import.meta.url)),
 );
 
-const syncResponseSchema =
+export const SYNC_RESPONSE_SCHEMA =
   API_CONTRACT.paths['/sync'].post.responses[200].content['application/json']
     .schema;
 
 /** The JSON schema of one record, by table name. */
 export const RECORD_SCHEMAS = Object.fromEntries(
-  Object.entries(syncResponseSchema.properties.records.properties).map(
+  Object.entries(SYNC_RESPONSE_SCHEMA.properties.records.properties).map(
     ([table, {items}]) => [table, items],
   ),
 );

@@ -1,19 +1,24 @@
 import {getSlotDelta} from '@smetka/domain/plan';
 import {TABLES, TABLE_NAMES, getChildTables} from '@smetka/domain/tables';
+import {pickRecordFields} from '../database/records.js';
 
 const createByTable = createValue =>
   Object.fromEntries(TABLE_NAMES.map(table => [table, createValue()]));
 
 /** The rows that one request touches. Entries change them in memory, and writeBatch stores the result. */
 export class Batch {
-  /** Rows by table and id, including those that this batch deletes. */
+  /** Rows by table and id, as clients receive them. One that this batch deletes also has a `deletion_id`. */
   rows = createByTable(() => new Map());
+  /** Stored parents by table and id, with only the fields that their children's rules read. */
+  parents = createByTable(() => new Map());
   /** Ids of the rows that this batch inserts, updates or deletes. */
   changedIds = createByTable(() => new Set());
   /** Ids that are deleted, by this batch or before it. */
   deletedIds = createByTable(() => new Set());
   /** Counts of live rows by table and order id. */
   rowCounts = createByTable(() => new Map());
+  /** Ids of the entries that an earlier request has acknowledged. */
+  replayedEntryIds = new Set();
   deletions = [];
   /** `{id, table_name}` of each record that this batch deletes before it was inserted. */
   earlyTombstones = [];
@@ -22,13 +27,19 @@ export class Batch {
   constructor(account, plan) {
     this.lastOrderNumber = account.last_order_number;
     this.plan = plan;
-    this.rows.accounts.set(account.id, account);
+    this.rows.accounts.set(account.id, pickRecordFields('accounts', account));
   }
 
   findRow(table, id) {
     return this.deletedIds[table].has(id)
       ? undefined
       : this.rows[table].get(id);
+  }
+
+  findParent(table, id) {
+    return this.deletedIds[table].has(id)
+      ? undefined
+      : (this.rows[table].get(id) ?? this.parents[table].get(id));
   }
 
   findChildren(table, parents) {
@@ -45,6 +56,16 @@ export class Batch {
       this.collectSubtrees(childTable, this.findChildren(childTable, rows)),
     );
     return [...rows.map(row => ({table, row})), ...descendants];
+  }
+
+  /** Returns `[table, rows]` for each table that has changed rows, parents first. */
+  listChangedRows() {
+    return TABLE_NAMES.filter(table => this.changedIds[table].size > 0).map(
+      table => [
+        table,
+        [...this.changedIds[table]].map(id => this.rows[table].get(id)),
+      ],
+    );
   }
 
   countOrderRows(table, orderId) {

@@ -6,6 +6,7 @@ import {canArchiveClient} from '@smetka/domain/orderStatus';
 import {assertPlanAllowsChange} from '@smetka/domain/plan';
 import {assertRecordRules} from '@smetka/domain/recordRules';
 import {TABLES, buildRecord} from '@smetka/domain/tables';
+import {getTimestampFields} from '../database/records.js';
 import {ApiError, createRecordNotFoundError} from '../http/errors.js';
 
 function requireRow(batch, table, id) {
@@ -30,7 +31,7 @@ function requireNewParent(batch, table, previous, next) {
       {field},
     );
   }
-  const parent = batch.findRow(parentTable, next[field]);
+  const parent = batch.findParent(parentTable, next[field]);
   if (!parent) {
     throw new ApiError(
       404,
@@ -60,7 +61,12 @@ function applyInsert(batch, table, {id, fields, timestamp}) {
       `An order can have at most ${MAX_ROWS_PER_ORDER} ${table}`,
     );
   }
-  const row = buildRecord(table, {...fields, id, updated_at: timestamp});
+  const row = buildRecord(table, {
+    id,
+    updated_at: timestamp,
+    field_timestamps: null,
+    ...fields,
+  });
   saveRow(batch, table, undefined, row);
   if (table === 'orders') {
     row.order_number = ++batch.lastOrderNumber;
@@ -127,5 +133,11 @@ export function applyEntry(batch, {table, op, payload}, serverTimeMs) {
   const timestamp = new Date(
     Math.min(Date.parse(updatedAt), serverTimeMs),
   ).toISOString();
+  // The response holds these values, so they take the form in which PostgreSQL returns them.
+  for (const field of getTimestampFields(table)) {
+    if (field in fields) {
+      fields[field] = new Date(fields[field]).toISOString();
+    }
+  }
   OPERATIONS[op](batch, table, {id, fields, timestamp});
 }

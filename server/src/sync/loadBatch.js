@@ -1,40 +1,90 @@
-// Loads everything that applying a list of entries needs, with one query per table.
+// Loads everything that applying a list of entries needs, with one statement per table.
 import {groupBy} from '@smetka/domain/collections';
-import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
+import {TABLES, getChildTables} from '@smetka/domain/tables';
 import {hasProPlan} from '../accounts/accountService.js';
 import {loadPlanUsage} from '../accounts/planUsage.js';
-import {RECORD_TABLE_NAMES, queryLiveRows} from '../database/records.js';
+import {
+  RECORD_TABLE_NAMES,
+  buildColumnList,
+  getRecordFields,
+  queryLiveRows,
+} from '../database/records.js';
 import {Batch} from './Batch.js';
 
-/** Returns a Map from each table to the ids that `entries` name in it, as a target or as a parent. */
-function collectReferencedIds(entries) {
-  const idsByTable = new Map(TABLE_NAMES.map(table => [table, new Set()]));
-  for (const {table, payload} of entries) {
-    const {parent} = TABLES[table];
-    idsByTable.get(table).add(payload.id);
-    if (parent && payload[parent.field]) {
-      idsByTable.get(parent.table).add(payload[parent.field]);
-    }
-  }
-  return idsByTable;
+// One primary key lookup per id. For `id = ANY(...)` with many ids, the planner scans the whole account.
+const buildLiveRowsSql = (table, columns, idsBinding) =>
+  `(SELECT json_agg(record) FROM (
+     SELECT ${columns} FROM json_array_elements_text(${idsBinding}) AS record_id, LATERAL (
+       SELECT * FROM ${table} WHERE account_id = :accountId AND id = CAST(record_id AS uuid) LIMIT 1
+     ) AS ${table} WHERE deletion_id IS NULL
+   ) AS record)`;
+
+/** Returns what the rules need to know of a parent of `table`. A whole order can hold many kilobytes. */
+function buildParentColumns(table) {
+  return TABLES[table].parent.table === 'orders'
+    ? `id, selected_variant,
+       (SELECT count(*) FILTER (WHERE deletion_id IS NULL) FROM ${table}
+        WHERE account_id = :accountId AND order_id = orders.id) AS row_count`
+    : 'id';
 }
 
-/** Returns the ids in `parentTable` whose children a delete or a client's archiving must see. */
-function collectExpandedIds(parentTable, entries, batch) {
+function buildLoadSql(table) {
+  const {parent} = TABLES[table];
+  return `SELECT ${buildLiveRowsSql(table, buildColumnList(table), ':ids')} AS records,
+    ${parent ? buildLiveRowsSql(parent.table, buildParentColumns(table), ':parentIds') : 'NULL'} AS parents`;
+}
+
+const LOAD_SQL_BY_TABLE = new Map(
+  RECORD_TABLE_NAMES.map(table => [table, buildLoadSql(table)]),
+);
+
+/** Loads the records that `entries` of `table` name, as a target or as a parent. */
+async function loadTargets({transaction, account}, table, entries, batch) {
+  const {table: parentTable, field} = TABLES[table].parent ?? {};
+  const serializeIds = idField =>
+    JSON.stringify([...new Set(entries.map(({payload}) => payload[idField]))]);
+  const {
+    rows: [{records, parents}],
+  } = await transaction
+    .raw(LOAD_SQL_BY_TABLE.get(table), {
+      accountId: account.id,
+      ids: serializeIds('id'),
+      parentIds: serializeIds(field),
+    })
+    .options({name: `load_${table}`});
+  records?.forEach(record => batch.rows[table].set(record.id, record));
+  parents?.forEach(parent => {
+    batch.parents[parentTable].set(parent.id, parent);
+    batch.rowCounts[table].set(parent.id, parent.row_count);
+  });
+}
+
+/** Loads the children that a delete or a client's archiving must see. */
+async function loadDescendants({transaction, account}, entries, batch) {
   const findIds = (table, isMatch) =>
     entries
       .filter(entry => entry.table === table && isMatch(entry))
       .map(entry => entry.payload.id);
-  if (parentTable === 'clients') {
-    return findIds(
-      'clients',
-      ({op, payload}) => op === 'delete' || payload.archived,
-    );
-  }
+  const loadChildren = async (parentTable, parentIds) => {
+    if (parentIds.length === 0) {
+      return;
+    }
+    for (const table of getChildTables(parentTable)) {
+      const rows = await queryLiveRows(transaction, table, account.id)
+        .select(getRecordFields(table))
+        .whereRaw('?? = ANY(?)', [TABLES[table].parent.field, parentIds]);
+      rows.forEach(row => batch.rows[table].set(row.id, row));
+    }
+  };
+
+  await loadChildren(
+    'clients',
+    findIds('clients', ({op, payload}) => op === 'delete' || payload.archived),
+  );
   const deletedClientIds = new Set(
     findIds('clients', ({op}) => op === 'delete'),
   );
-  return [
+  await loadChildren('orders', [
     ...findIds(
       'orders',
       ({op, payload}) =>
@@ -43,7 +93,30 @@ function collectExpandedIds(parentTable, entries, batch) {
     ...[...batch.rows.orders.values()]
       .filter(order => deletedClientIds.has(order.client_id))
       .map(order => order.id),
-  ];
+  ]);
+}
+
+async function loadHistory({transaction, account}, entries, batch) {
+  const {
+    rows: [{tombstones, entry_ids: entryIds}],
+  } = await transaction.raw(
+    `SELECT
+       (SELECT json_agg(tombstones) FROM tombstones
+        WHERE account_id = :accountId AND id = ANY(:recordIds)) AS tombstones,
+       (SELECT json_agg(id) FROM acknowledged_entries
+        WHERE account_id = :accountId AND id = ANY(:entryIds)) AS entry_ids`,
+    {
+      accountId: account.id,
+      recordIds: entries
+        .filter(({op}) => op !== 'update')
+        .map(({payload}) => payload.id),
+      entryIds: entries.filter(needsReplayCheck).map(entry => entry.id),
+    },
+  );
+  tombstones?.forEach(({table_name: table, id}) =>
+    batch.deletedIds[table].add(id),
+  );
+  batch.replayedEntryIds = new Set(entryIds);
 }
 
 async function loadPlan(scope, entries) {
@@ -57,68 +130,20 @@ async function loadPlan(scope, entries) {
   return plan;
 }
 
-async function loadRows({transaction, account}, entries, batch) {
-  const referencedIds = collectReferencedIds(entries);
-  for (const table of RECORD_TABLE_NAMES) {
-    const {parent} = TABLES[table];
-    const loadMatchingRows = async (column, values) => {
-      if (values.length > 0) {
-        const rows = await queryLiveRows(
-          transaction,
-          table,
-          account.id,
-        ).whereRaw('?? = ANY(?)', [column, values]);
-        rows.forEach(row => batch.rows[table].set(row.id, row));
-      }
-    };
-    await loadMatchingRows('id', [...referencedIds.get(table)]);
-    if (parent) {
-      await loadMatchingRows(
-        parent.field,
-        collectExpandedIds(parent.table, entries, batch),
-      );
-    }
-  }
-}
-
-async function loadTombstones({transaction, account}, entries, batch) {
-  const unknownIds = entries
-    .filter(({table, payload}) => !batch.findRow(table, payload.id))
-    .map(({payload}) => payload.id);
-  if (unknownIds.length > 0) {
-    const tombstones = await transaction('tombstones')
-      .where({account_id: account.id})
-      .whereRaw('id = ANY(?)', [unknownIds]);
-    tombstones.forEach(({table_name: table, id}) =>
-      batch.deletedIds[table].add(id),
-    );
-  }
-}
-
-async function loadRowCounts({transaction, account}, entries, batch) {
-  const childInserts = entries.filter(
-    ({op, payload}) =>
-      op === 'insert' && batch.findRow('orders', payload.order_id),
-  );
-  for (const [table, inserts] of groupBy(childInserts, entry => entry.table)) {
-    const counts = await queryLiveRows(transaction, table, account.id)
-      .whereRaw('order_id = ANY(?)', [
-        inserts.map(({payload}) => payload.order_id),
-      ])
-      .groupBy('order_id')
-      .select('order_id')
-      .count();
-    counts.forEach(({order_id: orderId, count}) =>
-      batch.rowCounts[table].set(orderId, count),
-    );
-  }
-}
+/** A replayed insert finds its record or the record's tombstone and changes nothing, so its id is not stored. */
+export const needsReplayCheck = entry => entry.op !== 'insert';
 
 /** @param {object[]} entries Entries that passed validateEntry. */
 export async function loadBatch(scope, entries) {
   const batch = new Batch(scope.account, await loadPlan(scope, entries));
-  await loadRows(scope, entries, batch);
-  await loadTombstones(scope, entries, batch);
-  await loadRowCounts(scope, entries, batch);
+  const entriesByTable = groupBy(entries, entry => entry.table);
+  entriesByTable.delete('accounts');
+  await Promise.all([
+    ...[...entriesByTable].map(([table, tableEntries]) =>
+      loadTargets(scope, table, tableEntries, batch),
+    ),
+    loadHistory(scope, entries, batch),
+  ]);
+  await loadDescendants(scope, entries, batch);
   return batch;
 }

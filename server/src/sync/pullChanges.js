@@ -2,6 +2,7 @@
 import {TABLE_NAMES} from '@smetka/domain/tables';
 import {buildColumnList} from '../database/records.js';
 import {INITIAL_VERSION} from './cursor.js';
+import {Page} from './Page.js';
 import {isRecordId} from './validateEntry.js';
 
 const PAGE_VERSION_COUNT = 10_000;
@@ -12,10 +13,11 @@ const UNSPLIT_VERSION_COUNT = 4;
 /** Tables in which one row can hold many kilobytes. */
 const LARGE_ROW_TABLES = ['clients', 'orders', 'share_links', 'task_templates'];
 
-const IN_PAGE =
-  'sync_version > :sinceVersion AND sync_version <= :untilVersion';
-// Only rows outside the page, so that no row is returned twice.
-const IS_TOUCHED = `id = ANY(:touchedIds) AND NOT (${IN_PAGE})`;
+// As subqueries, the bounds are unknown to the planner, which then plans a named statement only once.
+const IN_PAGE = `sync_version > (SELECT CAST(:sinceVersion AS bigint))
+  AND sync_version <= (SELECT CAST(:untilVersion AS bigint))`;
+// Only rows that are neither in the page nor written by this request, so that no row is returned twice.
+const IS_TOUCHED = `id = ANY(:touchedIds) AND NOT (${IN_PAGE}) AND sync_version <= :previousVersion`;
 
 const PAGE_END_SQL = `
   SELECT min(sync_version) AS version FROM (
@@ -27,32 +29,27 @@ const PAGE_END_SQL = `
     ).join(' UNION ALL ')}) AS sizes
   ) AS totals WHERE total_byte_count > ${PAGE_LARGE_ROW_BYTES}`;
 
-/** Returns a statement with one JSON array column per table, and one for tombstones. */
+/** Returns a statement with one JSON array per table, as text, and one for tombstones. */
 function buildSelectSql(condition) {
-  const buildColumn = (table, columns, ownerCondition) =>
+  const buildArraySql = (table, columns, ownerCondition) =>
     `(SELECT json_agg(record) FROM (
        SELECT ${columns} FROM ${table} WHERE ${ownerCondition} AND ${condition}
-     ) AS record) AS ${table}`;
-  const recordColumns = TABLE_NAMES.map(table =>
-    buildColumn(
-      table,
-      buildColumnList(table),
+     ) AS record)`;
+  const recordColumns = TABLE_NAMES.map(table => {
+    const ownerCondition =
       table === 'accounts'
         ? 'id = :accountId'
-        : 'account_id = :accountId AND deletion_id IS NULL',
-    ),
-  );
-  return `SELECT ${recordColumns}, ${buildColumn('tombstones', 'table_name, id', 'account_id = :accountId')}`;
+        : 'account_id = :accountId AND deletion_id IS NULL';
+    return `CAST(${buildArraySql(table, buildColumnList(table), ownerCondition)} AS text) AS ${table}`;
+  });
+  return `SELECT ${recordColumns}, ${buildArraySql('tombstones', 'table_name, id', 'account_id = :accountId')} AS tombstones`;
 }
 
 const SELECT_PAGE_SQL = buildSelectSql(IN_PAGE);
 const SELECT_TOUCHED_SQL = buildSelectSql(IS_TOUCHED);
 
-async function findPageEnd({transaction, account}, sinceVersion) {
-  const untilVersion = Math.min(
-    sinceVersion + PAGE_VERSION_COUNT,
-    account.last_sync_version,
-  );
+async function findPageEnd({transaction, account}, sinceVersion, lastVersion) {
+  const untilVersion = Math.min(sinceVersion + PAGE_VERSION_COUNT, lastVersion);
   if (untilVersion - sinceVersion <= UNSPLIT_VERSION_COUNT) {
     return untilVersion;
   }
@@ -64,68 +61,67 @@ async function findPageEnd({transaction, account}, sinceVersion) {
   return rows[0].version ?? untilVersion;
 }
 
-function addRows(page, {tombstones, ...recordsByTable}) {
-  for (const [table, records] of Object.entries(recordsByTable)) {
-    if (records) {
-      page.records[table] = records.concat(page.records[table] ?? []);
+async function addQueryResult(page, query) {
+  const {
+    rows: [{tombstones, ...jsonByTable}],
+  } = await query;
+  for (const [table, json] of Object.entries(jsonByTable)) {
+    if (json) {
+      page.addRecords(table, json);
     }
   }
-  for (const {table_name: table, id} of tombstones ?? []) {
-    (page.deletedIds[table] ??= []).push(id);
-  }
-}
-
-/** Returns the ids among `targets` (`{table, id}`) that `page` does not hold yet. */
-function findMissingIds(page, targets) {
-  const idsByTable = new Map();
-  const getPageIds = table => {
-    if (!idsByTable.has(table)) {
-      const recordIds = (page.records[table] ?? []).map(record => record.id);
-      idsByTable.set(
-        table,
-        new Set([...recordIds, ...(page.deletedIds[table] ?? [])]),
-      );
-    }
-    return idsByTable.get(table);
-  };
-  return targets
-    .filter(
-      ({table, id}) =>
-        TABLE_NAMES.includes(table) &&
-        isRecordId(id) &&
-        !getPageIds(table).has(id),
-    )
-    .map(({id}) => id);
+  page.addTombstones(tombstones ?? []);
 }
 
 /**
- * Returns the records and deletions after `sinceVersion`, up to the returned `untilVersion`.
+ * Returns the records and deletions after `sinceVersion` as a `page`, up to the returned `untilVersion`.
  * It adds the current state of each record that `entries` name, and the account to a first page.
+ * @param {object} [changes] The result of writeBatch for `entries`. Those rows are not read again.
  */
-export async function pullChanges(scope, sinceVersion, entries) {
+export async function pullChanges(scope, sinceVersion, entries, changes = {}) {
   const {transaction, account} = scope;
-  const untilVersion = await findPageEnd(scope, sinceVersion);
-  const bindings = {accountId: account.id, sinceVersion, untilVersion};
-  const page = {records: {}, deletedIds: {}, untilVersion};
+  const {
+    records = {},
+    tombstones = [],
+    previousVersion = account.last_sync_version,
+  } = changes;
+  const page = new Page();
+  const untilVersion = await findPageEnd(scope, sinceVersion, previousVersion);
+  const bindings = {
+    accountId: account.id,
+    sinceVersion,
+    untilVersion,
+    previousVersion,
+  };
   if (untilVersion > sinceVersion) {
-    // A named statement is planned once per connection.
-    const {rows} = await transaction
-      .raw(SELECT_PAGE_SQL, bindings)
-      .options({name: 'select_page'});
-    addRows(page, rows[0]);
+    await addQueryResult(
+      page,
+      transaction.raw(SELECT_PAGE_SQL, bindings).options({name: 'select_page'}),
+    );
   }
 
-  const targets = entries.map(({table, payload}) => ({table, id: payload.id}));
-  if (sinceVersion === INITIAL_VERSION) {
-    targets.push({table: 'accounts', id: account.id});
+  const touchedIds = new Set(entries.map(({payload}) => payload.id));
+  if (sinceVersion === INITIAL_VERSION && untilVersion < account.sync_version) {
+    touchedIds.add(account.id);
   }
-  const touchedIds = findMissingIds(page, targets);
-  if (touchedIds.length > 0) {
-    const {rows} = await transaction.raw(SELECT_TOUCHED_SQL, {
-      ...bindings,
-      touchedIds,
-    });
-    addRows(page, rows[0]);
+  for (const [table, tableRecords] of Object.entries(records)) {
+    page.addRecords(table, JSON.stringify(tableRecords));
+    tableRecords.forEach(({id}) => touchedIds.delete(id));
   }
-  return page;
+  page.addTombstones(tombstones);
+  tombstones.forEach(({id}) => touchedIds.delete(id));
+  if (touchedIds.size > 0) {
+    await addQueryResult(
+      page,
+      transaction.raw(SELECT_TOUCHED_SQL, {
+        ...bindings,
+        touchedIds: [...touchedIds].filter(id => isRecordId(id)),
+      }),
+    );
+  }
+  return {
+    page,
+    untilVersion:
+      untilVersion < previousVersion ? untilVersion : account.last_sync_version,
+  };
 }

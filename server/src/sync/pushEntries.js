@@ -1,9 +1,10 @@
 // Decides each entry of a request: acknowledged, or rejected with a reason. No entry blocks another.
+import {groupBy} from '@smetka/domain/collections';
 import {DomainError} from '@smetka/domain/errors';
 import {isRefusedValueError} from '../database/connection.js';
 import {describeError} from '../http/errors.js';
 import {applyEntry} from './applyEntry.js';
-import {loadBatch} from './loadBatch.js';
+import {loadBatch, needsReplayCheck} from './loadBatch.js';
 import {validateEntry} from './validateEntry.js';
 import {writeBatch} from './writeBatch.js';
 
@@ -12,32 +13,27 @@ const createRejection = (entry, error) => ({
   ...describeError(error),
 });
 
-/** Returns the first occurrence of each entry that no earlier request had acknowledged. */
-async function removeReplays({transaction, account}, entries) {
-  const seenIds = new Set(
-    await transaction('acknowledged_entries')
-      .where({account_id: account.id})
-      .whereRaw('id = ANY(?)', [entries.map(entry => entry.id)])
-      .pluck('id'),
+/** Returns the first of `entries` with each id. */
+function removeDuplicates(entries) {
+  return [...groupBy(entries, entry => entry.id).values()].map(
+    ([entry]) => entry,
   );
-  const newEntries = [];
-  for (const entry of entries) {
-    if (!seenIds.has(entry.id)) {
-      seenIds.add(entry.id);
-      newEntries.push(entry);
-    }
-  }
-  return newEntries;
 }
 
-function buildResult(entries, rejections) {
+function buildResult(entries, rejections, changes) {
   const acknowledgedIds = new Set(entries.map(entry => entry.id));
   rejections.forEach(({id}) => acknowledgedIds.delete(id));
-  return {acknowledgedIds: [...acknowledgedIds], rejections};
+  return {acknowledgedIds: [...acknowledgedIds], rejections, changes};
 }
 
-/** @throws {Error} When PostgreSQL refuses a value. The caller then uses pushEntriesSeparately. */
+/**
+ * Returns `{acknowledgedIds, rejections, changes}`. `changes` is the result of writeBatch.
+ * @throws {Error} When PostgreSQL refuses a value. The caller then uses pushEntriesSeparately.
+ */
 export async function pushEntries(scope, entries) {
+  if (entries.length === 0) {
+    return buildResult([], []);
+  }
   const rejections = [];
   const keepAccepted = (candidates, processEntry) =>
     candidates.filter(entry => {
@@ -53,29 +49,25 @@ export async function pushEntries(scope, entries) {
       }
     });
 
-  if (entries.length > 0) {
-    const validEntries = keepAccepted(
-      await removeReplays(scope, entries),
-      validateEntry,
-    );
-    const batch = await loadBatch(scope, validEntries);
-    const serverTimeMs = Date.now();
-    const appliedEntries = keepAccepted(validEntries, entry =>
-      applyEntry(batch, entry, serverTimeMs),
-    );
-    await writeBatch(
-      scope,
-      batch,
-      appliedEntries.map(entry => entry.id),
-    );
-  }
-  return buildResult(entries, rejections);
+  const validEntries = keepAccepted(removeDuplicates(entries), validateEntry);
+  const batch = await loadBatch(scope, validEntries);
+  const serverTimeMs = Date.now();
+  const appliedEntries = keepAccepted(
+    validEntries.filter(({id}) => !batch.replayedEntryIds.has(id)),
+    entry => applyEntry(batch, entry, serverTimeMs),
+  );
+  const changes = await writeBatch(
+    scope,
+    batch,
+    appliedEntries.filter(needsReplayCheck),
+  );
+  return buildResult(entries, rejections, changes);
 }
 
 /** Applies each entry under its own savepoint, so that a value that PostgreSQL refuses rejects one entry. */
 export async function pushEntriesSeparately(scope, entries) {
   const rejections = [];
-  for (const entry of await removeReplays(scope, entries)) {
+  for (const entry of removeDuplicates(entries)) {
     try {
       const result = await scope.transaction.transaction(transaction =>
         pushEntries({...scope, transaction}, [entry]),

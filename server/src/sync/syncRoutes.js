@@ -4,11 +4,17 @@ import {syncAccount} from './syncService.js';
 
 export function createSyncRoutes(context) {
   return Router().post('/sync', async ({session, body}, response) => {
-    const result = await syncAccount(
+    const {page, ...fields} = await syncAccount(
       context,
       session,
       normalizeRequestIds(body),
     );
-    response.json(restoreEntryIds(result, body.entries));
+    response
+      .type('json')
+      .send(
+        Buffer.from(
+          page.serializeResponse(restoreEntryIds(fields, body.entries)),
+        ),
+      );
   });
 }

@@ -6,7 +6,13 @@ import {
   createPopulatedAccount,
   readAccountRows,
 } from '../support/accountData.js';
-import {buildDelete, buildInsert, buildUpdate} from '../support/entries.js';
+import {
+  INSERTABLE_TABLES,
+  buildDelete,
+  buildInsert,
+  buildUpdate,
+  getParentFields,
+} from '../support/entries.js';
 import {listStoredKeys} from '../support/media.js';
 import {useTestServer} from '../support/useTestServer.js';
 import {
@@ -14,10 +20,6 @@ import {
   OPERATIONS,
   sendOperation,
 } from './operations.js';
-
-const INSERTABLE_TABLES = TABLE_NAMES.filter(
-  table => table !== 'accounts' && !TABLES[table].isPullOnly,
-);
 
 const server = useTestServer();
 let owner;
@@ -122,11 +124,6 @@ test.each(OPERATIONS)(
 );
 
 describe('a sync entry', () => {
-  const getParentFields = (table, account) => {
-    const {parent} = TABLES[table];
-    return parent ? {[parent.field]: account.ids[parent.table]} : {};
-  };
-
   test.each(TABLE_NAMES)(
     'cannot update, delete or read a foreign record of %s',
     async table => {
@@ -148,7 +145,7 @@ describe('a sync entry', () => {
     'cannot insert into %s under a foreign parent',
     async table => {
       const {rejections} = await otherAccount.syncEntries([
-        buildInsert(table, getParentFields(table, owner)),
+        buildInsert(table, getParentFields(table, owner.ids)),
       ]);
 
       expect(rejections).toMatchObject([
@@ -172,7 +169,7 @@ describe('a sync entry', () => {
     const entries = INSERTABLE_TABLES.flatMap(table => [
       buildInsert(table, {
         id: owner.ids[table],
-        ...getParentFields(table, caller),
+        ...getParentFields(table, caller.ids),
       }),
       buildDelete(table, owner.ids[table]),
     ]);

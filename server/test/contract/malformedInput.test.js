@@ -1,11 +1,11 @@
 // No input makes the server answer 5xx. FUZZ_RUN_COUNT and FUZZ_SEED select a longer or different run.
-import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
+import {TABLE_NAMES} from '@smetka/domain/tables';
 import fc from 'fast-check';
 import {beforeAll, expect, test} from 'vitest';
 import {RECORD_SCHEMAS} from '../../src/http/apiContract.js';
 import {RATE_LIMITS} from '../../src/http/rateLimiter.js';
 import {createPopulatedAccount} from '../support/accountData.js';
-import {buildInsert, buildUpdate} from '../support/entries.js';
+import {buildInsert, buildUpdate, getParentFields} from '../support/entries.js';
 import {useTestServer} from '../support/useTestServer.js';
 import {createTextArbitrary, createValueArbitrary} from './arbitraries.js';
 import {OPERATIONS, sendOperation} from './operations.js';
@@ -122,8 +122,7 @@ test.each(TABLE_NAMES)(
   'sync acknowledges or rejects every entry for %s',
   async table => {
     const account = await createPopulatedAccount(server);
-    const {parent} = TABLES[table];
-    const parentFields = parent && {[parent.field]: account.ids[parent.table]};
+    const parentFields = getParentFields(table, account.ids);
     const fields = fc.oneof(
       ...Object.entries(RECORD_SCHEMAS[table].properties).map(
         ([name, schema]) => fc.record({[name]: createValueArbitrary(schema)}),

@@ -1,6 +1,17 @@
 // Builders of sync entries. Each fills in the fields that a test does not name.
 import {randomUUID} from 'node:crypto';
+import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
+
+export const INSERTABLE_TABLES = TABLE_NAMES.filter(
+  table => table !== 'accounts' && !TABLES[table].isPullOnly,
+);
+
+/** Returns the field that attaches a record of `table` to its parent in `idsByTable`. */
+export function getParentFields(table, idsByTable) {
+  const {parent} = TABLES[table];
+  return parent ? {[parent.field]: idsByTable[parent.table]} : {};
+}
 
 function buildEntry(table, op, payload) {
   return {

@@ -9,7 +9,7 @@ import {onTestFinished} from 'vitest';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 
-export async function findFreePort() {
+async function findFreePort() {
   const server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
   const {port} = server.address();

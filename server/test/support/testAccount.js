@@ -8,6 +8,7 @@ import {
 } from '../../src/accounts/accountService.js';
 import {createSession} from '../../src/auth/sessions.js';
 import {buildOrderEntries} from './entries.js';
+import {assertSyncResponse} from './syncContract.js';
 
 export const createTestContact = () =>
   `${randomUUID().slice(0, 13)}@smetka.test`;
@@ -28,7 +29,13 @@ export async function createTestAccount(
 
   /** Posts one sync request and returns its response body. */
   const syncEntries = async (entries = [], cursor = null) =>
-    (await api.post('/sync').send({cursor, entries}).expect(200)).body;
+    (
+      await api
+        .post('/sync')
+        .send({cursor, entries})
+        .expect(200)
+        .expect(assertSyncResponse)
+    ).body;
 
   return {
     ...session,

@@ -46,6 +46,19 @@ test('returns on the second page what changed after the first', async () => {
   expect(secondPage.deleted_ids).toEqual({price_items: [ids[1]]});
 });
 
+test('returns a written record on a page that ends before it', async () => {
+  await seedRecords(300, 'clients', {notes: 'я'.repeat(10_000)});
+
+  const firstPage = await account.syncEntries([
+    buildInsert('price_items', {name: 'Грунтовка'}),
+  ]);
+
+  expect(firstPage).toMatchObject({
+    has_more: true,
+    records: {price_items: [{name: 'Грунтовка'}]},
+  });
+});
+
 test('splits large records into pages of about 4 MiB', async () => {
   await seedRecords(300, 'clients', {notes: 'я'.repeat(10_000)});
 

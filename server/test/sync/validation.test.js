@@ -1,6 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {beforeEach, describe, expect, onTestFinished, test} from 'vitest';
-import {buildDelete, buildInsert, buildUpdate} from '../support/entries.js';
+import {
+  buildDelete,
+  buildInsert,
+  buildUpdate,
+  getParentFields,
+} from '../support/entries.js';
 import {createTestAccount} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
 
@@ -13,8 +18,6 @@ const buildReceipts = count =>
   Array.from({length: count}, () =>
     buildInsert('receipts', {order_id: orderId}),
   );
-const getParentFields = table =>
-  ({clients: {}, orders: {client_id: clientId}})[table] ?? {order_id: orderId};
 
 beforeEach(async () => {
   account = await createTestAccount(server, {isPro: true});
@@ -43,7 +46,10 @@ test.each([
   ['visits', 'ends_at', '2020-01-01T00:00:00Z', 'end_before_start'],
 ])('rejects an insert with %s.%s = %j', async (table, field, value, code) => {
   const {rejections} = await account.syncEntries([
-    buildInsert(table, {...getParentFields(table), [field]: value}),
+    buildInsert(table, {
+      ...getParentFields(table, {clients: clientId, orders: orderId}),
+      [field]: value,
+    }),
   ]);
 
   expect(rejections).toMatchObject([{status: 400, code, field}]);
@@ -118,7 +124,7 @@ test('rejects only the entry that breaks a database constraint', async () => {
     client_id: clientId,
     title: 'refused',
   });
-  const accepted = buildInsert('orders', {client_id: clientId});
+  const accepted = buildInsert('expenses', {order_id: orderId});
 
   const response = await account.syncEntries([refused, accepted]);
 

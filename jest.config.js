@@ -27,5 +27,6 @@ module.exports = {
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`,
   ],
+  clearMocks: true,
   testTimeout: 60_000,
 };

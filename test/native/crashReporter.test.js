@@ -30,11 +30,10 @@ beforeAll(() => {
   crashReporter = require('~native/crashReporter').createCrashReporter();
 });
 
-function captureEvent(error) {
-  return new Promise(resolve => {
-    dispatchEvent.mockImplementationOnce(async event => resolve(event));
-    crashReporter.reportError(error);
-  });
+async function captureEvent(error) {
+  crashReporter.reportError(error);
+  await jest.runAllTimersAsync();
+  return dispatchEvent.mock.lastCall[0];
 }
 
 test.each([

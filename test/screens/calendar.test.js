@@ -1,30 +1,25 @@
-import {addDays, createLocalInstant, getLocalDate} from '@smetka/domain/dates';
 import {
   buildClient,
   buildOrder,
   buildTask,
   buildVisit,
 } from '@smetka/domain/test/builders';
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
+import {
+  dispatchEvent,
+  pickInstant,
+  pressButton,
+  pressRole,
+} from '../support/userActions';
 
-const TODAY = getLocalDate();
+const TODAY = '2027-01-18';
 const client = buildClient();
 const order = buildOrder({client_id: client.id, title: 'Wiring'});
 const otherOrder = buildOrder({client_id: client.id, title: 'Tiling'});
 
-const getTimestamp = (time, dayOffset = 0) =>
-  createLocalInstant(addDays(TODAY, dayOffset), time).toISOString();
-
-const buildTodayVisit = fields =>
-  buildVisit({
-    order_id: order.id,
-    starts_at: getTimestamp('10:00'),
-    ends_at: getTimestamp('12:00'),
-    ...fields,
-  });
-
-const visit = buildTodayVisit();
+// Today, 10:00–12:00 in Moscow, which is UTC+3.
+const visit = buildVisit({order_id: order.id});
 
 const renderRoute = (route, records) =>
   renderApp({
@@ -37,37 +32,23 @@ const renderRoute = (route, records) =>
     },
   });
 
-async function pressControl(role, name) {
-  const controls = await screen.findAllByRole(role, {name});
-  await act(async () => {
-    fireEvent.press(controls.at(-1));
-  });
-}
-
-const expectOutbox = (app, expectedEntries) =>
-  waitFor(async () =>
-    expect(await app.readOutbox()).toMatchObject(expectedEntries),
-  );
-
 describe('calendar', () => {
   const renderCalendar = records =>
     renderRoute(['Tabs', {screen: 'Calendar'}], records);
 
   test('a screen reader action moves a visit to the next day', async () => {
-    const app = await renderCalendar();
+    const {readOutbox} = await renderCalendar();
     const block = await screen.findByLabelText('Wiring. Today, 10:00–12:00');
 
-    await act(async () =>
-      fireEvent(block, 'accessibilityAction', {
-        nativeEvent: {actionName: 'nextDay'},
-      }),
-    );
+    await dispatchEvent(block, 'accessibilityAction', {
+      nativeEvent: {actionName: 'nextDay'},
+    });
 
-    await expectOutbox(app, [
+    expect(await readOutbox()).toMatchObject([
       {
         payload: {
-          starts_at: getTimestamp('10:00', 1),
-          ends_at: getTimestamp('12:00', 1),
+          starts_at: '2027-01-19T07:00:00.000Z',
+          ends_at: '2027-01-19T09:00:00.000Z',
         },
       },
     ]);
@@ -87,7 +68,7 @@ describe('calendar', () => {
       ],
     });
 
-    await pressControl('radio', 'Month');
+    await pressRole('radio', 'Month');
 
     expect(screen.getByText('Deadline: Wiring')).toBeOnTheScreen();
     expect(screen.getByText('Buy cable')).toBeOnTheScreen();
@@ -102,20 +83,21 @@ describe('calendar', () => {
     async (endTime, expectedText) => {
       await renderCalendar({
         visits: [
-          buildTodayVisit({
-            starts_at: getTimestamp('22:00', -1),
-            ends_at: getTimestamp(endTime),
-          }),
+          {
+            ...visit,
+            starts_at: '2027-01-17T19:00:00.000Z',
+            ends_at: new Date(`${TODAY}T${endTime}`).toISOString(),
+          },
         ],
       });
 
-      await pressControl('radio', 'Day');
+      await pressRole('radio', 'Day');
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
   );
 
-  test("a cancelled order's visit is left out", async () => {
+  test("a cancelled order's visit is omitted", async () => {
     await renderCalendar({orders: [{...order, status: 'cancelled'}]});
 
     expect(await screen.findByText(/· no visits$/)).toBeOnTheScreen();
@@ -126,58 +108,52 @@ describe('visit editor', () => {
   const renderEditor = records =>
     renderRoute(['VisitEdit', {orderId: order.id, visitId: visit.id}], records);
 
-  async function pickTime(label, time) {
-    await pressControl('button', new RegExp(`^${label}:`));
-    await act(async () =>
-      fireEvent(
-        screen.getByTestId('date-time-picker'),
-        'confirm',
-        createLocalInstant(TODAY, time),
-      ),
-    );
-  }
+  const pickTime = (label, time) =>
+    pickInstant(label, new Date(`${TODAY}T${time}`));
 
   test('a late start moves the end past midnight', async () => {
-    const app = await renderEditor();
+    const {readOutbox} = await renderEditor();
 
     await pickTime('Start', '23:00');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
-    await expectOutbox(app, [
+    expect(await readOutbox()).toMatchObject([
       {
         payload: {
-          starts_at: getTimestamp('23:00'),
-          ends_at: getTimestamp('01:00', 1),
+          starts_at: '2027-01-18T20:00:00.000Z',
+          ends_at: '2027-01-18T22:00:00.000Z',
         },
       },
     ]);
   });
 
   test('an end before the start is refused', async () => {
-    const app = await renderEditor();
+    const {readOutbox} = await renderEditor();
 
     await pickTime('End', '02:00');
-    await pressControl('button', 'Save');
+    await pressButton('Save');
 
     expect(
       await screen.findByText('The end must be after the start'),
     ).toBeOnTheScreen();
-    await expectOutbox(app, []);
+    expect(await readOutbox()).toEqual([]);
   });
 
   test('"Ends on another day" moves the end to the next day', async () => {
-    const app = await renderEditor();
+    const {readOutbox} = await renderEditor();
 
     await pickTime('End', '02:00');
-    await pressControl('checkbox', 'Ends on another day');
-    await pressControl('button', 'Save');
+    await pressRole('checkbox', 'Ends on another day');
+    await pressButton('Save');
 
-    await expectOutbox(app, [{payload: {ends_at: getTimestamp('02:00', 1)}}]);
+    expect(await readOutbox()).toMatchObject([
+      {payload: {ends_at: '2027-01-18T23:00:00.000Z'}},
+    ]);
   });
 
   test('an overlap names the other visit', async () => {
     await renderEditor({
-      visits: [visit, buildTodayVisit({order_id: otherOrder.id})],
+      visits: [visit, buildVisit({order_id: otherOrder.id})],
     });
 
     expect(
@@ -186,22 +162,22 @@ describe('visit editor', () => {
   });
 
   test('a reminder can be turned off', async () => {
-    const app = await renderEditor();
+    const {readOutbox} = await renderEditor();
 
-    await pressControl('checkbox', '7 days before');
-    await pressControl('button', 'Save');
+    await pressRole('checkbox', '7 days before');
+    await pressButton('Save');
 
-    await expectOutbox(app, [{payload: {reminders: [1440]}}]);
+    expect(await readOutbox()).toMatchObject([{payload: {reminders: [1440]}}]);
   });
 
   test('choosing another order replaces the visit', async () => {
-    const app = await renderEditor();
+    const {readOutbox} = await renderEditor();
 
-    await pressControl('button', /^Order:/);
-    await pressControl('button', /Tiling/);
-    await pressControl('button', 'Save');
+    await pressButton(/^Order:/);
+    await pressButton(/Tiling/);
+    await pressButton('Save');
 
-    await expectOutbox(app, [
+    expect(await readOutbox()).toMatchObject([
       {
         op: 'insert',
         payload: {order_id: otherOrder.id, starts_at: visit.starts_at},
@@ -211,12 +187,14 @@ describe('visit editor', () => {
   });
 
   test('a visit is deleted after a confirmation', async () => {
-    const app = await renderEditor();
+    const {readOutbox} = await renderEditor();
 
-    await pressControl('button', 'Delete');
+    await pressButton('Delete');
     await screen.findByText('Delete the visit?');
-    await pressControl('button', 'Delete');
+    await pressButton('Delete');
 
-    await expectOutbox(app, [{op: 'delete', payload: {id: visit.id}}]);
+    expect(await readOutbox()).toMatchObject([
+      {op: 'delete', payload: {id: visit.id}},
+    ]);
   });
 });

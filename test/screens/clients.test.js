@@ -1,7 +1,7 @@
 import {buildClient, buildOrder} from '@smetka/domain/test/builders';
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../support/renderApp';
-import {fillField, pressLabel, pressText} from './orders/orderSteps';
+import {fillField, pressLabel, pressText} from '../support/userActions';
 
 const ANNA = buildClient({
   name: 'Anna',
@@ -64,13 +64,19 @@ describe('the list', () => {
 });
 
 describe('the card', () => {
-  test('calls the phone and opens the address', async () => {
+  test('calls the phone', async () => {
     const {adapters} = await renderCard(ANNA);
 
     await pressText(/345-67-89/);
-    await pressLabel('Directions');
 
     expect(adapters.links.calledPhones).toEqual(['+79123456789']);
+  });
+
+  test('opens directions to the address', async () => {
+    const {adapters} = await renderCard(ANNA);
+
+    await pressLabel('Directions');
+
     expect(adapters.links.openedAddresses).toEqual(['14 Gagarin Street']);
   });
 

@@ -1,18 +1,14 @@
-import {
-  buildClient,
-  buildOrder,
-  buildPriceItem,
-  buildWorkLine,
-} from '@smetka/domain/test/builders';
-import {
-  fireEvent,
-  screen,
-  userEvent,
-  waitFor,
-  within,
-} from '@testing-library/react-native';
+import {buildPriceItem} from '@smetka/domain/test/builders';
+import {screen, within} from '@testing-library/react-native';
 import SyncStatusLabel from '~components/Common/SyncStatusLabel';
-import {renderApp} from '../support/renderApp';
+import {renderOrder} from '../support/orderCard';
+import {
+  dispatchEvent,
+  fillField,
+  pressButton,
+  pressRole,
+  pressText,
+} from '../support/userActions';
 
 // Every work line row renders this label, so its calls count the renders of rows.
 jest.mock('../../src/components/Common/SyncStatusLabel', () =>
@@ -27,42 +23,25 @@ const LINES = [
   {name: 'Grouting', qty: 1, price_kopecks: 50_000},
 ];
 
-function renderEstimate({
-  plan = 'free',
-  order: orderFields,
-  lines = LINES,
-} = {}) {
-  const client = buildClient();
-  const order = buildOrder({client_id: client.id, ...orderFields});
-  return renderApp({
+const renderEstimate = ({plan = 'free', order, lines = LINES} = {}) =>
+  renderOrder({
     account: {plan},
+    order,
+    workLines: lines.map((line, sort) => ({...line, sort})),
     records: {
-      clients: [client],
-      orders: [order],
-      work_lines: lines.map((line, sort) =>
-        buildWorkLine({order_id: order.id, sort, ...line}),
-      ),
       price_items: [
         buildPriceItem({name: 'Painting', unit: 'm²', price_kopecks: 38_000}),
       ],
     },
-    route: ['Order', {orderId: order.id, section: 'workLines'}],
   });
-}
 
-const pressButton = async name =>
-  userEvent.press((await screen.findAllByRole('button', {name})).at(-1));
-const fillField = async (label, text) =>
-  userEvent.paste((await screen.findAllByLabelText(label)).at(-1), text);
-const expectLineNames = expectedNames =>
-  waitFor(() =>
-    expect(
-      screen
-        .queryAllByTestId('work-line')
-        .map(row => within(row).getAllByText(/./)[0].props.children)
-        .sort(),
-    ).toEqual(expectedNames),
-  );
+/** FlashList recycles rows, so their order in the tree is arbitrary. */
+const listSortedLineNames = () =>
+  screen
+    .queryAllByTestId('work-line')
+    .map(row => within(row).getAllByText(/./)[0].props.children)
+    .sort();
+
 const listPayloads = async readOutbox =>
   (await readOutbox()).map(entry => entry.payload);
 
@@ -89,11 +68,11 @@ describe('work lines', () => {
     const {readOutbox} = await renderEstimate();
     await pressButton(/Tiling/);
     await pressButton('Delete');
-    await expectLineNames(['Grouting', 'Priming']);
+    expect(listSortedLineNames()).toEqual(['Grouting', 'Priming']);
 
     await pressButton('Undo');
 
-    await expectLineNames(['Grouting', 'Priming', 'Tiling']);
+    expect(listSortedLineNames()).toEqual(['Grouting', 'Priming', 'Tiling']);
     expect((await listPayloads(readOutbox)).at(-1)).toMatchObject({
       name: 'Tiling',
       qty: 2,
@@ -104,7 +83,7 @@ describe('work lines', () => {
   test('a screen reader action moves a line', async () => {
     const {readOutbox} = await renderEstimate();
 
-    fireEvent(
+    await dispatchEvent(
       await screen.findByRole('button', {name: /Grouting/}),
       'accessibilityAction',
     );
@@ -120,7 +99,7 @@ describe('work lines', () => {
     await fillField('Name', 'Skirting');
     await pressButton('lin. m');
     await fillField('Price', '150');
-    await userEvent.press(screen.getByRole('checkbox'));
+    await pressRole('checkbox');
 
     await pressButton('Save');
 
@@ -160,7 +139,7 @@ test('a discount above the subtotal gets a message and is not saved', async () =
   const {readOutbox} = await renderEstimate();
   await pressButton('Estimate actions');
   await pressButton('Discount');
-  await userEvent.press(await screen.findByRole('radio', {name: 'In roubles'}));
+  await pressRole('radio', 'In roubles');
   await fillField('Discount', '3501');
 
   await pressButton('Save');
@@ -218,7 +197,7 @@ describe('after a downgrade', () => {
       order: {variant_names: {2: 'Budget'}},
       lines: [...LINES, {name: 'Panels', variant: 2}],
     });
-    await userEvent.press(await screen.findByRole('tab', {name: /^Budget/}));
+    await pressButton(/^Budget/);
     return app;
   }
 
@@ -230,7 +209,7 @@ describe('after a downgrade', () => {
     await pressButton('Add “Painting”');
     await pressButton(/^Add · /);
 
-    await expectLineNames(['Painting', 'Panels']);
+    expect(listSortedLineNames()).toEqual(['Painting', 'Panels']);
   });
 
   test('deleting a line that could not be restored asks first', async () => {
@@ -242,4 +221,17 @@ describe('after a downgrade', () => {
     expect(await screen.findByText('Delete “Panels”?')).toBeOnTheScreen();
     expect(await readOutbox()).toEqual([]);
   });
+});
+
+test('outside the building trades only an area unit offers the room calculator', async () => {
+  await renderOrder({
+    account: {industry: 'photo_video_sound'},
+    workLines: [{name: 'Portrait', unit: 'h'}],
+  });
+  await pressText('Portrait');
+  expect(screen.queryByText('From room dimensions')).toBeNull();
+
+  await fillField('Unit', 'm²');
+
+  expect(screen.getByText('From room dimensions')).toBeOnTheScreen();
 });

@@ -1,30 +1,27 @@
 import {DomainError} from '@smetka/domain/errors';
+import {screen} from '@testing-library/react-native';
+import {renderOrder} from '../support/orderCard';
 import {
-  buildClient,
-  buildOrder,
-  buildPhoto,
-} from '@smetka/domain/test/builders';
-import {act, fireEvent, screen} from '@testing-library/react-native';
-import {renderApp} from '../support/renderApp';
-import {pressLabel, pressText} from './orders/orderSteps';
+  pressButton,
+  pressLabel,
+  pressRole,
+  pressText,
+} from '../support/userActions';
 
 /** Opens a new order with one uploaded, cached photo for each of `tags`. */
-async function renderPhotos({tags = [], account, section = 'photos'} = {}) {
+function renderPhotos({tags = [], account, section = 'photos'} = {}) {
   const accountId = crypto.randomUUID();
-  const client = buildClient();
-  const order = buildOrder({client_id: client.id, status: 'new'});
-  const photos = tags.map(tag =>
-    buildPhoto({
-      order_id: order.id,
-      tag,
-      storage_path: 'stored.jpg',
-      taken_at: '2026-01-18T06:41:00.000Z',
-    }),
-  );
-  return renderApp({
+  const photos = tags.map(tag => ({
+    id: crypto.randomUUID(),
+    tag,
+    storage_path: 'stored.jpg',
+    taken_at: '2026-01-18T06:41:00.000Z',
+  }));
+  return renderOrder({
     account: {id: accountId, ...account},
-    records: {clients: [client], orders: [order], photos},
-    route: ['Order', {orderId: order.id, section}],
+    order: {status: 'new'},
+    photos,
+    section,
     responses: {'POST /auth/refresh': {data: {session_token: 'token'}}},
     prepareAdapters: ({files}) =>
       photos.forEach(({id}) =>
@@ -32,11 +29,6 @@ async function renderPhotos({tags = [], account, section = 'photos'} = {}) {
       ),
   });
 }
-
-const pressRole = (role, name) =>
-  act(async () => {
-    fireEvent.press(screen.getByRole(role, {name}));
-  });
 
 test('the camera adds a photo from another section and shows it', async () => {
   const {adapters} = await renderPhotos({section: 'receipts'});
@@ -55,7 +47,7 @@ test('a new photo takes the tag of the filter', async () => {
   const {adapters, readOutbox} = await renderPhotos({tags: ['before']});
   adapters.pickers.enqueueFile('crack.jpg');
 
-  await pressRole('tab', 'Dispute');
+  await pressButton('Dispute');
   await pressText('Gallery');
 
   expect(await readOutbox()).toMatchObject([{payload: {tag: 'dispute'}}]);
@@ -102,7 +94,7 @@ test('a denied camera permission offers the settings', async () => {
 describe('viewer', () => {
   test('keeps a retagged photo open under a filter', async () => {
     await renderPhotos({tags: ['before']});
-    await pressRole('tab', /^Before/);
+    await pressButton(/^Before/);
     await pressLabel(/^“Before” photo/);
 
     await pressRole('radio', 'Detail');
@@ -161,13 +153,20 @@ describe('viewer', () => {
     expect(sharing.sharedFiles).toEqual([]);
   });
 
-  test('opens the next photo after a deletion, and closes after the last', async () => {
+  test('opens the next photo after a deletion', async () => {
     await renderPhotos({tags: ['before', 'after']});
     await pressLabel(/^“After” photo/);
 
     await pressLabel('Delete photo');
     await pressText('Delete');
+
     expect(screen.getByRole('radio', {name: 'Before'})).toBeChecked();
+  });
+
+  test('closes after the last photo is deleted', async () => {
+    await renderPhotos({tags: ['after']});
+    await pressLabel(/^“After” photo/);
+
     await pressLabel('Delete photo');
     await pressText('Delete');
 

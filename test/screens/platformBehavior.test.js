@@ -1,16 +1,16 @@
 // Behavior of iOS and Android that the browser preview cannot show.
-import {act, fireEvent, screen, within} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import {AccessibilityInfo, BackHandler, Modal, Platform} from 'react-native';
+import {renderOrder} from '../support/orderCard';
 import {renderApp} from '../support/renderApp';
 import {
+  dispatchEvent,
+  dispatchPickerEvent,
   fillField,
   pressLabel,
+  pressRole,
   pressText,
-  renderOrder,
-} from './orders/orderSteps';
-
-const firePickerEvent = (...event) =>
-  act(async () => fireEvent(screen.getByTestId('date-time-picker'), ...event));
+} from '../support/userActions';
 
 async function openPayment() {
   const app = await renderOrder({
@@ -26,7 +26,7 @@ describe('inline date picker', () => {
     const {readOutbox} = await openPayment();
     await pressLabel(/^Date:/);
 
-    await firePickerEvent('change', new Date(2026, 11, 5, 12));
+    await dispatchPickerEvent('change', new Date(2026, 11, 5, 12));
     await pressText('Save');
 
     expect(await readOutbox()).toMatchObject([{payload: {date: '2026-12-05'}}]);
@@ -36,8 +36,8 @@ describe('inline date picker', () => {
     await openPayment();
     await pressLabel(/^Date:/);
 
-    await firePickerEvent('change', new Date(2026, 11, 5, 12));
-    await firePickerEvent('cancel');
+    await dispatchPickerEvent('change', new Date(2026, 11, 5, 12));
+    await dispatchPickerEvent('cancel');
 
     expect(screen.getByLabelText(/^Date:.* 1 December/)).toBeOnTheScreen();
   });
@@ -80,7 +80,7 @@ describe('Android', () => {
       responses: {'POST /auth/code': {status: 204}},
     });
     await fillField('Phone or e-mail', 'ivan@example.com');
-    fireEvent.press(screen.getByRole('checkbox'));
+    await pressRole('checkbox');
     await pressText('Get a code');
     await screen.findByTestId('code-input');
 
@@ -99,7 +99,7 @@ describe('Android', () => {
     await pressText('More about Pro');
 
     const modal = within(screen.UNSAFE_getByType(Modal));
-    await act(async () => fireEvent.press(modal.getAllByRole('button').at(-1)));
+    await dispatchEvent(modal.getAllByRole('button').at(-1), 'press');
 
     expect(
       modal.getByText(/^Something went wrong/, {includeHiddenElements: true}),

@@ -2,7 +2,7 @@ import {buildPriceItem} from '@smetka/domain/test/builders';
 import {screen} from '@testing-library/react-native';
 import PriceItemRow from '~screens/priceList/PriceItemRow';
 import {renderApp} from '../support/renderApp';
-import {fillField, pressLabel, pressText} from './orders/orderSteps';
+import {fillField, pressLabel, pressText} from '../support/userActions';
 
 const ITEMS = [
   {name: 'Painting', unit: 'm²', price_kopecks: 38_050, work_type: 'Walls'},
@@ -27,8 +27,6 @@ async function pickImportFile(bytes) {
   adapters.pickers.enqueueFile('prices.csv', bytes);
   await pressText('Choose a file');
 }
-
-afterEach(() => jest.restoreAllMocks());
 
 test('adds an item to an existing work type typed in another case', async () => {
   const {readOutbox} = await renderPriceList();

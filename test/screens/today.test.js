@@ -1,4 +1,4 @@
-import {addDays, createLocalInstant, getLocalDate} from '@smetka/domain/dates';
+import {createLocalInstant} from '@smetka/domain/dates';
 import {
   buildClient,
   buildOrder,
@@ -9,10 +9,10 @@ import {buildVisitTimes} from '@smetka/domain/visits';
 import {screen} from '@testing-library/react-native';
 import {navigationRef} from '~routes/navigationRef';
 import {renderApp} from '../support/renderApp';
-import {fillField, pressLabel, pressText} from './orders/orderSteps';
+import {fillField, pressLabel, pressText} from '../support/userActions';
 
-const TODAY = getLocalDate(new Date());
-const YESTERDAY = addDays(TODAY, -1);
+const TODAY = '2027-01-18';
+const YESTERDAY = '2027-01-17';
 const CLIENT = buildClient({name: 'Anna'});
 const ORDER = buildOrder({
   client_id: CLIENT.id,

@@ -13,6 +13,9 @@ import {navigationRef} from '~routes/navigationRef';
 import {createStandIns} from '../../dev/standIns/createStandIns';
 import App from '../../src/App';
 
+// FlashList mounts the rows outside the viewport from a timer.
+const DEFERRED_RENDER_DELAY_MS = 100;
+
 /** @param {Record<string, object | Function>} responses `{status, data}` by "METHOD /path", or a function of the body. */
 function createHttpAdapter(responses) {
   return async ({method, url, data}) => {
@@ -73,5 +76,6 @@ export async function renderApp({
   render(<App adapters={adapters} />);
   await waitFor(() => expect(adapters.splash.isVisible).toBe(false));
   await act(async () => route && navigationRef.navigate(...route));
+  await act(() => jest.advanceTimersByTimeAsync(DEFERRED_RENDER_DELAY_MS));
   return {adapters, account, storage, readOutbox: () => readOutbox(storage)};
 }

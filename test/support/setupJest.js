@@ -1,6 +1,7 @@
-// The mocks that the UI libraries ship for Jest. The app's own adapters are handed in by renderApp.
+// Runs before each test file. The app's own adapters are not mocked: renderApp hands in stand-ins.
 import '@shopify/flash-list/jestSetup';
-import {configure} from '@testing-library/react-native';
+// Registers the hook that unmounts the app, so that it runs before the console check.
+import '@testing-library/react-native';
 
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
@@ -10,4 +11,15 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
-configure({asyncUtilTimeout: 15_000});
+jest.spyOn(console, 'error');
+jest.spyOn(console, 'warn');
+
+beforeEach(() => {
+  // A real timer, such as the tab navigator's, can set state outside act(). findBy and waitFor advance these inside it.
+  jest.useFakeTimers({now: new Date('2027-01-18T09:41:00+03:00')});
+});
+
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalled();
+  expect(console.warn).not.toHaveBeenCalled();
+});

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../support/renderApp';
-import {fillField, pressText} from '../orders/orderSteps';
+import {fillField, pressText} from '../../support/userActions';
 
 const renderDetails = account =>
   renderApp({account, route: ['BusinessDetails']});

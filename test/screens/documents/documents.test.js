@@ -1,12 +1,7 @@
-import {getLocalDate} from '@smetka/domain/dates';
 import {act, screen} from '@testing-library/react-native';
 import {navigationRef} from '~routes/navigationRef';
-import {
-  fillField,
-  pressLabel,
-  pressText,
-  renderOrder,
-} from '../orders/orderSteps';
+import {renderOrder} from '../../support/orderCard';
+import {fillField, pressLabel, pressText} from '../../support/userActions';
 
 const PRO_ACCOUNT = {plan: 'pro', business_name: 'Ровный дом'};
 const SECTION_LINES = [
@@ -112,7 +107,7 @@ describe('contract date', () => {
     await pressText('Contract');
 
     expect(await readOutbox()).toMatchObject([
-      {payload: {contract_date: getLocalDate()}},
+      {payload: {contract_date: '2027-01-18'}},
     ]);
   });
 
@@ -218,7 +213,7 @@ test('an empty estimate leads to the work lines', async () => {
 
   await pressText('Add work to the estimate');
 
-  expect(screen.getByRole('tab', {name: 'Work lines'})).toBeSelected();
+  expect(screen.getByRole('button', {name: 'Work lines'})).toBeSelected();
 });
 
 test('a debt reminder includes the active report link', async () => {

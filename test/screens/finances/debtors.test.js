@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {pressLabel, pressText} from '../orders/orderSteps';
-import {fixCurrentDate, readSharedLines, renderFinances} from './financeSteps';
+import {pressLabel, pressText} from '../../support/userActions';
+import {readSharedLines, renderFinances} from './financeSteps';
 
 const OVERDUE = {
   route: ['Debtors'],
@@ -8,8 +8,6 @@ const OVERDUE = {
   order: {payment_due: '2027-01-08'},
   receipts: [{amount_kopecks: 1_000_00}],
 };
-
-fixCurrentDate();
 
 test('lists the client with the unpaid part and the days overdue', async () => {
   await renderFinances(OVERDUE);

@@ -1,11 +1,6 @@
 import {screen} from '@testing-library/react-native';
-import {
-  fillField,
-  getMetric,
-  pressLabel,
-  pressText,
-  renderOrder,
-} from './orderSteps';
+import {getMetric, renderOrder} from '../../support/orderCard';
+import {fillField, pressLabel, pressText} from '../../support/userActions';
 
 const GLUE = {name: 'Glue', unit: 'bag', unit_cost_kopecks: 45_050};
 

@@ -1,12 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {chooseOrderAction, renderOrder} from '../../support/orderCard';
 import {renderApp} from '../../support/renderApp';
-import {
-  chooseOrderAction,
-  pickInstant,
-  pressLabel,
-  pressText,
-  renderOrder,
-} from './orderSteps';
+import {pickInstant, pressLabel, pressText} from '../../support/userActions';
 
 async function chooseStatus(label) {
   await pressLabel(/^Status:/);

@@ -1,13 +1,8 @@
 import {buildClient} from '@smetka/domain/test/builders';
 import {screen} from '@testing-library/react-native';
+import {chooseOrderAction, renderOrder} from '../../support/orderCard';
 import {renderApp} from '../../support/renderApp';
-import {
-  chooseOrderAction,
-  fillField,
-  pickInstant,
-  pressText,
-  renderOrder,
-} from './orderSteps';
+import {fillField, pickInstant, pressText} from '../../support/userActions';
 
 const IGOR = buildClient({
   name: 'Игорь Ёлкин',
@@ -119,8 +114,8 @@ test('books a one-hour visit with the order', async () => {
   await pressText('Save');
 
   expect((await readOutbox())[2].payload).toMatchObject({
-    starts_at: new Date(2027, 0, 20, 14, 30).toISOString(),
-    ends_at: new Date(2027, 0, 20, 15, 30).toISOString(),
+    starts_at: '2027-01-20T11:30:00.000Z',
+    ends_at: '2027-01-20T12:30:00.000Z',
   });
 });
 

@@ -5,7 +5,7 @@ import {
 } from '@smetka/domain/test/builders';
 import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../support/renderApp';
-import {fillField, pressLabel, pressText} from './orderSteps';
+import {fillField, pressLabel, pressText} from '../../support/userActions';
 
 const CLIENT = buildClient();
 const ORDERS = [

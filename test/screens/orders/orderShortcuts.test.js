@@ -1,24 +1,13 @@
-import {addDays, createLocalInstant, getLocalDate} from '@smetka/domain/dates';
 import {screen} from '@testing-library/react-native';
+import {chooseOrderAction, renderOrder} from '../../support/orderCard';
 import {renderApp} from '../../support/renderApp';
-import {
-  chooseOrderAction,
-  fillField,
-  pressText,
-  renderOrder,
-} from './orderSteps';
-
-const VISIT_START = createLocalInstant(addDays(getLocalDate(), 1), '12:00');
-const SECTION_LINES = [
-  {name: 'Tiling', section: 'Kitchen', sort: 1},
-  {name: 'Painting', section: 'Hall', sort: 2},
-];
+import {fillField, pressText} from '../../support/userActions';
 
 async function createOrderFromVisit() {
   const app = await renderApp({
     route: [
       'VisitEdit',
-      {startsAt: VISIT_START.toISOString(), minuteCount: 180},
+      {startsAt: '2027-01-19T09:00:00.000Z', minuteCount: 180},
     ],
   });
   await pressText('7 days before');
@@ -33,11 +22,8 @@ test('an order started from a new visit keeps its times and reminders', async ()
   const {readOutbox} = await createOrderFromVisit();
 
   expect((await readOutbox())[2].payload).toMatchObject({
-    starts_at: VISIT_START.toISOString(),
-    ends_at: createLocalInstant(
-      getLocalDate(VISIT_START),
-      '15:00',
-    ).toISOString(),
+    starts_at: '2027-01-19T09:00:00.000Z',
+    ends_at: '2027-01-19T12:00:00.000Z',
     reminders: [1440],
   });
 });
@@ -76,36 +62,4 @@ test('the order menu changes the status', async () => {
   await pressText('Cancelled');
 
   expect((await readOutbox())[0].payload.status).toBe('cancelled');
-});
-
-test('a collapsed section hides only its own lines', async () => {
-  await renderOrder({workLines: SECTION_LINES});
-
-  await pressText('Kitchen');
-
-  expect(screen.queryByText('Tiling')).toBeNull();
-  expect(screen.getByText('Painting')).toBeOnTheScreen();
-});
-
-test('the estimate menu collapses every section', async () => {
-  await renderOrder({workLines: SECTION_LINES});
-
-  await pressText('Estimate actions');
-  await pressText('Collapse sections');
-
-  expect(screen.queryByText(/^(Tiling|Painting)$/)).toBeNull();
-  expect(screen.getByText('Hall')).toBeOnTheScreen();
-});
-
-test('outside the building trades only an area unit offers the room calculator', async () => {
-  await renderOrder({
-    account: {industry: 'photo_video_sound'},
-    workLines: [{name: 'Portrait', unit: 'h'}],
-  });
-  await pressText('Portrait');
-  expect(screen.queryByText('From room dimensions')).toBeNull();
-
-  await fillField('Unit', 'm²');
-
-  expect(screen.getByText('From room dimensions')).toBeOnTheScreen();
 });

@@ -1,11 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {
-  fillField,
-  getMetric,
-  pressLabel,
-  pressText,
-  renderOrder,
-} from './orderSteps';
+import {getMetric, renderOrder} from '../../support/orderCard';
+import {fillField, pressLabel, pressText} from '../../support/userActions';
 
 async function saveAmount(buttonText, amountText) {
   await pressText(buttonText);

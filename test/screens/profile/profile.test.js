@@ -1,6 +1,6 @@
-import {screen, within, fireEvent, act} from '@testing-library/react-native';
+import {screen, within} from '@testing-library/react-native';
 import {renderApp} from '../../support/renderApp';
-import {pressText} from '../orders/orderSteps';
+import {dispatchEvent, pressText} from '../../support/userActions';
 import {SESSION_RESPONSES, buildEntry} from './fixtures';
 
 const renderProfile = options => renderApp({route: ['Profile'], ...options});
@@ -8,23 +8,33 @@ const renderProfile = options => renderApp({route: ['Profile'], ...options});
 const buildClientInsert = name => buildEntry('clients', 'insert', {name});
 
 const choosePreference = (label, optionLabel) =>
-  act(async () =>
-    fireEvent.press(
-      within(screen.getByLabelText(label)).getByText(optionLabel),
-    ),
+  dispatchEvent(
+    within(screen.getByLabelText(label)).getByText(optionLabel),
+    'press',
   );
 
 describe('signing out', () => {
-  test('states the count of unsent entries and keeps them on "Stay"', async () => {
-    const {readOutbox} = await renderProfile({
+  test('states the count of unsent entries', async () => {
+    await renderProfile({
       outbox: [buildClientInsert('Anna'), buildClientInsert('Oleg')],
     });
 
     await pressText('Sign out');
-    await screen.findByText(/^Only on this device: 2 entries\./);
+
+    expect(
+      await screen.findByText(/^Only on this device: 2 entries\./),
+    ).toBeOnTheScreen();
+  });
+
+  test('keeps unsent entries on "Stay"', async () => {
+    const {readOutbox} = await renderProfile({
+      outbox: [buildClientInsert('Anna')],
+    });
+
+    await pressText('Sign out');
     await pressText('Stay');
 
-    expect(await readOutbox()).toHaveLength(2);
+    expect(await readOutbox()).toHaveLength(1);
   });
 
   test('sends unsent entries first when the server has become reachable', async () => {
@@ -60,7 +70,6 @@ describe('signing out', () => {
     });
 
     await pressText('Sign out');
-    await screen.findByText('Sign out anyway');
     await pressText('Sign out anyway');
 
     await screen.findByRole('checkbox');

@@ -4,9 +4,9 @@ import {
   buildOrder,
   buildReceipt,
 } from '@smetka/domain/test/builders';
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {renderApp} from '../../support/renderApp';
-import {pressText} from '../orders/orderSteps';
+import {dispatchEvent, pressText} from '../../support/userActions';
 import {buildEntry} from './fixtures';
 
 const client = buildClient();
@@ -41,7 +41,7 @@ test('a correction starts from the rejected value and replaces the failed entry'
   ]);
 
   await pressText('Correct');
-  fireEvent.changeText(screen.getByDisplayValue('Cash?'), 'Cash');
+  await dispatchEvent(screen.getByDisplayValue('Cash?'), 'changeText', 'Cash');
   await pressText('Save');
 
   expect(await readOutbox()).toMatchObject([
@@ -104,13 +104,20 @@ describe('a failed order with a payment', () => {
     ),
   ];
 
-  test('names the payment before it is discarded too', async () => {
-    const {readOutbox} = await renderSync(outbox);
+  test('names the payment in the discard confirmation', async () => {
+    await renderSync(outbox);
 
     await pressText('Discard');
+
     expect(
       screen.getByText(/These go with it: • New payment: Advance \(45 000 ₽\)/),
     ).toBeOnTheScreen();
+  });
+
+  test('is discarded with the payment once confirmed', async () => {
+    const {readOutbox} = await renderSync(outbox);
+
+    await pressText('Discard');
     await pressText('Discard');
 
     expect(await readOutbox()).toEqual([]);

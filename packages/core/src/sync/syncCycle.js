@@ -6,7 +6,10 @@ import {applyPatches, buildPatch} from './patches.js';
 import {isPatchLogFull} from './recordStorage.js';
 import {buildRecoveryEntries} from './recovery.js';
 
-async function downloadAllRecords({id, api}) {
+const pullPage = ({id, api}, cursor) =>
+  postSync(api, {accountId: id, cursor, entries: []});
+
+async function downloadAllRecords(account) {
   const download = {
     buckets: EMPTY_BUCKETS,
     deletedIds: new Set(),
@@ -14,11 +17,7 @@ async function downloadAllRecords({id, api}) {
   };
   let page;
   do {
-    page = await postSync(api, {
-      accountId: id,
-      cursor: download.cursor,
-      entries: [],
-    });
+    page = await pullPage(account, download.cursor);
     download.buckets = applyPatches(download.buckets, [
       buildPatch(download.buckets, page),
     ]);
@@ -65,18 +64,32 @@ async function storeResponse(replica, batch, response) {
   );
 }
 
-/** Sends one request. Returns whether the server has more changes. */
-async function exchangeBatch({id, api, replica}) {
+/** Stores `page` while the next one downloads, and returns that one. It never settles before the write does. */
+async function storeAndPullNext(account, page) {
+  const pageWrite = storeResponse(account.replica, [], page);
+  const [nextPage] = await Promise.all([
+    pullPage(account, page.cursor).finally(() => pageWrite),
+    pageWrite,
+  ]);
+  return nextPage;
+}
+
+/** Sends one batch, and pulls further pages while the outbox is empty. Returns whether the server has more changes. */
+async function exchangeBatch(account) {
+  const {id, api, replica} = account;
   await replica.updateOutbox(() => rejectUnsafeDeletes(replica.state));
   const batch = takeNextBatch(replica.state.outbox);
   const {cursor, fencingToken} = replica.state.checkpoint;
   try {
-    const response = await postSync(api, {
+    let response = await postSync(api, {
       accountId: id,
       cursor,
       fencingToken,
       entries: batch,
     });
+    while (response.has_more && replica.state.outbox.length === 0) {
+      response = await storeAndPullNext(account, response);
+    }
     await storeResponse(replica, batch, response);
     return response.has_more;
   } catch (error) {

@@ -37,7 +37,7 @@ export function buildTransaction(table, record) {
   };
 }
 
-/** Orders transactions by date, latest first. Ids sort by creation, so they order the entries of one day. */
+/** Orders transactions, or their records, by date, latest first. Ids sort by creation, so they order the entries of one day. */
 export function compareNewestFirst(left, right) {
   if (left.date !== right.date) {
     return left.date < right.date ? 1 : -1;

@@ -1,10 +1,17 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {selectDebtSummary} from '../../redux/selectors/debtSelectors.js';
+import {
+  selectTransactionChunks,
+  splitChunkByMonth,
+} from '../../redux/selectors/financeSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {selectReceiptSummary} from '../../redux/selectors/todaySelectors.js';
 import {usePeriod} from '../finances/usePeriod.js';
+import {useBackgroundIndex} from '../useBackgroundIndex.js';
 import {useFormat} from '../useFormat.js';
+
+const CHUNKS_PER_TASK = 32;
 
 /** Leads with the money that is due, or with the expected money when none is. */
 function describeDebts(debts, t, formatAmount) {
@@ -41,6 +48,12 @@ export function useTodayMoney() {
   const debts = useSelector(selectDebtSummary);
   const {receivedKopecks, paymentCount} = useSelector(state =>
     selectReceiptSummary(state, period),
+  );
+  // The receipts figure leads to Finances, which then opens without a pause.
+  useBackgroundIndex(
+    selectTransactionChunks,
+    splitChunkByMonth,
+    CHUNKS_PER_TASK,
   );
 
   return {

@@ -1,12 +1,12 @@
 // Transactions and their sums.
 import {createSelector} from '@reduxjs/toolkit';
 import {
-  addSummaries,
   concatArrays,
   groupBy,
+  sumBy,
   takeSorted,
 } from '@smetka/domain/collections';
-import {getMonth} from '@smetka/domain/dates';
+import {getMonth, getMonthRange} from '@smetka/domain/dates';
 import {listTrendMonths} from '@smetka/domain/finance/periods';
 import {
   TRANSACTION_TABLES,
@@ -19,7 +19,6 @@ import {
 import {EMPTY_ORDER_GROUP} from '@smetka/domain/orderGroup';
 import {memoizeByObject} from '../../memoize.js';
 import {selectToday} from '../reducers/todaySlice.js';
-import {createChunkedSelector, createPartsSelector} from './chunkedSelector.js';
 import {
   getListedRecords,
   isRejectedInsert,
@@ -50,61 +49,99 @@ const selectGeneralChunk = createSelector(
   ],
 );
 
-const selectTransactionChunks = createSelector(
+export const selectTransactionChunks = createSelector(
   [selectGroupChunks, selectGeneralChunk],
   (chunks, generalChunk) => [...chunks, generalChunk],
 );
 
-function splitTableByMonth(groups, table) {
-  const tableRecords = concatArrays(
-    groups.map(group => getListedRecords(group, table)),
-  ).filter(record => isTransactionRecord(table, record));
-  return Array.from(
-    groupBy(tableRecords, record => getMonth(record.date)),
-    ([month, records]) => ({
+/**
+ * The listed records of one table that moved money in one month, within one chunk of orders.
+ * @typedef {object} MonthBatch
+ * @property {string} month
+ * @property {string} table
+ * @property {object[]} records
+ * @property {number} transactionCount Without the records whose insert the server rejected.
+ * @property {number} amountKopecks The sum of the counted records.
+ */
+
+/** @returns {MonthBatch} */
+function buildMonthBatch(month, table, records) {
+  const countedRecords = records.filter(record => !isRejectedInsert(record));
+  return {
+    month,
+    table,
+    records,
+    transactionCount: countedRecords.length,
+    amountKopecks: sumRecords(table, countedRecords),
+  };
+}
+
+/** Returns the MonthBatches of one chunk. */
+export const splitChunkByMonth = memoizeByObject(groups => {
+  const batches = [];
+  for (const table of TRANSACTION_TABLES) {
+    const tableRecords = concatArrays(
+      groups.map(group => getListedRecords(group, table)),
+    ).filter(record => isTransactionRecord(table, record));
+    groupBy(tableRecords, record => getMonth(record.date)).forEach(
+      (records, month) => batches.push(buildMonthBatch(month, table, records)),
+    );
+  }
+  return batches;
+});
+
+const selectBatchesByMonth = createSelector([selectTransactionChunks], chunks =>
+  groupBy(concatArrays(chunks.map(splitChunkByMonth)), batch => batch.month),
+);
+
+/** Returns the `batches` of `month` without the records outside the two dates. */
+function trimBatches(batches, month, startDate, endDate) {
+  const isInPeriod = date => date >= startDate && date <= endDate;
+  if (Object.values(getMonthRange(month)).every(isInPeriod)) {
+    return batches;
+  }
+  return batches.map(({table, records}) =>
+    buildMonthBatch(
       month,
       table,
-      records,
-      amountKopecks: sumRecords(
-        table,
-        records.filter(record => !isRejectedInsert(record)),
-      ),
-    }),
+      records.filter(record => isInPeriod(record.date)),
+    ),
   );
 }
 
-/** Returns `{month, table, records, amountKopecks}` for each month and table in which a chunk has listed transactions. */
-const splitChunkByMonth = memoizeByObject(groups =>
-  concatArrays(
-    TRANSACTION_TABLES.map(table => splitTableByMonth(groups, table)),
-  ),
-);
-
-const selectTransactionParts = createPartsSelector(
+const selectPeriodBatches = createSelector(
   [
-    selectTransactionChunks,
+    selectBatchesByMonth,
     (_state, period) => period.startDate,
     (_state, period) => period.endDate,
   ],
-  (groups, startDate, endDate) => {
-    const startMonth = getMonth(startDate);
-    const endMonth = getMonth(endDate);
-    return concatArrays(
-      splitChunkByMonth(groups)
-        .filter(({month}) => month >= startMonth && month <= endMonth)
-        .map(({table, records}) =>
-          records
-            .filter(({date}) => date >= startDate && date <= endDate)
-            .map(TRANSACTION_GETTERS[table]),
+  (batchesByMonth, startDate, endDate) =>
+    concatArrays(
+      [...batchesByMonth]
+        .filter(
+          ([month]) =>
+            month >= getMonth(startDate) && month <= getMonth(endDate),
+        )
+        .map(([month, batches]) =>
+          trimBatches(batches, month, startDate, endDate),
         ),
-    );
-  },
+    ),
 );
 
-const selectUnsortedTransactions = createSelector(
-  [selectTransactionParts],
-  concatArrays,
-);
+/** Returns the transactions of `batches`, newest first. `pickRecords` narrows the records of each table. */
+function listTransactions(batches, pickRecords) {
+  const listTableTransactions = table =>
+    pickRecords(
+      concatArrays(
+        batches
+          .filter(batch => batch.table === table)
+          .map(batch => batch.records),
+      ),
+    ).map(TRANSACTION_GETTERS[table]);
+  return concatArrays(TRANSACTION_TABLES.map(listTableTransactions)).sort(
+    compareNewestFirst,
+  );
+}
 
 /** Leaves out the transactions whose insert the server rejected. Lists show them; sums and files do not. */
 export function listCountedTransactions(transactions) {
@@ -113,47 +150,35 @@ export function listCountedTransactions(transactions) {
 
 /** `(state, period)` returns the period's transactions for a list, newest first. */
 export const selectListedTransactions = createSelector(
-  [selectUnsortedTransactions],
-  transactions => [...transactions].sort(compareNewestFirst),
+  [selectPeriodBatches],
+  batches => listTransactions(batches, records => records),
 );
+
+const takeRecent = items =>
+  takeSorted(items, RECENT_TRANSACTION_COUNT, compareNewestFirst);
 
 /** `(state, period)` returns the start of selectListedTransactions. */
 export const selectRecentTransactions = createSelector(
-  [selectUnsortedTransactions],
-  transactions =>
-    takeSorted(transactions, RECENT_TRANSACTION_COUNT, compareNewestFirst),
+  [selectPeriodBatches],
+  batches => takeRecent(listTransactions(batches, takeRecent)),
 );
-
-const summarizePart = memoizeByObject(listedTransactions => {
-  const transactions = listCountedTransactions(listedTransactions);
-  return {
-    transactionCount: transactions.length,
-    ...summarizeTransactions(transactions),
-  };
-});
 
 /** `(state, period)` returns `{receivedKopecks, materialsKopecks, expensesKopecks, profitKopecks, transactionCount}`. */
 export const selectPeriodSummary = createSelector(
-  [selectTransactionParts],
-  parts => addSummaries(summarizePart([]), parts.map(summarizePart)),
-);
-
-const selectMonthlySums = createChunkedSelector(
-  [selectTransactionChunks],
-  splitChunkByMonth,
-);
-
-const selectSumsByMonth = createSelector([selectMonthlySums], sums =>
-  groupBy(sums, sum => sum.month),
+  [selectPeriodBatches],
+  batches => ({
+    ...summarizeTransactions(batches),
+    transactionCount: sumBy(batches, batch => batch.transactionCount),
+  }),
 );
 
 /** `(state, period)` returns the figures of each `month` in the 12-month trend that shows the period. */
 export const selectTrend = createSelector(
-  [selectSumsByMonth, (_state, period) => period, selectToday],
-  (sumsByMonth, period, today) =>
+  [selectBatchesByMonth, (_state, period) => period, selectToday],
+  (batchesByMonth, period, today) =>
     listTrendMonths(period, today).map(month => ({
       month,
-      ...summarizeTransactions(sumsByMonth.get(month) ?? []),
+      ...summarizeTransactions(batchesByMonth.get(month) ?? []),
     })),
 );
 

@@ -6,9 +6,17 @@ import {buildColumnList} from './records.js';
 /** The PostgreSQL notification channel on which commits are announced. */
 export const CHANGE_CHANNEL = 'account_changed';
 
-const SELECT_ACCOUNT_SQL = `
-  SELECT ${buildColumnList('accounts')}, sync_version, last_sync_version, last_commit_id, last_order_number
-  FROM accounts WHERE id = ?`;
+// A prepared statement fails once the type of a result column changes, so the result is one JSON value.
+const buildAccountSql = lockClause => `
+  SELECT to_json(account) AS account FROM (
+    SELECT ${buildColumnList('accounts')}, sync_version, last_sync_version, last_commit_id, last_order_number
+    FROM accounts WHERE id = ? ${lockClause}
+  ) AS account`;
+
+const ACCOUNT_SQL_BY_NAME = {
+  select_account: buildAccountSql(''),
+  lock_account: buildAccountSql('FOR NO KEY UPDATE'),
+};
 
 function recordCommit(transaction, account, sourceSessionId) {
   return transaction
@@ -28,14 +36,14 @@ function recordCommit(transaction, account, sourceSessionId) {
     .options({name: 'record_commit'});
 }
 
-async function requireAccount(query) {
-  const {
-    rows: [account],
-  } = await query;
-  if (!account) {
+async function requireAccount(transaction, name, accountId) {
+  const {rows} = await transaction
+    .raw(ACCOUNT_SQL_BY_NAME[name], [accountId])
+    .options({name});
+  if (rows.length === 0) {
     throw new ApiError(401, 'unauthorized', 'The account no longer exists');
   }
-  return account;
+  return rows[0].account;
 }
 
 /** Runs `readRecords({transaction, account})` on one snapshot. It takes no lock, so it neither delays a writer nor writes to disk. */
@@ -43,9 +51,9 @@ export function readAccountRecords({database}, accountId, readRecords) {
   return database.transaction(
     async transaction => {
       const account = await requireAccount(
-        transaction
-          .raw(SELECT_ACCOUNT_SQL, [accountId])
-          .options({name: 'select_account'}),
+        transaction,
+        'select_account',
+        accountId,
       );
       return readRecords({transaction, account});
     },
@@ -66,9 +74,9 @@ export function changeAccountRecords(
 ) {
   return database.transaction(async transaction => {
     const account = await requireAccount(
-      transaction
-        .raw(`${SELECT_ACCOUNT_SQL} FOR NO KEY UPDATE`, [accountId])
-        .options({name: 'lock_account'}),
+      transaction,
+      'lock_account',
+      accountId,
     );
     const commitId = randomUUID();
     const takeSyncVersion = () => {

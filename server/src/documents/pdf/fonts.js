@@ -1,34 +1,18 @@
 // The fonts of a PDF, parsed once per worker. Onest lacks ⌀, Greek and emoji.
-import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {create as parseFont} from 'fontkit';
-import subsetFont from 'subset-font';
+import {openSync} from 'fontkit';
 
-const readPackageFile = file =>
-  readFileSync(createRequire(import.meta.url).resolve(file));
-
-// Without kerning and ligatures, a text's width is the sum of its characters' widths, and shaping is fast.
-async function loadMainFont(style) {
-  const bytes = await subsetFont(
-    readPackageFile(`@expo-google-fonts/onest/${style}/Onest_${style}.ttf`),
-    null,
-    {
-      keepAllGlyphs: true,
-      noHinting: true,
-      dropTables: ['GDEF', 'GPOS', 'GSUB', 'STAT'],
-    },
-  );
-  return parseFont(bytes);
-}
+const openFont = file => openSync(createRequire(import.meta.url).resolve(file));
 
 const FALLBACK_FONTS = [
   'dejavu-fonts-ttf/ttf/DejaVuSans.ttf',
   '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
-].map(file => parseFont(readPackageFile(file)));
+].map(openFont);
 
+// These Onest files have no kerning or ligatures; `npm run build:pdf-fonts` writes them.
 const FONTS_BY_WEIGHT = {
-  normal: [await loadMainFont('400Regular'), ...FALLBACK_FONTS],
-  bold: [await loadMainFont('700Bold'), ...FALLBACK_FONTS],
+  normal: [openFont('./fonts/Onest_400Regular.ttf'), ...FALLBACK_FONTS],
+  bold: [openFont('./fonts/Onest_700Bold.ttf'), ...FALLBACK_FONTS],
 };
 
 const glyphsByWeight = {normal: new Map(), bold: new Map()};

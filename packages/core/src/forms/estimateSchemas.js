@@ -1,5 +1,5 @@
 // Form schemas of an order's estimate.
-import {MAX_AMOUNT_KOPECKS, MAX_LENGTH} from '@smetka/domain/limits';
+import {MAX_AMOUNT_KOPECKS} from '@smetka/domain/limits';
 import {parsePercent} from '@smetka/domain/money';
 import {parseDimension} from '@smetka/domain/room';
 import {getWorkLineKopecks} from '@smetka/domain/totals';
@@ -7,11 +7,11 @@ import * as z from 'zod';
 import {
   amountSchema,
   createOptionalSchema,
-  createTextSchema,
   labelSchema,
   nameSchema,
   optionalAmountSchema,
   quantitySchema,
+  unitSchema,
 } from './fieldSchemas.js';
 
 export const dimensionSchema = createOptionalSchema(parseDimension);
@@ -21,7 +21,7 @@ export const workLineCellsSchema = z
   .object({
     name: nameSchema,
     qty: quantitySchema,
-    unit: createTextSchema(MAX_LENGTH.unit),
+    unit: unitSchema,
     price_kopecks: amountSchema,
   })
   .refine(line => getWorkLineKopecks(line) <= MAX_AMOUNT_KOPECKS, {

@@ -41,6 +41,10 @@ export function createTextSchema(maxLength) {
 
 export const nameSchema = createTextSchema(MAX_LENGTH.name).min(1, 'required');
 export const labelSchema = createTextSchema(MAX_LENGTH.label);
+/** A keyboard has no superscript digits, so "м2" and "м3" become "м²" and "м³". */
+export const unitSchema = createTextSchema(MAX_LENGTH.unit).overwrite(text =>
+  text.replace(/^([мm])2$/, '$1²').replace(/^([мm])3$/, '$1³'),
+);
 export const amountSchema = createParsedSchema(parseAmount);
 export const optionalAmountSchema = createOptionalSchema(parseAmount);
 export const quantitySchema = createParsedSchema(parseQuantity);

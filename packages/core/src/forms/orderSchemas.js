@@ -13,6 +13,7 @@ import {
   quantitySchema,
   tagsSchema,
   timeSchema,
+  unitSchema,
 } from './fieldSchemas.js';
 
 const orderSchema = z
@@ -69,7 +70,7 @@ export const materialSchema = z
   .object({
     name: nameSchema,
     qty: quantitySchema,
-    unit: createTextSchema(MAX_LENGTH.unit),
+    unit: unitSchema,
     unit_cost_kopecks: amountSchema,
     date: dateSchema,
     client_price_kopecks: optionalAmountSchema,

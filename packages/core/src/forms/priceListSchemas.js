@@ -10,11 +10,12 @@ import {
   createParsedSchema,
   createTextSchema,
   nameSchema,
+  unitSchema,
 } from './fieldSchemas.js';
 
 export const priceItemSchema = z.object({
   name: nameSchema,
-  unit: createTextSchema(MAX_LENGTH.unit),
+  unit: unitSchema,
   price_kopecks: amountSchema,
   work_type: createTextSchema(MAX_LENGTH.label),
 });

@@ -1,6 +1,6 @@
 // An order's photos in a large dialog. The arrow keys, Home and End page through them, and Delete removes one.
-import {Group, Loader, Stack, Switch} from '@mantine/core';
-import {getHotkeyHandler} from '@mantine/hooks';
+// Plus and minus zoom, and the arrow keys then pan.
+import {Group, Loader, Stack, Switch, Text} from '@mantine/core';
 import {getTagOptions} from '@smetka/core/hooks/photos/photoOptions';
 import {useFullPhoto} from '@smetka/core/hooks/photos/useFullPhoto';
 import {usePhotoActions} from '@smetka/core/hooks/photos/usePhotoActions';
@@ -12,6 +12,8 @@ import {
   Download,
   ImageOff,
   Trash,
+  ZoomIn,
+  ZoomOut,
 } from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup';
@@ -22,8 +24,9 @@ import NoticeButton from '../../components/NoticeButton';
 import ZoomableImage from './ZoomableImage';
 import classes from './photos.module.css';
 import {STATUS_ICONS} from './statusIcons';
+import {useImageZoom} from './useImageZoom';
 
-const FullImage = ({photo, title}) => {
+const FullImage = ({photo, title, zoom}) => {
   const {uri, errorText, handleDecodeError} = useFullPhoto(photo);
   if (uri) {
     return (
@@ -31,6 +34,7 @@ const FullImage = ({photo, title}) => {
         key={uri}
         src={uri}
         alt={title}
+        zoom={zoom}
         onError={handleDecodeError}
       />
     );
@@ -57,24 +61,41 @@ const ViewerDialog = ({
   const lastIndex = photos.length - 1;
   const openPrevious = () => openIndex(index - 1);
   const openNext = () => openIndex(index + 1);
-  const handleKeyDown = getHotkeyHandler([
-    ['ArrowLeft', openPrevious],
-    ['ArrowRight', openNext],
-    ['Home', () => openIndex(0)],
-    ['End', () => openIndex(lastIndex)],
-    ['Delete', actions.requestDelete],
-  ]);
+  const zoom = useImageZoom(photo.id);
+  const handlersByKey = {
+    ArrowLeft: openPrevious,
+    ArrowRight: openNext,
+    Home: () => openIndex(0),
+    End: () => openIndex(lastIndex),
+    Delete: actions.requestDelete,
+    ...zoom.handlersByKey,
+  };
+  const handleKeyDown = event => {
+    const handleKey = handlersByKey[event.key];
+    // These modifiers make browser shortcuts, such as page zoom and Back.
+    if (handleKey && !event.ctrlKey && !event.metaKey && !event.altKey) {
+      event.preventDefault();
+      handleKey();
+    }
+  };
 
   return (
     <Dialog
       size={1200}
       yOffset="3dvh"
-      title={`${positionText} · ${timeText}`}
+      title={
+        <>
+          {positionText}{' '}
+          <Text span c="dimmed" display="inline-block">
+            {timeText}
+          </Text>
+        </>
+      }
       onClose={onClose}
       onKeyDown={handleKeyDown}>
       <Stack gap="sm">
         <div className={classes.stage}>
-          <FullImage photo={photo} title={title} />
+          <FullImage photo={photo} title={title} zoom={zoom} />
           {/* A disabled or removed button would lose the focus, and the keys would stop working. */}
           <ViewerButton
             icon={ChevronLeft}
@@ -122,6 +143,13 @@ const ViewerDialog = ({
             onChange={actions.toggleVisibility}
           />
           <Group gap="xs">
+            <ViewerButton
+              icon={zoom.origin ? ZoomOut : ZoomIn}
+              label={t(
+                zoom.origin ? 'photos.viewer.zoomOut' : 'photos.viewer.zoomIn',
+              )}
+              onClick={zoom.toggleZoom}
+            />
             <ViewerButton
               icon={Download}
               label={t('photos.viewer.download')}

@@ -24,8 +24,7 @@ export default {
     camera: 'Take a photo',
     gallery: 'Gallery',
     choose: 'Add photos',
-    dropHint:
-      'Or drag them here: JPEG, PNG or WebP, up to 25 MB and 65 megapixels',
+    dropHint: 'Or drag them here: JPEG, PNG or WebP, up to 25 MB',
     drop: 'Drop to add as “{{tag}}”',
     done_one: 'Photo added as “{{tag}}”',
     done_other: '{{count}} photos added as “{{tag}}”',
@@ -51,6 +50,8 @@ export default {
     position: '{{number}} of {{totalCount}}',
     previous: 'Previous photo',
     next: 'Next photo',
+    zoomIn: 'Zoom in (+)',
+    zoomOut: 'Zoom out (−)',
     showToClient: 'Show to the client',
     showToClientHint: 'In the report and by link',
     share: 'Share',

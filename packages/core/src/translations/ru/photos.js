@@ -19,8 +19,7 @@ export default {
     camera: 'Сделать фото',
     gallery: 'Галерея',
     choose: 'Добавить фото',
-    dropHint:
-      'Или перетащите сюда: JPEG, PNG или WebP до 25 МБ и 65 мегапикселей',
+    dropHint: 'Или перетащите сюда: JPEG, PNG или WebP до 25 МБ',
     drop: 'Отпустите, чтобы добавить с меткой «{{tag}}»',
     done_one: 'Добавлено {{count}} фото «{{tag}}»',
     done_few: 'Добавлено {{count}} фото «{{tag}}»',
@@ -52,6 +51,8 @@ export default {
     position: '{{number}} из {{totalCount}}',
     previous: 'Предыдущее фото',
     next: 'Следующее фото',
+    zoomIn: 'Увеличить (+)',
+    zoomOut: 'Уменьшить (−)',
     showToClient: 'Показывать клиенту',
     showToClientHint: 'В отчёте и по ссылке',
     share: 'Отправить',

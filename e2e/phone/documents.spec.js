@@ -4,7 +4,7 @@ import {
   sharePdfOnPhone,
 } from '../support/documentActions.js';
 import {expect, test} from '../support/fixtures.js';
-import {addReceiptOnPhone} from '../support/orderActions.js';
+import {addReceiptOnPhone, openOrderOnPhone} from '../support/orderActions.js';
 import {
   getField,
   getVisibleText,
@@ -16,6 +16,7 @@ import {
   FREE_BATHROOM_ORDER,
   createBusinessAccount,
 } from '../support/sampleDocuments.js';
+import {buildAgreedOrder} from '../support/sampleEstimates.js';
 
 test('acceptance check 8: the contract PDF has the client, address, cost and advance', async ({
   page,
@@ -59,6 +60,30 @@ test('the contract prints the missing values that it asked for', async ({
   expect(text).toContain('2 марта 2027');
 });
 
+test('a signed supplementary agreement can be shared again', async ({
+  page,
+  createAccount,
+  signInOnPhone,
+}) => {
+  const description = buildAgreedOrder();
+  description.work_lines[0].qty = 30;
+  const {account} = await createBusinessAccount(createAccount, description);
+  await signInOnPhone(page, account);
+  await openOrderOnPhone(page, 'Санузел на Лесной');
+  await pressButton(page, /^Since it was agreed/);
+  await pressButton(page, 'Mark the changes as signed');
+  await pressButton(page, 'Signed');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Documents');
+
+  const {text} = await sharePdfOnPhone(
+    page,
+    /^Share: Supplementary agreement No.\s1/,
+  );
+
+  expect(text).toMatch(/соглашение № 1.*Демонтаж плитки.*\+900,00/);
+});
+
 test.describe('on Pro', () => {
   test.beforeEach(async ({page, createAccount, signInOnPhone}) => {
     const {account} = await createBusinessAccount(createAccount);
@@ -100,9 +125,8 @@ test.describe('on Pro', () => {
 
   test('an invoice requests the typed amount', async ({page}) => {
     await pressButton(page, /^Invoice/);
-    await pressButton(page, 'Amount');
     await getField(page, 'Invoice amount').fill('12 500,50');
-    await pressButton(page, 'Save');
+    await pressButton(page, 'Open the document');
     await expect(page.getByTestId('pdf-view')).toContainText('12 500,50');
 
     const {bytes} = await sharePdfOnPhone(page, 'Share');

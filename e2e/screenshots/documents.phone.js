@@ -69,6 +69,9 @@ test('business details', async ({page, createAccount, signInOnPhone}) => {
   await signInOnPhone(page, account);
   await openDocumentsOnPhone(page);
   await pressButton(page, /^Счёт на оплату/);
+  await capturePhoneScreen(page, 'document-invoice');
+
+  await pressButton(page, 'Открыть документ');
   await pressButton(page, 'Укажите банковские реквизиты');
   await chooseLogo(page);
   await page.getByRole('button', {name: 'Удалить логотип'}).waitFor();

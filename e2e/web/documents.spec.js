@@ -57,6 +57,26 @@ test('the certificate downloads with the balance and without private costs', asy
   expect(await decodePdfQrCode(bytes)).toContain('|Sum=3500000|');
 });
 
+test('a second invoice has the next number', async ({
+  page,
+  server,
+  createAccount,
+}) => {
+  const invoices = [{number: 1, date: '2027-01-05', amount_kopecks: 30_000_00}];
+  const order = {...BATHROOM_ORDER.order, invoices};
+  await openDocuments(
+    page,
+    server,
+    await createBusinessAccount(createAccount, {order}),
+  );
+
+  await pressButton(page, /^New invoice/);
+  await pressButton(page, 'Open the document');
+
+  const {fileName} = await downloadPdf(page, 'Download PDF');
+  expect(fileName).toBe('Счёт на оплату № 1-2 Ванная.pdf');
+});
+
 test('Print prints the previewed PDF', async ({
   page,
   server,

@@ -42,6 +42,7 @@ const COLUMNS_BY_TABLE = {
     contract_date date,
     certificate_date date,
     stage_certificates jsonb NOT NULL,
+    invoices jsonb NOT NULL,
     created_at timestamptz NOT NULL,
     UNIQUE (account_id, order_number),
     FOREIGN KEY (account_id, client_id) REFERENCES clients (account_id, id) ON DELETE CASCADE`,

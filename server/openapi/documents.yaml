@@ -5,7 +5,7 @@ document:
     description: >-
       403 `pro_required` for a certificate, an invoice, a change order or several variants on the free plan.
       400 `document_incomplete` names the missing value in `field`.
-      404 `record_not_found` for an unknown order, variant or stage.
+      404 `record_not_found` for an unknown order, variant or number.
     parameters:
       - $ref: 'common.yaml#/IdParameter'
       - name: kind
@@ -20,14 +20,12 @@ document:
         explode: false
         allowReserved: true
         schema: {$ref: '#/Variants'}
-      - name: stage_number
+      - name: number
         in: query
-        description: For a certificate. A `number` in the order's `stage_certificates`.
-        schema: {type: integer, minimum: 1}
-      - name: amount_kopecks
-        in: query
-        description: For an invoice. The default is the balance.
-        schema: {$ref: 'common.yaml#/Kopecks'}
+        description: >-
+          A `number` in the order's `invoices`, `stage_certificates` or `agreed_estimate.change_orders`.
+          An invoice requires it. Without it, a certificate covers the whole order and a change order is the unsigned draft.
+        schema: {$ref: 'orderSnapshots.yaml#/DocumentNumber'}
     responses:
       200: {$ref: '#/PdfResponse'}
       304: {$ref: '#/NotModifiedResponse'}

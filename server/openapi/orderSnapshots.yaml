@@ -1,18 +1,17 @@
 # Values that an order or a link stores as one JSON field.
-AgreedLines:
-  type: array
-  maxItems: 3000
-  items:
-    type: object
-    additionalProperties: false
-    required: [id, name, unit, qty, price_kopecks]
-    properties:
-      id: {$ref: 'common.yaml#/Id'}
-      name: {$ref: 'common.yaml#/Name'}
-      unit: {$ref: 'common.yaml#/Unit'}
-      qty: {$ref: 'common.yaml#/Quantity'}
-      price_kopecks: {$ref: 'common.yaml#/Kopecks'}
-      section: {$ref: 'common.yaml#/Label'}
+AgreedLine:
+  type: object
+  additionalProperties: false
+  required: [id, name, unit, qty, price_kopecks]
+  properties:
+    id: {$ref: 'common.yaml#/Id'}
+    name: {$ref: 'common.yaml#/Name'}
+    unit: {$ref: 'common.yaml#/Unit'}
+    qty: {$ref: 'common.yaml#/Quantity'}
+    price_kopecks: {$ref: 'common.yaml#/Kopecks'}
+    section: {$ref: 'common.yaml#/Label'}
+AgreedLines: {type: array, maxItems: 3000, items: {$ref: '#/AgreedLine'}}
+DocumentNumber: {type: integer, minimum: 1, maximum: 1000}
 AgreedEstimate:
   type: object
   nullable: true
@@ -45,6 +44,7 @@ AgreedEstimate:
     approved_by: {type: string, maxLength: 200, nullable: true}
     contract_details: {$ref: '#/ContractDetails'}
     amendment: {$ref: '#/Amendment'}
+    change_orders: {type: array, maxItems: 1000, items: {$ref: '#/ChangeOrder'}}
 ContractDetails:
   type: object
   nullable: true
@@ -101,8 +101,6 @@ Amendment:
   additionalProperties: false
   required:
     [
-      number,
-      date,
       variant,
       lines,
       materials,
@@ -114,8 +112,6 @@ Amendment:
       deadline,
     ]
   properties:
-    number: {type: integer, minimum: 1, maximum: 1000}
-    date: {$ref: 'common.yaml#/Date'}
     variant: {$ref: 'common.yaml#/Variant'}
     lines: {$ref: '#/AgreedLines'}
     materials: {$ref: '#/AgreedLines'}
@@ -125,12 +121,53 @@ Amendment:
     advance_kopecks: {$ref: 'common.yaml#/NullableKopecks'}
     start_date: {$ref: 'common.yaml#/NullableDate'}
     deadline: {$ref: 'common.yaml#/NullableDate'}
+ChangeOrder:
+  type: object
+  description: A signed supplementary agreement. `start_date` and `deadline` are null unless it changes them.
+  additionalProperties: false
+  required:
+    [
+      number,
+      date,
+      changes,
+      previous_total_kopecks,
+      total_kopecks,
+      start_date,
+      deadline,
+    ]
+  properties:
+    number: {$ref: '#/DocumentNumber'}
+    date: {$ref: 'common.yaml#/Date'}
+    changes:
+      type: array
+      maxItems: 12000
+      items:
+        type: object
+        description: An added line has no `previous`, and a removed one has no `current`.
+        additionalProperties: false
+        minProperties: 1
+        properties:
+          previous: {$ref: '#/AgreedLine'}
+          current: {$ref: '#/AgreedLine'}
+    previous_total_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
+    total_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
+    start_date: {$ref: 'common.yaml#/NullableDate'}
+    deadline: {$ref: 'common.yaml#/NullableDate'}
+    contract_details: {$ref: '#/ContractDetails'}
+OrderInvoice:
+  type: object
+  additionalProperties: false
+  required: [number, date, amount_kopecks]
+  properties:
+    number: {$ref: '#/DocumentNumber'}
+    date: {$ref: 'common.yaml#/Date'}
+    amount_kopecks: {$ref: 'common.yaml#/Kopecks'}
 StageCertificate:
   type: object
   additionalProperties: false
   required: [number, date, sections]
   properties:
-    number: {type: integer, minimum: 1, maximum: 1000}
+    number: {$ref: '#/DocumentNumber'}
     date: {$ref: 'common.yaml#/Date'}
     sections: {type: array, maxItems: 200, items: {$ref: 'common.yaml#/Label'}}
     amounts:

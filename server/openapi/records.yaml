@@ -106,6 +106,10 @@ Order:
       type: array
       maxItems: 100
       items: {$ref: 'orderSnapshots.yaml#/StageCertificate'}
+    invoices:
+      type: array
+      maxItems: 1000
+      items: {$ref: 'orderSnapshots.yaml#/OrderInvoice'}
 
 WorkLine:
   type: object

@@ -187,8 +187,23 @@ test('signed changes are stored beside the agreed contract', async () => {
   expect((await readOutbox()).at(-1).payload.agreed_estimate).toMatchObject({
     total_kopecks: 3_500_00,
     contract_details: {client: {name: 'Анна Соколова'}},
-    amendment: {number: 1, total_kopecks: 4_500_00},
+    amendment: {total_kopecks: 4_500_00},
+    change_orders: [{number: 1, total_kopecks: 4_500_00}],
   });
+});
+
+test('removing the agreed mark warns about signed changes', async () => {
+  await renderEstimate({plan: 'pro'});
+  await agreeAndAddWork();
+  await pressButton(/^Since it was agreed/);
+  await pressButton('Mark the changes as signed');
+  await pressButton('Signed');
+
+  await pressButton('Remove the mark');
+
+  expect(
+    await screen.findByText(/Signed supplementary agreements are removed/),
+  ).toBeOnTheScreen();
 });
 
 describe('after a downgrade', () => {

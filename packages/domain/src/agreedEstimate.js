@@ -82,23 +82,7 @@ export function buildAgreedEstimate(
     approved_by: approvedBy,
     contract_details: contractDetails,
     amendment: null,
-  };
-}
-
-/** Returns the number of the order's next supplementary agreement. */
-export function getNextAmendmentNumber({agreed_estimate}) {
-  return (agreed_estimate.amendment?.number ?? 0) + 1;
-}
-
-/** Returns `order.agreed_estimate` after a supplementary agreement for the current lines is signed on `date`. */
-export function amendAgreedEstimate(group, date) {
-  return {
-    ...group.order.agreed_estimate,
-    amendment: {
-      number: getNextAmendmentNumber(group.order),
-      date,
-      ...buildEstimateSnapshot(group),
-    },
+    change_orders: [],
   };
 }
 
@@ -130,7 +114,7 @@ const getAgreementKey = agreedEstimate =>
     agreedEstimate.variant,
     agreedEstimate.total_kopecks,
     agreedEstimate.approved_by,
-    agreedEstimate.amendment?.number,
+    agreedEstimate.change_orders?.length,
   ].join('/');
 
 /** Returns the value of `share_link.approval` for a client's answer. */

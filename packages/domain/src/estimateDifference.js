@@ -19,10 +19,18 @@ const COMPARED_FIELDS = ['name', 'unit', 'qty', 'price_kopecks'];
 
 const getLineKey = line => JSON.stringify([line.section, line.name, line.unit]);
 
-function buildChange(type, previous, current) {
+function getChangeType(previous, current) {
+  if (!previous) {
+    return 'added';
+  }
+  return current ? 'changed' : 'removed';
+}
+
+/** @returns {LineChange} */
+export function buildLineChange({previous = null, current = null}) {
   const getKopecks = line => (line ? getWorkLineKopecks(line) : 0);
   return {
-    type,
+    type: getChangeType(previous, current),
     previous,
     current,
     deltaKopecks: getKopecks(current) - getKopecks(previous),
@@ -44,15 +52,15 @@ function compareLines(previousLines, currentLines) {
       previousById.get(current.id) ??
       unmatchedByKey.get(getLineKey(current))?.shift();
     if (!previous) {
-      changes.push(buildChange('added', null, current));
+      changes.push(buildLineChange({current}));
     } else if (
       COMPARED_FIELDS.some(field => previous[field] !== current[field])
     ) {
-      changes.push(buildChange('changed', previous, current));
+      changes.push(buildLineChange({previous, current}));
     }
   }
   for (const previous of Array.from(unmatchedByKey.values()).flat()) {
-    changes.push(buildChange('removed', previous, null));
+    changes.push(buildLineChange({previous}));
   }
   return changes;
 }

@@ -32,7 +32,7 @@ export const PRO_FIELDS = {
     'bank_account',
     'bank_correspondent_account',
   ],
-  orders: ['stage_certificates'],
+  orders: ['stage_certificates', 'invoices'],
   work_lines: ['variant'],
   tasks: ['offset_days'],
 };

@@ -76,6 +76,7 @@ export const TABLES = {
       contract_date: null,
       certificate_date: null,
       stage_certificates: [],
+      invoices: [],
     },
     serverDefaults: {order_number: null},
   },

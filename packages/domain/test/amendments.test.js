@@ -1,13 +1,14 @@
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {
-  amendAgreedEstimate,
   buildAgreedEstimate,
   buildLinkApproval,
   isApprovalPending,
 } from '../src/agreedEstimate.js';
+import {signChangeOrder} from '../src/documents/changeOrders.js';
 import {getEstimateDifference} from '../src/estimateDifference.js';
 import {buildOrderGroup, buildWorkLine} from './builders.js';
 import {
+  buildDocumentInput,
   buildTestDocument,
   getParagraphText,
   listTotals,
@@ -25,12 +26,16 @@ const AGREED_ORDER = {
     date: '2027-01-10',
   }),
 };
-const CHANGED_GROUP = buildOrderGroup(
-  buildFields(12, {...AGREED_ORDER, deadline: '2027-02-05'}),
-);
+const CHANGED_FIELDS = buildFields(12, {
+  ...AGREED_ORDER,
+  deadline: '2027-02-05',
+});
 const AMENDED_ORDER = {
   deadline: '2027-02-05',
-  agreed_estimate: amendAgreedEstimate(CHANGED_GROUP, '2027-01-15'),
+  agreed_estimate: signChangeOrder({
+    ...buildDocumentInput(CHANGED_FIELDS),
+    today: '2027-01-15',
+  }),
 };
 
 const buildSecondAgreement = () =>
@@ -49,7 +54,9 @@ test('a signed supplementary agreement leaves the contract unchanged', () => {
 });
 
 test('a signed supplementary agreement supersedes a pending answer', () => {
-  const approval = buildLinkApproval(CHANGED_GROUP, {date: '2027-01-14'});
+  const approval = buildLinkApproval(buildOrderGroup(CHANGED_FIELDS), {
+    date: '2027-01-14',
+  });
 
   expect(isApprovalPending({approval, revoked: false}, AMENDED_ORDER)).toBe(
     false,
@@ -72,4 +79,34 @@ test('the second agreement does not repeat the deadline of the first', () => {
   expect(getParagraphText(buildSecondAgreement())).not.toContain(
     'Новая дата окончания',
   );
+});
+
+describe('a reprint after a second agreement and other edits', () => {
+  const agreedEstimate = signChangeOrder(
+    buildDocumentInput(buildFields(13, AMENDED_ORDER)),
+  );
+  const buildReprint = number =>
+    buildTestDocument('change_order', {
+      ...buildFields(20, {
+        agreed_estimate: agreedEstimate,
+        discount_percent: 5,
+      }),
+      account: {vat_rate: 22},
+      client: {name: 'Другой клиент'},
+      options: {number},
+    });
+
+  test('of the first agreement has the text of its draft', () => {
+    expect(buildReprint(1).blocks).toEqual(
+      buildTestDocument('change_order', CHANGED_FIELDS).blocks,
+    );
+  });
+
+  test('of the second agreement equals its draft', () => {
+    expect(buildReprint(2)).toEqual(buildSecondAgreement());
+  });
+
+  test('is dated the day of signing', () => {
+    expect(buildReprint(1).subtitle).toMatch(/^от 15 января 2027 г\./);
+  });
 });

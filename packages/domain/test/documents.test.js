@@ -55,7 +55,9 @@ describe('every document', () => {
           buildOrderGroup({materials: JOB.materials}),
           {date: '2027-01-10'},
         ),
+        invoices: [{number: 1, date: '2027-01-12', amount_kopecks: 130_000_00}],
       },
+      options: kind === 'invoice' ? {number: 1} : {},
       workLines: [
         ...JOB.workLines,
         buildWorkLine({name: 'PRIVATE', variant: 2}),
@@ -196,26 +198,36 @@ describe('report', () => {
 });
 
 describe('invoice', () => {
-  test('requests the balance by default', () => {
-    expect(
-      findBlock(buildTestDocument('invoice', JOB), 'payment').qrPayload,
-    ).toContain('|Sum=3500000|Purpose=Оплата по заказу № 24. Без НДС|');
-  });
-
-  test('requests a given amount', () => {
-    const model = buildTestDocument('invoice', {
+  const invoices = [
+    {number: 1, date: '2027-01-12', amount_kopecks: 1_234_50},
+    {number: 2, date: '2027-01-15', amount_kopecks: 130_000_00},
+  ];
+  const buildInvoice = number =>
+    buildTestDocument('invoice', {
       ...JOB,
-      options: {amountKopecks: 1_234_50},
+      order: {...JOB.order, invoices},
+      options: {number},
     });
 
-    expect(listTotals(model)).toEqual(['Итого 1 234,50 ₽']);
+  test.each([
+    [1, 'Счёт на оплату № 24/1', 'от 12 января 2027 г. · по заказу № 24'],
+    [2, 'Счёт на оплату № 24/2', 'от 15 января 2027 г. · по заказу № 24'],
+  ])('%i has its own number and date', (number, title, subtitle) => {
+    expect(buildInvoice(number)).toMatchObject({title, subtitle});
+  });
+
+  test('requests its amount', () => {
+    expect(listTotals(buildInvoice(1))).toEqual(['Итого 1 234,50 ₽']);
+  });
+
+  test('is named in the purpose of the payment', () => {
+    expect(findBlock(buildInvoice(1), 'payment').qrPayload).toContain(
+      '|Sum=123450|Purpose=Оплата по счёту № 24/1 от 12 января 2027 г. Без НДС|',
+    );
   });
 
   test('for the whole price requests only the unpaid part', () => {
-    const model = buildTestDocument('invoice', {
-      ...JOB,
-      options: {amountKopecks: 130_000_00},
-    });
+    const model = buildInvoice(2);
 
     expect(listTotals(model).slice(-3)).toEqual([
       'Итого 130 000,00 ₽',
@@ -225,12 +237,9 @@ describe('invoice', () => {
     expect(findBlock(model, 'payment').qrPayload).toContain('|Sum=3500000|');
   });
 
-  test('requires an amount when nothing is owed', () => {
-    expect(() => buildTestDocument('invoice')).toThrow(
-      expect.objectContaining({
-        code: 'document_incomplete',
-        field: 'invoice_amount',
-      }),
+  test.each([3, undefined])('with number %s is not found', number => {
+    expect(() => buildInvoice(number)).toThrow(
+      expect.objectContaining({code: 'record_not_found'}),
     );
   });
 

@@ -42,11 +42,7 @@ export function createDocumentRoutes(context) {
     '/orders/:id/documents/:kind',
     async (request, response) => {
       const {session, params, query} = request;
-      const options = {
-        variants: query.variants,
-        stageNumber: query.stage_number,
-        amountKopecks: query.amount_kopecks,
-      };
+      const options = {variants: query.variants, number: query.number};
       const documentRequest = {...params, options};
       const key = await findDocumentKey(session.accountId, documentRequest);
       const cachedPdf = key && pdfRenderer.findPdf(key);

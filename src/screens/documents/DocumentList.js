@@ -19,7 +19,11 @@ const DocumentList = ({group}) => {
       fieldNames: ['business_name'],
     });
   const addStage = () =>
-    checkPro() && navigation.navigate('StageEdit', {orderId: group.order.id});
+    checkPro() &&
+    navigation.navigate('NumberedDocument', {
+      orderId: group.order.id,
+      kind: 'certificate',
+    });
 
   return (
     <>

@@ -75,7 +75,7 @@ const DocumentPreviewScreen = ({navigation, route}) => {
     onRequestChange: nextRequest =>
       navigation.setParams({request: nextRequest}),
     onEditValues: params => navigation.navigate('DocumentValues', params),
-    onEditStage: params => navigation.navigate('StageEdit', params),
+    onEditNumbered: params => navigation.navigate('NumberedDocument', params),
     onEditWorkLines: () =>
       navigation.popTo('Order', {
         orderId: request.orderId,

@@ -30,6 +30,7 @@ const DocumentRow = ({item}) => {
     onPreview: request => navigation.navigate('DocumentPreview', {request}),
     onEditValues: params =>
       navigation.navigate('DocumentValues', {...params, isBeforePreview: true}),
+    onEditNumbered: params => navigation.navigate('NumberedDocument', params),
   });
 
   const shareControl = isSharing ? (

@@ -11,9 +11,9 @@ const DocumentValuesSheet = ({navigation, route}) => {
     request,
     fieldNames,
     // popTo replaces this sheet when no preview is open.
-    onSaved: savedRequest =>
-      isBeforePreview || savedRequest !== request
-        ? navigation.popTo('DocumentPreview', {request: savedRequest})
+    onSaved: () =>
+      isBeforePreview
+        ? navigation.popTo('DocumentPreview', {request})
         : navigation.goBack(),
   });
   return (

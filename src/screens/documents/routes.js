@@ -2,7 +2,7 @@ import BusinessDetailsScreen from './BusinessDetailsScreen';
 import DocumentPreviewScreen from './DocumentPreviewScreen';
 import DocumentValuesSheet from './DocumentValuesSheet';
 import DocumentsScreen from './DocumentsScreen';
-import StageEditSheet from './StageEditSheet';
+import NumberedDocumentSheet from './NumberedDocumentSheet';
 
 export default {
   screens: {
@@ -10,5 +10,8 @@ export default {
     DocumentPreview: DocumentPreviewScreen,
     Documents: DocumentsScreen,
   },
-  sheets: {DocumentValues: DocumentValuesSheet, StageEdit: StageEditSheet},
+  sheets: {
+    DocumentValues: DocumentValuesSheet,
+    NumberedDocument: NumberedDocumentSheet,
+  },
 };

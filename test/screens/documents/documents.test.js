@@ -123,17 +123,42 @@ describe('contract date', () => {
   });
 });
 
-test('an invoice for a paid order asks for its amount first', async () => {
-  await renderDocuments({
-    account: PRO_ACCOUNT,
-    receipts: [{amount_kopecks: 100_000}],
+describe('invoice', () => {
+  const firstInvoice = {number: 1, date: '2027-01-05', amount_kopecks: 300_00};
+  const renderInvoices = () =>
+    renderDocuments({
+      account: PRO_ACCOUNT,
+      order: {order_number: 24, invoices: [firstInvoice]},
+      receipts: [{amount_kopecks: 300_00}],
+    });
+
+  test('a new one has the next number and the balance', async () => {
+    const {readOutbox} = await renderInvoices();
+
+    await pressText('New invoice');
+    await pressText('Open the document');
+
+    expect(await readOutbox()).toMatchObject([
+      {
+        payload: {
+          invoices: [firstInvoice, {number: 2, amount_kopecks: 700_00}],
+        },
+      },
+    ]);
   });
 
-  await pressText('Invoice');
-  await fillField('Invoice amount', '750');
-  await pressText('Open the document');
+  test('a corrected amount keeps the number and the date', async () => {
+    await renderInvoices();
+    await pressText('Invoice No. 24/1');
 
-  expect(screen.getByTestId('document-rows')).toHaveTextContent(/750,00/);
+    await pressText('Amount');
+    await fillField('Invoice amount', '750');
+    await pressText('Save');
+
+    expect(screen.getByTestId('document-rows')).toHaveTextContent(
+      /24\/1от 5 января 2027.*750,00/,
+    );
+  });
 });
 
 describe('stage certificate', () => {

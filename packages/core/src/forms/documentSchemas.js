@@ -17,10 +17,6 @@ export function createDocumentValuesSchema(order) {
       deadline: dateSchema.nullable(),
       contract_date: dateSchema,
       certificate_date: dateSchema,
-      invoice_amount: amountSchema.refine(
-        kopecks => kopecks > 0,
-        'number_not_positive',
-      ),
     })
     .partial()
     .superRefine((fields, context) => {
@@ -40,3 +36,13 @@ export const stageSchema = z.object({
   sections: z.array(z.string()).min(1, 'selection_required'),
   date: dateSchema,
 });
+
+export const invoiceSchema = z.object({
+  amount_kopecks: amountSchema.refine(
+    kopecks => kopecks > 0,
+    'number_not_positive',
+  ),
+  date: dateSchema,
+});
+
+export const changeOrderSchema = z.object({date: dateSchema});

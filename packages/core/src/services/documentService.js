@@ -4,8 +4,7 @@
 export function getDocumentUrl({orderId, kind, options = {}}) {
   const query = Object.entries({
     variants: options.variants?.join(','),
-    stage_number: options.stageNumber,
-    amount_kopecks: options.amountKopecks,
+    number: options.number,
   })
     .filter(([, value]) => value !== undefined)
     .map(([name, value]) => `${name}=${value}`)

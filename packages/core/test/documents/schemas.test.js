@@ -1,6 +1,9 @@
 import {buildAccount, buildOrder} from '@smetka/domain/test/builders';
 import {expect, test} from 'vitest';
-import {createDocumentValuesSchema} from '../../src/forms/documentSchemas.js';
+import {
+  createDocumentValuesSchema,
+  invoiceSchema,
+} from '../../src/forms/documentSchemas.js';
 import {businessDetailsSchema} from '../../src/forms/partySchemas.js';
 
 const parseDetails = values =>
@@ -53,7 +56,6 @@ test.each([
 
 test.each([
   [{start_date: '2027-03-02'}, 'start_date', 'deadline_before_start'],
-  [{invoice_amount: '0'}, 'invoice_amount', 'number_not_positive'],
   [{contract_date: null}, 'contract_date', 'required'],
 ])('document values refuse %j', (values, name, message) => {
   const schema = createDocumentValuesSchema(
@@ -62,5 +64,16 @@ test.each([
 
   expect(schema.safeParse(values).error.issues).toMatchObject([
     {path: [name], message},
+  ]);
+});
+
+test('an invoice refuses a zero amount', () => {
+  const {error} = invoiceSchema.safeParse({
+    amount_kopecks: '0',
+    date: '2027-01-10',
+  });
+
+  expect(error.issues).toMatchObject([
+    {path: ['amount_kopecks'], message: 'number_not_positive'},
   ]);
 });

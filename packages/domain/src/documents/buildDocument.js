@@ -38,7 +38,7 @@ export function isProDocument(kind, options = {}) {
  * @param {import('./context.js').DocumentInput} input
  * @returns {import('./model.js').DocumentModel}
  * @throws {DomainError} `pro_required`; `document_incomplete` with the missing value as `field`;
- *   `record_not_found` for an unknown stage or variant in `options`.
+ *   `record_not_found` for an unknown number or variant in `options`.
  */
 export function buildDocument(kind, input) {
   const context = createDocumentContext(input);

@@ -1,12 +1,15 @@
 // The completion certificate, for the whole order or for one stage.
 import {buildEstimateSnapshot} from '../agreedEstimate.js';
-import {DomainError} from '../errors.js';
 import {
   buildEstimateBlocks,
   buildPrimaryRow,
   buildTotalsRow,
 } from './estimateBlocks.js';
 import {assembleDocument, formatOrderReference} from './header.js';
+import {
+  formatDocumentNumber,
+  requireNumberedDocument,
+} from './numberedDocuments.js';
 import {
   buildOrderBlock,
   buildPartiesBlock,
@@ -32,19 +35,11 @@ function getOrderScope(context) {
 
 function getStageScope(context, stageNumber) {
   const {group, order, texts} = context;
-  const stage = order.stage_certificates.find(
-    ({number}) => number === stageNumber,
-  );
-  if (!stage) {
-    throw new DomainError(
-      'record_not_found',
-      `order.stage_certificates has no entry with number ${stageNumber}`,
-    );
-  }
+  const stage = requireNumberedDocument(order, 'certificate', stageNumber);
   const {snapshot, paidKopecks, dueKopecks} = calculateStage(group, stage);
   const isCancelled = order.status === 'cancelled';
   return {
-    number: order.order_number && `${order.order_number}/${stage.number}`,
+    number: formatDocumentNumber(order, stage.number),
     date: stage.date,
     snapshot,
     balanceRows: [
@@ -57,8 +52,8 @@ function getStageScope(context, stageNumber) {
 
 export function buildCertificateDocument(context) {
   const {options, subjectTexts} = context;
-  const {number, date, snapshot, balanceRows, dueKopecks} = options.stageNumber
-    ? getStageScope(context, options.stageNumber)
+  const {number, date, snapshot, balanceRows, dueKopecks} = options.number
+    ? getStageScope(context, options.number)
     : getOrderScope(context);
   return assembleDocument(context, {
     name: subjectTexts.certificateName,

@@ -1,12 +1,12 @@
-// The supplementary agreement: every difference between the agreed estimate, as amended, and the current one.
-import {getNextAmendmentNumber} from '../agreedEstimate.js';
+// The supplementary agreement: a signed one, or the draft of the next.
 import {sumBy} from '../collections.js';
-import {getEstimateDifference} from '../estimateDifference.js';
+import {buildLineChange} from '../estimateDifference.js';
 import {joinParts} from '../text.js';
+import {draftChangeOrder} from './changeOrders.js';
+import {applyContractDetails} from './contractDetails.js';
 import {
   buildPreambleBlock,
   formatContractReference,
-  getContractSnapshot,
 } from './contractDocument.js';
 import {
   buildNumericColumn,
@@ -18,6 +18,7 @@ import {
   formatLineCaption,
 } from './estimateBlocks.js';
 import {assembleDocument} from './header.js';
+import {requireNumberedDocument} from './numberedDocuments.js';
 import {
   buildContractPartiesBlock,
   buildSignaturesBlock,
@@ -65,9 +66,13 @@ function buildChangesTable(context, changes) {
   );
 }
 
-function buildChangeTotals(context, difference, changes) {
+function buildChangeTotals(context, changeOrder, changes) {
   const texts = context.texts.changeOrder;
-  const {agreedTotalKopecks, currentTotalKopecks} = difference;
+  const {
+    previous_total_kopecks: agreedTotalKopecks,
+    total_kopecks: currentTotalKopecks,
+  } = changeOrder;
+  const linesDeltaKopecks = sumChanges(changes);
   const buildDeltaRow = (label, kopecks) =>
     kopecks !== 0 && {
       label,
@@ -76,48 +81,52 @@ function buildChangeTotals(context, difference, changes) {
     };
   return buildTotalsBlock(context, currentTotalKopecks, [
     buildTotalsRow(context, texts.agreedTotal, agreedTotalKopecks),
-    buildDeltaRow(texts.linesDelta, sumChanges(changes)),
-    buildDeltaRow(texts.discountDelta, -difference.discountDeltaKopecks),
+    buildDeltaRow(texts.linesDelta, linesDeltaKopecks),
+    buildDeltaRow(
+      texts.discountDelta,
+      currentTotalKopecks - agreedTotalKopecks - linesDeltaKopecks,
+    ),
     buildPrimaryRow(context, texts.currentTotal, currentTotalKopecks),
   ]);
 }
 
-function listClauses(context, {currentTotalKopecks}) {
-  const {group, order, formatMoney, formatLongDate} = context;
+function listClauses(context, {number, total_kopecks, start_date, deadline}) {
+  const {order, formatMoney, formatLongDate} = context;
   const texts = context.texts.changeOrder;
-  const agreed = getContractSnapshot(group);
-  const {amendment} = agreed;
-  const formatDateClause = (field, formatClause) =>
-    order[field] !== null &&
-    order[field] !== (amendment?.[field] ?? agreed[field]) &&
-    formatClause(formatLongDate(order[field]));
   return [
-    amendment
-      ? texts.formatAmendedIntroduction(amendment.number)
-      : texts.formatIntroduction(formatLongDate(agreed.date)),
-    texts.formatPrice(formatMoney(currentTotalKopecks)),
-    formatDateClause('start_date', texts.formatStartDate),
-    formatDateClause('deadline', texts.formatDeadline),
+    number > 1
+      ? texts.formatAmendedIntroduction(number - 1)
+      : texts.formatIntroduction(formatLongDate(order.agreed_estimate.date)),
+    texts.formatPrice(formatMoney(total_kopecks)),
+    start_date && texts.formatStartDate(formatLongDate(start_date)),
+    deadline && texts.formatDeadline(formatLongDate(deadline)),
     texts.closing,
   ].filter(Boolean);
 }
 
-export function buildChangeOrderDocument(context) {
-  const {group, order, texts} = context;
-  const difference = getEstimateDifference(group);
-  const changes = [...difference.lineChanges, ...difference.materialChanges];
-  const [introduction, ...clauses] = listClauses(context, difference).map(
+export function buildChangeOrderDocument(currentContext) {
+  const {order, options, texts} = currentContext;
+  const changeOrder = options.number
+    ? requireNumberedDocument(order, 'change_order', options.number)
+    : draftChangeOrder(currentContext);
+  const context = applyContractDetails(
+    currentContext,
+    changeOrder.contract_details,
+  );
+  const changes = changeOrder.changes.map(buildLineChange);
+  const [introduction, ...clauses] = listClauses(context, changeOrder).map(
     (clause, index) => ({type: 'paragraph', text: `${index + 1}. ${clause}`}),
   );
   return assembleDocument(context, {
     name: texts.changeOrder.name,
-    number: getNextAmendmentNumber(order),
+    number: changeOrder.number,
+    date: changeOrder.date,
     reference: formatContractReference(context, order.contract_date),
     blocks: [
       buildPreambleBlock(context),
       introduction,
       changes.length > 0 && buildChangesTable(context, changes),
-      buildChangeTotals(context, difference, changes),
+      buildChangeTotals(context, changeOrder, changes),
       ...clauses,
       buildContractPartiesBlock(context),
       buildSignaturesBlock(context),

@@ -17,8 +17,7 @@ import {DOCUMENT_TEXTS} from './texts/index.js';
  * @property {Function} spellAmount From createAmountSpeller.
  * @property {object} [options]
  * @property {number[]} [options.variants] Estimate: the variants to print. Default: the selected one.
- * @property {number} [options.stageNumber] Certificate: a `number` in `order.stage_certificates`.
- * @property {number} [options.amountKopecks] Invoice: the amount. Default: the balance.
+ * @property {number} [options.number] Selects an invoice, a stage certificate or a signed supplementary agreement.
  * @property {boolean} [isPro] Default: the account's plan. Links pass true, because they outlive a downgrade.
  * @property {boolean} [hasZeroKopecks] Public pages pass false to omit ",00".
  */

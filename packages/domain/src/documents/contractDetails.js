@@ -59,12 +59,8 @@ export function buildContractDetails({account, client, group, today}) {
   };
 }
 
-/**
- * Returns `record` as the contract of `order` prints it.
- * @param {'account' | 'client' | 'order'} recordName
- */
-export function getContractRecord(order, recordName, record) {
-  const recorded = order.agreed_estimate?.contract_details?.[recordName];
+function applyRecordedDetails(details, recordName, record) {
+  const recorded = details?.[recordName];
   if (!recorded) {
     return record;
   }
@@ -77,16 +73,27 @@ export function getContractRecord(order, recordName, record) {
   return {...record, ...recorded, ...pickFields(record, currentFields)};
 }
 
-/** Returns the document `context` with its records as the contract prints them. */
-export function applyContractDetails(context) {
-  const {order} = context;
-  const account = getContractRecord(order, 'account', context.account);
+/**
+ * Returns `record` as the contract of `order` prints it.
+ * @param {'account' | 'client' | 'order'} recordName
+ */
+export function getContractRecord(order, recordName, record) {
+  return applyRecordedDetails(
+    order.agreed_estimate?.contract_details,
+    recordName,
+    record,
+  );
+}
+
+/** Returns the document `context` with its records as `details`, from buildContractDetails, recorded them. */
+export function applyContractDetails(context, details) {
+  const account = applyRecordedDetails(details, 'account', context.account);
   return {
     ...context,
     ...getIndustryTexts(account),
     account,
-    client: getContractRecord(order, 'client', context.client),
-    order: getContractRecord(order, 'order', order),
+    client: applyRecordedDetails(details, 'client', context.client),
+    order: applyRecordedDetails(details, 'order', context.order),
   };
 }
 

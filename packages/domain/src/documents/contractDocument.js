@@ -8,7 +8,7 @@ import {formatVatLine} from './context.js';
 import {applyContractDetails} from './contractDetails.js';
 import {getContractType, isServiceIndustry} from './contractTypes.js';
 import {buildEstimateBlocks} from './estimateBlocks.js';
-import {assembleDocument, formatNumberedName} from './header.js';
+import {assembleDocument, formatDatedName} from './header.js';
 import {BLANK_VALUE} from './model.js';
 import {
   buildContractPartiesBlock,
@@ -58,11 +58,8 @@ export function buildPreambleBlock(context) {
 
 /** Returns «к договору № 24 от …». */
 export function formatContractReference(context, date) {
-  const {order, texts, formatLongDate} = context;
-  return [
-    formatNumberedName(context, texts.toContract, order.order_number),
-    texts.formatDated(formatLongDate(date)),
-  ].join(' ');
+  const {order, texts} = context;
+  return formatDatedName(context, texts.toContract, order.order_number, date);
 }
 
 /** Returns the values that the contract's clauses interpolate. */
@@ -119,7 +116,10 @@ function buildSectionBlocks(context, snapshot) {
 }
 
 export function buildContractDocument(currentContext) {
-  const context = applyContractDetails(currentContext);
+  const context = applyContractDetails(
+    currentContext,
+    currentContext.order.agreed_estimate?.contract_details,
+  );
   const {account, group, order, today, texts} = context;
   const snapshot = getContractSnapshot(group);
   const date = order.contract_date ?? order.agreed_estimate?.date ?? today;

@@ -19,16 +19,25 @@ export function formatNumberedName({texts}, name, number) {
   return number === null ? name : `${name} ${texts.numberSign} ${number}`;
 }
 
+/** Returns «по счёту № 24/1 от 10 января 2027 г.». */
+export function formatDatedName(context, name, number, date) {
+  return [
+    formatNumberedName(context, name, number),
+    context.texts.formatDated(context.formatLongDate(date)),
+  ].join(' ');
+}
+
 /** Returns «по договору № 24 от …» once the contract has a date, otherwise «по заказу № 24». */
 export function formatOrderReference(context) {
-  const {order, texts, formatLongDate} = context;
-  if (order.contract_date === null) {
-    return formatNumberedName(context, texts.underOrder, order.order_number);
-  }
-  return [
-    formatNumberedName(context, texts.underContract, order.order_number),
-    texts.formatDated(formatLongDate(order.contract_date)),
-  ].join(' ');
+  const {order, texts} = context;
+  return order.contract_date === null
+    ? formatNumberedName(context, texts.underOrder, order.order_number)
+    : formatDatedName(
+        context,
+        texts.underContract,
+        order.order_number,
+        order.contract_date,
+      );
 }
 
 export function buildIssuer({account, isPro}) {

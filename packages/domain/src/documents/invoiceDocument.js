@@ -1,4 +1,4 @@
-// The invoice: for an order's balance, for any amount, or for one item outside any order.
+// The invoice: one of an order's `invoices`, or for one item outside any order.
 import {buildEstimateSnapshot} from '../agreedEstimate.js';
 import {buildRecord} from '../tables.js';
 import {calculateOrderTotals} from '../totals.js';
@@ -6,9 +6,14 @@ import {createDocumentContext} from './context.js';
 import {buildEstimateBlocks} from './estimateBlocks.js';
 import {
   assembleDocument,
+  formatDatedName,
   formatNumberedName,
   formatOrderReference,
 } from './header.js';
+import {
+  formatDocumentNumber,
+  requireNumberedDocument,
+} from './numberedDocuments.js';
 import {
   buildOrderBlock,
   buildPartiesBlock,
@@ -19,10 +24,6 @@ import {
   buildPaymentBlock,
   getDueKopecks,
 } from './paymentBlocks.js';
-
-export function getInvoiceKopecks({group, options}) {
-  return options.amountKopecks ?? getDueKopecks(group);
-}
 
 function buildSingleLineSnapshot(name, amountKopecks) {
   return {
@@ -36,9 +37,8 @@ function buildSingleLineSnapshot(name, amountKopecks) {
 }
 
 /** An invoice for the whole price lists the estimate's lines and requests what is unpaid. Any other has one line. */
-function getInvoiceScope(context, reference) {
+function getInvoiceScope(context, amountKopecks, reference) {
   const {group, order, texts} = context;
-  const amountKopecks = getInvoiceKopecks(context);
   const {totalKopecks, receivedKopecks} = calculateOrderTotals(group);
   if (amountKopecks !== totalKopecks) {
     return {
@@ -58,15 +58,20 @@ function getInvoiceScope(context, reference) {
 }
 
 export function buildInvoiceDocument(context) {
-  const {texts} = context;
+  const {order, options, texts} = context;
+  const invoice = requireNumberedDocument(order, 'invoice', options.number);
+  const number = formatDocumentNumber(order, invoice.number);
   const reference = formatOrderReference(context);
   const {snapshot, balanceRows, dueKopecks} = getInvoiceScope(
     context,
+    invoice.amount_kopecks,
     reference,
   );
   const [contractorSignature] = buildSignaturesBlock(context).items;
   return assembleDocument(context, {
     name: texts.invoice.name,
+    number,
+    date: invoice.date,
     reference,
     blocks: [
       buildPartiesBlock(context),
@@ -75,6 +80,12 @@ export function buildInvoiceDocument(context) {
       buildPaymentBlock(context, {
         amountKopecks: dueKopecks,
         label: texts.invoice.amountDue,
+        reference: formatDatedName(
+          context,
+          texts.invoice.underInvoice,
+          number,
+          invoice.date,
+        ),
       }),
       {type: 'signatures', items: [contractorSignature]},
     ],

@@ -6,7 +6,6 @@ import {createDocumentContext} from './context.js';
 import {getContractRecord} from './contractDetails.js';
 import {getContractSnapshot} from './contractDocument.js';
 import {getContractType} from './contractTypes.js';
-import {getInvoiceKopecks} from './invoiceDocument.js';
 
 const BUSINESS_NAME_CHECK = {
   code: 'business_name',
@@ -46,11 +45,6 @@ const CHECKS_BY_KIND = {
   certificate: [createLinesCheck(buildEstimateSnapshot), BUSINESS_NAME_CHECK],
   report: [BUSINESS_NAME_CHECK],
   invoice: [
-    {
-      code: 'invoice_amount',
-      isRequired: true,
-      isMissing: context => getInvoiceKopecks(context) === 0,
-    },
     BUSINESS_NAME_CHECK,
     {code: 'bank_details', isMissing: ({account}) => !hasBankDetails(account)},
   ],
@@ -63,8 +57,8 @@ const CHECKS_BY_KIND = {
     {
       code: 'estimate_changes',
       isRequired: true,
-      isMissing: ({group}) =>
-        getEstimateDifference(group)?.hasChanges === false,
+      isMissing: ({group, options}) =>
+        !options.number && getEstimateDifference(group)?.hasChanges === false,
     },
     BUSINESS_NAME_CHECK,
   ],

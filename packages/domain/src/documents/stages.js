@@ -98,12 +98,6 @@ export function getUncertifiedSections({order, workLines}) {
   ).filter(({section}) => !certifiedSections.includes(section));
 }
 
-/** Returns the next entry of `order.stage_certificates`. */
-export function buildNextStage(order, {date, sections}) {
-  const numbers = order.stage_certificates.map(stage => stage.number);
-  return {number: Math.max(0, ...numbers) + 1, date, sections};
-}
-
 /** Returns `order.stage_certificates` after `section` of the selected variant is renamed to `newSection`. */
 export function renameStageSection(order, section, newSection) {
   return order.stage_certificates.map(stage => ({

@@ -8,8 +8,8 @@ import {useEditor} from '../../hooks/useEditor';
 import DocumentRow from './DocumentRow';
 import DocumentValuesModal from './DocumentValuesModal';
 import FillInButton from './FillInButton';
+import NumberedDocumentModal from './NumberedDocumentModal';
 import PreviewDialog from './PreviewDialog';
-import StageModal from './StageModal';
 import classes from './documents.module.css';
 
 const DocumentList = ({group, onOpenSection}) => {
@@ -31,9 +31,10 @@ const DocumentList = ({group, onOpenSection}) => {
       request: items[0].request,
       fieldNames: ['business_name'],
     });
+  const editNumbered = params =>
+    openEditor(NumberedDocumentModal, {...params, onSaved: openPreview});
   const addStage = () =>
-    checkPro() &&
-    openEditor(StageModal, {orderId: group.order.id, onSaved: openPreview});
+    checkPro() && editNumbered({orderId: group.order.id, kind: 'certificate'});
 
   return (
     <Stack gap="xs">
@@ -52,6 +53,7 @@ const DocumentList = ({group, onOpenSection}) => {
             item={item}
             onPreview={openPreview}
             onEditValues={editValues}
+            onEditNumbered={editNumbered}
           />
         ))}
       </Box>

@@ -24,11 +24,12 @@ const ICONS_BY_KIND = {
   report: FileChartColumn,
 };
 
-const DocumentRow = ({item, onPreview, onEditValues}) => {
+const DocumentRow = ({item, onPreview, onEditValues, onEditNumbered}) => {
   const {t} = useTranslation();
   const {openDocument, shareDocument, isSharing} = useDocumentActions(item, {
     onPreview,
     onEditValues,
+    onEditNumbered,
   });
   const marker = item.isLocked ? (
     <StatusBadge tone="warning" label={t('plan.pro')} />

@@ -20,7 +20,7 @@ import BusinessDetailsModal from './BusinessDetailsModal';
 import DocumentValuesModal from './DocumentValuesModal';
 import FillInButton from './FillInButton';
 import ModelRows from './ModelRows';
-import StageModal from './StageModal';
+import NumberedDocumentModal from './NumberedDocumentModal';
 import classes from './documents.module.css';
 
 // The viewer's own toolbar would save the file under the random name of its blob: URL.
@@ -107,10 +107,9 @@ const PreviewDialog = ({initialRequest, onOpenSection, onClose}) => {
   const [editor, openEditor] = useEditor();
   const preview = useDocumentPreview(request, {
     onRequestChange: setRequest,
-    onEditValues: params =>
-      openEditor(DocumentValuesModal, {...params, onSaved: setRequest}),
-    onEditStage: params =>
-      openEditor(StageModal, {
+    onEditValues: params => openEditor(DocumentValuesModal, params),
+    onEditNumbered: params =>
+      openEditor(NumberedDocumentModal, {
         ...params,
         onSaved: setRequest,
         onDeleted: onClose,

@@ -1,5 +1,9 @@
 // The rows of an order's list of documents.
 import {getContractSnapshot} from '@smetka/domain/documents/contractDocument';
+import {
+  formatDocumentNumber,
+  listNumberedDocuments,
+} from '@smetka/domain/documents/numberedDocuments';
 import {getDueKopecks} from '@smetka/domain/documents/paymentBlocks';
 import {calculateStage} from '@smetka/domain/documents/stages';
 import {getVariantName, getVariantNumbers} from '@smetka/domain/estimate';
@@ -17,13 +21,21 @@ export const DOCUMENT_TONES = {
   report: 'neutral',
 };
 
-export function getDocumentTitle({kind, options}, t) {
-  return options?.stageNumber
-    ? t('documents.stage.numberedTitle', {number: options.stageNumber})
-    : t(`documents.kinds.${kind}`);
+/** `order` is undefined once it is deleted. */
+export function getDocumentTitle({kind, options}, order, t) {
+  const number = options?.number;
+  if (!number) {
+    return t(`documents.kinds.${kind}`);
+  }
+  const fullNumber =
+    kind === 'invoice' && order && formatDocumentNumber(order, number);
+  return t(`documents.numberedKinds.${kind}`, {number: fullNumber || number});
 }
 
-/** Returns `{kind, options?, summary}` for each document that `group` offers. `format` is the result of useFormat. */
+/**
+ * Returns `{kind, options?, summary, isNew?}` for each document that `group` offers.
+ * An item with `isNew` adds a numbered document. `format` is the result of useFormat.
+ */
 export function listDocumentItems(group, t, format) {
   const {language, formatAmount, formatDate} = format;
   const {order} = group;
@@ -36,6 +48,12 @@ export function listDocumentItems(group, t, format) {
   ).length;
   const formatDated = date =>
     date && t('documents.summary.dated', {date: formatDate(date)});
+  const listNumberedItems = (kind, listDetails) =>
+    listNumberedDocuments(order, kind).map(entry => ({
+      kind,
+      options: {number: entry.number},
+      summary: joinDetails(listDetails(entry)),
+    }));
 
   return [
     {
@@ -53,6 +71,13 @@ export function listDocumentItems(group, t, format) {
         formatDated(order.contract_date),
       ]),
     },
+    ...listNumberedItems('change_order', changeOrder => [
+      formatAmount(
+        changeOrder.total_kopecks - changeOrder.previous_total_kopecks,
+        {hasPlusSign: true},
+      ),
+      formatDated(changeOrder.date),
+    ]),
     difference?.hasChanges && {
       kind: 'change_order',
       summary: t('documents.summary.difference', {
@@ -61,11 +86,16 @@ export function listDocumentItems(group, t, format) {
     },
     {
       kind: 'invoice',
+      isNew: true,
       summary:
         dueKopecks > 0
           ? t('documents.summary.balance', due)
           : t('documents.summary.anyAmount'),
     },
+    ...listNumberedItems('invoice', invoice => [
+      formatAmount(invoice.amount_kopecks),
+      formatDated(invoice.date),
+    ]),
     {
       kind: 'certificate',
       summary: joinDetails([
@@ -73,14 +103,10 @@ export function listDocumentItems(group, t, format) {
         formatDated(order.certificate_date),
       ]),
     },
-    ...order.stage_certificates.map(stage => ({
-      kind: 'certificate',
-      options: {stageNumber: stage.number},
-      summary: joinDetails([
-        stage.sections.map(section => getSectionLabel(section, t)).join(', '),
-        formatAmount(calculateStage(group, stage).totalKopecks),
-      ]),
-    })),
+    ...listNumberedItems('certificate', stage => [
+      stage.sections.map(section => getSectionLabel(section, t)).join(', '),
+      formatAmount(calculateStage(group, stage).totalKopecks),
+    ]),
     {
       kind: 'report',
       summary:

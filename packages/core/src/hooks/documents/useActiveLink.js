@@ -11,6 +11,7 @@ import {useDispatch} from 'react-redux';
 import {createUpdate} from '../../changes.js';
 import {requestSync, saveChanges} from '../../redux/thunks/outboxThunks.js';
 import {revokeLink} from '../../services/documentService.js';
+import {addChangeOrdersWarning} from '../estimate/estimateTexts.js';
 import {useAdapters} from '../useAdapters.js';
 import {useAsyncAction} from '../useAsyncAction.js';
 import {useCallService} from '../useCallService.js';
@@ -98,10 +99,16 @@ export function useActiveLink(group, link) {
 
   const [acceptApproval] = useAsyncAction(async () => {
     // The contract gets its date when it is first opened, so it may be signed by now.
-    const isReplacingContract = order.agreed_estimate && order.contract_date;
+    const isReplacingContract =
+      order.agreed_estimate &&
+      (order.contract_date || order.agreed_estimate.amendment);
     const question = {
       title: t('documents.links.approvalTitle'),
-      message: t('estimate.agreement.replaceExplanation'),
+      message: addChangeOrdersWarning(
+        t('estimate.agreement.replaceExplanation'),
+        order,
+        t,
+      ),
       confirmLabel: t('documents.links.accept'),
     };
     if (isReplacingContract && !(await confirmAction(question))) {

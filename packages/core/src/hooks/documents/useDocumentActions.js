@@ -14,8 +14,12 @@ import {useSharePdf} from './useSharePdf.js';
  * The actions of one item of useDocumentList.
  * @param {(request: object) => void} callbacks.onPreview
  * @param {(params: {request: object, fieldNames: string[]}) => void} callbacks.onEditValues Asks for values before the preview.
+ * @param {(params: {orderId: string, kind: string}) => void} callbacks.onEditNumbered Opens the form of a new numbered document.
  */
-export function useDocumentActions(item, {onPreview, onEditValues}) {
+export function useDocumentActions(
+  item,
+  {onPreview, onEditValues, onEditNumbered},
+) {
   const {dispatch, getState} = useStore();
   const {showUpsell} = useFeedback();
   const saveChanges = useSaveChanges();
@@ -26,7 +30,7 @@ export function useDocumentActions(item, {onPreview, onEditValues}) {
   async function storeDate() {
     const {order} = selectOrderGroup(getState(), request.orderId);
     const field = DATE_FIELDS_BY_KIND[request.kind];
-    if (!field || order[field] !== null || request.options?.stageNumber) {
+    if (!field || order[field] !== null || request.options?.number) {
       return true;
     }
     return saveChanges([
@@ -37,6 +41,10 @@ export function useDocumentActions(item, {onPreview, onEditValues}) {
   const [openDocument] = useAsyncAction(async () => {
     if (item.isLocked) {
       showUpsell('pro_required');
+      return;
+    }
+    if (item.isNew) {
+      onEditNumbered({orderId: request.orderId, kind: request.kind});
       return;
     }
     if (!(await storeDate())) {

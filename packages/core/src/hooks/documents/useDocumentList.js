@@ -23,7 +23,7 @@ export function useDocumentList(group) {
   return useMemo(() => {
     const {order} = group;
     const items = listDocumentItems(group, t, format).map(
-      ({kind, options, summary}) => {
+      ({kind, options, summary, isNew}) => {
         const request = {orderId: order.id, kind, options};
         const isLocked = !isPro && isProDocument(kind);
         const missingCodes = getMissingValues(kind, {
@@ -32,26 +32,26 @@ export function useDocumentList(group) {
           today: format.today,
           options,
         }).map(({code}) => code);
-        // The list has one notice for the name, and an invoice's summary already asks for an amount.
+        // The list has one notice for the name, and a numbered document's row would repeat its kind's warning.
         const warningCode =
           !isLocked &&
-          missingCodes.find(
-            code => code !== 'business_name' && code !== 'invoice_amount',
-          );
+          !options &&
+          missingCodes.find(code => code !== 'business_name');
         return {
           request,
-          title: getDocumentTitle(request, t),
+          title:
+            isNew && order.invoices.length > 0
+              ? t('documents.invoice.newTitle')
+              : getDocumentTitle(request, order, t),
           subtitle: warningCode
             ? t(`documents.missing.${warningCode}`)
             : summary,
           tone: DOCUMENT_TONES[kind],
+          isNew,
           isLocked,
           missingCodes,
           hasWarning: Boolean(warningCode),
-          canShare:
-            !isLocked &&
-            !warningCode &&
-            !missingCodes.includes('invoice_amount'),
+          canShare: !isLocked && !isNew && !warningCode,
         };
       },
     );

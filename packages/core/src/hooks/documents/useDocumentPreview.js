@@ -43,7 +43,6 @@ function buildMissingNotice({request, records, callbacks, t}) {
   };
   return {
     text: t(`documents.missing.${codes[0]}`),
-
     onPress: actionsByCode[codes[0]] ?? editValues,
   };
 }
@@ -51,20 +50,17 @@ function buildMissingNotice({request, records, callbacks, t}) {
 /** Returns `{label, onPress}` of the button that changes the document's date, amount or stage, or null. */
 function buildEditAction({request, callbacks, t}) {
   const {orderId, kind, options} = request;
-  if (options?.stageNumber) {
+  if (options?.number) {
     return {
-      label: t('documents.preview.stage'),
+      label: t(`documents.preview.editNumbered.${kind}`),
       onPress: () =>
-        callbacks.onEditStage({orderId, stageNumber: options.stageNumber}),
+        callbacks.onEditNumbered({orderId, kind, number: options.number}),
     };
   }
-  const isInvoice = kind === 'invoice';
-  const fieldName = isInvoice ? 'invoice_amount' : DATE_FIELDS_BY_KIND[kind];
+  const fieldName = DATE_FIELDS_BY_KIND[kind];
   return fieldName
     ? {
-        label: t(
-          isInvoice ? 'documents.preview.amount' : 'documents.preview.date',
-        ),
+        label: t('documents.preview.date'),
         onPress: () =>
           callbacks.onEditValues({request, fieldNames: [fieldName]}),
       }
@@ -74,7 +70,7 @@ function buildEditAction({request, callbacks, t}) {
 /**
  * One document: its `pdf` when that is current, and `rows` to draw from local records otherwise.
  * When the records do not allow the document, the result holds only `title` and `unavailableText`.
- * @param {object} callbacks `onRequestChange`, `onEditValues`, `onEditStage`, `onEditWorkLines`, `onEditBusinessDetails`.
+ * @param {object} callbacks `onRequestChange`, `onEditValues`, `onEditNumbered`, `onEditWorkLines`, `onEditBusinessDetails`.
  */
 export function useDocumentPreview(request, callbacks) {
   const {t} = useTranslation();
@@ -97,7 +93,7 @@ export function useDocumentPreview(request, callbacks) {
   );
   const [shareDocument] = useAsyncAction(() => sharePdf(request, pdf));
 
-  const title = getDocumentTitle(request, t);
+  const title = getDocumentTitle(request, records?.group.order, t);
   if (error) {
     return {title, unavailableText: getErrorText(error.code)};
   }

@@ -1,4 +1,3 @@
-import {getInvoiceKopecks} from '@smetka/domain/documents/invoiceDocument';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
@@ -9,7 +8,6 @@ import {
   selectOrderGroup,
 } from '../../redux/selectors/recordSelectors.js';
 import {useChangesForm} from '../useChangesForm.js';
-import {useFormat} from '../useFormat.js';
 import {getDocumentTitle} from './documentItems.js';
 import {describeBusinessNameField, describeField} from './partyFields.js';
 
@@ -20,42 +18,32 @@ const FIELD_TYPES = {
   deadline: 'optionalDate',
   contract_date: 'date',
   certificate_date: 'date',
-  invoice_amount: 'amount',
 };
 
 /** Returns whether the form has a field for the missing value `code`. */
 export const isEditableValue = code => code in FIELD_TYPES;
 
-/** Edits the values `fieldNames` of a document. `onSaved` receives `request` with the invoice's amount. */
+/** Edits the values `fieldNames` of a document. `onSaved` receives `request`. */
 export function useDocumentValuesForm({request, fieldNames, onSaved}) {
   const {t} = useTranslation();
   const {getState} = useStore();
-  const {formatAmountInput} = useFormat();
   // Fixed when the form opens, so that only the user's own edits are sent.
   const [{account, group}] = useState(() => ({
     account: selectAccount(getState()),
     group: selectOrderGroup(getState(), request.orderId),
   }));
-  const {options = {}} = request;
-  const values = {
-    ...group.order,
-    business_name: account.business_name,
-    invoice_amount: formatAmountInput(
-      getInvoiceKopecks({group, options}) || null,
-    ),
-  };
+  const values = {...group.order, business_name: account.business_name};
 
   const form = useChangesForm({
     schema: createDocumentValuesSchema(group.order),
     defaultValues: Object.fromEntries(
       fieldNames.map(name => [name, values[name]]),
     ),
-    buildChanges: ({business_name, invoice_amount, ...orderFields}) => [
+    buildChanges: ({business_name, ...orderFields}) => [
       createUpdate('accounts', account, {business_name}),
       createUpdate('orders', group.order, orderFields),
     ],
-    onSaved: ({invoice_amount: amountKopecks}) =>
-      onSaved(amountKopecks ? {...request, options: {amountKopecks}} : request),
+    onSaved: () => onSaved(request),
   });
 
   const isNameOnly = fieldNames.every(name => name === 'business_name');
@@ -63,7 +51,7 @@ export function useDocumentValuesForm({request, fieldNames, onSaved}) {
     form,
     title: isNameOnly
       ? t('documents.business.headerSection')
-      : getDocumentTitle(request, t),
+      : getDocumentTitle(request, group.order, t),
     hint:
       request.kind === 'contract' && !fieldNames.includes('contract_date')
         ? t('documents.values.blankHint')

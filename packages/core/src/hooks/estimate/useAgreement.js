@@ -1,17 +1,20 @@
+import {signChangeOrder} from '@smetka/domain/documents/changeOrders';
 import {
-  amendAgreedEstimate,
-  getEffectiveEstimate,
-  getNextAmendmentNumber,
-} from '@smetka/domain/agreedEstimate';
+  getNextDocumentNumber,
+  listNumberedDocuments,
+} from '@smetka/domain/documents/numberedDocuments';
 import {getEstimateDifference} from '@smetka/domain/estimateDifference';
+import {joinDetails} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
-import {useSelector} from 'react-redux';
+import {useSelector, useStore} from 'react-redux';
 import {createUpdate} from '../../changes.js';
 import {memoizeByObject} from '../../memoize.js';
+import {selectDocumentRecords} from '../../redux/selectors/documentSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
 import {useFeedback} from '../useFeedback.js';
 import {useLineFormat} from '../useLineFormat.js';
 import {useSaveChanges} from '../useSaveChanges.js';
+import {addChangeOrdersWarning} from './estimateTexts.js';
 import {useEstimateActions} from './useEstimateActions.js';
 
 const getDifference = memoizeByObject(getEstimateDifference);
@@ -39,11 +42,11 @@ function describeChanges(difference, {t, formatCalculation, formatDelta}) {
 
   const rows = [...difference.lineChanges, ...difference.materialChanges].map(
     change => {
-      const {id, name} = change.current ?? change.previous;
+      const {id, name, section} = change.current ?? change.previous;
       return {
         key: id,
         title: name,
-        description: describeChange(change),
+        description: joinDetails([section, describeChange(change)]),
         value: formatDelta(change.deltaKopecks),
       };
     },
@@ -63,9 +66,10 @@ function describeChanges(difference, {t, formatCalculation, formatDelta}) {
 /** The agreed estimate of `group` and what changed since. Returns null when nothing is agreed. */
 export function useAgreement(group) {
   const {t} = useTranslation();
-  const {formatAmount, formatCalculation, formatDate, today} = useLineFormat();
+  const {formatAmount, formatCalculation, formatDate} = useLineFormat();
   const {confirmAction} = useFeedback();
   const saveChanges = useSaveChanges();
+  const {getState} = useStore();
   const isPro = useSelector(selectIsPro);
   const {order} = group;
   const {agreeEstimate} = useEstimateActions(order.id, order.selected_variant);
@@ -75,8 +79,8 @@ export function useAgreement(group) {
   }
 
   const formatDelta = kopecks => formatAmount(kopecks, {hasPlusSign: true});
-  const {amendment} = order.agreed_estimate;
-  const {date, approved_by} = getEffectiveEstimate(order);
+  const [changeOrder] = listNumberedDocuments(order, 'change_order').slice(-1);
+  const {date, approved_by} = changeOrder ?? order.agreed_estimate;
   const agreedLabel = t('estimate.agreement.agreedOn', {
     date: formatDate(date),
   });
@@ -88,9 +92,11 @@ export function useAgreement(group) {
     : t('estimate.agreement.changed');
 
   async function markChangeOrderSigned() {
+    // Read before the question, so that the signed price is the one that it names.
+    const records = selectDocumentRecords(getState(), order.id);
     const isConfirmed = await confirmAction({
       title: t('estimate.agreement.signedQuestion', {
-        number: getNextAmendmentNumber(order),
+        number: getNextDocumentNumber(order, 'change_order'),
       }),
       message: t('estimate.agreement.signedExplanation', {
         amount: formatAmount(difference.currentTotalKopecks),
@@ -101,7 +107,7 @@ export function useAgreement(group) {
       isConfirmed &&
       saveChanges([
         createUpdate('orders', order, {
-          agreed_estimate: amendAgreedEstimate(group, today),
+          agreed_estimate: signChangeOrder(records),
         }),
       ])
     );
@@ -110,7 +116,11 @@ export function useAgreement(group) {
   async function revokeAgreement() {
     const isConfirmed = await confirmAction({
       title: t('estimate.agreement.revokeQuestion'),
-      message: t('estimate.agreement.revokeExplanation'),
+      message: addChangeOrdersWarning(
+        t('estimate.agreement.revokeExplanation'),
+        order,
+        t,
+      ),
       confirmLabel: t('estimate.agreement.revoke'),
       isDestructive: true,
     });
@@ -128,8 +138,8 @@ export function useAgreement(group) {
       : `${agreedLabel} · ${agreedAmount}`,
     agreedRow: {
       title: agreedLabel,
-      description: amendment
-        ? t('estimate.agreement.amendedBy', {number: amendment.number})
+      description: changeOrder
+        ? t('estimate.agreement.amendedBy', {number: changeOrder.number})
         : approved_by &&
           t('estimate.agreement.approvedBy', {name: approved_by}),
       value: agreedAmount,

@@ -10,6 +10,7 @@ import {createUpdate} from '../../changes.js';
 import {buildVariantRemovalChanges} from '../../estimateChanges.js';
 import {selectDocumentRecords} from '../../redux/selectors/documentSelectors.js';
 import {getDeleteQuestion} from '../questions.js';
+import {addChangeOrdersWarning} from './estimateTexts.js';
 
 export function createVariantActions({
   variant,
@@ -55,13 +56,18 @@ export function createVariantActions({
       }
     },
     async agreeEstimate() {
+      const {order} = getGroup();
       const {totalKopecks} = calculateEstimateTotals(getGroup(), variant);
       const isConfirmed = await feedback.confirmAction({
         title: t('estimate.agreement.question', {
           amount: format.formatAmount(totalKopecks),
         }),
-        message: getGroup().order.agreed_estimate
-          ? t('estimate.agreement.replaceExplanation')
+        message: order.agreed_estimate
+          ? addChangeOrdersWarning(
+              t('estimate.agreement.replaceExplanation'),
+              order,
+              t,
+            )
           : t('estimate.agreement.explanation'),
         confirmLabel: t('estimate.agreement.agree'),
       });

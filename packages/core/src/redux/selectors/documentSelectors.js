@@ -15,7 +15,7 @@ import {
  * @typedef {object} DocumentRequest
  * @property {string} orderId
  * @property {string} kind One of DOCUMENT_KINDS.
- * @property {{variants?: number[], stageNumber?: number, amountKopecks?: number}} [options]
+ * @property {{variants?: number[], number?: number}} [options]
  */
 
 /** Returns the records that a document of `orderId` prints, or null when the order or its client is absent. */

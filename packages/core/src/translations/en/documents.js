@@ -13,6 +13,11 @@ export default {
     certificate: 'Completion certificate',
     report: 'Client report',
   },
+  numberedKinds: {
+    certificate: 'Stage {{number}} certificate',
+    invoice: 'Invoice No.\u00A0{{number}}',
+    change_order: 'Supplementary agreement No.\u00A0{{number}}',
+  },
   summary: {
     dated: 'dated {{date}}',
     difference: '{{amount}} vs the agreed estimate',
@@ -42,13 +47,15 @@ export default {
       deadline: 'Deadline',
       contract_date: 'Contract date',
       certificate_date: 'Certificate date',
-      invoice_amount: 'Invoice amount',
     },
   },
   preview: {
     date: 'Date',
-    amount: 'Amount',
-    stage: 'Stage',
+    editNumbered: {
+      certificate: 'Stage',
+      invoice: 'Amount',
+      change_order: 'Date',
+    },
     variants: 'Estimate variants',
     allVariants: 'All variants',
     preparing: 'Preparing PDF',
@@ -63,12 +70,19 @@ export default {
   },
   stage: {
     title: 'Stage certificate',
-    numberedTitle: 'Stage {{number}} certificate',
     sections: 'Sections to hand over',
     deleteQuestion: 'Delete this stage certificate?',
     deleteMessage:
       'Its work stays in the estimate and can go into another certificate.',
   },
+  invoice: {
+    newTitle: 'New invoice',
+    amount: 'Invoice amount',
+    date: 'Invoice date',
+    deleteQuestion: 'Delete this invoice?',
+    deleteMessage: 'The order’s payments and balance stay as they are.',
+  },
+  changeOrderDate: 'Agreement date',
   links: {
     title: 'Links for the client',
     kinds: {estimate: 'Estimate link', report: 'Online report'},

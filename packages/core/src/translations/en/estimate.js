@@ -102,11 +102,13 @@ export default {
       'The current lines, total, advance, dates and party details are recorded. The contract prints from them, even if they change later.',
     replaceExplanation:
       'The contract will print from the new estimate and the current details. If it is already signed, use a supplementary agreement instead.',
+    changeOrdersWarning:
+      'Signed supplementary agreements are removed from the order.',
     markSigned: 'Mark the changes as signed',
     signed: 'Signed',
     signedQuestion: 'Is supplementary agreement No.\u00A0{{number}} signed?',
     signedExplanation:
-      'Later changes will count from {{amount}}, and the contract stays as it is. Save the agreement’s PDF first: it cannot be opened afterwards.',
+      'Later changes will count from {{amount}}, and the contract stays as it is. The agreement is kept in the order’s documents.',
     amendedBy: 'Supplementary agreement No.\u00A0{{number}}',
     agreedOn: 'Agreed on {{date}}',
     approvedBy: 'By link: {{name}}',

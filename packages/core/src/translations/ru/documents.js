@@ -13,6 +13,11 @@ export default {
     certificate: 'Акт выполненных работ',
     report: 'Отчёт для клиента',
   },
+  numberedKinds: {
+    certificate: 'Акт за этап {{number}}',
+    invoice: 'Счёт №\u00A0{{number}}',
+    change_order: 'Допсоглашение №\u00A0{{number}}',
+  },
   summary: {
     dated: 'от\u00A0{{date}}',
     difference: '{{amount}} к согласованной смете',
@@ -44,13 +49,11 @@ export default {
       deadline: 'Срок сдачи',
       contract_date: 'Дата договора',
       certificate_date: 'Дата акта',
-      invoice_amount: 'Сумма счёта',
     },
   },
   preview: {
     date: 'Дата',
-    amount: 'Сумма',
-    stage: 'Этап',
+    editNumbered: {certificate: 'Этап', invoice: 'Сумма', change_order: 'Дата'},
     variants: 'Варианты сметы',
     allVariants: 'Все варианты',
     preparing: 'Готовим PDF',
@@ -66,11 +69,18 @@ export default {
   },
   stage: {
     title: 'Акт за этап',
-    numberedTitle: 'Акт за этап {{number}}',
     sections: 'Какие разделы сдаёте',
     deleteQuestion: 'Удалить акт за этап?',
     deleteMessage: 'Работы останутся в смете, их можно включить в другой акт.',
   },
+  invoice: {
+    newTitle: 'Новый счёт',
+    amount: 'Сумма счёта',
+    date: 'Дата счёта',
+    deleteQuestion: 'Удалить счёт?',
+    deleteMessage: 'Оплаты и остаток по заказу не изменятся.',
+  },
+  changeOrderDate: 'Дата допсоглашения',
   links: {
     title: 'Ссылки для клиента',
     kinds: {estimate: 'Смета по ссылке', report: 'Онлайн-отчёт'},

@@ -31,7 +31,7 @@ async function replaceLogoPath(context, accountId, logoPath, markReferenced) {
 }
 
 /** Returns the new `logo_path`. */
-export async function uploadLogo(context, accountId, bytes) {
+export async function uploadLogo(context, accountId, filePath) {
   const isPro = await readAccountRecords(context, accountId, ({account}) =>
     hasProPlan(account),
   );
@@ -41,7 +41,7 @@ export async function uploadLogo(context, accountId, bytes) {
   const logoPath = `${accountId}/logos/${randomUUID()}.png`;
   await storeFiles(
     context,
-    {[logoPath]: await convertLogo(bytes)},
+    {[logoPath]: await convertLogo(filePath)},
     markReferenced =>
       replaceLogoPath(context, accountId, logoPath, markReferenced),
   );

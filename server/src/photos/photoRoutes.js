@@ -1,18 +1,15 @@
-import {MAX_IMAGE_BYTES} from '@smetka/domain/limits';
-import express, {Router} from 'express';
+import {Router} from 'express';
 import {ApiError} from '../http/errors.js';
 import {getThumbnailKey} from '../media/mediaStorage.js';
 import {deleteLogo, uploadLogo} from './logoService.js';
 import {requirePhoto, uploadPhoto} from './photoService.js';
+import {processUploadedFile} from './uploadedFile.js';
 
 // A photo never changes. Vary keeps a cached copy from answering a request with another token.
 const PHOTO_CACHE_HEADERS = {
   'Cache-Control': 'private, max-age=3600',
   Vary: 'Authorization',
 };
-
-// The OpenAPI validator has already checked the content type.
-const parseImageBody = express.raw({type: () => true, limit: MAX_IMAGE_BYTES});
 
 export function createPhotoRoutes(context) {
   const {database, mediaStorage} = context;
@@ -26,20 +23,17 @@ export function createPhotoRoutes(context) {
     return bytes;
   }
 
-  router.put(
-    '/photos/:id',
-    parseImageBody,
-    async ({session, params, body}, response) => {
-      response.json({
-        storage_path: await uploadPhoto(
-          context,
-          session.accountId,
-          params.id,
-          body,
-        ),
-      });
-    },
-  );
+  router.put('/photos/:id', async (request, response) => {
+    const storagePath = await processUploadedFile(request, filePath =>
+      uploadPhoto(
+        context,
+        request.session.accountId,
+        request.params.id,
+        filePath,
+      ),
+    );
+    response.json({storage_path: storagePath});
+  });
 
   router.get('/photos/:id', async ({session, params, query}, response) => {
     const {storage_path: storagePath} = await requirePhoto(
@@ -55,15 +49,12 @@ export function createPhotoRoutes(context) {
     response.set(PHOTO_CACHE_HEADERS).type('jpeg').send(bytes);
   });
 
-  router.put(
-    '/account/logo',
-    parseImageBody,
-    async ({session, body}, response) => {
-      response.json({
-        logo_path: await uploadLogo(context, session.accountId, body),
-      });
-    },
-  );
+  router.put('/account/logo', async (request, response) => {
+    const logoPath = await processUploadedFile(request, filePath =>
+      uploadLogo(context, request.session.accountId, filePath),
+    );
+    response.json({logo_path: logoPath});
+  });
 
   router.get('/account/logo', async ({session}, response) => {
     const [logoPath] = await database('accounts')

@@ -43,7 +43,7 @@ async function requireUploadablePhoto({transaction, account}, photoId) {
 }
 
 /** Returns the photo's `storage_path`. A photo that already has an image keeps it. */
-export async function uploadPhoto(context, accountId, photoId, bytes) {
+export async function uploadPhoto(context, accountId, photoId, filePath) {
   const {storage_path: existingPath} = await readAccountRecords(
     context,
     accountId,
@@ -52,7 +52,7 @@ export async function uploadPhoto(context, accountId, photoId, bytes) {
   if (existingPath) {
     return existingPath;
   }
-  const {photo, thumbnail} = await convertPhoto(bytes);
+  const {photo, thumbnail} = await convertPhoto(filePath);
   const storagePath = `${accountId}/photos/${randomUUID()}.jpg`;
   const bytesByKey = {
     [storagePath]: photo,

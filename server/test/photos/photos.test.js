@@ -1,7 +1,18 @@
 import {once} from 'node:events';
+import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {request} from 'node:http';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
 import sharp from 'sharp';
-import {afterEach, beforeEach, describe, expect, test, vi} from 'vitest';
+import {
+  afterEach,
+  beforeEach,
+  describe,
+  expect,
+  onTestFinished,
+  test,
+  vi,
+} from 'vitest';
 import {grantPro} from '../../src/accounts/accountService.js';
 import {buildDelete, buildUpdate} from '../support/entries.js';
 import {
@@ -171,6 +182,36 @@ test.each([
 
   expect(response).toMatchObject({status, body: {code}});
   expect(await listStoredKeys(server, account)).toEqual([]);
+});
+
+test('refuses a body over 25 MiB that declares no length', async () => {
+  const response = await fetch(`${server.url}/photos/${photoId}`, {
+    method: 'PUT',
+    headers: {
+      Authorization: `Bearer ${account.sessionToken}`,
+      'Content-Type': 'image/jpeg',
+    },
+    body: new Blob([Buffer.alloc(27_000_000)]).stream(),
+    duplex: 'half',
+  });
+
+  expect(await response.json()).toMatchObject({code: 'body_too_large'});
+});
+
+test.each([
+  ['an image', JPEG_BYTES],
+  ['a refused body', Buffer.from('text')],
+])('leaves no temporary file after %s', async (_name, bytes) => {
+  const directory = await mkdtemp(path.join(tmpdir(), 'smetka-test-'));
+  vi.stubEnv('TMPDIR', directory);
+  onTestFinished(() => {
+    vi.unstubAllEnvs();
+    return rm(directory, {recursive: true});
+  });
+
+  await uploadPhoto(account, photoId, bytes);
+
+  expect(await readdir(directory)).toEqual([]);
 });
 
 describe('an interrupted or repeated upload', () => {

@@ -179,3 +179,17 @@ test('a device whose session the backup lacks recovers after it signs in again',
     'Sokolov',
   ]);
 });
+
+test('a device keeps its copy of an account that the backup lacks', async () => {
+  const restoreBackup = await createBackup(server);
+  const {account, phone} = await createSyncedDevices(server);
+  const {values} = phone.disk.getStorage(`account-${account.id}`);
+  const expectedKeys = [...values.keys()];
+
+  await restoreBackup();
+  await phone.runSync();
+  await flushMicrotasks();
+
+  expect(phone.state.session.expiredContact).toBe(account.contact);
+  expect([...values.keys()]).toEqual(expectedKeys);
+});

@@ -8,6 +8,7 @@ import {
   useSyncServer,
 } from './support/devices.js';
 import {holdResponse} from './support/network.js';
+import {listDeviceFiles, takePhoto} from './support/photos.js';
 
 const server = useSyncServer();
 
@@ -38,6 +39,21 @@ test('20 entries that are pending when the session expires sync after sign-in', 
   await signInDevice(server, phone, account);
 
   expect(await account.readRecords('receipts')).toHaveLength(20);
+});
+
+test('a device erases its copy of an account that was deleted elsewhere', async () => {
+  const {account, orderId, phone} = await createSyncedDevices(server);
+  await phone.goOffline();
+  await takePhoto(phone, orderId);
+  await account.api.delete('/account').expect(204);
+
+  await phone.runSync();
+  await flushMicrotasks();
+
+  expect(phone.state.session.status).toBe('signed_out');
+  expect(phone.disk.getStorage(`account-${account.id}`).values.size).toBe(0);
+  expect(listDeviceFiles(phone)).toEqual([]);
+  expect(JSON.stringify(phone.disk.session)).not.toContain(account.contact);
 });
 
 test('no record or entry crosses to another account that signs in', async () => {

@@ -42,11 +42,18 @@ export async function up(knex) {
       sync_version bigint NOT NULL DEFAULT 0,
       last_sync_version bigint NOT NULL DEFAULT 0,
       last_commit_id uuid,
-      last_order_number integer NOT NULL DEFAULT 0
+      last_order_number integer NOT NULL DEFAULT 0,
+      -- The count of sync responses that held a rejection.
+      fencing_token bigint NOT NULL DEFAULT 0,
+      -- Updates that were acknowledged until this time may be missing from acknowledged_entries.
+      pruned_until timestamptz
     );
 
+    -- Tells a deleted account from one that a restored backup lacks.
+    CREATE TABLE deleted_accounts (id uuid PRIMARY KEY);
+
     CREATE TABLE sign_in_codes (
-      contact_hash text PRIMARY KEY,
+      subject_hash text PRIMARY KEY,
       code_hash text,
       expires_at timestamptz,
       failure_count integer NOT NULL DEFAULT 0,
@@ -84,7 +91,7 @@ export async function up(knex) {
 
 export async function down(knex) {
   await knex.raw(`
-    DROP TABLE rate_limits, session_tokens, sessions, sign_in_codes, accounts;
+    DROP TABLE rate_limits, session_tokens, sessions, sign_in_codes, deleted_accounts, accounts;
     DROP DOMAIN kopecks, quantity, clock_time, phone_number, required_text;
   `);
 }

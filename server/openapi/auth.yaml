@@ -21,7 +21,9 @@ code:
 verify:
   post:
     operationId: verifySignInCode
-    description: Creates the account on the first sign-in. Five wrong codes give 401, and the next attempt gives 429.
+    description: >-
+      Creates the account on the first sign-in. Five wrong codes give 401, and the next attempt gives 429.
+      Success sets the cookie `known_contact`. Requests that send it back have their own code and limits.
     security: []
     requestBody:
       required: true
@@ -38,8 +40,19 @@ verify:
 refresh:
   post:
     operationId: refreshSession
+    description: >-
+      401 `account_deleted` means that the owner deleted `account_id`. Any other ended session gets
+      401 `session_expired`.
     security: []
-    requestBody: {$ref: '#/RefreshTokenBody'}
+    requestBody:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            properties:
+              refresh_token: {$ref: '#/RefreshToken'}
+              account_id: {$ref: 'common.yaml#/Id'}
     responses:
       '200':
         description: A new session token. Earlier ones stay valid until they expire.
@@ -55,7 +68,14 @@ signOut:
   post:
     operationId: signOut
     security: []
-    requestBody: {$ref: '#/RefreshTokenBody'}
+    requestBody:
+      required: true
+      content:
+        application/json:
+          schema:
+            type: object
+            properties:
+              refresh_token: {$ref: '#/RefreshToken'}
     responses:
       '204': {description: The session is revoked.}
       default: {$ref: 'common.yaml#/ErrorResponse'}
@@ -84,12 +104,5 @@ SignInResponse:
     session_token: {type: string}
     refresh_token: {type: string}
     account: {$ref: 'records.yaml#/Account'}
-RefreshTokenBody:
-  required: true
-  content:
-    application/json:
-      schema:
-        type: object
-        properties:
-          refresh_token:
-            {type: string, maxLength: 200, description: Defaults to the cookie.}
+RefreshToken:
+  {type: string, maxLength: 200, description: Defaults to the cookie.}

@@ -1,7 +1,9 @@
 import {normalizeContact} from '@smetka/domain/contacts';
+import {DAY_MS} from '@smetka/domain/dates';
 import cookieParser from 'cookie-parser';
 import {Router} from 'express';
 import parsePhoneNumber from 'libphonenumber-js';
+import {assertAccountNotDeleted} from '../accounts/accountDeletion.js';
 import {findOrCreateAccount} from '../accounts/accountService.js';
 import {
   REFRESH_TOKEN_LIFETIME_MS,
@@ -9,12 +11,15 @@ import {
   refreshSession,
   revokeRefreshToken,
 } from './sessions.js';
-import {consumeSignInCode, sendSignInCode} from './signInCodes.js';
+import {computeHmac, consumeSignInCode, sendSignInCode} from './signInCodes.js';
 
-const COOKIE_NAME = 'refresh_token';
+const REFRESH_COOKIE_NAME = 'refresh_token';
+const KNOWN_CONTACT_COOKIE_NAME = 'known_contact';
+// The longest lifetime that browsers allow.
+const KNOWN_CONTACT_LIFETIME_MS = 400 * DAY_MS;
 
 function getRefreshToken({body, cookies}) {
-  const token = body.refresh_token ?? cookies[COOKIE_NAME];
+  const token = body.refresh_token ?? cookies[REFRESH_COOKIE_NAME];
   // cookie-parser turns a value that starts with "j:" into an object.
   return typeof token === 'string' ? token : '';
 }
@@ -28,54 +33,71 @@ export function createAuthRoutes(context) {
     path: '/auth',
     maxAge: REFRESH_TOKEN_LIFETIME_MS,
   };
-  const router = Router().use('/auth', cookieParser());
+  const router = Router().use('/auth', cookieParser(config.AUTH_SECRET));
+
+  function identifyRequester({body, signedCookies}) {
+    const contact = normalizeContact(body.contact, parsePhoneNumber);
+    return {
+      contact,
+      isKnownDevice:
+        signedCookies[KNOWN_CONTACT_COOKIE_NAME] ===
+        computeHmac(config, contact),
+    };
+  }
 
   router.post('/auth/code', async (request, response) => {
-    const contact = normalizeContact(request.body.contact, parsePhoneNumber);
+    const requester = identifyRequester(request);
     await rateLimiter.consumeLimit('codesPerAddress', request.clientAddress);
-    await sendSignInCode(context, contact, request.body.language ?? 'ru');
+    await sendSignInCode(context, requester, request.body.language ?? 'ru');
     response.status(204).end();
   });
 
   router.post('/auth/verify', async (request, response) => {
     const {code, device_name: deviceName, platform} = request.body;
-    const contact = normalizeContact(request.body.contact, parsePhoneNumber);
+    const requester = identifyRequester(request);
     await rateLimiter.consumeLimit(
       'signInAttemptsPerAddress',
       request.clientAddress,
     );
-    await consumeSignInCode(context, contact, code);
-    const account = await findOrCreateAccount(database, contact);
+    await consumeSignInCode(context, requester, code);
+    const account = await findOrCreateAccount(database, requester.contact);
     const {sessionToken, refreshToken} = await createSession(database, {
       accountId: account.id,
       deviceName,
       platform,
     });
-    if (platform === 'web') {
-      response
-        .cookie(COOKIE_NAME, refreshToken, cookieOptions)
-        .json({session_token: sessionToken, account});
-    } else {
-      response.json({
+    const isBrowser = platform === 'web';
+    if (isBrowser) {
+      response.cookie(REFRESH_COOKIE_NAME, refreshToken, cookieOptions);
+    }
+    response
+      .cookie(KNOWN_CONTACT_COOKIE_NAME, computeHmac(config, account.contact), {
+        ...cookieOptions,
+        maxAge: KNOWN_CONTACT_LIFETIME_MS,
+        signed: true,
+      })
+      .json({
         session_token: sessionToken,
-        refresh_token: refreshToken,
+        refresh_token: isBrowser ? undefined : refreshToken,
         account,
       });
-    }
   });
 
   router.post('/auth/refresh', async (request, response) => {
+    if (request.body.account_id) {
+      await assertAccountNotDeleted(database, request.body.account_id);
+    }
     const refreshToken = getRefreshToken(request);
     const sessionToken = await refreshSession(database, refreshToken);
-    if (refreshToken === request.cookies[COOKIE_NAME]) {
-      response.cookie(COOKIE_NAME, refreshToken, cookieOptions);
+    if (refreshToken === request.cookies[REFRESH_COOKIE_NAME]) {
+      response.cookie(REFRESH_COOKIE_NAME, refreshToken, cookieOptions);
     }
     response.json({session_token: sessionToken});
   });
 
   router.post('/auth/sign-out', async (request, response) => {
     await revokeRefreshToken(database, getRefreshToken(request));
-    response.clearCookie(COOKIE_NAME, cookieOptions).status(204).end();
+    response.clearCookie(REFRESH_COOKIE_NAME, cookieOptions).status(204).end();
   });
 
   return router;

@@ -102,7 +102,7 @@ export async function findSession(database, sessionToken) {
   const {rows} = await database
     .raw(
       `SELECT sessions.id, account_id AS "accountId",
-         json_build_object('last_sync_version', last_sync_version, 'last_commit_id', last_commit_id) AS "syncState"
+         (SELECT to_json(state) FROM (SELECT last_sync_version, last_commit_id, fencing_token) AS state) AS "syncState"
        FROM session_tokens JOIN sessions ON sessions.id = session_id JOIN accounts ON accounts.id = account_id
        WHERE token_hash = ? AND session_tokens.expires_at > ?`,
       [hashToken(sessionToken), new Date()],

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import supertest from 'supertest';
 import {beforeAll, expect, test} from 'vitest';
 import {
@@ -33,6 +34,20 @@ test('refuses the tokens of the account', async () => {
     .send({refresh_token: account.refreshToken})
     .expect(401);
 });
+
+test.each([
+  ['the deleted account', () => account.id, 'account_deleted'],
+  ['an account that the database never had', randomUUID, 'session_expired'],
+])(
+  'gives the reason for a failed refresh of %s',
+  async (_name, getAccountId, expectedCode) => {
+    const {body} = await account.api
+      .post('/auth/refresh')
+      .send({refresh_token: account.refreshToken, account_id: getAccountId()});
+
+    expect(body.code).toBe(expectedCode);
+  },
+);
 
 test('disables the links of the account', async () => {
   await supertest(server.url)

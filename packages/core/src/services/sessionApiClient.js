@@ -14,11 +14,12 @@ const TOKEN_MAX_AGE_MS = 50 * 60_000;
  * @param {object} session
  * @param {string} [session.refreshToken] Absent in a browser, where a cookie holds it.
  * @param {() => void} session.onExpired Called only when the server refuses the refresh token.
+ * @param {() => void} session.onDeleted Called when the server reports that `accountId` was deleted.
  * @param {() => boolean} session.isOpen False once the account is closed on this device.
  */
 export function createSessionApiClient(
   adapters,
-  {refreshToken, onExpired, isOpen},
+  {accountId, refreshToken, onExpired, onDeleted, isOpen},
 ) {
   const client = createApiClient(adapters);
   // A promise, so that concurrent requests share one refresh.
@@ -28,10 +29,15 @@ export function createSessionApiClient(
   function getSessionToken() {
     if (!tokenPromise || Date.now() > tokenExpiryMs) {
       tokenExpiryMs = Date.now() + TOKEN_MAX_AGE_MS;
-      tokenPromise = refreshSessionToken(client, refreshToken).catch(error => {
+      tokenPromise = refreshSessionToken(client, {
+        accountId,
+        refreshToken,
+      }).catch(error => {
         tokenPromise = null;
         if (error.code === 'session_expired') {
           onExpired();
+        } else if (error.code === 'account_deleted') {
+          onDeleted();
         }
         throw error;
       });

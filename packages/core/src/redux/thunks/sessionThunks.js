@@ -1,5 +1,6 @@
 // Opens and closes an account on this device. The stored session is
 // `{status: 'active' | 'expired' | 'signed_out', account_id, contact, refresh_token?}`.
+// An expired session keeps the account's data for the next sign-in, and a signed-out one does not.
 import {isEqualValue} from '@smetka/domain/collections';
 import {DomainError} from '@smetka/domain/errors';
 import {PhotoStore} from '../../photos/PhotoStore.js';
@@ -59,18 +60,14 @@ const changeSession = thunk =>
     }
   });
 
-/** Keeps the account's data, so that its pending entries sync after the next sign-in. */
-const expireSession =
-  accountId =>
+/** Replaces the account's active session with `endedSession`, whose status decides whether its data stays. */
+const endSession =
+  endedSession =>
   async (dispatch, _getState, {adapters}) => {
     const session = await adapters.credentials.readSession();
     // Another browser tab may have signed out, or signed in to another account.
-    if (getActiveAccountId(session) === accountId) {
-      await adapters.credentials.writeSession({
-        status: 'expired',
-        account_id: accountId,
-        contact: session.contact,
-      });
+    if (getActiveAccountId(session) === endedSession.account_id) {
+      await adapters.credentials.writeSession(endedSession);
       adapters.tabs?.notifyChange();
     }
     await dispatch(openStoredSession());
@@ -85,7 +82,12 @@ const openAccount =
     const isOpen = () => extra.account?.replica === replica;
     const changeOpenSession = thunk =>
       dispatch(changeSession(() => isOpen() && dispatch(thunk)));
-    const onExpired = () => changeOpenSession(expireSession(id));
+    const onExpired = () =>
+      changeOpenSession(
+        endSession({status: 'expired', account_id: id, contact}),
+      );
+    const onDeleted = () =>
+      changeOpenSession(endSession({status: 'signed_out', account_id: id}));
     const storage = openAccountStorage(adapters, id);
     const photoStore = new PhotoStore({
       accountId: id,
@@ -109,8 +111,10 @@ const openAccount =
     }
     await photoStore.loadJobs();
     const api = createSessionApiClient(adapters, {
+      accountId: id,
       refreshToken,
       onExpired,
+      onDeleted,
       isOpen,
     });
     const account = {id, api, replica, photoStore, onExpired};

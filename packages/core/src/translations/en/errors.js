@@ -34,6 +34,7 @@ export default {
   server_error: 'The server is temporarily unavailable',
   session_expired:
     'Sign in again. All of your entries are still on this device',
+  account_deleted: 'This account was deleted',
   storage_read_failed:
     'Device storage is not responding. Your entries are untouched, so try again',
   storage_write_failed:
@@ -44,6 +45,7 @@ export default {
   record_not_found: 'This entry was deleted on another device',
   parent_not_found: 'The order or client was deleted on another device',
   delete_conflict: 'It was changed on another device after you deleted it',
+  update_conflict: 'It was changed on another device at the same time',
   row_limit_reached: 'One section of an order holds up to 3,000 rows',
   order_not_archivable: 'Only a completed or cancelled order can be archived',
   client_has_active_orders: 'The client has active orders',

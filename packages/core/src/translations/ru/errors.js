@@ -33,6 +33,7 @@ export default {
   network_unavailable: 'Нет связи',
   server_error: 'Сервер временно недоступен',
   session_expired: 'Войдите снова. Все записи остались на устройстве',
+  account_deleted: 'Этот аккаунт удалён',
   storage_read_failed:
     'Память устройства не отвечает. Записи не тронуты, попробуйте ещё раз',
   storage_write_failed:
@@ -44,6 +45,7 @@ export default {
   record_not_found: 'Эту запись удалили на другом устройстве',
   parent_not_found: 'Заказ или клиента удалили на другом устройстве',
   delete_conflict: 'После удаления запись изменили на другом устройстве',
+  update_conflict: 'В то же время запись изменили на другом устройстве',
   row_limit_reached: 'В одном разделе заказа может быть до 3000 строк',
   order_not_archivable: 'В архив можно убрать завершённый или отменённый заказ',
   client_has_active_orders: 'У клиента есть активные заказы',

@@ -1,14 +1,18 @@
 import {selectIsOffline} from '@smetka/core/redux/reducers/syncSlice';
 import {createSocketPushGateway} from '@smetka/core/services/socketPushGateway';
 import {flushMicrotasks} from '@smetka/core/test/sync/TestDevice';
+import {DAY_MS} from '@smetka/domain/dates';
 import {expect, test, vi} from 'vitest';
 import {seedEntries} from '../../server/dev/seedEntries.js';
 import {changeAccountRecords} from '../../server/src/database/accountTransaction.js';
+import {runCleanup} from '../../server/src/maintenance/cleanup.js';
 import {pushEntries} from '../../server/src/sync/pushEntries.js';
 import {buildInsert, buildUpdate} from '../../server/test/support/entries.js';
+import {shiftClock} from './support/clock.js';
 import {
   createSyncedDevices,
   readServerValues,
+  signInDevice,
   syncDevices,
   useSyncServer,
 } from './support/devices.js';
@@ -55,6 +59,34 @@ test('a replay after a lost response stores one receipt', async () => {
   expect(await readServerValues(account, 'receipts', 'amount_kopecks')).toEqual(
     [500],
   );
+});
+
+test('a device that returns after its history was pruned converges and repeats no edit', async () => {
+  const {account, orderId, phone, tablet} = await createSyncedDevices(server);
+  await phone.goOffline();
+  await phone.updateRecord('orders', orderId, {title: 'First'});
+  await phone.insertRecord('receipts', {
+    order_id: orderId,
+    amount_kopecks: 500,
+  });
+  const deliverRequest = await timeOutRequest(phone);
+  await deliverRequest();
+  await phone.insertRecord('receipts', {
+    order_id: orderId,
+    amount_kopecks: 700,
+  });
+  await tablet.runSync();
+  await tablet.updateRecord('orders', orderId, {title: 'Second'});
+  await tablet.runSync();
+  shiftClock(365 * DAY_MS);
+  await runCleanup(server);
+
+  await phone.runSync();
+  await signInDevice(server, phone, account);
+
+  expect(phone.outbox).toEqual([]);
+  expect(phone.listValues('orders', 'title')).toEqual(['Second']);
+  expect(phone.listValues('receipts', 'amount_kopecks')).toEqual([500, 700]);
 });
 
 test('a receipt changed from 500 to 700 while its insert is in flight ends as one receipt of 700', async () => {

@@ -2,19 +2,23 @@
 
 export async function up(knex) {
   await knex.raw(`
-    -- Entry ids, so that a replayed entry changes nothing.
+    -- Ids of updates and deletes, so that a replayed entry changes nothing.
     CREATE TABLE acknowledged_entries (
       account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
       id uuid NOT NULL,
+      prunable_since timestamptz,
       PRIMARY KEY (account_id, id)
     );
+    CREATE INDEX ON acknowledged_entries (prunable_since);
 
-    -- One random id per writing transaction. A cursor with an unknown id reveals a restored backup.
+    -- Earlier values of accounts.last_commit_id. A cursor with an unknown id reveals a restored backup.
     CREATE TABLE commits (
       account_id uuid NOT NULL REFERENCES accounts ON DELETE CASCADE,
       id uuid NOT NULL,
+      replaced_at timestamptz NOT NULL,
       PRIMARY KEY (account_id, id)
     );
+    CREATE INDEX ON commits (replaced_at);
 
     -- One row per delete entry. The record and its descendants carry its id as deletion_id.
     CREATE TABLE deletions (

@@ -3,8 +3,8 @@ sync:
     operationId: syncRecords
     description: >-
       Applies `entries` in order and returns the records that changed after `cursor`.
-      409 `history_diverged` means that the database was restored from a backup that is older than
-      `cursor`; nothing was applied.
+      409 `history_diverged` means that the database lacks the commit of `cursor`, because it was
+      restored from a backup or the commit was pruned; nothing was applied.
     requestBody:
       required: true
       content:
@@ -27,6 +27,11 @@ SyncRequest:
       maxLength: 100
       description: The opaque value from the previous response.
     expected_account_id: {$ref: 'common.yaml#/Id'}
+    fencing_token:
+      type: integer
+      description: >-
+        The value from the previous response. With a stale one, no entry is acknowledged or rejected,
+        and the client sends them again.
     entries:
       {type: array, default: [], maxItems: 500, items: {$ref: '#/SyncEntry'}}
 SyncEntry:
@@ -61,6 +66,7 @@ SyncResponse:
       records,
       deleted_ids,
       cursor,
+      fencing_token,
       has_more,
       server_time,
     ]
@@ -72,6 +78,11 @@ SyncResponse:
       type: object
       additionalProperties: {type: array, items: {$ref: 'common.yaml#/Id'}}
     cursor: {type: string}
+    fencing_token:
+      {
+        type: integer,
+        description: Changes with every response that holds a rejection.,
+      }
     has_more: {type: boolean}
     progress:
       {

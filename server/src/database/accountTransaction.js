@@ -9,7 +9,8 @@ export const CHANGE_CHANNEL = 'account_changed';
 // A prepared statement fails once the type of a result column changes, so the result is one JSON value.
 const buildAccountSql = lockClause => `
   SELECT to_json(account) AS account FROM (
-    SELECT ${buildColumnList('accounts')}, sync_version, last_sync_version, last_commit_id, last_order_number
+    SELECT ${buildColumnList('accounts')}, sync_version, last_sync_version, last_commit_id, last_order_number,
+      fencing_token, format_timestamp(pruned_until) AS pruned_until
     FROM accounts WHERE id = ? ${lockClause}
   ) AS account`;
 
@@ -21,7 +22,10 @@ const ACCOUNT_SQL_BY_NAME = {
 function recordCommit(transaction, account, sourceSessionId) {
   return transaction
     .raw(
-      `WITH new_commit AS (INSERT INTO commits (account_id, id) VALUES (:id, :last_commit_id))
+      `WITH replaced_commit AS (
+       INSERT INTO commits (account_id, id, replaced_at)
+       SELECT id, last_commit_id, :now FROM accounts WHERE id = :id AND last_commit_id IS NOT NULL
+     )
      UPDATE accounts
      SET last_commit_id = :last_commit_id,
          last_sync_version = :last_sync_version,
@@ -30,6 +34,7 @@ function recordCommit(transaction, account, sourceSessionId) {
      RETURNING pg_notify('${CHANGE_CHANNEL}', :notification)`,
       {
         ...account,
+        now: new Date(),
         notification: JSON.stringify({accountId: account.id, sourceSessionId}),
       },
     )
@@ -89,4 +94,13 @@ export function changeAccountRecords(
     }
     return result;
   });
+}
+
+/** Locks one of the accounts that `accountIdQuery` selects and no other transaction has locked. Returns its `{id}`, or undefined. */
+export function lockAnyAccount(transaction, accountIdQuery) {
+  return transaction('accounts')
+    .whereIn('id', accountIdQuery)
+    .forNoKeyUpdate()
+    .skipLocked()
+    .first('id');
 }

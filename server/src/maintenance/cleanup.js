@@ -1,6 +1,7 @@
 // Periodic removal of expired rows and files. Each step is safe to run in several processes at once.
 import {DAY_MS, MINUTE_MS} from '@smetka/domain/dates';
 import {deleteExpiredFiles} from '../media/fileLifecycle.js';
+import {pruneHistory} from '../sync/history.js';
 import {eraseExpiredDeletions} from '../trash/eraseDeletions.js';
 
 const CLEANUP_INTERVAL_MS = 10 * MINUTE_MS;
@@ -15,7 +16,11 @@ export async function runCleanup(context, signal) {
   await database('sign_in_codes')
     .where('updated_at', '<', new Date(now - DAY_MS))
     .delete();
-  for (const removeBatch of [eraseExpiredDeletions, deleteExpiredFiles]) {
+  for (const removeBatch of [
+    pruneHistory,
+    eraseExpiredDeletions,
+    deleteExpiredFiles,
+  ]) {
     let removedCount;
     do {
       removedCount = await removeBatch(context);

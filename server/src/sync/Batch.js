@@ -26,6 +26,7 @@ export class Batch {
   /** @param {{isPro: boolean, usage: {clients: number, orders: number}}} plan */
   constructor(account, plan) {
     this.lastOrderNumber = account.last_order_number;
+    this.prunedUntil = account.pruned_until;
     this.plan = plan;
     this.rows.accounts.set(account.id, pickRecordFields('accounts', account));
   }

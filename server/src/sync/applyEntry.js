@@ -8,6 +8,8 @@ import {assertRecordRules} from '@smetka/domain/recordRules';
 import {TABLES, buildRecord} from '@smetka/domain/tables';
 import {getTimestampFields} from '../database/records.js';
 import {ApiError, createRecordNotFoundError} from '../http/errors.js';
+import {assertNotPrunedReplay} from './history.js';
+import {assertNoNewVariant} from './variantLimit.js';
 
 function requireRow(batch, table, id) {
   const row = batch.findRow(table, id);
@@ -47,6 +49,7 @@ function saveRow(batch, table, previous, next) {
   const parent = requireNewParent(batch, table, previous, next);
   assertRecordRules(table, next);
   assertPlanAllowsChange({table, previous, next, parent}, batch.plan);
+  assertNoNewVariant(batch, table, previous, next);
   batch.putRow(table, next);
 }
 
@@ -75,6 +78,7 @@ function applyInsert(batch, table, {id, fields, timestamp}) {
 
 function applyUpdate(batch, table, {id, fields, timestamp}) {
   const previous = requireRow(batch, table, id);
+  assertNotPrunedReplay(batch, previous, fields, timestamp);
   const next = mergeFields(previous, fields, timestamp);
   if (next === previous) {
     return;

@@ -13,7 +13,7 @@ export function formatCursor(account, version) {
 
 /**
  * Returns the sync version of `cursor`.
- * @throws {ApiError} 409 when the database lacks a commit that the client has seen, as after a restore.
+ * @throws {ApiError} 409 when the database lacks a commit that the client has seen, after a restore or pruning.
  */
 export async function resolveCursor({transaction, account}, cursor) {
   if (!cursor) {

@@ -10,6 +10,8 @@ import {
   queryLiveRows,
 } from '../database/records.js';
 import {Batch} from './Batch.js';
+import {needsReplayCheck} from './history.js';
+import {listVariantOrderIds} from './variantLimit.js';
 
 // One primary key lookup per id. For `id = ANY(...)` with many ids, the planner scans the whole account.
 const buildLiveRowsSql = (table, columns, idsBinding) =>
@@ -59,23 +61,40 @@ async function loadTargets({transaction, account}, table, entries, batch) {
   });
 }
 
+/** Loads the live rows of `table` whose `column` holds one of `ids`. */
+async function loadRows({transaction, account}, batch, {table, column, ids}) {
+  if (ids.length > 0) {
+    const rows = await queryLiveRows(transaction, table, account.id)
+      .select(getRecordFields(table))
+      .whereRaw('?? = ANY(?)', [column, ids]);
+    rows.forEach(row => batch.rows[table].set(row.id, row));
+  }
+}
+
+async function loadVariants(scope, entries, batch) {
+  const ids = listVariantOrderIds(batch, entries);
+  await Promise.all([
+    loadRows(scope, batch, {table: 'orders', column: 'id', ids}),
+    loadRows(scope, batch, {table: 'work_lines', column: 'order_id', ids}),
+  ]);
+}
+
 /** Loads the children that a delete or a client's archiving must see. */
-async function loadDescendants({transaction, account}, entries, batch) {
+async function loadDescendants(scope, entries, batch) {
   const findIds = (table, isMatch) =>
     entries
       .filter(entry => entry.table === table && isMatch(entry))
       .map(entry => entry.payload.id);
-  const loadChildren = async (parentTable, parentIds) => {
-    if (parentIds.length === 0) {
-      return;
-    }
-    for (const table of getChildTables(parentTable)) {
-      const rows = await queryLiveRows(transaction, table, account.id)
-        .select(getRecordFields(table))
-        .whereRaw('?? = ANY(?)', [TABLES[table].parent.field, parentIds]);
-      rows.forEach(row => batch.rows[table].set(row.id, row));
-    }
-  };
+  const loadChildren = (parentTable, ids) =>
+    Promise.all(
+      getChildTables(parentTable).map(table =>
+        loadRows(scope, batch, {
+          table,
+          column: TABLES[table].parent.field,
+          ids,
+        }),
+      ),
+    );
 
   await loadChildren(
     'clients',
@@ -130,9 +149,6 @@ async function loadPlan(scope, entries) {
   return plan;
 }
 
-/** A replayed insert finds its record or the record's tombstone and changes nothing, so its id is not stored. */
-export const needsReplayCheck = entry => entry.op !== 'insert';
-
 /** @param {object[]} entries Entries that passed validateEntry. */
 export async function loadBatch(scope, entries) {
   const batch = new Batch(scope.account, await loadPlan(scope, entries));
@@ -145,5 +161,6 @@ export async function loadBatch(scope, entries) {
     loadHistory(scope, entries, batch),
   ]);
   await loadDescendants(scope, entries, batch);
+  await loadVariants(scope, entries, batch);
   return batch;
 }

@@ -4,7 +4,8 @@ import {DomainError} from '@smetka/domain/errors';
 import {isRefusedValueError} from '../database/connection.js';
 import {describeError} from '../http/errors.js';
 import {applyEntry} from './applyEntry.js';
-import {loadBatch, needsReplayCheck} from './loadBatch.js';
+import {buildAcknowledgements} from './history.js';
+import {loadBatch} from './loadBatch.js';
 import {validateEntry} from './validateEntry.js';
 import {writeBatch} from './writeBatch.js';
 
@@ -59,7 +60,7 @@ export async function pushEntries(scope, entries) {
   const changes = await writeBatch(
     scope,
     batch,
-    appliedEntries.filter(needsReplayCheck),
+    buildAcknowledgements(appliedEntries, serverTimeMs),
   );
   return buildResult(entries, rejections, changes);
 }

@@ -20,10 +20,29 @@ function buildResponse(
     acknowledged_ids: acknowledgedIds,
     rejections,
     cursor: formatCursor(account, untilVersion),
+    fencing_token: account.fencing_token,
     has_more: hasMore,
     progress: hasMore ? untilVersion / account.last_sync_version : 1,
     server_time: new Date().toISOString(),
   };
+}
+
+async function handleRequest(scope, request, applyEntries) {
+  const {transaction, account} = scope;
+  const {cursor, fencing_token: fencingToken = account.fencing_token} = request;
+  const sinceVersion = await resolveCursor(scope, cursor);
+  // A request that was sent before a rejection can hold an entry that the user has since discarded.
+  const entries = fencingToken === account.fencing_token ? request.entries : [];
+  const {changes, ...results} = await applyEntries(scope, entries);
+  if (results.rejections.length > 0) {
+    await transaction('accounts')
+      .where({id: account.id})
+      .update({fencing_token: ++account.fencing_token});
+  }
+  return buildResponse(account, {
+    ...results,
+    ...(await pullChanges(scope, sinceVersion, entries, changes)),
+  });
 }
 
 /**
@@ -54,19 +73,15 @@ export async function syncAccount(context, session, request) {
     });
   }
 
-  const runTransaction = applyEntries => {
-    const openAccount =
-      entries.length > 0 ? changeAccountRecords : readAccountRecords;
-    const handleRequest = async scope => {
-      const sinceVersion = await resolveCursor(scope, cursor);
-      const {changes, ...results} = await applyEntries(scope, entries);
-      return buildResponse(scope.account, {
-        ...results,
-        ...(await pullChanges(scope, sinceVersion, entries, changes)),
-      });
-    };
-    return openAccount(context, session.accountId, handleRequest, session.id);
-  };
+  const openAccount =
+    entries.length > 0 ? changeAccountRecords : readAccountRecords;
+  const runTransaction = applyEntries =>
+    openAccount(
+      context,
+      session.accountId,
+      scope => handleRequest(scope, request, applyEntries),
+      session.id,
+    );
 
   try {
     return await runTransaction(pushEntries);

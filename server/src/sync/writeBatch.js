@@ -24,7 +24,7 @@ const UPSERT_SQL_BY_TABLE = new Map(
 const INSERT_HISTORY_SQL = `
   WITH new_tombstones AS (${buildInsertSql('tombstones', ['id', 'table_name', 'sync_version'])}),
     new_deletions AS (${buildInsertSql('deletions', ['id', 'table_name', 'record_id'])})
-  ${buildInsertSql('acknowledged_entries', ['id'])}`;
+  ${buildInsertSql('acknowledged_entries', ['id', 'prunable_since'])}`;
 
 const ACCOUNT_COLUMNS = [
   ...getWritableFields('accounts'),
@@ -55,23 +55,23 @@ function buildWriteQuery({transaction, account}, table, rows, previousVersion) {
 
 function buildHistoryQuery(
   {transaction, account},
-  {tombstones, deletions, entries},
+  {tombstones, deletions, acknowledgements},
 ) {
   return transaction
     .raw(INSERT_HISTORY_SQL, {
       accountId: account.id,
       tombstones: JSON.stringify(tombstones),
       deletions: JSON.stringify(deletions),
-      acknowledged_entries: JSON.stringify(entries.map(({id}) => ({id}))),
+      acknowledged_entries: JSON.stringify(acknowledgements),
     })
     .options({name: 'insert_history'});
 }
 
 /**
- * @param {object[]} entries The applied entries whose ids must be stored.
+ * @param {object[]} acknowledgements New rows of acknowledged_entries.
  * @returns {Promise<object>} The `records` by table and the `tombstones` that follow `previousVersion`.
  */
-export async function writeBatch(scope, batch, entries) {
+export async function writeBatch(scope, batch, acknowledgements) {
   const {last_sync_version: previousVersion} = scope.account;
   const records = {};
   const tombstones = batch.earlyTombstones.map(tombstone => ({
@@ -92,12 +92,12 @@ export async function writeBatch(scope, batch, entries) {
       }
     }
   }
-  if (tombstones.length > 0 || entries.length > 0) {
+  if (tombstones.length > 0 || acknowledgements.length > 0) {
     queries.push(
       buildHistoryQuery(scope, {
         tombstones,
         deletions: batch.deletions,
-        entries,
+        acknowledgements,
       }),
     );
   }

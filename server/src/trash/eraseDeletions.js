@@ -1,4 +1,5 @@
 // Erases the content and files of expired deletions. Their tombstones stay for devices that sync later.
+import {lockAnyAccount} from '../database/accountTransaction.js';
 import {RECORD_TABLE_NAMES} from '../database/records.js';
 import {markFilesUnreferenced} from '../media/fileLifecycle.js';
 import {findPhotoKeys} from '../media/mediaStorage.js';
@@ -10,11 +11,10 @@ export function eraseExpiredDeletions({database}) {
   return database.transaction(async transaction => {
     const queryExpired = () =>
       transaction('deletions').where('deleted_at', '<=', threshold);
-    const account = await transaction('accounts')
-      .whereIn('id', queryExpired().select('account_id'))
-      .forNoKeyUpdate()
-      .skipLocked()
-      .first('id');
+    const account = await lockAnyAccount(
+      transaction,
+      queryExpired().select('account_id'),
+    );
     if (!account) {
       return 0;
     }

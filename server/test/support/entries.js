@@ -3,6 +3,12 @@ import {randomUUID} from 'node:crypto';
 import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
 
+/** Values for `updated_at`: three past days in order, and a time that the server clamps. */
+export const SUNDAY = '2026-01-04T10:00:00.000Z';
+export const MONDAY = '2026-01-05T10:00:00.000Z';
+export const TUESDAY = '2026-01-06T10:00:00.000Z';
+export const FUTURE = '2099-01-01T00:00:00.000Z';
+
 export const INSERTABLE_TABLES = TABLE_NAMES.filter(
   table => table !== 'accounts' && !TABLES[table].isPullOnly,
 );

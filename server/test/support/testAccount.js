@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {MAX_DATE} from '@smetka/domain/limits';
+import {MAX_DATE, MIN_DATE} from '@smetka/domain/limits';
 import supertest from 'supertest';
 import {seedEntries} from '../../dev/seedEntries.js';
 import {
@@ -44,6 +44,17 @@ export async function createTestAccount(
     record,
     api,
     syncEntries,
+    getRejectionCodes: async entries =>
+      (await syncEntries(entries)).rejections.map(({code}) => code),
+    signInAgain: () => createTestAccount(server, {contact}),
+    grantPro: () => grantPro(server, record.id, MAX_DATE),
+    expirePro: () => grantPro(server, record.id, MIN_DATE),
+    /** Restores the deleted order or client `recordId`, and returns the response. */
+    async restoreRecord(recordId) {
+      const {deletions} = (await api.get('/deletions').expect(200)).body;
+      const {id} = deletions.find(deletion => deletion.record_id === recordId);
+      return api.post(`/deletions/${id}/restore`);
+    },
     readRecords: async table => (await syncEntries()).records[table] ?? [],
     /** Stores what buildOrderEntries describes, and returns `{clientId, orderId, childIds}`. */
     async createOrder(description) {

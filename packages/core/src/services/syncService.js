@@ -2,7 +2,7 @@
 const SYNC_TIMEOUT_MS = 90_000;
 
 /** @returns {Promise<import('./apiTypes').components['schemas']['SyncResponse']>} */
-export function postSync(api, {accountId, cursor, entries}) {
+export function postSync(api, {accountId, cursor, fencingToken, entries}) {
   return api.sendRequest({
     method: 'post',
     url: '/sync',
@@ -10,6 +10,7 @@ export function postSync(api, {accountId, cursor, entries}) {
     data: {
       expected_account_id: accountId,
       cursor,
+      fencing_token: fencingToken,
       entries: entries.map(({id, table, op, payload}) => ({
         id,
         table,

@@ -11,7 +11,7 @@ export default {
   number_too_large: 'The number is too large',
   number_too_precise: 'Too many decimals. Separate thousands with a space',
   line_amount_too_large: 'A line must total less than a billion roubles',
-  date_invalid: 'Enter a date from 2000 to 2099',
+  date_invalid: 'Check the day, month and year (2000–2099)',
   date_range_reversed: 'The last day cannot be before the first',
   time_invalid: 'Enter a time, such as 09:30',
   end_before_start: 'The end must be after the start',

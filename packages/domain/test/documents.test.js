@@ -119,7 +119,7 @@ describe('every document', () => {
     });
 
     expect(findBlock(model, 'totals').note).toBe(
-      'Всего: 13000000 in words. В т. ч. НДС 22% — 23 442,62 ₽.',
+      'Всего: 13000000 in words.\nВ т. ч. НДС 22% — 23 442,62 ₽.',
     );
   });
 });
@@ -205,16 +205,23 @@ describe('invoice', () => {
   const buildInvoice = number =>
     buildTestDocument('invoice', {
       ...JOB,
-      order: {...JOB.order, invoices},
+      order: {...JOB.order, invoices, contract_date: '2027-01-15'},
       options: {number},
     });
 
   test.each([
     [1, 'Счёт на оплату № 24/1', 'от 12 января 2027 г. · по заказу № 24'],
-    [2, 'Счёт на оплату № 24/2', 'от 15 января 2027 г. · по заказу № 24'],
-  ])('%i has its own number and date', (number, title, subtitle) => {
-    expect(buildInvoice(number)).toMatchObject({title, subtitle});
-  });
+    [
+      2,
+      'Счёт на оплату № 24/2',
+      'от 15 января 2027 г. · по договору № 24 от 15 января 2027 г.',
+    ],
+  ])(
+    '%i has its own number, and the reference as of its date',
+    (number, title, subtitle) => {
+      expect(buildInvoice(number)).toMatchObject({title, subtitle});
+    },
+  );
 
   test('requests its amount', () => {
     expect(listTotals(buildInvoice(1))).toEqual(['Итого 1 234,50 ₽']);
@@ -224,6 +231,13 @@ describe('invoice', () => {
     expect(findBlock(buildInvoice(1), 'payment').qrPayload).toContain(
       '|Sum=123450|Purpose=Оплата по счёту № 24/1 от 12 января 2027 г. Без НДС|',
     );
+  });
+
+  test('prints the purpose for a transfer that is typed by hand', () => {
+    expect(findBlock(buildInvoice(1), 'payment').details).toContainEqual({
+      label: 'Назначение',
+      value: 'Оплата по счёту № 24/1 от 12 января 2027 г. Без НДС',
+    });
   });
 
   test('for the whole price requests only the unpaid part', () => {

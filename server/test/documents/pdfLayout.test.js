@@ -15,6 +15,7 @@ test.each([
   ['between words', 'Укладка плитки на пол', ['Укладка', 'плитки на', 'пол']],
   ['inside a word wider than the line', 'Ш'.repeat(8), ['ШШШШШ', 'ШШШ']],
   ['around an amount', 'Цена 1\u00A0000\u00A0₽', ['Цена', '1\u00A0000\u00A0₽']],
+  ['before an abbreviation', 'д. 14, кв. 152', ['д. 14,', 'кв. 152']],
   ['at a line break', 'Пол\r\nСтены', ['Пол', 'Стены']],
 ])('text wraps %s', (_name, text, expectedLines) => {
   expect(listTexts(buildText(text, 50))).toEqual(expectedLines);

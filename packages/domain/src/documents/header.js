@@ -1,5 +1,6 @@
 // The title, issuer and file name of a document.
 import {formatContact} from '../contacts.js';
+import {MAX_DATE} from '../limits.js';
 import {getInitials, joinParts} from '../text.js';
 
 // File systems allow 255 bytes, and a permitted character takes at most three.
@@ -27,10 +28,10 @@ export function formatDatedName(context, name, number, date) {
   ].join(' ');
 }
 
-/** Returns «по договору № 24 от …» once the contract has a date, otherwise «по заказу № 24». */
-export function formatOrderReference(context) {
+/** Returns «по договору № 24 от …» for a contract dated no later than `latestDate`, otherwise «по заказу № 24». */
+export function formatOrderReference(context, latestDate = MAX_DATE) {
   const {order, texts} = context;
-  return order.contract_date === null
+  return order.contract_date === null || order.contract_date > latestDate
     ? formatNumberedName(context, texts.underOrder, order.order_number)
     : formatDatedName(
         context,

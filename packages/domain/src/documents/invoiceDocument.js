@@ -61,7 +61,7 @@ export function buildInvoiceDocument(context) {
   const {order, options, texts} = context;
   const invoice = requireNumberedDocument(order, 'invoice', options.number);
   const number = formatDocumentNumber(order, invoice.number);
-  const reference = formatOrderReference(context);
+  const reference = formatOrderReference(context, invoice.date);
   const {snapshot, balanceRows, dueKopecks} = getInvoiceScope(
     context,
     invoice.amount_kopecks,
@@ -80,6 +80,7 @@ export function buildInvoiceDocument(context) {
       buildPaymentBlock(context, {
         amountKopecks: dueKopecks,
         label: texts.invoice.amountDue,
+        isPurposePrinted: true,
         reference: formatDatedName(
           context,
           texts.invoice.underInvoice,
@@ -129,6 +130,7 @@ export function buildStandaloneInvoice({
       buildPaymentBlock(context, {
         amountKopecks,
         label: amountDue,
+        isPurposePrinted: true,
         reference: formatNumberedName(context, underInvoice, number),
       }),
     ],

@@ -72,6 +72,7 @@ export function buildPaymentBlock(
     amountKopecks,
     label = context.texts.totals.due,
     reference = formatOrderReference(context),
+    isPurposePrinted = false,
   },
 ) {
   const {account, texts, isPro, formatMoney} = context;
@@ -79,15 +80,18 @@ export function buildPaymentBlock(
   if (!isPro || amountKopecks <= 0 || details.length === 0) {
     return null;
   }
+  const purpose = formatPurpose(context, reference, amountKopecks);
   const qrPayload = buildPaymentPayload(
     {...account, legal_name: getContractorName(context)},
-    {amountKopecks, purpose: formatPurpose(context, reference, amountKopecks)},
+    {amountKopecks, purpose},
   );
   return {
     type: 'payment',
     title: `${label} ${formatMoney(amountKopecks)}`,
     hint: qrPayload ? texts.payment.qrHint : '',
     qrPayload,
-    details,
+    details: isPurposePrinted
+      ? [...details, {label: texts.payment.purposeLabel, value: purpose}]
+      : details,
   };
 }

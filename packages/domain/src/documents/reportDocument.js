@@ -117,8 +117,8 @@ export function buildReportDocument(context) {
       ]),
       ...addHeading(texts.report.progress, checklist),
       ...addHeading(linesTitle, lines),
-      ...addHeading(texts.report.receipts, receipts),
       totals,
+      ...addHeading(texts.report.receipts, receipts),
       payment,
       ...addHeading(
         texts.report.photos,

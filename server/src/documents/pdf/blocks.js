@@ -1,4 +1,5 @@
 // The boxes of every block type except the table. A page may break between the boxes of a block.
+import {splitIntoBatches} from '@smetka/domain/collections';
 import {
   addBackground,
   buildRectangle,
@@ -20,10 +21,13 @@ import {
 } from './theme.js';
 
 const TOTALS_WIDTH = getColumnWidth(2) - CELL_PADDING_X;
+const NOTE_MARGIN = 20;
 const MAX_TOTAL_VALUE_WIDTH = 160;
 const PANEL_PADDING = 8;
 const PANEL_RADIUS = 6;
-const QR_SIZE = 112;
+const MIN_QR_SIZE = 112;
+// A code's area grows with its payload, so that its modules stay about 0.5 mm wide.
+const QR_AREA_PER_BYTE = 42;
 const DETAIL_LABEL_GAP = 10;
 const CHECK_MARK_SIZE = 12;
 const CHECK_MARK_GAP = 4;
@@ -72,7 +76,7 @@ function buildFields({items}) {
       ...details.map(detail => buildText(detail, width, TEXT_STYLES.detail)),
     ]);
   });
-  return [buildColumns(columns, 7)];
+  return [buildColumns(columns, 8)];
 }
 
 function buildTotalsRow({label, value, isPrimary}) {
@@ -89,10 +93,13 @@ function buildTotalsRow({label, value, isPrimary}) {
 
 function buildTotals({rows, note}) {
   const columns = [
-    padBox(buildText(note, getColumnWidth(2)), {top: 1}),
+    padBox(
+      buildText(note, getColumnWidth(2) - NOTE_MARGIN, TEXT_STYLES.detail),
+      {top: 2},
+    ),
     stackBoxes(rows.map(buildTotalsRow)),
   ];
-  return [padBox(buildColumns(columns, 8), {bottom: 2})];
+  return [padBox(joinColumns(columns, COLUMN_GAP + NOTE_MARGIN), {top: 8})];
 }
 
 function buildPaymentDetails(details, width) {
@@ -108,19 +115,25 @@ function buildPaymentDetails(details, width) {
   );
 }
 
+function buildQrCode(qrPayload) {
+  const size = Math.max(
+    MIN_QR_SIZE,
+    Math.sqrt(Buffer.byteLength(qrPayload) * QR_AREA_PER_BYTE),
+  );
+  return buildShapeBox('qrCode', size, size, {qrPayload});
+}
+
 function buildPayment({title, hint, qrPayload, details}) {
   const panelWidth = CONTENT_WIDTH - 2 * PANEL_PADDING;
-  const textWidth = qrPayload ? panelWidth - QR_SIZE - COLUMN_GAP : panelWidth;
+  const qrCode = qrPayload && buildQrCode(qrPayload);
+  const textWidth = panelWidth - (qrCode ? qrCode.width + COLUMN_GAP : 0);
   const textBoxes = [
     buildText(title, textWidth, TEXT_STYLES.heading),
     hint && buildText(hint, textWidth, TEXT_STYLES.caption),
     buildSpacer(4),
     ...buildPaymentDetails(details, textWidth),
   ];
-  const columns = [
-    qrPayload && buildShapeBox('qrCode', QR_SIZE, QR_SIZE, {qrPayload}),
-    stackBoxes(textBoxes.filter(Boolean)),
-  ];
+  const columns = [qrCode, stackBoxes(textBoxes.filter(Boolean))];
   const panel = padBox(joinColumns(columns.filter(Boolean), COLUMN_GAP), {
     top: PANEL_PADDING,
     bottom: PANEL_PADDING,
@@ -128,7 +141,7 @@ function buildPayment({title, hint, qrPayload, details}) {
   });
   return [
     padBox(addBackground(panel, COLORS.background, PANEL_RADIUS), {
-      top: 6,
+      top: 8,
       bottom: 3,
     }),
   ];
@@ -158,11 +171,9 @@ function buildPhotos({items}, images) {
         buildImage(images.get(storagePath), size, size),
       ]),
     );
-  const rows = [];
-  while (cells.length > 0) {
-    rows.push(buildColumns(cells.splice(0, PHOTOS_PER_ROW), 8));
-  }
-  return rows;
+  return splitIntoBatches(cells, PHOTOS_PER_ROW).map(row =>
+    buildColumns(row, 8),
+  );
 }
 
 function buildSignatures({items}) {
@@ -176,7 +187,7 @@ function buildSignatures({items}) {
       buildText(name, width, TEXT_STYLES.detail),
     ]),
   );
-  return [buildColumns(columns, 12)];
+  return [buildColumns(columns, 16)];
 }
 
 const BUILDERS_BY_TYPE = {

@@ -9,6 +9,8 @@ const PLAIN_TEXT_PATTERN = /^[ -~\u00A0А-яЁё«»№₽²×—−·]*$/;
 const LINE_BREAK_PATTERN = /[\n\u2028\u2029]/;
 const INVISIBLE_PATTERN =
   /[\p{Cc}\p{Default_Ignorable_Code_Point}\p{Emoji_Modifier}]/gu;
+// «№», a one-letter word or an abbreviation such as «кв.» stays with the next word.
+const LEADING_WORD_PATTERN = /(^| )(№|[а-я]|[а-я]{1,2}\.) $/;
 const REPLACEMENT_CHARACTER = '\uFFFD';
 
 /** The share of a line's unused width that precedes its text. */
@@ -57,15 +59,22 @@ export function measureText(text, style = TEXT_STYLES.body) {
   );
 }
 
-/** Yields the parts of `text` between which a line may break: words, or the characters of one wider than `width`. */
-function* generateSegments(text, width, style) {
+/** Returns the parts of `text` between which a line may break: words, or the characters of one wider than `width`. */
+function listSegments(text, width, style) {
+  const isTooWide = word => measureLine(word.trimEnd(), style) > width;
   const breaker = new LineBreaker(text);
+  const words = [];
   let start = 0;
   while (start < text.length) {
     const word = text.slice(start, breaker.nextBreak().position);
-    yield* measureLine(word.trimEnd(), style) > width ? word : [word];
+    const previousWord = words.at(-1) ?? '';
+    const isJoined =
+      LEADING_WORD_PATTERN.test(previousWord) &&
+      !isTooWide(previousWord + word);
+    words.push(isJoined ? words.pop() + word : word);
     start += word.length;
   }
+  return words.flatMap(word => (isTooWide(word) ? [...word] : word));
 }
 
 function wrapParagraph(text, width, style) {
@@ -74,7 +83,7 @@ function wrapParagraph(text, width, style) {
   }
   const lines = [''];
   let lineWidth = 0;
-  for (const segment of generateSegments(text, width, style)) {
+  for (const segment of listSegments(text, width, style)) {
     const visibleWidth = measureLine(segment.trimEnd(), style);
     if (visibleWidth > 0 && lineWidth + visibleWidth > width) {
       lines.push('');

@@ -62,9 +62,10 @@ export const EN_TEXTS = {
     due: 'Balance due',
     overpaid: 'Overpaid',
     formatNote: (words, vatLine) =>
-      `Total: ${words.toLowerCase()}. ${vatLine}.`,
+      `Total: ${words.toLowerCase()}.\n${vatLine}.`,
   },
   payment: {
+    purposeLabel: 'Reference',
     purpose: 'Payment',
     currency: 'RUB',
     qrHint:

@@ -62,9 +62,10 @@ export const RU_TEXTS = {
     due: 'К оплате',
     overpaid: 'Переплата',
     formatNote: (words, vatLine) =>
-      `Всего: ${words.toLowerCase()}. ${vatLine}.`,
+      `Всего: ${words.toLowerCase()}.\n${vatLine}.`,
   },
   payment: {
+    purposeLabel: 'Назначение',
     purpose: 'Оплата',
     currency: 'руб.',
     qrHint:

@@ -35,6 +35,13 @@ summary::-webkit-details-marker {
 .page-header .caption {
   color: var(--header-secondary-text);
 }
+.page-header h1 {
+  margin-bottom: 4px;
+}
+.long-title {
+  font-size: 19px;
+  line-height: 25px;
+}
 .issuer {
   align-items: center;
   display: flex;
@@ -104,19 +111,23 @@ summary::-webkit-details-marker {
   position: absolute;
 }
 
-.section-title .row-text {
+/* The amount moves to its own line before a word of the title would break. */
+.section-title,
+.variant label {
+  flex-wrap: wrap;
+  justify-content: end;
+  min-height: 44px;
+  row-gap: 0;
+}
+:is(.section-title, .variant label) .row-text {
   display: block;
   max-width: 100%;
   overflow-wrap: break-word;
 }
 .section-title {
   cursor: pointer;
-  flex-wrap: wrap;
-  justify-content: end;
-  padding-block: 4px;
-  row-gap: 0;
   font-weight: 600;
-  min-height: 44px;
+  padding-block: 8px;
 }
 .line-list li {
   border-top: 1px solid var(--border);
@@ -174,8 +185,11 @@ summary::-webkit-details-marker {
 .approved-variant {
   outline: 2px solid var(--accent);
 }
-.variant label {
-  min-height: 44px;
+.variant label strong {
+  display: block;
+}
+.variant > .caption {
+  white-space: pre-line;
 }
 .variant-total {
   font-size: 17px;

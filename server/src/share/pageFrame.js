@@ -6,6 +6,8 @@ import {isActiveOrder} from '@smetka/domain/orderStatus';
 import {joinParts} from '@smetka/domain/text';
 import {PAGE_TEXTS} from './pageTexts.js';
 
+const LONG_TITLE_LENGTH = 60;
+
 export function createPageContext(input) {
   return createDocumentContext({...input, hasZeroKopecks: false});
 }
@@ -30,6 +32,7 @@ export function buildPageFrame(context, link) {
     phoneNumber: account.business_phone,
     documentTitle,
     orderTitle: order.title,
+    isTitleLong: order.title.length > LONG_TITLE_LENGTH,
     orderCaption: joinParts(
       [
         order.address,

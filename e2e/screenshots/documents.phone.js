@@ -9,6 +9,7 @@ import {test} from '../support/fixtures.js';
 import {getField, pressButton} from '../support/pageActions.js';
 import {
   FREE_BATHROOM_ORDER,
+  buildInvoicedOrder,
   createApprovalLink,
   createBusinessAccount,
 } from '../support/sampleDocuments.js';
@@ -44,6 +45,16 @@ test('documents on Pro', async ({
   await pressButton(page, /^Смета\s*Стандарт/);
   await page.getByText(/^Для PDF нужен интернет/).waitFor();
   await capturePhoneScreen(page, 'document-offline');
+});
+
+test('numbered documents', async ({page, createAccount, signInOnPhone}) => {
+  const {account} = await createBusinessAccount(
+    createAccount,
+    buildInvoicedOrder(),
+  );
+  await signInOnPhone(page, account);
+  await openDocumentsOnPhone(page);
+  await capturePhoneScreen(page, 'documents-numbered');
 });
 
 test('documents on the free plan', async ({

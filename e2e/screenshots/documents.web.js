@@ -4,6 +4,7 @@ import {approveByLink, chooseLogo} from '../support/documentActions.js';
 import {expect, test} from '../support/fixtures.js';
 import {pressButton} from '../support/pageActions.js';
 import {
+  buildInvoicedOrder,
   createApprovalLink,
   createBusinessAccount,
 } from '../support/sampleDocuments.js';
@@ -42,6 +43,19 @@ test('documents', async ({
   await pressButton(page, /^Смета\s*Стандарт/);
   await page.getByText(/^Для PDF нужен интернет/).waitFor();
   await captureWebPage(page, 'document-offline');
+});
+
+test('numbered documents', async ({page, server, createAccount}) => {
+  const {account, orderId} = await createBusinessAccount(
+    createAccount,
+    buildInvoicedOrder(),
+  );
+  await signInOnWeb(page, server, account, `/orders/${orderId}`);
+  await pressButton(page, 'Документы');
+  await captureWebPage(page, 'documents-numbered');
+
+  await pressButton(page, /^Новый счёт/);
+  await captureWebPage(page, 'document-invoice');
 });
 
 test('business details', async ({page, server, createAccount}) => {

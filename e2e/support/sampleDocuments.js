@@ -1,4 +1,8 @@
 // Records for the tests of documents and links.
+import {buildAgreedEstimate} from '@smetka/domain/agreedEstimate';
+import {signChangeOrder} from '@smetka/domain/documents/changeOrders';
+import {buildOrderGroup, buildWorkLine} from '@smetka/domain/test/builders';
+import {buildDocumentInput} from '@smetka/domain/test/documentBuilders';
 import {BUSINESS_DETAILS} from '@smetka/domain/test/documentSamples';
 import {buildUpdate} from '../../server/test/support/entries.js';
 
@@ -26,6 +30,24 @@ export const FREE_BATHROOM_ORDER = {
   order: {...BATHROOM_ORDER.order, variant_names: {}},
   work_lines: BATHROOM_ORDER.work_lines.slice(0, 2),
 };
+
+/** Returns BATHROOM_ORDER with an invoice, and a signed supplementary agreement that added its second line. */
+export function buildInvoicedOrder() {
+  const workLines = FREE_BATHROOM_ORDER.work_lines.map(buildWorkLine);
+  const agreedGroup = buildOrderGroup({workLines: workLines.slice(0, 1)});
+  const order = {
+    ...BATHROOM_ORDER.order,
+    agreed_estimate: buildAgreedEstimate(agreedGroup, {date: '2027-01-05'}),
+    invoices: [{number: 1, date: '2027-01-05', amount_kopecks: 30_000_00}],
+  };
+  const agreedEstimate = signChangeOrder(
+    buildDocumentInput({order, workLines}),
+  );
+  return {
+    ...BATHROOM_ORDER,
+    order: {...order, agreed_estimate: agreedEstimate},
+  };
+}
 
 /** Returns a Pro account with business details and BATHROOM_ORDER, and the order's id. */
 export async function createBusinessAccount(createAccount, description) {

@@ -139,6 +139,7 @@ test('bank details typed from an invoice add its QR code', async ({
   await getField(page, 'Your name or business name').fill('Ровный дом');
   await pressButton(page, 'Save');
   await pressButton(page, /^Invoice\s*Add your bank details/);
+  await pressButton(page, 'Open the document');
 
   await pressButton(page, 'Fill in');
   await getField(page, 'Bank').fill('Невский банк');

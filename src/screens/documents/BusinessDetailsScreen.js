@@ -16,7 +16,10 @@ const BusinessDetailsScreen = ({navigation}) => {
   });
   return (
     <FormScreen form={form} title={t('account.businessDetails')}>
-      <DescribedFields fields={headerFields} />
+      <DescribedFields
+        fields={headerFields}
+        isFirstFocused={form.formState.defaultValues.business_name === ''}
+      />
       <LogoField />
       {!isPro && (
         <Notice

@@ -27,16 +27,30 @@ const PreviewContent = ({preview}) => {
   const isNarrow = useIsNarrow();
   const {variantChoice, missingNotice, failureNotice, editAction, isPreparing} =
     preview;
+  const missingRow = missingNotice && (
+    <Notice icon={PenLine} {...missingNotice} />
+  );
+  // Two fixed notices would take half of a small screen, so after a failure they scroll with the rows.
+  const fixedNotice = !failureNotice && missingRow;
+  const rowsHeader = failureNotice && (
+    <>
+      <Notice icon={CloudOff} {...failureNotice} />
+      {missingRow}
+    </>
+  );
   return (
     <>
-      {(variantChoice || missingNotice || failureNotice) && (
+      {(variantChoice || fixedNotice) && (
         <View style={styles.toolbar}>
           {variantChoice && <ChipGroup {...variantChoice} />}
-          {missingNotice && <Notice icon={PenLine} {...missingNotice} />}
-          {failureNotice && <Notice icon={CloudOff} {...failureNotice} />}
+          {fixedNotice}
         </View>
       )}
-      <DocumentViewer pdf={preview.pdf} rows={preview.rows} />
+      <DocumentViewer
+        pdf={preview.pdf}
+        rows={preview.rows}
+        rowsHeader={rowsHeader}
+      />
       <ScreenFooter isRow>
         {editAction && (
           <ActionButton

@@ -15,7 +15,7 @@ const renderRow = ({item}) =>
 const getRowType = row => row.type;
 
 /** Shows `pdf`, or the same document as `rows` when there is no PDF or it cannot be opened. */
-const DocumentViewer = ({pdf, rows}) => {
+const DocumentViewer = ({pdf, rows, rowsHeader}) => {
   const {colors} = useTheme();
   const {PdfView} = useAdapters();
   const [failedPath, setFailedPath] = useState(null);
@@ -33,6 +33,7 @@ const DocumentViewer = ({pdf, rows}) => {
     <View style={[styles.viewer, {backgroundColor: colors.surface}]}>
       <ScreenList
         testID="document-rows"
+        header={rowsHeader}
         data={rows}
         getItemType={getRowType}
         renderItem={renderRow}

@@ -6,6 +6,7 @@ import {DAY_MS, MINUTE_MS} from '@smetka/domain/dates';
 import {describe, expect, test} from 'vitest';
 import {editWithSkew, shiftClock} from './support/clock.js';
 import {
+  createOfflineDevices,
   createSyncedDevices,
   readServerValues,
   syncDevices,
@@ -15,15 +16,8 @@ import {
 const YEAR_MS = 365 * DAY_MS;
 const server = useSyncServer();
 
-async function createOfflineDevices() {
-  const context = await createSyncedDevices(server);
-  await context.phone.goOffline();
-  await context.tablet.goOffline();
-  return context;
-}
-
 test('edits of different fields on two devices both survive', async () => {
-  const {orderId, phone, tablet} = await createOfflineDevices();
+  const {orderId, phone, tablet} = await createOfflineDevices(server);
   await phone.updateRecord('orders', orderId, {title: 'Kitchen'});
   await tablet.updateRecord('orders', orderId, {notes: 'Door code 12'});
 
@@ -36,7 +30,7 @@ test('edits of different fields on two devices both survive', async () => {
 });
 
 test('the newer edit of one field wins on both devices, also when it arrives first', async () => {
-  const {orderId, phone, tablet} = await createOfflineDevices();
+  const {orderId, phone, tablet} = await createOfflineDevices(server);
   await phone.updateRecord('orders', orderId, {title: 'Older'});
   shiftClock(MINUTE_MS);
   await tablet.updateRecord('orders', orderId, {title: 'Newer'});
@@ -52,7 +46,7 @@ describe.each([
   ['behind', -YEAR_MS],
 ])('with a device clock a year %s', (_direction, skewMs) => {
   test('later edits from either device still apply', async () => {
-    const {orderId, phone, tablet} = await createOfflineDevices();
+    const {orderId, phone, tablet} = await createOfflineDevices(server);
     await editWithSkew(phone, skewMs, () =>
       phone.updateRecord('orders', orderId, {title: 'Phone'}),
     );
@@ -67,7 +61,7 @@ describe.each([
   });
 
   test('one batch that inserts 500 and updates it to 700 stores 700', async () => {
-    const {account, orderId, phone} = await createOfflineDevices();
+    const {account, orderId, phone} = await createOfflineDevices(server);
     await editWithSkew(phone, skewMs, async () => {
       const id = await phone.insertRecord('receipts', {
         order_id: orderId,
@@ -86,7 +80,7 @@ describe.each([
 
 describe('a receipt added offline to an order deleted elsewhere', () => {
   async function createOrphanedReceipt() {
-    const context = await createOfflineDevices();
+    const context = await createOfflineDevices(server);
     const {orderId, phone, tablet} = context;
     const otherOrderId = await phone.insertOrder();
     await tablet.deleteRecord('orders', orderId);
@@ -148,7 +142,7 @@ describe('a receipt added offline to an order deleted elsewhere', () => {
 
 describe("Monday's delete that arrives after Tuesday's receipt", () => {
   async function createStaleDelete(tabletSkewMs = 0) {
-    const context = await createOfflineDevices();
+    const context = await createOfflineDevices(server);
     const {orderId, phone, tablet} = context;
     await phone.deleteRecord('orders', orderId);
     shiftClock(DAY_MS);

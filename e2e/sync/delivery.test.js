@@ -8,6 +8,7 @@ import {changeAccountRecords} from '../../server/src/database/accountTransaction
 import {runCleanup} from '../../server/src/maintenance/cleanup.js';
 import {pushEntries} from '../../server/src/sync/pushEntries.js';
 import {buildInsert, buildUpdate} from '../../server/test/support/entries.js';
+import {waitForBlockedQueries} from '../../server/test/support/locks.js';
 import {shiftClock} from './support/clock.js';
 import {
   createSyncedDevices,
@@ -242,14 +243,7 @@ test('a client that pages while two transactions overlap skips no record', async
     order_id: orderId,
     amount_kopecks: 500,
   });
-  const listBlockedQueries = () =>
-    server
-      .database('pg_stat_activity')
-      .whereRaw("datname = current_database() AND wait_event_type = 'Lock'");
-  await vi.waitUntil(
-    async () => (await listBlockedQueries()).length === 1,
-    WAIT_OPTIONS,
-  );
+  await waitForBlockedQueries(server, 1);
   // The download ends while one transaction is uncommitted and the other waits for it.
   await deliverFirstPage();
   commit.resolve();

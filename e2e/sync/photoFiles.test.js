@@ -86,7 +86,7 @@ async function deleteOrderWithUnsentPhoto() {
   await runUploads(phone);
   expect(phone.listRecords('photos')).toEqual([]);
   upload.mockRestore();
-  return {account, phone, photoId};
+  return {account, orderId, phone, photoId};
 }
 
 test('an unsent file is removed once its deleted order can no longer be restored', async () => {
@@ -99,10 +99,9 @@ test('an unsent file is removed once its deleted order can no longer be restored
 });
 
 test('an unsent file outlives the deletion of its order and uploads after a restore', async () => {
-  const {account, phone, photoId} = await deleteOrderWithUnsentPhoto();
+  const {account, orderId, phone, photoId} = await deleteOrderWithUnsentPhoto();
 
-  const {deletions} = (await account.api.get('/deletions')).body;
-  await account.api.post(`/deletions/${deletions[0].id}/restore`);
+  await account.restoreRecord(orderId);
   await runUploads(phone);
 
   expect((await account.api.get(`/photos/${photoId}`)).status).toBe(200);

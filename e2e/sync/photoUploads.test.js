@@ -2,9 +2,8 @@ import {
   deletePhoto,
   retryPhotoUpload,
 } from '@smetka/core/redux/thunks/photoThunks';
-import {MAX_DATE, MAX_IMAGE_BYTES} from '@smetka/domain/limits';
+import {MAX_IMAGE_BYTES} from '@smetka/domain/limits';
 import {describe, expect, test, vi} from 'vitest';
-import {grantPro} from '../../server/src/accounts/accountService.js';
 import {JPEG_BYTES, listStoredKeys} from '../../server/test/support/media.js';
 import {createBackup} from './support/backup.js';
 import {createSyncedDevices, useSyncServer} from './support/devices.js';
@@ -222,7 +221,7 @@ describe('the free limit', () => {
   test('a refused photo uploads when the account becomes Pro', async () => {
     const {account, phone} = await createRefusedPhoto();
 
-    await grantPro(server, account.id, MAX_DATE);
+    await account.grantPro();
     await runUploads(phone);
 
     expect(listUnsentIds(phone)).toEqual([]);

@@ -3,11 +3,10 @@ import {
   discardFailedEntry,
   saveChanges,
 } from '@smetka/core/redux/thunks/outboxThunks';
-import {MAX_DATE} from '@smetka/domain/limits';
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
 import {describe, expect, test} from 'vitest';
-import {grantPro} from '../../server/src/accounts/accountService.js';
 import {
+  createOfflineDevices,
   createSyncedDevices,
   readServerValues,
   syncDevices,
@@ -16,19 +15,6 @@ import {
 import {timeOutRequest} from './support/network.js';
 
 const server = useSyncServer();
-
-/** Returns offline devices of a free account that has `orderCount` active orders. */
-async function createDevicesWithOrders(orderCount) {
-  const context = await createSyncedDevices(server);
-  const {account, clientId, phone, tablet} = context;
-  for (let index = 1; index < orderCount; index++) {
-    await account.createOrder({order: {client_id: clientId}});
-  }
-  await syncDevices(phone, tablet);
-  await phone.goOffline();
-  await tablet.goOffline();
-  return context;
-}
 
 test('one invalid entry among 500 fails alone and can be corrected', async () => {
   const {account, phone} = await createSyncedDevices(server);
@@ -55,7 +41,7 @@ test('one invalid entry among 500 fails alone and can be corrected', async () =>
 });
 
 test('saving a failed insert unchanged sends the values on screen', async () => {
-  const {account, phone} = await createDevicesWithOrders(1);
+  const {account, phone} = await createOfflineDevices(server);
   const id = await phone.insertRecord('price_items', {price_kopecks: -1});
   await phone.updateRecord('price_items', id, {price_kopecks: 700});
   await phone.runSync();
@@ -69,7 +55,7 @@ test('saving a failed insert unchanged sends the values on screen', async () => 
 });
 
 test('an entry over the body limit fails without blocking later entries', async () => {
-  const {account, orderId, phone} = await createDevicesWithOrders(1);
+  const {account, orderId, phone} = await createOfflineDevices(server);
   await phone.updateRecord('orders', orderId, {notes: 'x'.repeat(4_200_000)});
   await phone.insertRecord('receipts', {
     order_id: orderId,
@@ -87,7 +73,7 @@ test('an entry over the body limit fails without blocking later entries', async 
 });
 
 test("one cycle sends a device's entries after another device's rejection", async () => {
-  const {orderId, phone, tablet} = await createDevicesWithOrders(1);
+  const {orderId, phone, tablet} = await createOfflineDevices(server);
   await phone.insertRecord('receipts', {order_id: orderId});
   await tablet.insertRecord('price_items', {price_kopecks: -1});
 
@@ -97,7 +83,10 @@ test("one cycle sends a device's entries after another device's rejection", asyn
 });
 
 test('complete, archive and create, all offline at the limit, are all acknowledged', async () => {
-  const {account, clientId, orderId, phone} = await createDevicesWithOrders(5);
+  const {account, clientId, orderId, phone} = await createOfflineDevices(
+    server,
+    {orderCount: 5},
+  );
   await phone.updateRecord('orders', orderId, {status: 'completed'});
   await phone.updateRecord('orders', orderId, {archived: true});
   await phone.insertOrder({client_id: clientId});
@@ -110,7 +99,7 @@ test('complete, archive and create, all offline at the limit, are all acknowledg
 
 describe('when two devices take the last free slot', () => {
   async function createRejectedOrder() {
-    const context = await createDevicesWithOrders(4);
+    const context = await createOfflineDevices(server, {orderCount: 4});
     const {clientId, phone, tablet} = context;
     await tablet.insertOrder({client_id: clientId, title: 'Tablet'});
     const rejectedId = await phone.insertOrder({
@@ -159,7 +148,7 @@ describe('when two devices take the last free slot', () => {
   test('the rejected order syncs by itself after an upgrade', async () => {
     const {account, phone} = await createRejectedOrder();
 
-    await grantPro(server, account.id, MAX_DATE);
+    await account.grantPro();
     await phone.runSync();
 
     expect(await account.readRecords('orders')).toHaveLength(6);
@@ -200,12 +189,12 @@ describe('when two devices take the last free slot', () => {
     );
   });
 
-  test('a delayed request does not bring back a rejected order that the user deleted', async () => {
+  test('a delayed request does not create a rejected order that the user deleted', async () => {
     const {account, deliverRequest, phone, rejectedId} =
       await createRejectedOrder();
     await phone.deleteRecord('orders', rejectedId);
     await phone.runSync();
-    await grantPro(server, account.id, MAX_DATE);
+    await account.grantPro();
 
     await deliverRequest();
 

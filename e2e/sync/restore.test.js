@@ -1,9 +1,10 @@
 // Recovery after the database is replaced with an earlier pg_dump.
 import {flushMicrotasks} from '@smetka/core/test/sync/TestDevice';
 import {MINUTE_MS} from '@smetka/domain/dates';
-import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
+import {TABLE_NAMES} from '@smetka/domain/tables';
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
 import {expect, test} from 'vitest';
+import {getParentFields} from '../../server/test/support/entries.js';
 import {createBackup} from './support/backup.js';
 import {shiftClock} from './support/clock.js';
 import {
@@ -32,10 +33,9 @@ test('a client detects a restored backup and uploads what it lacks, in every tab
   const restoreBackup = await createBackup(server);
   const parentIds = {};
   for (const table of Object.keys(SAMPLE_FIELDS)) {
-    const {parent} = TABLES[table];
     parentIds[table] = await phone.insertRecord(
       table,
-      parent && {[parent.field]: parentIds[parent.table]},
+      getParentFields(table, parentIds),
     );
   }
   await phone.updateRecord('receipts', parentIds.receipts, {
@@ -124,8 +124,7 @@ test('an order that was deleted and then restored by its owner is not deleted ag
   const restoreBackup = await createBackup(server);
   await phone.deleteRecord('orders', orderId);
   await phone.runSync();
-  const {deletions} = (await account.api.get('/deletions')).body;
-  await account.api.post(`/deletions/${deletions[0].id}/restore`).expect(204);
+  await account.restoreRecord(orderId);
   await phone.runSync();
 
   await restoreBackup();

@@ -37,7 +37,7 @@ test('a sign-in in one tab opens the account in the other', async () => {
 });
 
 test.each([
-  ['hear of each other', false],
+  ["receive each other's messages", false],
   ["miss each other's messages", true],
 ])(
   'the entries of two tabs that edit offline and %s all sync',
@@ -90,7 +90,7 @@ test('a tab that missed several writes loads all of them', async () => {
   expect(secondTab.state.replica).toEqual(firstTab.state.replica);
 });
 
-test('a rejection does not bring back an entry that the other tab discarded', async () => {
+test('a rejection does not restore an entry that the other tab discarded', async () => {
   const {browser, firstTab, secondTab} = await openTwoTabs();
   await firstTab.insertRecord('price_items', {price_kopecks: -1});
   await firstTab.runSync();

@@ -83,6 +83,10 @@ export class EditLog {
     });
     for (const [entryId, edit] of this.#editsByEntryId) {
       if (model.acknowledgedEntries.has(entryId)) {
+        expect(
+          this.#withdrawnEntryIds.has(entryId),
+          `A withdrawn edit was applied: ${JSON.stringify(edit)}`,
+        ).toBe(false);
         this.#verifyPayload(edit, model.acknowledgedEntries.get(entryId));
       } else {
         const isRecordAbsent = !model

@@ -9,20 +9,15 @@ export class ServerModel {
   acknowledgedEntries = new Map();
   #rowsById = new Map();
 
-  applySync(request, response) {
-    for (const entry of request.entries) {
-      // A delete of an unknown record is rejected, but it still prevents a later insert.
-      if (entry.op === 'delete' && !this.#rowsById.has(entry.payload.id)) {
-        this.insertRow(entry.table, {id: entry.payload.id}, 0);
-        this.#deleteRow(entry.payload.id, 0);
-      }
-      if (
-        response.acknowledged_ids.includes(entry.id) &&
-        !this.acknowledgedEntries.has(entry.id)
-      ) {
-        this.acknowledgedEntries.set(entry.id, entry);
-        this.applyEntry(entry);
-      }
+  recordResult(entry, isAcknowledged) {
+    // A delete of an unknown record is rejected, but it still prevents a later insert.
+    if (entry.op === 'delete' && !this.#rowsById.has(entry.payload.id)) {
+      this.insertRow(entry.table, {id: entry.payload.id}, 0);
+      this.#deleteRow(entry.payload.id, 0);
+    }
+    if (isAcknowledged && !this.acknowledgedEntries.has(entry.id)) {
+      this.acknowledgedEntries.set(entry.id, entry);
+      this.applyEntry(entry);
     }
   }
 

@@ -4,11 +4,14 @@ import {signIn} from '@smetka/core/redux/thunks/sessionThunks';
 import {sortBy} from '@smetka/domain/collections';
 import {DAY_MS} from '@smetka/domain/dates';
 import {isPlanErrorCode} from '@smetka/domain/plan';
-import {TABLES, TABLE_NAMES} from '@smetka/domain/tables';
+import {TABLE_NAMES} from '@smetka/domain/tables';
 import {SAMPLE_FIELDS} from '@smetka/domain/test/builders';
 import {expect, vi} from 'vitest';
 import {seedEntries} from '../../../server/dev/seedEntries.js';
-import {buildInsert} from '../../../server/test/support/entries.js';
+import {
+  buildInsert,
+  getParentFields,
+} from '../../../server/test/support/entries.js';
 import {createTestAccount} from '../../../server/test/support/testAccount.js';
 import {EditLog} from './EditLog.js';
 import {ServerModel} from './ServerModel.js';
@@ -53,11 +56,15 @@ class Simulation {
   }
 
   #recordSync(request, response) {
-    this.model.applySync(request, response);
-    for (const {id, table, op, payload} of request.entries) {
-      const result =
-        response.rejections.find(rejection => rejection.id === id)?.code ??
-        'acknowledged';
+    const resultsById = new Map([
+      ...response.acknowledged_ids.map(id => [id, 'acknowledged']),
+      ...response.rejections.map(({id, code}) => [id, code]),
+    ]);
+    // The entries of a request with a stale fencing token have no result.
+    for (const entry of request.entries.filter(({id}) => resultsById.has(id))) {
+      const {id, table, op, payload} = entry;
+      const result = resultsById.get(id);
+      this.model.recordResult(entry, result === 'acknowledged');
       this.trace.push(
         `${table} ${op} ${result} ${table === 'accounts' ? '' : payload.id}`,
       );
@@ -69,11 +76,10 @@ class Simulation {
     this.model.insertRow('accounts', {id: this.account.id}, 0);
     const lastIds = {};
     const inserts = INITIAL_TABLES.map(table => {
-      const {parent} = TABLES[table];
       lastIds[table] = this.createRecordId();
       return buildInsert(table, {
         id: lastIds[table],
-        ...(parent && {[parent.field]: lastIds[parent.table]}),
+        ...getParentFields(table, lastIds),
       });
     });
     await seedEntries(this.server, this.account.id, inserts);

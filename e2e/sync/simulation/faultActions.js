@@ -1,7 +1,5 @@
 // What happens to a device and its account. Each action takes `(simulation, device, step)`.
 import {DAY_MS, MINUTE_MS} from '@smetka/domain/dates';
-import {MAX_DATE, MIN_DATE} from '@smetka/domain/limits';
-import {grantPro} from '../../../server/src/accounts/accountService.js';
 import {pickItem} from './steps.js';
 
 const CLOCK_SKEWS_MS = [0, MINUTE_MS, -MINUTE_MS, 365 * DAY_MS, -365 * DAY_MS];
@@ -38,10 +36,6 @@ export function skewClock(_simulation, device, {variant}) {
   device.clockSkewMs = pickItem(CLOCK_SKEWS_MS, variant);
 }
 
-export function changePlan({server, account}, _device, {variant}) {
-  return grantPro(
-    server,
-    account.id,
-    pickItem([MIN_DATE, MIN_DATE, MAX_DATE], variant),
-  );
+export function changePlan({account}, _device, {variant}) {
+  return variant % 3 === 2 ? account.grantPro() : account.expirePro();
 }

@@ -1,28 +1,18 @@
 // Signs test devices in to the real server.
 import {TestDevice} from '@smetka/core/test/sync/TestDevice';
 import axios from 'axios';
-import {afterAll, beforeAll, onTestFinished} from 'vitest';
+import {onTestFinished} from 'vitest';
 import {sendSignInCode, signIn} from '@smetka/core/redux/thunks/sessionThunks';
-import {RATE_LIMITS} from '../../../server/src/http/rateLimiter.js';
+import {UNREACHABLE_RATE_LIMITS} from '../../../server/test/support/rateLimits.js';
 import {createTestAccount} from '../../../server/test/support/testAccount.js';
-import {startTestServer} from '../../../server/test/support/testServer.js';
-
-const UNREACHABLE_LIMIT = {points: 1e9, duration: 60};
+import {useTestServer} from '../../../server/test/support/useTestServer.js';
 
 export const sendHttpRequest = request =>
   axios.getAdapter('http')({...request, proxy: false});
 
-/** Runs one server without rate limits for the enclosing file. The returned object is filled before the first test. */
+/** Runs one server without rate limits for the enclosing file. */
 export function useSyncServer(options) {
-  const server = {};
-  const rateLimits = Object.fromEntries(
-    Object.keys(RATE_LIMITS).map(name => [name, UNREACHABLE_LIMIT]),
-  );
-  beforeAll(async () => {
-    Object.assign(server, await startTestServer({rateLimits, ...options}));
-  });
-  afterAll(() => server.stopServer?.());
-  return server;
+  return useTestServer({rateLimits: UNREACHABLE_RATE_LIMITS, ...options});
 }
 
 export async function signInDevice(server, device, {contact}) {
@@ -52,6 +42,19 @@ export async function createSyncedDevices(server, {isPro, phoneOptions} = {}) {
   await signInDevice(server, phone, account);
   await signInDevice(server, tablet, account);
   return {account, clientId, orderId, phone, tablet};
+}
+
+/** Like createSyncedDevices, but both devices are offline and the account has `orderCount` active orders. */
+export async function createOfflineDevices(server, {orderCount = 1} = {}) {
+  const context = await createSyncedDevices(server);
+  const {account, clientId, phone, tablet} = context;
+  for (let index = 1; index < orderCount; index++) {
+    await account.createOrder({order: {client_id: clientId}});
+  }
+  await syncDevices(phone, tablet);
+  await phone.goOffline();
+  await tablet.goOffline();
+  return context;
 }
 
 /** Runs one sync cycle on each of `devices`, in order. */

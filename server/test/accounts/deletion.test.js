@@ -6,7 +6,6 @@ import {
   readAccountRows,
 } from '../support/accountData.js';
 import {listStoredKeys} from '../support/media.js';
-import {createTestAccount} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
 
 const server = useTestServer();
@@ -56,9 +55,7 @@ test('disables the links of the account', async () => {
 });
 
 test('gives the same contact an empty account afterwards', async () => {
-  const newAccount = await createTestAccount(server, {
-    contact: account.contact,
-  });
+  const newAccount = await account.signInAgain();
 
   const {records} = await newAccount.syncEntries();
 

@@ -2,19 +2,21 @@
 import supertest from 'supertest';
 import {beforeEach, test} from 'vitest';
 import {advanceClock} from '../support/clock.js';
+import {
+  WRONG_CODE,
+  generateSignInCode,
+  getLastCode,
+} from '../support/signInCodes.js';
 import {createTestContact} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
 
-const WRONG_CODE = '000000';
-
-let lastCode = 100_000;
-const server = useTestServer({generateSignInCode: () => String(++lastCode)});
+const server = useTestServer({generateSignInCode});
 let contact;
 let owner;
 let stranger;
 
 const requestCode = device => device.post('/auth/code').send({contact});
-const verifyCode = (device, code = String(lastCode)) =>
+const verifyCode = (device, code = getLastCode()) =>
   device.post('/auth/verify').send({contact, code});
 
 async function signIn(device) {
@@ -59,7 +61,7 @@ test('signs in after a stranger has used up the codes of the hour', async () => 
 
 test('keeps its code when a stranger requests another', async () => {
   await requestCode(owner);
-  const code = String(lastCode);
+  const code = getLastCode();
   await requestCode(stranger);
 
   await verifyCode(owner, code).expect(200);

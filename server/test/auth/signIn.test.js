@@ -2,18 +2,20 @@ import supertest from 'supertest';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {ApiError} from '../../src/http/errors.js';
 import {advanceClock} from '../support/clock.js';
+import {
+  WRONG_CODE,
+  generateSignInCode,
+  getLastCode,
+} from '../support/signInCodes.js';
 import {createTestContact} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
 
-const WRONG_CODE = '000000';
-
-let lastCode = 100_000;
-const server = useTestServer({generateSignInCode: () => String(++lastCode)});
+const server = useTestServer({generateSignInCode});
 let api;
 let contact;
 
 const requestCode = () => api.post('/auth/code').send({contact});
-const verifyCode = (code = String(lastCode), fields = {}) =>
+const verifyCode = (code = getLastCode(), fields = {}) =>
   api.post('/auth/verify').send({contact, code, ...fields});
 
 async function sendWrongCodes(count) {
@@ -64,7 +66,7 @@ test('stores neither the contact nor the code of a pending sign-in', async () =>
   const rows = await server.database('sign_in_codes');
 
   expect(JSON.stringify(rows)).not.toMatch(
-    new RegExp(`${contact}|"${lastCode}"`),
+    new RegExp(`${contact}|"${getLastCode()}"`),
   );
 });
 
@@ -90,9 +92,10 @@ describe('a code', () => {
   });
 
   test('is replaced by a resend', async () => {
+    const firstCode = getLastCode();
     await requestCode();
 
-    await verifyCode(String(lastCode - 1)).expect(401);
+    await verifyCode(firstCode).expect(401);
   });
 
   test('does not work for another contact', async () => {

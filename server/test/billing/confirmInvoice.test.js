@@ -1,24 +1,15 @@
-import {execFile} from 'node:child_process';
-import {once} from 'node:events';
-import {fileURLToPath} from 'node:url';
-import {promisify} from 'node:util';
-import {io} from 'socket.io-client';
-import {expect, onTestFinished, test} from 'vitest';
+import {expect, test} from 'vitest';
 import {grantPro, hasProPlan} from '../../src/accounts/accountService.js';
 import {confirmInvoice} from '../../src/billing/invoiceService.js';
+import {connectPushClient} from '../support/pushClient.js';
+import {runServerScript} from '../support/serverProcess.js';
 import {createTestAccount} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
-
-const COMMAND_PATH = fileURLToPath(
-  new URL('../../src/commands/confirmInvoice.js', import.meta.url),
-);
 
 const server = useTestServer();
 
 const runConfirmCommand = argument =>
-  promisify(execFile)(process.execPath, [COMMAND_PATH, String(argument)], {
-    env: {...process.env, DATABASE_URL: server.config.DATABASE_URL},
-  });
+  runServerScript(server, 'src/commands/confirmInvoice.js', String(argument));
 
 async function createAccountWithInvoice({proUntil} = {}) {
   const account = await createTestAccount(server);
@@ -44,17 +35,11 @@ test('delivers Pro in the next incremental sync', async () => {
 
 test('tells an open client to sync', async () => {
   const {account, invoice} = await createAccountWithInvoice();
-  const socket = io(server.url, {
-    transports: ['websocket'],
-    auth: {token: account.sessionToken},
-  });
-  onTestFinished(() => socket.close());
-  await once(socket, 'connect');
-  const syncMessage = once(socket, 'sync');
+  const events = await connectPushClient(server.url, account.sessionToken);
 
   await runConfirmCommand(invoice.number);
 
-  await expect(syncMessage).resolves.toEqual([]);
+  await expect.poll(() => events).toEqual(['sync']);
 });
 
 test('prints the account and its new end date', async () => {
@@ -62,16 +47,16 @@ test('prints the account and its new end date', async () => {
     proUntil: '2090-06-01',
   });
 
-  const {stdout} = await runConfirmCommand(invoice.number);
+  const {output} = await runConfirmCommand(invoice.number);
 
-  expect(stdout).toContain(`${account.contact} has Pro until 2090-07-01`);
+  expect(output).toContain(`${account.contact} has Pro until 2090-07-01`);
 });
 
 test('says that a second confirmation changed nothing', async () => {
   const {invoice} = await createAccountWithInvoice();
   await confirmInvoice(server, invoice.number);
 
-  expect((await runConfirmCommand(invoice.number)).stdout).toContain(
+  expect((await runConfirmCommand(invoice.number)).output).toContain(
     'already confirmed',
   );
 });
@@ -111,8 +96,8 @@ test.each([
   [999_999, 'Invoice 999999 does not exist'],
   ['abc', 'Usage:'],
 ])('fails for the argument %s', async (argument, expectedText) => {
-  await expect(runConfirmCommand(argument)).rejects.toMatchObject({
-    code: 1,
-    stderr: expect.stringContaining(expectedText),
+  expect(await runConfirmCommand(argument)).toMatchObject({
+    exitCode: 1,
+    output: expect.stringContaining(expectedText),
   });
 });

@@ -3,9 +3,9 @@ import {TABLE_NAMES} from '@smetka/domain/tables';
 import fc from 'fast-check';
 import {beforeAll, expect, test} from 'vitest';
 import {RECORD_SCHEMAS} from '../../src/http/apiContract.js';
-import {RATE_LIMITS} from '../../src/http/rateLimiter.js';
 import {createPopulatedAccount} from '../support/accountData.js';
 import {buildInsert, buildUpdate, getParentFields} from '../support/entries.js';
+import {UNREACHABLE_RATE_LIMITS} from '../support/rateLimits.js';
 import {useTestServer} from '../support/useTestServer.js';
 import {createTextArbitrary, createValueArbitrary} from './arbitraries.js';
 import {OPERATIONS, sendOperation} from './operations.js';
@@ -36,11 +36,7 @@ const RAW_BODIES = [
   'a[b][c]=1&a=2',
 ];
 
-const server = useTestServer({
-  rateLimits: Object.fromEntries(
-    Object.keys(RATE_LIMITS).map(name => [name, {points: 1e9, duration: 60}]),
-  ),
-});
+const server = useTestServer({rateLimits: UNREACHABLE_RATE_LIMITS});
 let readOnlyAccount;
 
 beforeAll(async () => {

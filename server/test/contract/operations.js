@@ -1,6 +1,7 @@
 // Every operation of openapi.yaml, with one valid request for each.
 import supertest from 'supertest';
 import {API_CONTRACT} from '../../src/http/apiContract.js';
+import {getFingerprint} from '../support/documents.js';
 import {JPEG_BYTES} from '../support/media.js';
 
 const HTTP_METHODS = ['get', 'head', 'post', 'put', 'patch', 'delete'];
@@ -91,12 +92,9 @@ export const CASES_BY_OPERATION_ID = {
         is_approval_requested: true,
       });
       const page = await caller.api.get(`/share/${link.body.token}`);
-      const [, fingerprint] = /name="fingerprint" value="([^"]+)"/.exec(
-        page.text,
-      );
       return {
         params: {token: link.body.token},
-        body: {name: 'Анна', variant: '1', fingerprint},
+        body: {name: 'Анна', variant: '1', fingerprint: getFingerprint(page)},
       };
     },
   },

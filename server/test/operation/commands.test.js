@@ -1,6 +1,6 @@
 import {readdirSync} from 'node:fs';
 import {afterEach, beforeEach, describe, expect, test} from 'vitest';
-import {buildEnvironment, runScript} from '../support/serverProcess.js';
+import {runServerScript} from '../support/serverProcess.js';
 import {createTestAccount} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
 
@@ -10,12 +10,9 @@ const MIGRATION_COUNT = readdirSync(
 
 const server = useTestServer();
 
-const runCommand = (...args) =>
-  runScript(args, buildEnvironment({DATABASE_URL: server.config.DATABASE_URL}));
-
 describe('plan:grant', () => {
   const grantPlan = (...args) =>
-    runCommand('src/commands/grantPlan.js', ...args);
+    runServerScript(server, 'src/commands/grantPlan.js', ...args);
 
   test('sends Pro to the devices of a contact as it is typed', async () => {
     const account = await createTestAccount(server, {contact: '+79123456789'});
@@ -61,14 +58,14 @@ describe('after all migrations are rolled back', () => {
   });
 
   test('the server refuses to start', async () => {
-    expect(await runCommand('src/index.js')).toEqual({
+    expect(await runServerScript(server, 'src/index.js')).toEqual({
       exitCode: 1,
       output: `The database has ${MIGRATION_COUNT} pending migrations. Run "npm run migrate".`,
     });
   });
 
   test('migrate applies all of them again', async () => {
-    expect(await runCommand('src/commands/migrate.js')).toEqual({
+    expect(await runServerScript(server, 'src/commands/migrate.js')).toEqual({
       exitCode: 0,
       output: `Applied ${MIGRATION_COUNT} migrations.`,
     });

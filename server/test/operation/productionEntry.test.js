@@ -42,6 +42,10 @@ test('names every missing setting', async () => {
   });
 });
 
+test('answers a HEAD request to /health', async () => {
+  await api.head('/health').expect(204);
+});
+
 test('signs in by e-mail with only the required settings', async () => {
   const contact = 'anna@smetka.test';
   await api.post('/auth/code').send({contact}).expect(204);
@@ -89,7 +93,7 @@ test('finishes a request in progress on SIGTERM and exits with code 0', async ()
 
 test('pushes a change that another server process committed', async () => {
   const phone = await createTestAccount(server);
-  const browser = await createTestAccount(server, {contact: phone.contact});
+  const browser = await phone.signInAgain();
   const events = await connectPushClient(production.url, browser.sessionToken);
 
   await phone.syncEntries([buildInsert('clients')]);

@@ -23,9 +23,7 @@ async function collectEventsBeforeSignOut() {
 }
 
 test('announces a change from another device of the account', async () => {
-  const otherDevice = await createTestAccount(server, {
-    contact: account.contact,
-  });
+  const otherDevice = await account.signInAgain();
 
   await otherDevice.syncEntries([buildInsert('clients')]);
 

@@ -57,6 +57,11 @@ export function runScript(args, environment) {
   );
 }
 
+/** Runs `node ...args` on the database of the test `server`. */
+export function runServerScript({config}, ...args) {
+  return runScript(args, buildEnvironment({DATABASE_URL: config.DATABASE_URL}));
+}
+
 /** Starts the production entry. `stopProcess(signal)` returns its exit code. */
 export async function spawnServerProcess(settings) {
   const child = spawn(process.execPath, ['src/index.js'], {

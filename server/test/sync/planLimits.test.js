@@ -1,5 +1,4 @@
 import {beforeEach, describe, expect, test} from 'vitest';
-import {grantPro} from '../../src/accounts/accountService.js';
 import {
   buildInsert,
   buildOrderEntries,
@@ -19,8 +18,6 @@ const buildOrders = count =>
   );
 const buildClients = count =>
   Array.from({length: count}, () => buildInsert('clients'));
-const getRejectionCodes = async entries =>
-  (await account.syncEntries(entries)).rejections.map(({code}) => code);
 
 beforeEach(async () => {
   account = await createTestAccount(server);
@@ -28,7 +25,7 @@ beforeEach(async () => {
 });
 
 test('rejects the sixth client', async () => {
-  expect(await getRejectionCodes(buildClients(5))).toEqual([
+  expect(await account.getRejectionCodes(buildClients(5))).toEqual([
     'client_limit_reached',
   ]);
 });
@@ -40,7 +37,11 @@ test('accepts a sixth client after one is archived', async () => {
   });
 
   expect(
-    await getRejectionCodes([...clients, archiving, ...buildClients(1)]),
+    await account.getRejectionCodes([
+      ...clients,
+      archiving,
+      ...buildClients(1),
+    ]),
   ).toEqual([]);
 });
 
@@ -48,8 +49,8 @@ test('gives the last free slot to one of two devices', async () => {
   await account.syncEntries(buildOrders(3));
 
   const codes = await Promise.all([
-    getRejectionCodes(buildOrders(1)),
-    getRejectionCodes(buildOrders(1)),
+    account.getRejectionCodes(buildOrders(1)),
+    account.getRejectionCodes(buildOrders(1)),
   ]);
 
   expect(codes.flat()).toEqual(['order_limit_reached']);
@@ -75,7 +76,7 @@ describe('with five active orders', () => {
       ...buildOrders(1),
     ];
 
-    expect(await getRejectionCodes(entries)).toEqual([]);
+    expect(await account.getRejectionCodes(entries)).toEqual([]);
   });
 
   test('counts reopening as creating', async () => {
@@ -85,7 +86,9 @@ describe('with five active orders', () => {
       buildStatusUpdate('in_progress'),
     ];
 
-    expect(await getRejectionCodes(entries)).toEqual(['order_limit_reached']);
+    expect(await account.getRejectionCodes(entries)).toEqual([
+      'order_limit_reached',
+    ]);
   });
 
   test('accepts a rejected order and its children after a slot is freed', async () => {
@@ -97,7 +100,10 @@ describe('with five active orders', () => {
     await account.syncEntries(entries);
 
     expect(
-      await getRejectionCodes([buildStatusUpdate('cancelled'), ...entries]),
+      await account.getRejectionCodes([
+        buildStatusUpdate('cancelled'),
+        ...entries,
+      ]),
     ).toEqual([]);
     expect(await account.readRecords('receipts')).toMatchObject([
       {amount_kopecks: 500},
@@ -121,13 +127,15 @@ describe.each([
   ],
 ])('%s', (_name, buildEntry) => {
   test('is rejected on the free plan', async () => {
-    expect(await getRejectionCodes([buildEntry()])).toEqual(['pro_required']);
+    expect(await account.getRejectionCodes([buildEntry()])).toEqual([
+      'pro_required',
+    ]);
   });
 
   test('is accepted with Pro', async () => {
-    await grantPro(server, account.id, '2099-12-31');
+    await account.grantPro();
 
-    expect(await getRejectionCodes([buildEntry()])).toEqual([]);
+    expect(await account.getRejectionCodes([buildEntry()])).toEqual([]);
   });
 });
 
@@ -136,9 +144,9 @@ describe('after Pro has expired', () => {
 
   beforeEach(async () => {
     expense = buildInsert('expenses');
-    await grantPro(server, account.id, '2099-12-31');
+    await account.grantPro();
     await account.syncEntries([expense, ...buildOrders(6)]);
-    await grantPro(server, account.id, '2020-01-01');
+    await account.expirePro();
   });
 
   test('returns every order', async () => {
@@ -152,11 +160,11 @@ describe('after Pro has expired', () => {
       buildInsert('receipts', {order_id: orderId}),
     ];
 
-    expect(await getRejectionCodes(entries)).toEqual([]);
+    expect(await account.getRejectionCodes(entries)).toEqual([]);
   });
 
   test('rejects a new order', async () => {
-    expect(await getRejectionCodes(buildOrders(1))).toEqual([
+    expect(await account.getRejectionCodes(buildOrders(1))).toEqual([
       'order_limit_reached',
     ]);
   });

@@ -14,8 +14,6 @@ let clientId;
 let orderId;
 let cursor;
 
-const signInAgain = () => createTestAccount(server, {contact: account.contact});
-
 beforeEach(async () => {
   account = await createTestAccount(server);
   const order = await account.createOrder({receipts: [{}], photos: [{}, {}]});
@@ -52,8 +50,7 @@ test('erases the content and the files after 30 days, with several runs at once'
 });
 
 test('keeps a restored order and the files of its live photo', async () => {
-  const {body} = await account.api.get('/deletions');
-  await account.api.post(`/deletions/${body.deletions[0].id}/restore`);
+  await account.restoreRecord(orderId);
   advanceClock({days: 31});
 
   await runCleanup(server);
@@ -74,7 +71,7 @@ test('still reports an erased order to a device that syncs later', async () => {
   advanceClock({days: 31});
   await runCleanup(server);
 
-  const response = await (await signInAgain()).syncEntries([], cursor);
+  const response = await (await account.signInAgain()).syncEntries([], cursor);
 
   expect(response.deleted_ids.orders).toEqual([orderId]);
 });
@@ -84,7 +81,7 @@ test('does not create an erased order again from a late insert', async () => {
   await runCleanup(server);
 
   const response = await (
-    await signInAgain()
+    await account.signInAgain()
   ).syncEntries([buildInsert('orders', {id: orderId, client_id: clientId})]);
 
   expect(response.records.orders).toBeUndefined();

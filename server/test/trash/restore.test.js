@@ -1,13 +1,15 @@
 import {beforeEach, describe, expect, test} from 'vitest';
-import {grantPro} from '../../src/accounts/accountService.js';
 import {advanceClock} from '../support/clock.js';
-import {buildDelete, buildInsert, buildUpdate} from '../support/entries.js';
+import {
+  MONDAY,
+  SUNDAY,
+  buildDelete,
+  buildInsert,
+  buildUpdate,
+} from '../support/entries.js';
 import {uploadPhoto} from '../support/media.js';
 import {createTestAccount} from '../support/testAccount.js';
 import {useTestServer} from '../support/useTestServer.js';
-
-const SUNDAY = '2026-01-04T10:00:00.000Z';
-const MONDAY = '2026-01-05T10:00:00.000Z';
 
 const server = useTestServer();
 let account;
@@ -23,13 +25,6 @@ const insertRecords = (count, table, fields) =>
   account.syncEntries(
     Array.from({length: count}, () => buildInsert(table, fields)),
   );
-
-async function restoreRecord(recordId) {
-  const {id} = (await listDeletions()).find(
-    deletion => deletion.record_id === recordId,
-  );
-  return account.api.post(`/deletions/${id}/restore`);
-}
 
 beforeEach(async () => {
   account = await createTestAccount(server);
@@ -88,7 +83,7 @@ describe('the list', () => {
 test('sends a restored client and everything in it to a device that saw the deletion', async () => {
   const {cursor} = await deleteRecord('clients', clientId);
 
-  await restoreRecord(clientId);
+  await account.restoreRecord(clientId);
 
   expect((await account.syncEntries([], cursor)).records).toMatchObject({
     clients: [{id: clientId}],
@@ -102,7 +97,7 @@ test('sends no tombstone to a device that missed the deletion', async () => {
   const {cursor} = await account.syncEntries();
   await deleteRecord('orders', orderId);
 
-  await restoreRecord(orderId);
+  await account.restoreRecord(orderId);
 
   expect((await account.syncEntries([], cursor)).deleted_ids).toEqual({});
 });
@@ -111,7 +106,7 @@ test('restores the image of a photo', async () => {
   await uploadPhoto(account, childIds.photos[0]);
   await deleteRecord('orders', orderId);
 
-  await restoreRecord(orderId);
+  await account.restoreRecord(orderId);
 
   await account.api.get(`/photos/${childIds.photos[0]}`).expect(200);
 });
@@ -120,7 +115,7 @@ test('does not restore a receipt that was deleted before its order', async () =>
   await deleteRecord('receipts', childIds.receipts[1]);
   await deleteRecord('orders', orderId);
 
-  await restoreRecord(orderId);
+  await account.restoreRecord(orderId);
 
   expect(await account.readRecords('receipts')).toMatchObject([
     {amount_kopecks: 30_000_00},
@@ -129,7 +124,7 @@ test('does not restore a receipt that was deleted before its order', async () =>
 
 test('deletes a restored order again', async () => {
   await deleteRecord('orders', orderId);
-  await restoreRecord(orderId);
+  await account.restoreRecord(orderId);
 
   const response = await deleteRecord('orders', orderId);
 
@@ -138,7 +133,7 @@ test('deletes a restored order again', async () => {
 
 test('rejects a delete that was made before the restore', async () => {
   await deleteRecord('orders', orderId);
-  await restoreRecord(orderId);
+  await account.restoreRecord(orderId);
 
   const {rejections} = await account.syncEntries([
     buildDelete('orders', orderId, {updated_at: MONDAY}),
@@ -149,7 +144,7 @@ test('rejects a delete that was made before the restore', async () => {
 
 test('applies an edit that was made before the restore', async () => {
   await deleteRecord('orders', orderId);
-  await restoreRecord(orderId);
+  await account.restoreRecord(orderId);
 
   const {records} = await account.syncEntries([
     buildUpdate('orders', orderId, {title: 'Ванная', updated_at: MONDAY}),
@@ -162,7 +157,7 @@ test('answers 404 after 30 days', async () => {
   await deleteRecord('orders', orderId);
   const [{id}] = await listDeletions();
   advanceClock({days: 30, minutes: 1});
-  const {api} = await createTestAccount(server, {contact: account.contact});
+  const {api} = await account.signInAgain();
 
   await api.post(`/deletions/${id}/restore`).expect(404);
 });
@@ -179,8 +174,8 @@ describe('an order whose client was deleted later', () => {
     await deleteRecord('clients', clientId);
   });
 
-  test('comes back with its client and without the other orders', async () => {
-    await restoreRecord(orderId);
+  test('is restored with its client and without the other orders', async () => {
+    await account.restoreRecord(orderId);
 
     expect((await account.syncEntries()).records).toMatchObject({
       clients: [{id: clientId}],
@@ -189,12 +184,12 @@ describe('an order whose client was deleted later', () => {
   });
 
   test('leaves the other orders restorable one by one', async () => {
-    await restoreRecord(orderId);
+    await account.restoreRecord(orderId);
     expect(await listDeletions()).toMatchObject([
       {table: 'orders', title: 'Балкон', received_kopecks: 7_000_00},
     ]);
 
-    await restoreRecord(otherOrderId);
+    await account.restoreRecord(otherOrderId);
 
     expect(await account.readRecords('receipts')).toHaveLength(3);
   });
@@ -203,7 +198,7 @@ describe('an order whose client was deleted later', () => {
     await insertRecords(5, 'clients');
     const expectedDeletions = await listDeletions();
 
-    expect(await restoreRecord(orderId)).toMatchObject({
+    expect(await account.restoreRecord(orderId)).toMatchObject({
       status: 403,
       body: {code: 'client_limit_reached'},
     });
@@ -218,7 +213,7 @@ describe('on the free plan', () => {
     const otherClient = await account.createOrder();
     await insertRecords(2, 'orders', {client_id: otherClient.clientId});
 
-    expect(await restoreRecord(clientId)).toMatchObject({
+    expect(await account.restoreRecord(clientId)).toMatchObject({
       status: 403,
       body: {code: 'order_limit_reached'},
     });
@@ -231,16 +226,16 @@ describe('on the free plan', () => {
     await deleteRecord('orders', orderId);
     await insertRecords(5, 'orders', {client_id: clientId});
 
-    expect(await restoreRecord(orderId)).toMatchObject({status: 204});
+    expect(await account.restoreRecord(orderId)).toMatchObject({status: 204});
   });
 
   test('restores the records that were entered with Pro', async () => {
-    await grantPro(server, account.id, '2099-12-31');
+    await account.grantPro();
     await insertRecords(1, 'expenses', {order_id: orderId});
-    await grantPro(server, account.id, '2020-01-01');
+    await account.expirePro();
     await deleteRecord('orders', orderId);
 
-    await restoreRecord(orderId);
+    await account.restoreRecord(orderId);
 
     expect(await account.readRecords('expenses')).toHaveLength(1);
   });

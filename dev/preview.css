@@ -34,6 +34,11 @@ textarea,
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 .preview {
   display: flex;
   flex: 1;

@@ -67,6 +67,13 @@ export function groupDigits(integer) {
   return String(integer).replace(/\B(?=(\d{3})+$)/g, NO_BREAK_SPACE);
 }
 
+/** Groups the integer digits of a number that is being typed: "18 0000,5" gives "180 000,5". Other `text` does not change. */
+export function regroupDigits(text) {
+  return text.replace(/^[\d\s]+(?=([.,]\d*)?$)/, digits =>
+    groupDigits(digits.replace(/\s/g, '')),
+  );
+}
+
 /** Formats a non-negative quantity or percentage: 1234.5 gives "1 234,5". */
 export function formatDecimal(value, language = 'ru') {
   const [integerDigits, fractionDigits] = String(value).split('.');

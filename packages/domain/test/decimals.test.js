@@ -5,6 +5,7 @@ import {
   hasDecimalCount,
   multiplyAndRound,
   parseScaledDecimal,
+  regroupDigits,
 } from '../src/decimals.js';
 import {getThrownCode} from './errorCodes.js';
 
@@ -78,4 +79,15 @@ describe('formatDecimal', () => {
       }),
     );
   });
+});
+
+test.each([
+  ['18 0000', '180\u00A0000'],
+  ['1 00', '100'],
+  ['1234,', '1\u00A0234,'],
+  ['1234.5678', '1\u00A0234.5678'],
+  ['1.234,50', '1.234,50'],
+  ['1500 ₽', '1500 ₽'],
+])('regroupDigits turns "%s" into "%s"', (text, expectedText) => {
+  expect(regroupDigits(text)).toBe(expectedText);
 });

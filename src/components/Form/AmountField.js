@@ -1,7 +1,13 @@
+import {regroupDigits} from '@smetka/domain/decimals';
 import DecimalField from './DecimalField';
 
 const AmountField = props => (
-  <DecimalField suffix="₽" placeholder="0" {...props} />
+  <DecimalField
+    suffix="₽"
+    placeholder="0"
+    formatText={regroupDigits}
+    {...props}
+  />
 );
 
 export default AmountField;

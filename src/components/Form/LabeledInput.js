@@ -6,13 +6,17 @@ import useTheme from '~theme/useTheme';
 import FieldBox from './FieldBox';
 import FieldLayout from './FieldLayout';
 
-/** A text input that is not tied to a form. With `isLarge`, only a screen reader gets the label. */
+/**
+ * A text input that is not tied to a form. With `isLarge`, only a screen reader gets the label.
+ * With `isAutoHeight`, a multiline input starts one line high.
+ */
 const LabeledInput = ({
   label,
   hint,
   errorText,
   suffix,
   isLarge,
+  isAutoHeight,
   onBlur,
   style,
   ...inputProps
@@ -42,7 +46,7 @@ const LabeledInput = ({
           onBlur={handleBlur}
           style={[
             styles.input,
-            inputProps.multiline && styles.multiline,
+            inputProps.multiline && !isAutoHeight && styles.multiline,
             getInputTypography(variant),
             {color: colors.text},
           ]}
@@ -64,11 +68,12 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    maxHeight: 180,
     alignSelf: 'stretch',
     paddingHorizontal: 12,
     paddingVertical: 13,
   },
-  multiline: {minHeight: 88, maxHeight: 180, textAlignVertical: 'top'},
+  multiline: {minHeight: 88, textAlignVertical: 'top'},
   suffix: {paddingRight: 12},
 });
 

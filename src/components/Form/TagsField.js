@@ -50,32 +50,34 @@ const TagsField = ({name, suggestions}) => {
         onChangeText={nextText => updateField(tags, nextText)}
         onSubmitEditing={() => updateField(value, '')}
       />
-      <View style={styles.chips}>
-        {tags.map(tag => (
-          <Chip
-            key={tag}
-            label={tag}
-            icon={X}
-            isSelected
-            aria-label={t('common.tags.remove', {tag})}
-            onPress={() =>
-              updateField(
-                tags.filter(other => other !== tag),
-                text,
-              )
-            }
-          />
-        ))}
-        {shownSuggestions.map(tag => (
-          <Chip
-            key={tag}
-            label={tag}
-            icon={Plus}
-            aria-label={t('common.tags.add', {tag})}
-            onPress={() => updateField([...tags, tag], '')}
-          />
-        ))}
-      </View>
+      {tags.length + shownSuggestions.length > 0 && (
+        <View style={styles.chips}>
+          {tags.map(tag => (
+            <Chip
+              key={tag}
+              label={tag}
+              icon={X}
+              isSelected
+              aria-label={t('common.tags.remove', {tag})}
+              onPress={() =>
+                updateField(
+                  tags.filter(other => other !== tag),
+                  text,
+                )
+              }
+            />
+          ))}
+          {shownSuggestions.map(tag => (
+            <Chip
+              key={tag}
+              label={tag}
+              icon={Plus}
+              aria-label={t('common.tags.add', {tag})}
+              onPress={() => updateField([...tags, tag], '')}
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 };

@@ -2,8 +2,13 @@ import {useFormField} from '@smetka/core/hooks/useFormField';
 import {useFormContext} from 'react-hook-form';
 import LabeledInput from './LabeledInput';
 
-/** The text field `name` of the enclosing form. The keyboard's Next key moves to the field `nextName`. */
-const TextField = ({name, nextName, ...inputProps}) => {
+/** The text field `name` of the enclosing form. The keyboard's Next key moves to the field `nextName`. `formatText` rewrites the typed text. */
+const TextField = ({
+  name,
+  nextName,
+  formatText = text => text,
+  ...inputProps
+}) => {
   const {control, setFocus} = useFormContext();
   const {value, onChange, onBlur, ref, errorText} = useFormField(control, name);
   const nextKeyProps = nextName && {
@@ -15,7 +20,7 @@ const TextField = ({name, nextName, ...inputProps}) => {
     <LabeledInput
       ref={ref}
       value={value}
-      onChangeText={onChange}
+      onChangeText={text => onChange(formatText(text))}
       onBlur={onBlur}
       errorText={errorText}
       {...nextKeyProps}

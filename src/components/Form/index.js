@@ -16,4 +16,5 @@ export {default as SuggestionTiles} from './SuggestionTiles';
 export {default as TagsField} from './TagsField';
 export {default as TextField} from './TextField';
 export {default as TimeField} from './TimeField';
+export {default as TitleField} from './TitleField';
 export {default as useLeaveGuard} from './useLeaveGuard';

@@ -15,6 +15,7 @@ import {
   FormSheet,
   SuggestionChips,
   TextField,
+  TitleField,
 } from '~components/Form';
 
 const WorkLineEditSheet = ({navigation, route}) => {
@@ -58,7 +59,7 @@ const WorkLineEditSheet = ({navigation, route}) => {
       }
       onDelete={editor.deleteLine}>
       {line?.failed_entry && <SyncStatusLabel record={line} />}
-      <TextField
+      <TitleField
         name="name"
         nextName="unit"
         label={t('estimate.line.name')}

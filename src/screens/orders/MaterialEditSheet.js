@@ -12,6 +12,7 @@ import {
   FormSheet,
   SuggestionTiles,
   TextField,
+  TitleField,
 } from '~components/Form';
 
 const MaterialEditSheet = ({navigation, route}) => {
@@ -35,7 +36,7 @@ const MaterialEditSheet = ({navigation, route}) => {
         <SummaryLine key={total.label} {...total} />
       ))}
       onDelete={editor.deleteMaterial}>
-      <TextField
+      <TitleField
         name="name"
         nextName="qty"
         label={t('orders.materials.name')}

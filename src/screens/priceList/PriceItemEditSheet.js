@@ -7,6 +7,7 @@ import {
   FormSheet,
   SuggestionChips,
   TextField,
+  TitleField,
 } from '~components/Form';
 
 const PriceItemEditSheet = ({navigation, route}) => {
@@ -19,7 +20,7 @@ const PriceItemEditSheet = ({navigation, route}) => {
   return (
     <FormSheet form={form} title={editor.title} onDelete={editor.deleteItem}>
       {item?.failed_entry && <SyncStatusLabel record={item} />}
-      <TextField
+      <TitleField
         name="name"
         nextName="unit"
         label={t('priceList.item.name')}

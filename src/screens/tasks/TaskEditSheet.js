@@ -18,6 +18,7 @@ import {
   DateField,
   FormSheet,
   TextField,
+  TitleField,
 } from '~components/Form';
 
 const DueFields = ({due}) => {
@@ -89,7 +90,7 @@ const TaskEditSheet = ({navigation, route: {params}}) => {
         />
       )}
       {task?.failed_entry && <SyncStatusLabel record={task} />}
-      <TextField
+      <TitleField
         name="title"
         label={t('tasks.form.title')}
         placeholder={t('tasks.form.placeholder')}

@@ -10,6 +10,7 @@ import {
   FieldLayout,
   FormScreen,
   TextField,
+  TitleField,
 } from '~components/Form';
 import useShowMenu from '~hooks/useShowMenu';
 
@@ -22,7 +23,7 @@ const StepRow = ({step}) => {
   };
   return (
     <View style={styles.step}>
-      <TextField
+      <TitleField
         name={step.name}
         aria-label={step.label}
         placeholder={step.label}

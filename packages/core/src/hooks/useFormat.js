@@ -11,6 +11,7 @@ import {
 } from '@smetka/domain/dates';
 import {formatDecimal} from '@smetka/domain/decimals';
 import {formatAmount} from '@smetka/domain/money';
+import {capitalizeText} from '@smetka/domain/text';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
@@ -68,11 +69,13 @@ export function useFormat() {
           formatNearDate(date, today, language);
         return `${day}, ${formatTime(getLocalTime(instant))}`;
       },
-      /** "Сегодня, 18 января" */
+      /** "Сегодня, 18 января" or "Сб, 30 января" */
       formatDateWithDayName: date =>
-        [getDayName(date), formatNearDate(date, today, language)]
-          .filter(Boolean)
-          .join(', '),
+        [
+          getDayName(date) ??
+            capitalizeText(formatStyledDate(date, 'shortWeekday')),
+          formatStyledDate(date),
+        ].join(', '),
     };
   }, [language, t, today]);
 }

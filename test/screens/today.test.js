@@ -4,6 +4,7 @@ import {
   buildOrder,
   buildTask,
   buildVisit,
+  buildWorkLine,
 } from '@smetka/domain/test/builders';
 import {buildVisitTimes} from '@smetka/domain/visits';
 import {screen} from '@testing-library/react-native';
@@ -49,13 +50,17 @@ test('does not present yesterday’s start of an overnight visit as today’s', 
   expect(screen.getByTestId('visit-card')).toHaveTextContent(/^…0:30Kitchen/);
 });
 
-test('marks the visit of a completed order', async () => {
+test('lists the visit of a completed order apart, with its balance', async () => {
   await renderToday({
     orders: [{...ORDER, status: 'completed'}],
+    work_lines: [buildWorkLine({order_id: ORDER.id})],
     visits: [buildOrderVisit(TODAY, '10:00')],
   });
 
-  expect(screen.getByTestId('visit-card')).toHaveTextContent(/Completed/);
+  expect(screen.queryByTestId('visit-card')).toBeNull();
+  expect(screen.getByTestId('completed-visits')).toHaveTextContent(
+    'Kitchen10:00 · AnnaOwed 1 000 ₽',
+  );
 });
 
 test('offers no directions or call without an address or a phone', async () => {

@@ -1,6 +1,7 @@
 // The first tab: where to go today, what to do, and who owes money.
 import {useToday} from '@smetka/core/hooks/today/useToday';
 import {Screen, ScreenScroll} from '~components/Layout';
+import CompletedVisits from './CompletedVisits';
 import DueTasks from './DueTasks';
 import FirstSteps from './FirstSteps';
 import MoneyTiles from './MoneyTiles';
@@ -10,8 +11,12 @@ import TodayPlaceholder from './TodayPlaceholder';
 import UpcomingVisits from './UpcomingVisits';
 import VisitCard from './VisitCard';
 
+const isCompleted = row => row.group.order.status === 'completed';
+
 const TodayScreen = ({navigation}) => {
   const day = useToday({onCreateOrder: () => navigation.navigate('OrderEdit')});
+  const openRows = day.visitRows.filter(row => !isCompleted(row));
+  const completedRows = day.visitRows.filter(isCompleted);
   return (
     <Screen>
       <TodayHeader subtitle={day.subtitle} onCreateOrder={day.createOrder} />
@@ -23,7 +28,7 @@ const TodayScreen = ({navigation}) => {
             onCreateOrder={day.createOrder}
           />
         )}
-        {day.visitRows.map(row => (
+        {openRows.map(row => (
           <VisitCard
             key={row.id}
             row={row}
@@ -35,6 +40,7 @@ const TodayScreen = ({navigation}) => {
         {!day.currentVisitId && day.upcomingRows.length > 0 && (
           <UpcomingVisits rows={day.upcomingRows} />
         )}
+        {completedRows.length > 0 && <CompletedVisits rows={completedRows} />}
         {!day.isDownloading && <FirstSteps />}
       </ScreenScroll>
     </Screen>

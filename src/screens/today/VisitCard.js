@@ -13,7 +13,6 @@ import {
   SyncStatusLabel,
   Touchable,
 } from '~components/Common';
-import OrderStatusBadge from '~components/Orders/OrderStatusBadge';
 import useIsNarrow from '~hooks/useIsNarrow';
 import {MAX_FONT_SCALE} from '~theme/typography';
 import useTheme from '~theme/useTheme';
@@ -65,15 +64,14 @@ const VisitCard = ({row, isCurrent}) => {
             {order.title}
           </AppText>
           {[details, address].filter(Boolean).map((text, index) => (
-            <AppText key={index} variant="caption" color="secondaryText">
+            <AppText
+              key={index}
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={3}>
               {text}
             </AppText>
           ))}
-          {order.status === 'completed' && (
-            <View style={styles.status}>
-              <OrderStatusBadge status={order.status} />
-            </View>
-          )}
           <SyncStatusLabel record={row.visit} />
         </Touchable>
         {!hasButtonRow && (
@@ -119,7 +117,6 @@ const styles = StyleSheet.create({
   time: {minHeight: MIN_TOUCH_SIZE},
   bar: {width: 3, borderRadius: 2},
   texts: {flex: 1},
-  status: {alignItems: 'flex-start', marginVertical: 4},
   icons: {flexDirection: 'row', alignItems: 'center', marginHorizontal: -10},
   button: {flex: 1},
 });

@@ -1,5 +1,6 @@
 export default {
   editVisit: 'Edit the visit: {{hours}}',
+  completed: 'Finished today',
   upcoming: 'Next visits',
   moreTasks: 'Show more ({{count}})',
   approval: 'Estimate approved by the client',

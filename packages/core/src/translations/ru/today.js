@@ -1,5 +1,6 @@
 export default {
   editVisit: 'Изменить выезд: {{hours}}',
+  completed: 'Уже сделано',
   upcoming: 'Ближайшие выезды',
   moreTasks: 'Показать ещё ({{count}})',
   approval: 'Клиент согласовал смету',

@@ -11,22 +11,28 @@ export function buildClientUnarchiveChanges(client) {
     : [];
 }
 
-export function buildVisitChanges(
-  orderId,
+/** Returns the times of the visit that the order form's fields book, or null. `draftVisit` sets its duration. */
+export function getBookedTimes(
   {visit_date: date, visit_time: time},
   draftVisit,
 ) {
-  if (!time) {
+  return date && time
+    ? buildVisitTimes(
+        createLocalInstant(date, time),
+        draftVisit ? countVisitMinutes(draftVisit) : undefined,
+      )
+    : null;
+}
+
+export function buildVisitChanges(orderId, fields, draftVisit) {
+  const times = getBookedTimes(fields, draftVisit);
+  if (!times) {
     return [];
   }
-  const start = createLocalInstant(date, time);
   return [
     createInsert('visits', {
       order_id: orderId,
-      ...buildVisitTimes(
-        start,
-        draftVisit ? countVisitMinutes(draftVisit) : undefined,
-      ),
+      ...times,
       ...(draftVisit?.reminders && {reminders: draftVisit.reminders}),
     }),
   ];

@@ -1,4 +1,5 @@
 // The times of a visit. `times` is `{starts_at, ends_at}`; a minute counts from local midnight.
+import {sortBy} from './collections.js';
 import {
   MINUTE_MS,
   addDays,
@@ -59,6 +60,22 @@ export function moveVisitTimes(times, minuteCount) {
     getMinuteOfDay(times.starts_at) + minuteCount,
   );
   return buildVisitTimes(start, countVisitMinutes(times));
+}
+
+/**
+ * Returns the times of a new visit of the order `group`: the hours of its last visit one day later
+ * while that visit is not past, or else the default hour of the order's start date or of today.
+ */
+export function getNextVisitTimes({order, visits}, now = Date.now()) {
+  const today = getLocalDate(now);
+  const lastVisit = sortBy(visits, visit => Date.parse(visit.starts_at)).pop();
+  if (lastVisit && getLocalDate(lastVisit.starts_at) >= today) {
+    const dayCount = Math.ceil(countVisitMinutes(lastVisit) / DAY_MINUTES);
+    return moveVisitTimes(lastVisit, dayCount * DAY_MINUTES);
+  }
+  const date =
+    order.start_date && order.start_date > today ? order.start_date : today;
+  return buildVisitTimes(getDefaultVisitStart(date, now));
 }
 
 /** Returns the times that cover the local dates `startDate` to `endDate`, both included. */

@@ -10,9 +10,11 @@ import {
   TagsField,
   TextField,
   TimeField,
+  TitleField,
 } from '~components/Form';
 import OrderClientFields from './OrderClientFields';
 import OrderStatusField from './OrderStatusField';
+import OrderVisitFields from './OrderVisitFields';
 
 const OrderEditScreen = ({navigation, route: {params}}) => {
   const {t} = useTranslation();
@@ -23,17 +25,14 @@ const OrderEditScreen = ({navigation, route: {params}}) => {
         ? navigation.goBack()
         : navigation.replace('Order', {orderId}),
   });
-  const [clientId, visitTime] = useWatch({
-    control: form.control,
-    name: ['client_id', 'visit_time'],
-  });
+  const clientId = useWatch({control: form.control, name: 'client_id'});
 
   return (
     <FormScreen form={form} title={title}>
       {params?.sourceOrderId && (
         <Notice icon={Copy} tone="info" text={t('orders.form.copyHint')} />
       )}
-      <TextField
+      <TitleField
         name="title"
         nextName={clientId ? 'address' : 'client_name'}
         label={t('orders.form.title')}
@@ -47,15 +46,7 @@ const OrderEditScreen = ({navigation, route: {params}}) => {
         placeholder={t('orders.form.addressPlaceholder')}
       />
       {form.isNew && (
-        <TimeField
-          name="visit_time"
-          label={t('orders.form.visitTime')}
-          hint={t('orders.form.visitHint')}
-          isOptional
-        />
-      )}
-      {visitTime && (
-        <DateField name="visit_date" label={t('orders.form.visitDate')} />
+        <OrderVisitFields form={form} draftVisit={params?.draftVisit} />
       )}
       <OrderStatusField options={statusOptions} />
 

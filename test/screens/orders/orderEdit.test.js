@@ -1,4 +1,8 @@
-import {buildClient} from '@smetka/domain/test/builders';
+import {
+  buildClient,
+  buildOrder,
+  buildVisit,
+} from '@smetka/domain/test/builders';
 import {screen} from '@testing-library/react-native';
 import {chooseOrderAction, renderOrder} from '../../support/orderCard';
 import {renderApp} from '../../support/renderApp';
@@ -158,4 +162,34 @@ test('sends only the edited field', async () => {
   expect((await readOutbox()).map(({payload}) => Object.keys(payload))).toEqual(
     [['notes', 'id', 'updated_at']],
   );
+});
+
+test('keeps a pasted title on one line', async () => {
+  await renderApp({route: ['OrderEdit']});
+
+  await fillField('Title', 'Kitchen\r\nand hall');
+
+  expect(screen.getByLabelText('Title')).toHaveProp(
+    'value',
+    'Kitchen and hall',
+  );
+});
+
+test('warns when the visit time overlaps another visit', async () => {
+  const order = buildOrder({client_id: IGOR.id, title: 'Wedding'});
+  const visit = buildVisit({
+    order_id: order.id,
+    starts_at: '2027-01-18T11:00:00.000Z',
+    ends_at: '2027-01-18T20:00:00.000Z',
+  });
+  await renderApp({
+    records: {clients: [IGOR], orders: [order], visits: [visit]},
+    route: ['OrderEdit'],
+  });
+
+  await pickInstant('Visit time', new Date(2027, 0, 18, 16));
+
+  expect(
+    screen.getByText('Overlaps another visit: 14:00–23:00, Wedding'),
+  ).toBeOnTheScreen();
 });

@@ -1,6 +1,10 @@
 import {getLocalDate} from '@smetka/domain/dates';
 import {TABLES} from '@smetka/domain/tables';
-import {buildVisitTimes, getDefaultVisitStart} from '@smetka/domain/visits';
+import {
+  buildVisitTimes,
+  getDefaultVisitStart,
+  getNextVisitTimes,
+} from '@smetka/domain/visits';
 import {useState} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +12,10 @@ import {useSelector} from 'react-redux';
 import {createId} from '../../changes.js';
 import {getTimeValues, visitSchema} from '../../forms/visitSchema.js';
 import {replaceMovedRecord} from '../../orderChanges.js';
-import {selectRecord} from '../../redux/selectors/recordSelectors.js';
+import {
+  selectOrderGroup,
+  selectRecord,
+} from '../../redux/selectors/recordSelectors.js';
 import {useEditorDelete} from '../useEditorDelete.js';
 import {useRecordForm} from '../useRecordForm.js';
 import {useVisitFormat} from './useVisitFormat.js';
@@ -32,16 +39,18 @@ export function useVisitForm({
       ? selectRecord(state, 'visits', {id: visitId, order_id: orderId})
       : undefined,
   );
+  const group = useSelector(state => selectOrderGroup(state, orderId));
 
-  const getFormValues = record => ({
-    order_id: orderId ?? null,
-    ...getTimeValues(
-      record ??
-        buildVisitTimes(
+  const getNewTimes = () =>
+    group && !startsAt
+      ? getNextVisitTimes(group)
+      : buildVisitTimes(
           startsAt ?? getDefaultVisitStart(getLocalDate()),
           minuteCount,
-        ),
-    ),
+        );
+  const getFormValues = record => ({
+    order_id: orderId ?? null,
+    ...getTimeValues(record ?? getNewTimes()),
     reminders: (record ?? TABLES.visits.defaults).reminders,
     has_custom_reminder: false,
     reminder_date: null,

@@ -119,3 +119,62 @@ test('a new section takes a line measured by the room calculator, and is copied 
       'Kitchen/Painting: 38.88 × 10000',
     ]);
 });
+
+test.describe('a long estimate', () => {
+  test.beforeEach(async ({page, createAccount, signInOnPhone}) => {
+    const account = await createAccount();
+    await account.createOrder({
+      order: ORDER,
+      work_lines: Array.from({length: 150}, (_, sort) => ({
+        sort,
+        section: ['Kitchen', 'Hall', 'Bedroom'][Math.floor(sort / 50)],
+      })),
+    });
+    await account.syncEntries([
+      buildInsert('price_items', {name: 'Skirting', price_kopecks: 25_000}),
+    ]);
+    await signInOnPhone(page, account);
+    await openOrderOnPhone(page, ORDER.title);
+  });
+
+  test('scrolls to an added line', async ({page}) => {
+    await pressButton(page, 'Work');
+    await pressButton(page, /Skirting/);
+    await pressButton(page, /^Add ·/);
+
+    await expect(
+      page.getByTestId('order-sections').getByText('Skirting'),
+    ).toBeInViewport();
+  });
+
+  test('names the section in view', async ({page}) => {
+    await page
+      .getByTestId('order-sections')
+      .evaluate(element => (element.scrollTop = element.scrollHeight / 2));
+
+    await expect(page.getByTestId('pinned-caption')).toHaveText('Hall');
+  });
+});
+
+test('the tile of a new variant scrolls into view', async ({
+  page,
+  createAccount,
+  signInOnPhone,
+}) => {
+  const account = await createAccount({isPro: true});
+  await account.createOrder({
+    order: ORDER,
+    work_lines: [{variant: 1}, {variant: 2}, {variant: 3}],
+  });
+  await signInOnPhone(page, account);
+  await openOrderOnPhone(page, ORDER.title);
+
+  await pressButton(page, 'Estimate actions');
+  await pressButton(page, 'New variant');
+  await getField(page, 'Name').fill('Premium');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('tab', {name: /^Premium/})).toBeInViewport({
+    ratio: 0.9,
+  });
+});

@@ -1,21 +1,11 @@
 import {SPACING} from '@smetka/core/tokens';
-import {useEffect, useRef, useState} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
+import {ScrollView, StyleSheet} from 'react-native';
+import useCenteredItem from '~hooks/useCenteredItem';
 import Chip from './Chip';
 
 /** Tabs that scroll to the screen's edges. `options` are `{value, label, count?}`. */
 const ChipGroup = ({options, value, onChange}) => {
-  const {width} = useWindowDimensions();
-  const scrollRef = useRef(null);
-  const [centers, setCenters] = useState({});
-  const selectedCenter = centers[value];
-
-  useEffect(() => {
-    if (selectedCenter !== undefined) {
-      scrollRef.current.scrollTo({x: Math.max(selectedCenter - width / 2, 0)});
-    }
-  }, [selectedCenter, width]);
-
+  const {scrollRef, recordLayout} = useCenteredItem(value);
   return (
     <ScrollView
       ref={scrollRef}
@@ -34,12 +24,7 @@ const ChipGroup = ({options, value, onChange}) => {
           count={option.count}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          onLayout={({nativeEvent: {layout}}) =>
-            setCenters(current => ({
-              ...current,
-              [option.value]: layout.x + layout.width / 2,
-            }))
-          }
+          onLayout={event => recordLayout(option.value, event)}
         />
       ))}
     </ScrollView>

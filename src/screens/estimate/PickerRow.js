@@ -1,6 +1,7 @@
 import {quantitySchema} from '@smetka/core/forms/fieldSchemas';
 import {useErrorText} from '@smetka/core/hooks/useErrorText';
 import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
+import {joinDetails} from '@smetka/domain/text';
 import Plus from 'lucide-react-native/icons/plus';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -10,17 +11,29 @@ import {FieldError} from '~components/Form';
 import QuantityStepper from './QuantityStepper';
 
 /** A price item. The whole row picks it. `qty` is its typed quantity once it is picked. */
-const PickerRow = ({item, qty, isFirst, isLast, onChangeQuantity, onStep}) => {
+const PickerRow = ({
+  item,
+  qty,
+  isInSection,
+  isFirst,
+  isLast,
+  onChangeQuantity,
+  onStep,
+}) => {
   const {t} = useTranslation();
-  const unitPrice = useLineFormat().formatUnitPrice(item);
+  const {formatUnitPrice} = useLineFormat();
   const getErrorText = useErrorText();
+  const details = joinDetails([
+    formatUnitPrice(item),
+    isInSection && t('estimate.picker.alreadyAdded'),
+  ]);
   const isPicked = qty !== undefined;
   const issue = isPicked && quantitySchema.safeParse(qty).error?.issues[0];
   const texts = (
     <View style={styles.texts}>
       <AppText variant="bodyStrong">{item.name}</AppText>
       <AppText variant="caption" color="secondaryText">
-        {unitPrice}
+        {details}
       </AppText>
       {issue && <FieldError text={getErrorText(issue.message)} />}
     </View>
@@ -43,7 +56,7 @@ const PickerRow = ({item, qty, isFirst, isLast, onChangeQuantity, onStep}) => {
       ) : (
         <Touchable
           aria-label={t('estimate.picker.pick', {name: item.name})}
-          accessibilityHint={unitPrice}
+          accessibilityHint={details}
           onPress={() => onStep(item, 1)}
           style={styles.row}>
           {texts}

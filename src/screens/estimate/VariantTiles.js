@@ -7,10 +7,18 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {AppText, Card, IconButton, Notice} from '~components/Common';
+import useCenteredItem from '~hooks/useCenteredItem';
 import useShowMenu from '~hooks/useShowMenu';
 import useTheme from '~theme/useTheme';
 
-const VariantTile = ({name, totalKopecks, isSelected, isViewed, onPress}) => {
+const VariantTile = ({
+  name,
+  totalKopecks,
+  isSelected,
+  isViewed,
+  onPress,
+  onLayout,
+}) => {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const amount = useFormat().formatAmount(totalKopecks);
@@ -23,6 +31,7 @@ const VariantTile = ({name, totalKopecks, isSelected, isViewed, onPress}) => {
         .join(', ')}
       accessibilityHint={isViewed ? t('estimate.variant.actions') : undefined}
       onPress={onPress}
+      onLayout={onLayout}
       style={[
         styles.tile,
         {borderColor: isViewed ? colors.accent : colors.transparent},
@@ -52,10 +61,12 @@ const VariantTile = ({name, totalKopecks, isSelected, isViewed, onPress}) => {
 const VariantTiles = ({variants, actions, menus, onView}) => {
   const {t} = useTranslation();
   const showMenu = useShowMenu();
+  const {scrollRef, recordLayout} = useCenteredItem(actions.variant);
   const viewed = variants.find(({variant}) => variant === actions.variant);
   return (
     <View style={styles.block}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
         style={styles.scroll}
@@ -65,6 +76,7 @@ const VariantTiles = ({variants, actions, menus, onView}) => {
             key={item.variant}
             {...item}
             isViewed={item === viewed}
+            onLayout={event => recordLayout(item.variant, event)}
             onPress={() =>
               item === viewed
                 ? showMenu(item.name, menus.getVariantItems())

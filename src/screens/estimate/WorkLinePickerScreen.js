@@ -4,6 +4,7 @@ import {useFormat} from '@smetka/core/hooks/useFormat';
 import {joinDetails} from '@smetka/domain/text';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -22,6 +23,7 @@ import {
   ScreenHeader,
   ScreenList,
 } from '~components/Layout';
+import useIsNarrow from '~hooks/useIsNarrow';
 import PickerRow from './PickerRow';
 
 const WorkLinePickerScreen = ({navigation, route}) => {
@@ -33,6 +35,7 @@ const WorkLinePickerScreen = ({navigation, route}) => {
   });
   const {items, quantitiesById, section, variantName} = picker;
   const hasSelection = quantitiesById.size > 0;
+  const isNarrow = useIsNarrow();
   const listRef = useRef(null);
   useLeaveGuard(picker.form);
 
@@ -49,6 +52,7 @@ const WorkLinePickerScreen = ({navigation, route}) => {
       : navigation.replace('WorkLineEdit', params);
   };
 
+  const freeEntryLabel = t('estimate.picker.freeEntry');
   const subtitle = joinDetails([
     variantName,
     picker.hasSections && getSectionLabel(section, t),
@@ -103,6 +107,7 @@ const WorkLinePickerScreen = ({navigation, route}) => {
           <PickerRow
             item={item}
             qty={quantitiesById.get(item.id)}
+            isInSection={picker.sectionItemIds.has(item.id)}
             isFirst={index === 0}
             isLast={index === items.length - 1}
             onChangeQuantity={picker.setQuantity}
@@ -124,7 +129,8 @@ const WorkLinePickerScreen = ({navigation, route}) => {
       <ScreenFooter isRow>
         <ActionButton
           variant="secondary"
-          label={t('estimate.picker.freeEntry')}
+          {...(isNarrow ? {icon: Pencil} : {label: freeEntryLabel})}
+          aria-label={freeEntryLabel}
           onPress={handleFreeEntry}
         />
         <ActionButton

@@ -1,5 +1,6 @@
 // The work lines of the order card. The route parameter `variant` is the variant on screen.
 import {useNavigation, useRoute} from '@react-navigation/native';
+import {getSectionLabel} from '@smetka/core/hooks/estimate/estimateTexts';
 import {useEstimate} from '@smetka/core/hooks/estimate/useEstimate';
 import {SPACING} from '@smetka/core/tokens';
 import Check from 'lucide-react-native/icons/check';
@@ -8,7 +9,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {Card, EmptyPlaceholder} from '~components/Common';
+import {Card, EmptyPlaceholder, TextButton} from '~components/Common';
 import AgreementNotice from './AgreementNotice';
 import EstimateMenuButton from './EstimateMenuButton';
 import SectionRow from './SectionRow';
@@ -55,6 +56,7 @@ const useWorkLinesSection = (group, {isOpen}) => {
   const collapse = useCollapsedSections(rows);
   const {visibleRows} = collapse;
   const hasVariants = variants.length > 1;
+  const hasSections = rows[0]?.type === 'section';
   const isAgreed = Boolean(group.order.agreed_estimate);
   const sectionRows = useMemo(
     () =>
@@ -124,8 +126,12 @@ const useWorkLinesSection = (group, {isOpen}) => {
           label: t('estimate.addLines'),
           variant: 'secondary',
           onPress: () => actions.openAddLines(),
-        }}
-      />
+        }}>
+        <TextButton
+          label={t('estimate.section.new')}
+          onPress={actions.openNewSection}
+        />
+      </EmptyPlaceholder>
     ),
   };
 
@@ -135,6 +141,10 @@ const useWorkLinesSection = (group, {isOpen}) => {
     count: lineCount,
     rows: sectionRows,
     renderRow: row => renderersByType[row.type](row),
+    getCaption: row =>
+      hasSections && row.type === 'line'
+        ? getSectionLabel(row.section, t)
+        : null,
     action: isReordering
       ? {
           label: t('common.done'),

@@ -2,14 +2,17 @@
 import {RADII, SPACING} from '@smetka/core/tokens';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ChipGroup} from '~components/Common';
+import {AppText, ChipGroup} from '~components/Common';
 import {ScreenList} from '~components/Layout';
 import useTheme from '~theme/useTheme';
+import useRevealAddedRow from './useRevealAddedRow';
 
 // The scroll offset at which the order's title has passed under the top bar.
 const COLLAPSE_OFFSET = 36;
 // The height of the chips and of a section's first row.
 const MIN_SECTION_HEIGHT = 160;
+// The part of the list that the pinned chips and their caption cover.
+const PINNED_HEIGHT = 100;
 
 const OrderSectionList = ({
   heading,
@@ -25,11 +28,23 @@ const OrderSectionList = ({
   const listHeightRef = useRef(Infinity);
   const [isPinned, setIsPinned] = useState(false);
   const [isOverscrolled, setIsOverscrolled] = useState(false);
+  const [caption, setCaption] = useState(null);
+  useRevealAddedRow(listRef, section);
 
+  const getCaptionAt = scrollOffset => {
+    const list = listRef.current;
+    const rowOffset = scrollOffset + PINNED_HEIGHT - list.getFirstItemOffset();
+    let index = list.getFirstVisibleIndex();
+    while (list.getLayout(index + 1)?.y < rowOffset) {
+      index += 1;
+    }
+    return section.rows[index] && section.getCaption(section.rows[index]);
+  };
   const handleScroll = ({nativeEvent: {contentOffset}}) => {
     onCollapseChange(contentOffset.y > COLLAPSE_OFFSET);
     setIsPinned(contentOffset.y > pinOffsetRef.current);
     setIsOverscrolled(contentOffset.y < 0);
+    setCaption(section.getCaption ? getCaptionAt(contentOffset.y) : null);
   };
   const handleTopLayout = ({nativeEvent: {layout}}) => {
     pinOffsetRef.current = layout.height - RADII.header;
@@ -93,6 +108,16 @@ const OrderSectionList = ({
         <View
           style={[styles.pinnedChips, {backgroundColor: colors.background}]}>
           {chips}
+          {section.getCaption && caption && (
+            <AppText
+              testID="pinned-caption"
+              variant="captionStrong"
+              color="secondaryText"
+              numberOfLines={1}
+              style={styles.caption}>
+              {caption}
+            </AppText>
+          )}
         </View>
       )}
     </View>
@@ -104,6 +129,7 @@ const styles = StyleSheet.create({
   overscroll: {position: 'absolute', top: 0, left: 0, right: 0, height: 160},
   top: {marginTop: -SPACING.gutter, marginHorizontal: -SPACING.gutter},
   summary: {gap: SPACING.cardGap, padding: SPACING.gutter, paddingBottom: 0},
+  caption: {marginTop: 10, marginBottom: -4, paddingHorizontal: 4},
   pinnedChips: {
     position: 'absolute',
     top: 0,

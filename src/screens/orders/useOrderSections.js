@@ -17,6 +17,7 @@ import useReceiptsSection from './useReceiptsSection';
  * @property {boolean} [isHidden]
  * @property {{key: string, type: string}[]} rows The list recycles rows of the same `type`.
  * @property {(row: object) => import('react').ReactElement} renderRow
+ * @property {(row: object) => string | null} [getCaption] The text pinned under the chips while `row` is the top one.
  * @property {{label: string, icon?: Function, onPress: Function}} [action] The footer's main button.
  */
 

@@ -167,6 +167,11 @@ export function useWorkLinePicker({
       getListedVariants(group).length > 1
         ? getVariantName(group, variant, language)
         : null,
+    sectionItemIds: new Set(
+      lines
+        .filter(line => line.section === section)
+        .map(line => line.price_item_id),
+    ),
     quantitiesById: new Map(
       selections.map(({priceItem, qty}) => [priceItem.id, qty]),
     ),

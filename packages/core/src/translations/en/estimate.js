@@ -32,6 +32,7 @@ export default {
     open: 'From the price list',
     search: 'Search the price list',
     pick: 'Add “{{name}}”',
+    alreadyAdded: 'already added',
     increase: 'Increase',
     decrease: 'Decrease',
     chooseSection: 'Add to section',

@@ -34,6 +34,7 @@ export default {
     open: 'Из прайса',
     search: 'Название работы',
     pick: 'Добавить «{{name}}»',
+    alreadyAdded: 'уже в смете',
     increase: 'Больше',
     decrease: 'Меньше',
     chooseSection: 'В какой раздел добавить',

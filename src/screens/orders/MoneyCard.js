@@ -12,6 +12,7 @@ import {
   StatusBadge,
   TextButton,
 } from '~components/Common';
+import useIsNarrow from '~hooks/useIsNarrow';
 import NextStatusButton from './NextStatusButton';
 
 const LONG_AMOUNT_LENGTH = 11;
@@ -19,14 +20,16 @@ const LONG_AMOUNT_LENGTH = 11;
 const MoneyCard = ({group, onAddReceipt, onChangeStatus}) => {
   const {t} = useTranslation();
   const money = useOrderMoney(group);
+  const isNarrow = useIsNarrow();
   const {balance, totals} = money;
+  const longAmountVariant = isNarrow ? 'metric' : 'title';
   const paidText = t('orders.money.paidPercent', {percent: totals.paidPercent});
   return (
     <Card style={styles.card}>
       <View style={styles.top}>
         <View style={styles.controls}>
           <View style={styles.badgeRow}>
-            {totals.paidPercent > 0 && (
+            {totals.paidPercent > 0 && !isNarrow && (
               <StatusBadge tone="success" label={paidText} />
             )}
             <IconButton
@@ -44,7 +47,9 @@ const MoneyCard = ({group, onAddReceipt, onChangeStatus}) => {
           </AppText>
           <AppText
             variant={
-              balance.value.length > LONG_AMOUNT_LENGTH ? 'metric' : 'amount'
+              balance.value.length > LONG_AMOUNT_LENGTH
+                ? longAmountVariant
+                : 'amount'
             }
             color={balance.tone}>
             {balance.value}

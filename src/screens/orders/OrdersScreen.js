@@ -17,6 +17,7 @@ import {ListHeader, Screen, ScreenList} from '~components/Layout';
 import OrderCard from '~components/Orders/OrderCard';
 import useListFilters from '~hooks/useListFilters';
 import AppliedFilters from './AppliedFilters';
+import ArchiveOffer from './ArchiveOffer';
 import OrderFilterSheet from './OrderFilterSheet';
 
 const INITIAL_FILTERS = {...EMPTY_ORDER_FILTERS, tab: 'active'};
@@ -78,6 +79,7 @@ const OrdersScreen = ({navigation, route}) => {
               onChange={tab => changeFilters({tab})}
             />
             <AppliedFilters filters={filters} onChange={changeFilters} />
+            <ArchiveOffer rows={list.rows} />
             {list.placeholder && (
               <ListPlaceholder
                 placeholder={list.placeholder}

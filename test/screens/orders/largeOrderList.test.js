@@ -33,8 +33,6 @@ describe('a list of 5,000 orders', () => {
   test('renders only the edited row', async () => {
     const renderSpy = jest.spyOn(OrderCard, 'type');
     await renderList();
-    const listRenderedRows = () => renderSpy.mock.calls.map(([{row}]) => row);
-    const mountedIds = listRenderedRows().map(row => row.id);
     renderSpy.mockClear();
 
     await pressText('Job 4998');
@@ -43,10 +41,8 @@ describe('a list of 5,000 orders', () => {
     await pressText('Save');
     await pressLabel('Back');
 
-    // FlashList also mounts its off-screen rows, for the first time.
-    const updatedTitles = listRenderedRows()
-      .filter(row => mountedIds.includes(row.id))
-      .map(row => row.group.order.title);
-    expect(updatedTitles).toEqual(['Kitchen']);
+    expect(
+      renderSpy.mock.calls.map(([{row}]) => row.group.order.title),
+    ).toEqual(['Kitchen']);
   });
 });

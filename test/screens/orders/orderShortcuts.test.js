@@ -63,3 +63,14 @@ test('the order menu changes the status', async () => {
 
   expect((await readOutbox())[0].payload.status).toBe('cancelled');
 });
+
+test('an advance for work that starts later offers the scheduled status', async () => {
+  const {readOutbox} = await renderOrder({
+    order: {status: 'new', start_date: '2027-01-30'},
+    receipts: [{amount_kopecks: 30_000}],
+  });
+
+  await pressText('Mark as scheduled');
+
+  expect(await readOutbox()).toMatchObject([{payload: {status: 'scheduled'}}]);
+});

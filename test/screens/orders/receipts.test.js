@@ -137,3 +137,32 @@ describe('refund', () => {
     expect(getMetric('balance')).toHaveTextContent('Owed0 ₽');
   });
 });
+
+test('a cancelled order does not present its unpaid part as owed', async () => {
+  await renderOrder({order: {status: 'cancelled'}});
+
+  expect(getMetric('balance')).toHaveTextContent('Not paid1 000 ₽');
+});
+
+describe('amount', () => {
+  test('is grouped as it is typed', async () => {
+    await renderOrder();
+    await pressText('Record a payment');
+
+    await fillField('Amount', '180000');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('180 000');
+  });
+
+  test('has a shortcut for the rest of the agreed advance', async () => {
+    await renderOrder({
+      order: {agreed_advance_kopecks: 40_000},
+      receipts: [{amount_kopecks: 15_000}],
+    });
+    await pressText('Record a payment');
+
+    await pressText('Agreed advance');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('250');
+  });
+});

@@ -16,6 +16,8 @@ export function useOrderMoney(group) {
   const totals = getOrderTotals(group);
   const debt = getOrderDebt(order, totals.owedKopecks, today);
   const isOverdue = debt?.overdueDayCount > 0;
+  const isCancelledUnpaid =
+    order.status === 'cancelled' && totals.owedKopecks > 0;
   // In a simple order, expected profit is only Total minus Materials.
   const hasExpectedProfit =
     totals.expectedProfitKopecks !== totals.profitKopecks &&
@@ -57,6 +59,9 @@ export function useOrderMoney(group) {
   ].filter(Boolean);
 
   function getDueText() {
+    if (isCancelledUnpaid) {
+      return t('orders.money.noDebt');
+    }
     if (isOverdue) {
       return t('orders.summary.paymentOverdue', {count: debt.overdueDayCount});
     }
@@ -85,7 +90,7 @@ export function useOrderMoney(group) {
           )
         : buildMetric(
             'balance',
-            t('orders.money.owed'),
+            t(isCancelledUnpaid ? 'orders.money.unpaid' : 'orders.money.owed'),
             totals.owedKopecks,
             isOverdue ? 'danger' : undefined,
           ),

@@ -32,11 +32,9 @@ const DELETED_ORDER_GROUP = {
   order: TABLES.orders.defaults,
 };
 
-function listShortcuts(
-  {owedKopecks, overpaidKopecks, receivedKopecks},
-  isRefund,
-  t,
-) {
+function listShortcuts(group, isRefund, t) {
+  const {owedKopecks, overpaidKopecks, receivedKopecks} =
+    calculateOrderTotals(group);
   const shortcuts = isRefund
     ? [
         {
@@ -46,6 +44,12 @@ function listShortcuts(
         {label: t('orders.receipts.allReceived'), kopecks: receivedKopecks},
       ]
     : [
+        {
+          label: t('orders.form.agreedAdvance'),
+          kopecks:
+            (group.order.agreed_advance_kopecks ?? 0) -
+            Math.max(receivedKopecks, 0),
+        },
         {label: t('orders.receipts.wholeBalance'), kopecks: owedKopecks},
         ...SHORTCUT_PERCENTS.map(percent => ({
           label: `${percent}%`,
@@ -179,7 +183,7 @@ export function useReceiptForm({
       label: t(`common.receiptKind.${value}`),
     })),
     chooseKind: value => form.setValue('kind', value, {shouldDirty: true}),
-    shortcuts: listShortcuts(calculateOrderTotals(baseGroup), isRefund, t).map(
+    shortcuts: listShortcuts(baseGroup, isRefund, t).map(
       ({label, kopecks}) => ({
         label,
         isSelected: kopecks === amountKopecks,

@@ -77,6 +77,8 @@ export default {
     total: 'Total',
     received: 'Received',
     owed: 'Owed',
+    unpaid: 'Not paid',
+    noDebt: 'Cancelled, so nothing is owed',
     overpaid: 'Overpaid',
     materials: 'Materials',
     expenses: 'Expenses',
@@ -89,6 +91,7 @@ export default {
   actions: {
     title: 'Order actions',
     changeStatus: 'Change status',
+    schedule: 'Mark as scheduled',
     start: 'Start the job',
     complete: 'Mark as completed',
     copy: 'Make a copy',
@@ -103,6 +106,9 @@ export default {
     later: 'Later',
   },
   archive: {
+    finishedCount: 'Completed and paid: {{total}}',
+    archiveFinished: 'Archive them',
+    archivedCount: 'Orders archived: {{total}}',
     unpaidTitle: 'Archive an unpaid order?',
     unpaidMessage:
       'The client still owes {{amount}}. The debt stays on record.',

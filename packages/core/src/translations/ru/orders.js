@@ -83,6 +83,8 @@ export default {
     total: 'Сумма заказа',
     received: 'Получено',
     owed: 'Осталось получить',
+    unpaid: 'Не оплачено',
+    noDebt: 'Заказ отменён, долга нет',
     overpaid: 'Переплата',
     materials: 'Материалы',
     expenses: 'Расходы',
@@ -95,6 +97,7 @@ export default {
   actions: {
     title: 'Действия с заказом',
     changeStatus: 'Сменить статус',
+    schedule: 'Запланировать',
     start: 'Взять в работу',
     complete: 'Завершить заказ',
     copy: 'Сделать копию',
@@ -109,6 +112,9 @@ export default {
     later: 'Позже',
   },
   archive: {
+    finishedCount: 'Завершены и оплачены: {{total}}',
+    archiveFinished: 'Убрать их в архив',
+    archivedCount: 'Убрано в архив: {{total}}',
     unpaidTitle: 'Убрать в архив неоплаченный заказ?',
     unpaidMessage: 'Клиент ещё должен {{amount}}. Долг останется в учёте.',
     cancelledMessage:

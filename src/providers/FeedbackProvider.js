@@ -55,6 +55,10 @@ const FeedbackProvider = ({children}) => {
       chooseOption: question => openDialog(OptionMenu, question),
       showUpsell: (code, onSlotReleased) =>
         openDialog(UpsellSheet, {code, onSlotReleased}),
+      // Only phone components call these.
+      hideMessage: () => setMessage(null),
+      showProOffer: () =>
+        openDialog(UpsellSheet, {code: 'pro_required', initialStep: 'offer'}),
     };
   }, []);
 

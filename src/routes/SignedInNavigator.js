@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useFeedback} from '@smetka/core/hooks/useFeedback';
 import {selectAccount} from '@smetka/core/redux/selectors/recordSelectors';
 import {useSelector} from 'react-redux';
 import useDeviceIntegrations from '~hooks/useDeviceIntegrations';
@@ -14,15 +15,21 @@ const SHEET_OPTIONS = {
 
 const Stack = createNativeStackNavigator();
 
-const renderRoutes = componentsByName =>
+const renderRoutes = (componentsByName, listeners) =>
   Object.entries(componentsByName).map(([name, component]) => (
-    <Stack.Screen key={name} name={name} component={component} />
+    <Stack.Screen
+      key={name}
+      name={name}
+      component={component}
+      listeners={listeners}
+    />
   ));
 
 const SignedInNavigator = () => {
   const hasIndustry = useSelector(state =>
     Boolean(selectAccount(state)?.industry),
   );
+  const {hideMessage} = useFeedback();
   useDeviceIntegrations();
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
@@ -32,7 +39,8 @@ const SignedInNavigator = () => {
           <Stack.Screen name="Industry" component={IndustryScreen} />
           {renderRoutes(SCREENS_BY_NAME)}
           <Stack.Group screenOptions={SHEET_OPTIONS}>
-            {renderRoutes(SHEETS_BY_NAME)}
+            {/* An earlier message would cover the sheet's fields with its own action. */}
+            {renderRoutes(SHEETS_BY_NAME, {focus: hideMessage})}
           </Stack.Group>
         </>
       ) : (

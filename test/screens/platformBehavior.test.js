@@ -96,7 +96,6 @@ describe('Android', () => {
     const {adapters} = await renderApp({route: ['Debtors']});
     adapters.links.openUrl = () => Promise.reject(new Error('No activity'));
     await pressText('More about Pro');
-    await pressText('More about Pro');
 
     const modal = within(screen.UNSAFE_getByType(Modal));
     await dispatchEvent(modal.getAllByRole('button').at(-1), 'press');

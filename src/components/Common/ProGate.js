@@ -1,3 +1,4 @@
+import {useFeedback} from '@smetka/core/hooks/useFeedback';
 import {usePlan} from '@smetka/core/hooks/usePlan';
 import Crown from 'lucide-react-native/icons/crown';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,8 @@ import EmptyPlaceholder from './EmptyPlaceholder';
 /** Renders `children` for Pro. A free account sees `title` and `message`, which say what Pro adds here. */
 const ProGate = ({title, message, children}) => {
   const {t} = useTranslation();
-  const {isPro, checkPro} = usePlan();
+  const {isPro} = usePlan();
+  const {showProOffer} = useFeedback();
   if (isPro) {
     return children;
   }
@@ -18,7 +20,7 @@ const ProGate = ({title, message, children}) => {
       action={{
         label: t('common.aboutPro'),
         variant: 'accent',
-        onPress: checkPro,
+        onPress: showProOffer,
       }}
     />
   );

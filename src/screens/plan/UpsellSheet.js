@@ -1,23 +1,29 @@
 // Every step stays in one overlay and none navigates, so a form under it keeps its input.
 import {useUpsell} from '@smetka/core/hooks/plan/useUpsell';
 import Crown from 'lucide-react-native/icons/crown';
+import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, AppText, IconTile} from '~components/Common';
+import {ActionButton, AppText, IconButton, IconTile} from '~components/Common';
 import {BottomSheet, Overlay} from '~components/Layout';
 import FeatureList from './FeatureList';
 import ProOffer from './ProOffer';
 import PurchaseButton from './PurchaseButton';
 import SlotReleaseSheet from './SlotReleaseSheet';
 
-const UpsellSheet = ({code, onSlotReleased, onClose}) => {
+const UpsellSheet = ({
+  code,
+  initialStep = 'summary',
+  onSlotReleased,
+  onClose,
+}) => {
   const {t} = useTranslation();
   const {title, message, benefits, slotTable, releaseLabel} = useUpsell(
     code,
     onClose,
   );
-  const [step, setStep] = useState('summary');
+  const [step, setStep] = useState(initialStep);
 
   const handleReleased = () => {
     onClose();
@@ -43,7 +49,17 @@ const UpsellSheet = ({code, onSlotReleased, onClose}) => {
     <Overlay onClose={onClose}>
       {step === 'summary' && (
         <BottomSheet footer={buttons} onClose={onClose}>
-          <IconTile icon={Crown} tone="warning" isLarge />
+          <View style={styles.icon}>
+            <IconTile icon={Crown} tone="warning" isLarge />
+            {slotTable && (
+              <IconButton
+                icon={X}
+                label={t('common.close')}
+                onPress={() => onClose()}
+                style={styles.closeButton}
+              />
+            )}
+          </View>
           <View style={styles.texts}>
             <AppText variant="title" role="heading" align="center">
               {title}
@@ -74,6 +90,10 @@ const UpsellSheet = ({code, onSlotReleased, onClose}) => {
   );
 };
 
-const styles = StyleSheet.create({texts: {gap: 4}});
+const styles = StyleSheet.create({
+  icon: {paddingTop: 10},
+  closeButton: {position: 'absolute', right: -11},
+  texts: {gap: 4},
+});
 
 export default UpsellSheet;

@@ -72,7 +72,7 @@ test('upsell', async ({page, createAccount, signInOnPhone}) => {
   await openTab(page, 'Заказы');
   await pressButton(page, 'Новый заказ');
   await capturePhoneScreen(page, 'upsell');
-  await pressButton(page, 'Выбрать заказ для завершения');
+  await pressButton(page, 'Завершить заказ');
   await capturePhoneScreen(page, 'upsell-complete-order');
 });
 

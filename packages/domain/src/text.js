@@ -18,11 +18,19 @@ export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
-/** Returns `unit` as Russian writes it after «за»: «смена» gives «смену». An abbreviation does not change. */
+const ACCUSATIVE_TIME_UNITS = new Map([
+  ['ч', 'час'],
+  ['мин', 'минуту'],
+]);
+
+/** Returns `unit` as Russian writes it after «за»: «смена» gives «смену», and «ч» gives «час». */
 export function getAccusativeUnit(unit) {
-  return unit.replace(
-    /^([а-яё]{3,})([ая])$/i,
-    (_unit, stem, ending) => stem + ({а: 'у', я: 'ю'}[ending] ?? ending),
+  return (
+    ACCUSATIVE_TIME_UNITS.get(unit) ??
+    unit.replace(
+      /^([а-яё]{3,})([ая])$/i,
+      (_unit, stem, ending) => stem + ({а: 'у', я: 'ю'}[ending] ?? ending),
+    )
   );
 }
 

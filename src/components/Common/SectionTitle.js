@@ -9,7 +9,7 @@ const SectionTitle = ({title, action}) => (
     <AppText variant="heading" role="heading" style={styles.title}>
       {title}
     </AppText>
-    {action && <TextButton {...action} />}
+    {action && <TextButton {...action} style={styles.action} />}
   </View>
 );
 
@@ -22,7 +22,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: 12,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: 8},
+  action: {justifyContent: 'flex-end'},
 });
 
 export default SectionTitle;

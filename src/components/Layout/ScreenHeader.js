@@ -92,8 +92,8 @@ const styles = StyleSheet.create({
   },
   wideRow: {marginLeft: -10, marginRight: -8},
   titles: {flex: 1},
-  actions: {flexDirection: 'row', alignItems: 'center', gap: 10},
-  denseActions: {gap: 2},
+  actions: {flexDirection: 'row', alignItems: 'center', gap: 10, marginLeft: 4},
+  denseActions: {gap: 2, marginLeft: 0},
 });
 
 export default ScreenHeader;

@@ -62,7 +62,11 @@ const VisitBlock = ({block: {row, date, frame}, isDragged, onPress}) => {
         <View
           style={[
             styles.block,
-            {backgroundColor: colors[`${tone}Background`]},
+            styles.filled,
+            {
+              backgroundColor: colors[`${tone}Background`],
+              borderColor: colors[tone],
+            },
           ]}>
           <BlockText
             order={group.order}
@@ -89,11 +93,12 @@ const styles = StyleSheet.create({
   frame: {position: 'absolute', paddingLeft: 1, paddingTop: 1},
   block: {
     flex: 1,
-    paddingTop: 2,
     paddingLeft: 3,
-    borderRadius: 6,
+    borderRadius: 4,
     overflow: 'hidden',
   },
+  // The tint of a new order alone is too close to the grid's color.
+  filled: {borderTopWidth: 2},
   outline: {borderWidth: 1, borderStyle: 'dashed'},
   resizeHandle: {
     position: 'absolute',

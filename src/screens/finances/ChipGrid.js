@@ -7,7 +7,7 @@ const CELL_PADDING = 4;
 /** One choice among `options` (`{label, isSelected}`) in equal columns. A narrow screen has one column fewer. */
 const ChipGrid = ({label, options, columnCount, onSelect}) => {
   const isNarrow = useIsNarrow();
-  const minWidth = `${Math.floor(100 / (isNarrow ? columnCount - 1 : columnCount))}%`;
+  const flexBasis = `${Math.floor(100 / (isNarrow ? columnCount - 1 : columnCount))}%`;
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map(option => (
@@ -18,7 +18,7 @@ const ChipGrid = ({label, options, columnCount, onSelect}) => {
           label={option.label}
           isSelected={option.isSelected}
           onPress={() => onSelect(option)}
-          style={[styles.cell, {minWidth}]}
+          style={[styles.cell, {flexBasis}]}
         />
       ))}
     </View>
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -CELL_PADDING,
     marginVertical: -3,
   },
-  cell: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: CELL_PADDING},
+  cell: {flexGrow: 1, paddingHorizontal: CELL_PADDING},
 });
 
 export default ChipGrid;

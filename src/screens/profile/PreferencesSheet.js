@@ -1,7 +1,7 @@
 import {usePreferences} from '@smetka/core/hooks/profile/usePreferences';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {AppText, SegmentedControl} from '~components/Common';
+import {SegmentedControl} from '~components/Common';
+import {FieldLayout} from '~components/Form';
 import {OverlaySheet} from '~components/Layout';
 
 const PreferencesSheet = ({onClose}) => {
@@ -10,15 +10,12 @@ const PreferencesSheet = ({onClose}) => {
   return (
     <OverlaySheet title={t('account.preferences.title')} onClose={onClose}>
       {preferences.map(({name, ...controlProps}) => (
-        <View key={name} style={styles.preference}>
-          <AppText variant="captionStrong">{controlProps.label}</AppText>
+        <FieldLayout key={name} label={controlProps.label}>
           <SegmentedControl {...controlProps} />
-        </View>
+        </FieldLayout>
       ))}
     </OverlaySheet>
   );
 };
-
-const styles = StyleSheet.create({preference: {gap: 8}});
 
 export default PreferencesSheet;

@@ -3,6 +3,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {EmptyPlaceholder, IconButton, SyncNotice} from '~components/Common';
 import {Screen, ScreenHeader, ScreenList} from '~components/Layout';
 import TaskTemplateCard from './TaskTemplateCard';
@@ -25,6 +26,7 @@ const TaskTemplatesScreen = ({navigation}) => {
             variant="accent"
             label={t('tasks.templates.newTitle')}
             onPress={() => openEditor()}
+            style={styles.createButton}
           />
         }
       />
@@ -55,5 +57,7 @@ const TaskTemplatesScreen = ({navigation}) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({createButton: {marginRight: 8}});
 
 export default TaskTemplatesScreen;

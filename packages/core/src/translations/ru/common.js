@@ -36,7 +36,7 @@ export default {
   today: 'Сегодня',
   tomorrow: 'Завтра',
   pending: 'Отправится при подключении',
-  failed: 'Не отправлено: {{reason}}',
+  failed: 'Не отправлено. {{reason}}',
   aboutPro: 'Подробнее о Pro',
   noResults: {
     title: 'Ничего не нашлось',
@@ -83,7 +83,7 @@ export default {
     pending_few: '{{count}} записи ждут отправки',
     pending_many: '{{count}} записей ждут отправки',
     pending_other: '{{count}} записи ждут отправки',
-    offline: 'Нет связи. Всё сохраняется на устройстве',
+    offline: 'Нет связи. Записи сохраняются',
     downloadPaused: 'Нет связи. Записи загрузятся при подключении',
     downloading: 'Загружаем ваши записи',
     sending: 'Отправляем…',

@@ -38,8 +38,9 @@ const OrderHeading = ({row}) => {
   const isNarrow = useIsNarrow();
   const {client} = row;
   const {order} = row.group;
+  const address = order.address || client?.address;
   const details = [
-    {key: 'address', icon: MapPin, text: order.address},
+    {key: 'address', icon: MapPin, text: address},
     {key: 'schedule', icon: Calendar, text: scheduleText},
     {key: 'visit', icon: CalendarClock, text: !scheduleText && visitText},
     {key: 'tags', icon: Tag, text: !isProfitHidden && order.tags.join(', ')},
@@ -91,12 +92,12 @@ const OrderHeading = ({row}) => {
               onPress={() => callPhone(client.phone)}
             />
           )}
-          {order.address !== '' && (
+          {Boolean(address) && (
             <IconButton
               icon={Navigation}
               variant="headerRound"
               label={t('common.directions')}
-              onPress={() => openDirections(order.address)}
+              onPress={() => openDirections(address)}
             />
           )}
         </View>

@@ -153,3 +153,11 @@ test('explains an order that does not exist', async () => {
 
   expect(screen.getByText('This order no longer exists')).toBeOnTheScreen();
 });
+
+test('directions use the client’s address when the order has none', async () => {
+  const {adapters} = await renderOrder({client: {address: 'Садовая, 7'}});
+
+  await pressLabel('Directions');
+
+  expect(adapters.links.openedAddresses).toEqual(['Садовая, 7']);
+});

@@ -152,7 +152,7 @@ const styles = StyleSheet.create({
     paddingLeft: 20,
     paddingRight: 9,
   },
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: 6},
   content: {gap: 14, paddingHorizontal: 20, paddingTop: 4, paddingBottom: 4},
   footer: {gap: 10, paddingHorizontal: 20, paddingTop: 10, borderTopWidth: 1},
 });

@@ -45,7 +45,7 @@ const ClientsScreen = ({navigation}) => {
         onChangeFilters={changeFilters}>
         <IconButton
           icon={Archive}
-          variant={isArchive ? 'soft' : 'headerSoft'}
+          variant={isArchive ? 'accent' : 'headerSoft'}
           role="switch"
           aria-checked={isArchive}
           label={t('orders.list.archive')}

@@ -8,7 +8,7 @@ import useTheme from '~theme/useTheme';
 import useRevealAddedRow from './useRevealAddedRow';
 
 // The scroll offset at which the order's title has passed under the top bar.
-const COLLAPSE_OFFSET = 36;
+const COLLAPSE_OFFSET = 24;
 // The height of the chips and of a section's first row.
 const MIN_SECTION_HEIGHT = 160;
 // The part of the list that the pinned chips and their caption cover.

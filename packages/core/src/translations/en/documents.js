@@ -136,7 +136,7 @@ export default {
     ogrnip: 'OGRNIP',
     anyOgrn: 'OGRN or OGRNIP',
     details: 'Other details',
-    detailsPlaceholder: 'Such as a passport or e-mail',
+    detailsPlaceholder: 'Such as a passport',
   },
   business: {
     headerSection: 'Document header',

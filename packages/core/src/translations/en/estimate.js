@@ -51,7 +51,7 @@ export default {
     collapseAll: 'Collapse sections',
     expandAll: 'Expand sections',
     renameTitle: 'Section name',
-    placeholder: 'For example, kitchen or demolition',
+    placeholder: 'For example, kitchen',
   },
   variant: {
     label: 'Variant',

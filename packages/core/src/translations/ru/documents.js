@@ -133,7 +133,7 @@ export default {
     ogrnip: 'ОГРНИП',
     anyOgrn: 'ОГРН или ОГРНИП',
     details: 'Другие сведения',
-    detailsPlaceholder: 'Например, паспорт или почта',
+    detailsPlaceholder: 'Например, паспорт',
   },
   business: {
     headerSection: 'Шапка документов',

@@ -52,7 +52,7 @@ export default {
     collapseAll: 'Свернуть разделы',
     expandAll: 'Развернуть разделы',
     renameTitle: 'Название раздела',
-    placeholder: 'Например, кухня или демонтаж',
+    placeholder: 'Например, кухня',
   },
   variant: {
     label: 'Вариант',

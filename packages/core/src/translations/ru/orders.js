@@ -190,7 +190,7 @@ export default {
   },
   client: {
     label: 'Клиент',
-    placeholder: 'Найдите или впишите нового',
+    placeholder: 'Найдите или впишите',
     phone: 'Телефон клиента',
     newHint: 'Новый клиент сохранится вместе с заказом',
     archived: 'В архиве',

@@ -66,6 +66,12 @@ test('announces a field error to the screen reader', async () => {
   );
 });
 
+test('a tab has the button role on iOS', async () => {
+  await renderApp();
+
+  expect(screen.getByRole('button', {name: 'Today'})).toBeSelected();
+});
+
 describe('Android', () => {
   let replacedPlatform;
   beforeEach(() => {
@@ -90,6 +96,16 @@ describe('Android', () => {
     expect(screen.getByLabelText('Phone or e-mail')).toHaveDisplayValue(
       'ivan@example.com',
     );
+  });
+
+  test('opens the room calculator outside a Modal, where autoFocus shows the keyboard', async () => {
+    await renderOrder({workLines: [{name: 'Tiling'}]});
+    await pressText('Tiling');
+
+    await pressText('From room dimensions');
+
+    expect(screen.getByLabelText('Length, m')).toHaveProp('autoFocus', true);
+    expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
   });
 
   test('shows an error inside the open Modal', async () => {

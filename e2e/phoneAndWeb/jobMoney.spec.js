@@ -1,8 +1,8 @@
 // One job with a discount, billed tiles, crew pay and a refund: typed on both clients, then read wherever its money appears.
-import {readFile} from 'node:fs/promises';
 import {BUSINESS_DETAILS} from '@smetka/domain/test/documentSamples';
 import {buildUpdate} from '../../server/test/support/entries.js';
 import {decodePdfQrCode} from '../../server/test/support/pdf.js';
+import {readDownload} from '../support/browserData.js';
 import {copyLinkOnPhone, sharePdfOnPhone} from '../support/documentActions.js';
 import {expect, test} from '../support/fixtures.js';
 import {addReceiptOnWeb, getWebMetric} from '../support/orderActions.js';
@@ -145,11 +145,10 @@ test('a job’s money agrees on the phone, the web, the CSV, the certificate and
   });
 
   await test.step('CSV', async () => {
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
+    const {buffer} = await readDownload(page, () =>
       pressButton(page, 'Export CSV'),
-    ]);
-    expect(await readFile(await download.path(), 'utf8')).toContain(
+    );
+    expect(buffer.toString()).toContain(
       ';Refund;-5000,00;1;Bathroom;Anna Sokolova;',
     );
   });

@@ -1,5 +1,5 @@
-import {readFile} from 'node:fs/promises';
 import {buildDelete} from '../../server/test/support/entries.js';
+import {readDownload} from '../support/browserData.js';
 import {expect, test} from '../support/fixtures.js';
 import {pressButton, runOffline} from '../support/pageActions.js';
 import {
@@ -80,15 +80,12 @@ test('downloads all data as one archive', async ({
   await account.createOrder();
   await signInOnWeb(page, server, account, '/profile');
 
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
+  const {name, buffer} = await readDownload(page, () =>
     pressButton(page, 'Download all data'),
-  ]);
-
-  expect(download.suggestedFilename()).toMatch(/^smetka-\d{4}-\d\d-\d\d\.zip$/);
-  expect(await readFile(await download.path(), 'latin1')).toContain(
-    'records/orders.json',
   );
+
+  expect(name).toMatch(/^smetka-\d{4}-\d\d-\d\d\.zip$/);
+  expect(buffer.toString('latin1')).toContain('records/orders.json');
 });
 
 test('deletes the account only after the acknowledgement', async ({

@@ -1,4 +1,4 @@
-import {readFile} from 'node:fs/promises';
+import {readDownload} from '../support/browserData.js';
 import {expect, test} from '../support/fixtures.js';
 import {getWebMetric} from '../support/orderActions.js';
 import {pressButton} from '../support/pageActions.js';
@@ -54,15 +54,12 @@ test.describe('on Pro', () => {
   });
 
   test('downloads the month as CSV for Russian Excel', async ({page}) => {
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
+    const {name, buffer} = await readDownload(page, () =>
       pressButton(page, 'Export CSV'),
-    ]);
+    );
 
-    expect(download.suggestedFilename()).toBe('Finances 2026-06.csv');
-    expect(
-      (await readFile(await download.path(), 'utf8')).split('\r\n'),
-    ).toEqual([
+    expect(name).toBe('Finances 2026-06.csv');
+    expect(buffer.toString().split('\r\n')).toEqual([
       '\uFEFFDate;Transaction;Description;Amount, RUB;Order No.;Order;Client;Note',
       "01.06.2026;Payment;Advance;100000,00;1;Bathroom;'=1+1;",
       "02.06.2026;Material;Tiles;-32000,00;1;Bathroom;'=1+1;",
@@ -97,7 +94,7 @@ test.describe('on Pro', () => {
     await expect(getWebMetric(page, 'Profit')).toHaveText('Profit38 000 ₽');
   });
 
-  test('syncs an expense that is edited and moved to another order', async ({
+  test('shows an expense that is edited and moved to another order', async ({
     page,
   }) => {
     await page.getByRole('table').getByText('Crew pay').click();

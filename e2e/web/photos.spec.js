@@ -1,3 +1,4 @@
+import {readBrowserStorage} from '../support/browserData.js';
 import {test as baseTest, expect} from '../support/fixtures.js';
 import {chooseFiles, pressButton} from '../support/pageActions.js';
 import {
@@ -145,8 +146,7 @@ test('sign-out asks about a refused photo and clears every file', async ({
   startWithPhotos,
 }) => {
   const account = await startWithPhotos(['before']);
-  const readStorage = async () =>
-    JSON.stringify(await context.storageState({indexedDB: true}));
+  const readStorage = () => readBrowserStorage(context);
   await chooseFiles(page, 'Add photos', [NON_IMAGE_FILE]);
   await expect(getPhotoTiles(page).first()).toHaveAccessibleName(
     /Not sent: Choose a JPEG/,

@@ -1,6 +1,6 @@
-import {readFile} from 'node:fs/promises';
 import {decodePdfQrCode} from '../../server/test/support/pdf.js';
 import {decodeImageQrCode} from '../../server/test/support/qrImage.js';
+import {readDownload} from '../support/browserData.js';
 import {expect, test} from '../support/fixtures.js';
 import {
   findAxeViolations,
@@ -18,11 +18,10 @@ const requestInvoice = page =>
   page.getByRole('button', {name: 'Get an invoice for 490 ₽'}).click();
 
 async function downloadFile(page, controlText) {
-  const [download] = await Promise.all([
-    page.waitForEvent('download'),
+  const {buffer} = await readDownload(page, () =>
     page.getByText(controlText, {exact: true}).click(),
-  ]);
-  return readFile(await download.path());
+  );
+  return buffer;
 }
 
 test('the saved QR code requests the same payment as the PDF', async ({

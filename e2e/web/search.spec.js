@@ -16,6 +16,8 @@ test.beforeEach(async ({page, server, createAccount}) => {
     ),
   );
   await signInOnWeb(page, server, account);
+  // The page's chunk, which registers the shortcut, loads after the sidebar.
+  await getHeading(page).waitFor();
   await page.keyboard.press('Control+K');
   await expect(page.getByRole('combobox')).toBeFocused();
 });

@@ -1,5 +1,6 @@
 import {createTestAccount} from '../../server/test/support/testAccount.js';
 import {buildUpdate} from '../../server/test/support/entries.js';
+import {readBrowserStorage} from '../support/browserData.js';
 import {expect, test} from '../support/fixtures.js';
 import {
   getWebUrl,
@@ -8,9 +9,6 @@ import {
   waitForServiceWorker,
   waitForWebSync,
 } from '../support/webActions.js';
-
-const readBrowserStorage = async context =>
-  JSON.stringify(await context.storageState({indexedDB: true}));
 
 async function openIndustryPage(page, server, {contact}) {
   await page.goto(getWebUrl(server));

@@ -1,29 +1,16 @@
 import {buildUpdate} from '../../server/test/support/entries.js';
-import {expect, test} from '../support/fixtures.js';
+import {expect} from '../support/fixtures.js';
+import {test} from '../support/orderFixtures.js';
 import {getField, pressButton} from '../support/pageActions.js';
-import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+import {findAxeViolations} from '../support/webActions.js';
 
 const TASKS = ['Prime', 'Paint', 'Clean'].map((title, index) => ({
   title,
   sort: index + 1,
 }));
 
-async function openTasks(
-  {page, server, createAccount},
-  {isPro, ...description} = {},
-) {
-  const account = await createAccount({isPro});
-  const {orderId} = await account.createOrder(description);
-  await signInOnWeb(page, server, account, `/orders/${orderId}?section=tasks`);
-  return {account, orderId};
-}
-
-test('adds tasks in the order of typing', async ({
-  page,
-  server,
-  createAccount,
-}) => {
-  await openTasks({page, server, createAccount});
+test('adds tasks in the order of typing', async ({page, openOrder}) => {
+  await openOrder({}, {section: 'tasks'});
 
   await getField(page, 'New task').pressSequentially('Prime\nPaint\nClean\n');
 
@@ -35,8 +22,8 @@ test('adds tasks in the order of typing', async ({
   expect(await findAxeViolations(page)).toEqual([]);
 });
 
-test('moves a task by its handle', async ({page, server, createAccount}) => {
-  await openTasks({page, server, createAccount}, {tasks: TASKS});
+test('moves a task by its handle', async ({page, openOrder}) => {
+  await openOrder({tasks: TASKS}, {section: 'tasks'});
   const rows = page.getByTestId('task-row');
 
   await rows
@@ -47,12 +34,8 @@ test('moves a task by its handle', async ({page, server, createAccount}) => {
   await expect(rows).toHaveText(['Clean', 'Prime', 'Paint']);
 });
 
-test('restores a deleted task at its index', async ({
-  page,
-  server,
-  createAccount,
-}) => {
-  await openTasks({page, server, createAccount}, {tasks: TASKS});
+test('restores a deleted task at its index', async ({page, openOrder}) => {
+  await openOrder({tasks: TASKS}, {section: 'tasks'});
 
   await pressButton(page, 'Actions: Paint');
   await page.getByRole('menuitem', {name: 'Delete'}).click();
@@ -68,10 +51,9 @@ test('restores a deleted task at its index', async ({
 
 test('applies a template that was typed step by step', async ({
   page,
-  server,
-  createAccount,
+  openOrder,
 }) => {
-  await openTasks({page, server, createAccount});
+  await openOrder({}, {section: 'tasks'});
 
   await pressButton(page, 'Add from template');
   await pressButton(page, 'Create a template');
@@ -87,12 +69,11 @@ test('applies a template that was typed step by step', async ({
 
 test('moves an offset task with the start date of its order', async ({
   page,
-  server,
-  createAccount,
+  openOrder,
 }) => {
-  const {account, orderId} = await openTasks(
-    {page, server, createAccount},
-    {isPro: true, order: {start_date: '2090-03-10'}, tasks: [{title: 'Grout'}]},
+  const {account, orderId} = await openOrder(
+    {order: {start_date: '2090-03-10'}, tasks: [{title: 'Grout'}]},
+    {section: 'tasks', isPro: true},
   );
   await pressButton(page, 'Grout');
   await page.getByText('From the order’s start').click();
@@ -109,10 +90,9 @@ test('moves an offset task with the start date of its order', async ({
 
 test('shows the upsell for an offset on the free plan', async ({
   page,
-  server,
-  createAccount,
+  openOrder,
 }) => {
-  await openTasks({page, server, createAccount}, {tasks: TASKS});
+  await openOrder({tasks: TASKS}, {section: 'tasks'});
 
   await pressButton(page, 'Paint');
   await page.getByText('From the start · Pro').click();

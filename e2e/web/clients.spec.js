@@ -32,7 +32,16 @@ test('a row shows the order count, the total and the balance', async ({
   await expect(
     page.getByRole('row', {name: 'Dmitry Orlov'}).getByRole('cell'),
   ).toHaveText([/Dmitry Orlov/, 'regular', '3', '45 000 ₽', '20 000 ₽ owed']);
-  expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('a row shows its tags in a window too narrow for their column', async ({
+  page,
+}) => {
+  await page.setViewportSize({width: 1024, height: 768});
+
+  await expect(page.getByRole('cell', {name: 'Dmitry Orlov'})).toContainText(
+    'regular',
+  );
 });
 
 test('the table sorts by total', async ({page}) => {

@@ -11,7 +11,8 @@ import {sortRows} from './sortRows';
  * @typedef {object} Column
  * @property {string} key
  * @property {string} title
- * @property {(row: object) => import('react').ReactNode} renderCell
+ * @property {(row: object, isHidden: (key: string) => boolean) => import('react').ReactNode} renderCell
+ *   `isHidden` lets a cell show the value of a column that does not fit.
  * @property {(row: object) => string | number | null} [getSortValue] Makes the column sortable.
  * @property {number} [width] Columns without it share the remaining width.
  * @property {'right'} [align]
@@ -69,6 +70,7 @@ const Row = memo(({row, index, columns, measureRow, onRowClick}) => {
       onRowClick(row);
     }
   };
+  const isHidden = key => !columns.some(column => column.key === key);
   const interactionProps = onRowClick && {
     tabIndex: 0,
     onClick: handleClick,
@@ -84,7 +86,7 @@ const Row = memo(({row, index, columns, measureRow, onRowClick}) => {
       {...interactionProps}>
       {columns.map(column => (
         <td key={column.key} data-align={column.align}>
-          {column.renderCell(row)}
+          {column.renderCell(row, isHidden)}
         </td>
       ))}
     </tr>

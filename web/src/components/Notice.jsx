@@ -12,7 +12,7 @@ const Notice = ({tone = 'neutral', icon: Icon, action, children}) => (
     fw={500}
     style={getToneStyle(tone)}>
     {Icon && <Icon size={16} />}
-    <Box flex="1 1 10rem" miw={0}>
+    <Box flex="1 1 8rem" miw={0}>
       {children}
     </Box>
     {action}

@@ -12,7 +12,7 @@
 }
 
 .heading {
-  flex: 1 1 20rem;
+  flex: 1 1 14rem;
   min-width: 0;
   min-height: 3.125rem;
 }
@@ -42,6 +42,11 @@
 }
 
 @media (width < 36em) {
+  .heading > button {
+    align-self: start;
+    margin-top: 0.25rem;
+  }
+
   .actions {
     flex-basis: 100%;
   }

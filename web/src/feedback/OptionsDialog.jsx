@@ -6,6 +6,9 @@ import classes from './feedback.module.css';
 
 const OptionsDialog = ({title, message, options, onClose}) => {
   const {t} = useTranslation();
+  const focusedOption =
+    options.find(option => option.isSelected) ??
+    options.find(option => !option.isDestructive);
   return (
     <Dialog
       title={title ?? t('web.chooseAction')}
@@ -22,7 +25,7 @@ const OptionsDialog = ({title, message, options, onClose}) => {
             key={index}
             className={classes.option}
             aria-current={isSelected}
-            mod={{autofocus: isSelected}}
+            mod={{autofocus: options[index] === focusedOption}}
             onClick={() => onClose(value)}>
             <Box miw={0}>
               <Text fw={500} c={isDestructive ? 'danger' : undefined}>

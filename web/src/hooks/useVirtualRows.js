@@ -2,7 +2,7 @@ import {useVirtualizer, useWindowVirtualizer} from '@tanstack/react-virtual';
 import {useLayoutEffect, useRef, useState} from 'react';
 
 const ESTIMATED_ROW_HEIGHT = 52;
-const OVERSCAN_ROW_COUNT = 12;
+const OVERSCAN_ROW_COUNT = 5;
 
 /**
  * Virtualizes `rowCount` rows inside `containerRef`, which scrolls with the window unless `hasOwnScroll`.

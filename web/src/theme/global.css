@@ -36,6 +36,11 @@ body {
   text-overflow: ellipsis;
 }
 
+/* In the error color, a placeholder reads as typed text. */
+.mantine-Input-input::placeholder {
+  color: var(--color-secondary-text);
+}
+
 /* Mantine marks the focus only by the border's color, which is close to the resting one. */
 .mantine-Input-input[data-variant='default']:focus-within {
   box-shadow: inset 0 0 0 1px var(--input-bd);
@@ -54,6 +59,12 @@ body {
 
 .mantine-Overlay-root {
   --overlay-bg: var(--color-backdrop);
+}
+
+/* Mantine puts white text on the primary color, which is orange in the dark theme. */
+[data-combobox-selected] {
+  background: var(--color-warning-background);
+  color: var(--color-text);
 }
 
 .mantine-Menu-item {

@@ -46,13 +46,15 @@ const OrderSelect = selectProps => {
   return (
     <Select
       searchable
+      selectFirstOptionOnChange
       allowDeselect={false}
       placeholder={t('orders.picker.title')}
       nothingFoundMessage={
         rows.length > 0
           ? t('common.noResults.title')
-          : t('orders.picker.emptyMessage')
+          : t('orders.empty.noOrders')
       }
+      description={rows.find(row => row.id === selectProps.value)?.client?.name}
       data={options}
       filter={filterOptions}
       renderOption={renderOption}

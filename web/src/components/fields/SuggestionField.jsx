@@ -12,7 +12,10 @@ const renderOption = ({option}) => (
   </div>
 );
 
-/** A text field that offers `suggestions` (`{value, label, description}`), which the caller has already filtered. */
+/**
+ * A text field that offers `suggestions` (`{value, label, description}`), which the caller has already filtered.
+ * Enter takes the first one, and Tab keeps the typed text.
+ */
 const SuggestionField = ({
   control,
   name,
@@ -24,6 +27,7 @@ const SuggestionField = ({
   return (
     <Autocomplete
       data={suggestions}
+      selectFirstOptionOnChange={field.value !== ''}
       filter={keepOptions}
       renderOption={renderOption}
       onOptionSubmit={onSelect}

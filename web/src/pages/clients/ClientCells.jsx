@@ -1,12 +1,11 @@
 // The cells of ClientsTable.
-import {Anchor, Box, Group, Text} from '@mantine/core';
+import {Box, Group, Text} from '@mantine/core';
 import {useClientSummary} from '@smetka/core/hooks/clients/useClientSummary';
 import {formatContact} from '@smetka/domain/contacts';
 import {joinDetails} from '@smetka/domain/text';
-import {Link} from 'react-router';
 import Avatar from '../../components/Avatar';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
-import classes from './clients.module.css';
+import TitleLink from '../../components/TitleLink';
 
 export const BalanceCell = ({client}) => {
   const {balance} = useClientSummary(client.id);
@@ -19,37 +18,39 @@ export const BalanceCell = ({client}) => {
   );
 };
 
-export const NameCell = ({client}) => {
+const OrdersLine = ({client}) => {
   const {orderCountText, totalText} = useClientSummary(client.id);
   return (
-    <Group gap="sm" wrap="nowrap">
-      <Avatar name={client.name} />
-      <Box flex={1} miw={0}>
-        <Anchor
-          component={Link}
-          to={`/clients/${client.id}`}
-          tabIndex={-1}
-          className={classes.nameLink}>
-          {client.name}
-        </Anchor>
-        <Text size="sm" c="dimmed" lineClamp={2}>
-          {joinDetails([
-            client.phone && formatContact(client.phone),
-            client.address,
-          ])}
-        </Text>
-        <SyncStatusLabel record={client} />
-        <Group
-          gap="0 0.5rem"
-          justify="space-between"
-          className={classes.narrowDetails}>
-          <Text size="sm">{joinDetails([orderCountText, totalText])}</Text>
-          <BalanceCell client={client} />
-        </Group>
-      </Box>
+    <Group gap="0 0.5rem" justify="space-between">
+      <Text size="sm">{joinDetails([orderCountText, totalText])}</Text>
+      <BalanceCell client={client} />
     </Group>
   );
 };
+
+export const NameCell = ({client, hasTags, hasOrders}) => (
+  <Group gap="sm" wrap="nowrap">
+    <Avatar name={client.name} />
+    <Box flex={1} miw={0}>
+      <TitleLink to={`/clients/${client.id}`} tabIndex={-1}>
+        {client.name}
+      </TitleLink>
+      <Text size="sm" c="dimmed" truncate>
+        {joinDetails([
+          client.phone && formatContact(client.phone),
+          client.address,
+        ])}
+      </Text>
+      {hasTags && (
+        <Text size="sm" c="dimmed" truncate>
+          {client.tags.join(', ')}
+        </Text>
+      )}
+      <SyncStatusLabel record={client} />
+      {hasOrders && <OrdersLine client={client} />}
+    </Box>
+  </Group>
+);
 
 export const OrderCountCell = ({client}) =>
   useClientSummary(client.id).summary.orderCount;

@@ -8,17 +8,16 @@ import {useNavigate, useParams} from 'react-router';
 import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import MetricStrip from '../../components/MetricStrip';
-import MetricTile from '../../components/MetricTile';
 import MissingRecordPage from '../../components/MissingRecordPage';
 import Notice from '../../components/Notice';
 import NoticeButton from '../../components/NoticeButton';
+import SideColumnLayout from '../../components/SideColumnLayout';
 import {useEditor} from '../../hooks/useEditor';
 import OrderModal from '../orders/OrderModal';
 import OrdersTable from '../orders/OrdersTable';
 import ClientHeader from './ClientHeader';
 import ClientModal from './ClientModal';
 import ContactCard from './ContactCard';
-import classes from './clients.module.css';
 
 const ClientContent = ({client, orderRows, isDownloading, onOpenEditor}) => {
   const {t} = useTranslation();
@@ -49,16 +48,10 @@ const ClientContent = ({client, orderRows, isDownloading, onOpenEditor}) => {
           {t('clients.card.archived')}
         </Notice>
       )}
-      <div className={classes.columns}>
+      <SideColumnLayout side="left">
         <ContactCard client={client} onEdit={editClient} />
         <Stack gap={16}>
-          {metrics.length > 0 && (
-            <MetricStrip>
-              {metrics.map(metric => (
-                <MetricTile key={metric.label} {...metric} />
-              ))}
-            </MetricStrip>
-          )}
+          {metrics.length > 0 && <MetricStrip metrics={metrics} />}
           {orderRows.length > 0 && (
             <Card isFlush title={t('clients.card.history')}>
               <OrdersTable rows={orderRows} isClientHidden />
@@ -76,7 +69,7 @@ const ClientContent = ({client, orderRows, isDownloading, onOpenEditor}) => {
             </Card>
           )}
         </Stack>
-      </div>
+      </SideColumnLayout>
     </>
   );
 };

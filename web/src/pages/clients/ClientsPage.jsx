@@ -7,7 +7,7 @@ import ChipGroup from '../../components/ChipGroup';
 import FilterSelect from '../../components/FilterSelect';
 import ListPlaceholder from '../../components/ListPlaceholder';
 import PageHeader from '../../components/PageHeader';
-import UrlSearchField from '../../components/UrlSearchField';
+import SearchField from '../../components/SearchField';
 import {useEditor} from '../../hooks/useEditor';
 import {useListParams} from '../../hooks/useListParams';
 import ClientModal from './ClientModal';
@@ -16,7 +16,8 @@ import ClientsTable from './ClientsTable';
 const ClientsPage = () => {
   const {t} = useTranslation();
   const [editor, openEditor] = useEditor();
-  const {filters, changeFilters, sort, changeSort} = useListParams();
+  const {filters, changeFilters, searchProps, sort, changeSort} =
+    useListParams();
   const list = useClientList(filters, {
     onCreate: () => openEditor(ClientModal),
   });
@@ -42,11 +43,10 @@ const ClientsPage = () => {
           onChange={tab => changeFilters({tab})}
         />
         <Group gap={8} flex="1 1 24rem">
-          <UrlSearchField
+          <SearchField
             label={t('clients.list.search')}
-            value={filters.query}
-            onChange={query => changeFilters({query})}
             flex="4 1 14rem"
+            {...searchProps}
           />
           {list.tags.length > 0 && (
             <FilterSelect

@@ -6,14 +6,19 @@ import {useSelector} from 'react-redux';
 import {useNavigate} from 'react-router';
 import DataTable from '../../components/DataTable';
 import {BalanceCell, NameCell, OrderCountCell, TotalCell} from './ClientCells';
-import classes from './clients.module.css';
 
 const buildColumns = (t, getSummary) => [
   {
     key: 'name',
     title: t('orders.client.label'),
     getSortValue: client => client.name,
-    renderCell: client => <NameCell client={client} />,
+    renderCell: (client, isHidden) => (
+      <NameCell
+        client={client}
+        hasTags={isHidden('tags')}
+        hasOrders={isHidden('orders')}
+      />
+    ),
   },
   {
     key: 'tags',
@@ -29,7 +34,7 @@ const buildColumns = (t, getSummary) => [
   {
     key: 'orders',
     title: t('common.tabs.orders'),
-    width: 96,
+    width: 84,
     align: 'right',
     visibleFrom: 680,
     getSortValue: client => getSummary(client.id).orderCount,
@@ -47,7 +52,7 @@ const buildColumns = (t, getSummary) => [
   {
     key: 'owed',
     title: t('clients.summary.balance'),
-    width: 190,
+    width: 170,
     align: 'right',
     visibleFrom: 680,
     getSortValue: client => getSummary(client.id).owedKopecks,
@@ -66,14 +71,12 @@ const ClientsTable = tableProps => {
     [navigate],
   );
   return (
-    <div className={classes.table}>
-      <DataTable
-        label={t('common.tabs.clients')}
-        columns={columns}
-        onRowClick={openClient}
-        {...tableProps}
-      />
-    </div>
+    <DataTable
+      label={t('common.tabs.clients')}
+      columns={columns}
+      onRowClick={openClient}
+      {...tableProps}
+    />
   );
 };
 

@@ -1,15 +1,12 @@
-import {Anchor, Button, Group, Stack, Text} from '@mantine/core';
+import {Anchor, Box, Button, Group, Stack, Text} from '@mantine/core';
 import {useDebtRow} from '@smetka/core/hooks/finances/useDebtRow';
-import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {formatContact} from '@smetka/domain/contacts';
-import {HandCoins, Send} from 'lucide-react';
+import {Plus, Send} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import Avatar from '../../components/Avatar';
-import IconButton from '../../components/IconButton';
 import StatusBadge from '../../components/StatusBadge';
 import ReceiptModal from '../orders/ReceiptModal';
 import ReminderDialog from './ReminderDialog';
-import classes from './finances.module.css';
 
 export const DueDateCell = ({row}) => {
   const {badge} = useDebtRow(row);
@@ -21,30 +18,29 @@ export const OwedCell = ({row}) => {
   return <Text fw={600}>{owedText}</Text>;
 };
 
+const ActionButton = props => (
+  <Button variant="default" size="sm" flex="1 1 auto" px={10} {...props} />
+);
+
 export const ActionsCell = ({row, onOpenEditor}) => {
   const {t} = useTranslation();
   return (
     <Group gap={8} wrap="nowrap">
-      <Button
-        variant="default"
-        flex={1}
-        px={10}
-        h={MIN_TOUCH_SIZE}
+      <ActionButton
         leftSection={<Send size={16} />}
         onClick={() => onOpenEditor(ReminderDialog, {row})}>
         {t('finances.debtors.remind')}
-      </Button>
-      <IconButton
-        icon={HandCoins}
-        size={MIN_TOUCH_SIZE}
-        label={t('orders.receipts.record')}
-        onClick={() => onOpenEditor(ReceiptModal, {orderId: row.id})}
-      />
+      </ActionButton>
+      <ActionButton
+        leftSection={<Plus size={16} />}
+        onClick={() => onOpenEditor(ReceiptModal, {orderId: row.id})}>
+        {t('orders.receipts.payment')}
+      </ActionButton>
     </Group>
   );
 };
 
-export const ClientCell = ({row, onOpenEditor}) => {
+export const ClientCell = ({row, hasDebt, hasActions, onOpenEditor}) => {
   const {t} = useTranslation();
   const {title, subtitle} = useDebtRow(row);
   const phone = row.client?.phone;
@@ -68,13 +64,17 @@ export const ClientCell = ({row, onOpenEditor}) => {
           )}
         </Stack>
       </Group>
-      <div className={classes.narrowDetails}>
-        <Group justify="space-between" gap={6} my={8}>
+      {hasDebt && (
+        <Group justify="space-between" gap={6} mt={8}>
           <DueDateCell row={row} />
           <OwedCell row={row} />
         </Group>
-        <ActionsCell row={row} onOpenEditor={onOpenEditor} />
-      </div>
+      )}
+      {hasActions && (
+        <Box mt={8} maw={320}>
+          <ActionsCell row={row} onOpenEditor={onOpenEditor} />
+        </Box>
+      )}
     </>
   );
 };

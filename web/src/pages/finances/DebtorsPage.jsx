@@ -4,22 +4,30 @@ import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate} from 'react-router';
 import Card from '../../components/Card';
+import DataTable from '../../components/DataTable';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import MetricStrip from '../../components/MetricStrip';
-import MetricTile from '../../components/MetricTile';
 import PageHeader from '../../components/PageHeader';
 import ProGate from '../../components/ProGate';
 import {useEditor} from '../../hooks/useEditor';
 import {ActionsCell, ClientCell, DueDateCell, OwedCell} from './DebtCells';
 import ExportButton from './ExportButton';
-import FinanceTable, {WIDE_TABLE_WIDTH} from './FinanceTable';
+
+const WIDE_TABLE_WIDTH = 640;
 
 const buildColumns = (t, onOpenEditor) => [
   {
     key: 'client',
     title: t('finances.columns.client'),
     getSortValue: row => row.client?.name ?? null,
-    renderCell: row => <ClientCell row={row} onOpenEditor={onOpenEditor} />,
+    renderCell: (row, isHidden) => (
+      <ClientCell
+        row={row}
+        hasDebt={isHidden('owed')}
+        hasActions={isHidden('actions')}
+        onOpenEditor={onOpenEditor}
+      />
+    ),
   },
   {
     key: 'dueDate',
@@ -42,8 +50,8 @@ const buildColumns = (t, onOpenEditor) => [
     key: 'actions',
     title: t('finances.columns.actions'),
     isTitleHidden: true,
-    width: 204,
-    visibleFrom: WIDE_TABLE_WIDTH,
+    width: 272,
+    visibleFrom: 900,
     renderCell: row => <ActionsCell row={row} onOpenEditor={onOpenEditor} />,
   },
 ];
@@ -64,7 +72,7 @@ const DebtsCard = ({title, rows, onOpenEditor}) => {
   }
   return (
     <Card isFlush title={title}>
-      <FinanceTable
+      <DataTable
         label={title}
         rows={rows}
         columns={columns}
@@ -98,11 +106,7 @@ const DebtorsPage = () => {
             />
           </Card>
         ) : (
-          <MetricStrip>
-            {metrics.map(({key, ...tileProps}) => (
-              <MetricTile key={key} {...tileProps} />
-            ))}
-          </MetricStrip>
+          <MetricStrip metrics={metrics} />
         )}
         <DebtsCard
           title={t('finances.debtors.due')}

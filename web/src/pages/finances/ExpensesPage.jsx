@@ -64,6 +64,9 @@ const ExpenseList = ({expenses, onOpenEditor}) => {
         <TransactionsTable
           label={t('finances.expenses.title')}
           transactions={expenses.transactions}
+          isOrderHidden={
+            !expenses.transactions.some(({record}) => record.order_id)
+          }
           onOpenEditor={onOpenEditor}
         />
       </Card>

@@ -3,7 +3,6 @@ import {useFinances} from '@smetka/core/hooks/finances/useFinances';
 import {Crown, Plus} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
 import MetricStrip from '../../components/MetricStrip';
-import MetricTile from '../../components/MetricTile';
 import PageHeader from '../../components/PageHeader';
 import {useEditor} from '../../hooks/useEditor';
 import ExpenseModal from './ExpenseModal';
@@ -16,18 +15,14 @@ import TrendCard from './TrendCard';
 import classes from './finances.module.css';
 import {usePeriodParams} from './usePeriodParams';
 
-const Metric = ({change, ...tileProps}) => (
-  <MetricTile
-    {...tileProps}
-    caption={
-      change && (
-        <Text inherit c={change.tone}>
-          {change.text}
-        </Text>
-      )
-    }
-  />
-);
+const addChangeCaption = ({change, ...metric}) => ({
+  ...metric,
+  caption: change && (
+    <Text inherit c={change.tone}>
+      {change.text}
+    </Text>
+  ),
+});
 
 const FinancesPage = () => {
   const {t} = useTranslation();
@@ -36,7 +31,10 @@ const FinancesPage = () => {
   const finances = useFinances(period, {
     onAddExpense: () => openEditor(ExpenseModal, {period}),
   });
-  const {metrics} = finances;
+  const {received, materials, expenses, profit} = finances.metrics;
+  const shownMetrics = finances.areExpensesShown
+    ? [received, materials, expenses, profit]
+    : [received, materials, profit];
   return (
     <>
       <PageHeader
@@ -47,6 +45,7 @@ const FinancesPage = () => {
             <ExportButton onClick={finances.exportTransactions} />
             <Button
               color="accent"
+              variant={finances.isPro ? 'filled' : 'default'}
               leftSection={
                 finances.isPro ? <Plus size={18} /> : <Crown size={18} />
               }
@@ -56,12 +55,7 @@ const FinancesPage = () => {
           </>
         }
       />
-      <MetricStrip>
-        <Metric {...metrics.received} />
-        <Metric {...metrics.materials} />
-        {finances.areExpensesShown && <Metric {...metrics.expenses} />}
-        <Metric {...metrics.profit} />
-      </MetricStrip>
+      <MetricStrip metrics={shownMetrics.map(addChangeCaption)} />
       <div className={classes.cards}>
         {finances.summary.transactionCount > 0 && (
           <IncomeSplitCard finances={finances} />

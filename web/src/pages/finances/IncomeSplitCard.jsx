@@ -10,7 +10,7 @@ const IncomeSplitCard = ({finances}) => {
   const {t} = useTranslation();
   const {segments, center, legend, note} = useIncomeSplit(finances);
   return (
-    <Card title={t('finances.split.title')} className={classes.splitCard}>
+    <Card title={t('finances.split.title')} className={classes.chartCard}>
       <Group flex={1} justify="space-evenly" gap="0 0.5rem">
         <RingProgress
           size={184}

@@ -25,6 +25,7 @@ const PeriodButtons = ({options, columnCount, onSelect}) => (
         variant={isSelected ? 'filled' : 'default'}
         aria-pressed={isSelected}
         px={0}
+        fz={{base: 'sm', xs: 'md'}}
         onClick={() => onSelect(period)}>
         {label}
       </Button>

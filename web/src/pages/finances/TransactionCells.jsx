@@ -15,7 +15,6 @@ import {
 import {Link} from 'react-router';
 import IconTile from '../../components/IconTile';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
-import classes from './finances.module.css';
 
 const ICONS = {
   payment: ArrowDownLeft,
@@ -38,7 +37,7 @@ export const AmountCell = ({transaction}) => {
   );
 };
 
-export const TitleCell = ({transaction, isOrderHidden}) => {
+export const TitleCell = ({transaction, hasDetails, isOrderHidden}) => {
   const row = useTransactionRow(transaction);
   return (
     <Group gap="sm" wrap="nowrap">
@@ -48,12 +47,14 @@ export const TitleCell = ({transaction, isOrderHidden}) => {
         <Text size="sm" c="dimmed" lineClamp={2}>
           {transaction.record.note}
         </Text>
-        <div className={classes.narrowDetails}>
-          <Text size="sm" c="dimmed" lineClamp={2}>
-            {joinDetails([row.dateText, !isOrderHidden && row.orderTitle])}
-          </Text>
-          <AmountCell transaction={transaction} />
-        </div>
+        {hasDetails && (
+          <>
+            <Text size="sm" c="dimmed" lineClamp={2}>
+              {joinDetails([row.dateText, !isOrderHidden && row.orderTitle])}
+            </Text>
+            <AmountCell transaction={transaction} />
+          </>
+        )}
         <SyncStatusLabel record={transaction.record} />
       </Box>
     </Group>

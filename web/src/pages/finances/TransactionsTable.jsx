@@ -4,12 +4,13 @@ import {getTransactionTitle} from '@smetka/core/hooks/finances/financeTexts';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import DataTable from '../../components/DataTable';
 import MaterialModal from '../orders/MaterialModal';
 import ReceiptModal from '../orders/ReceiptModal';
 import ExpenseModal from './ExpenseModal';
-import FinanceTable, {WIDE_TABLE_WIDTH} from './FinanceTable';
 import {AmountCell, OrderCell, TitleCell} from './TransactionCells';
 
+const WIDE_TABLE_WIDTH = 640;
 const MODALS_BY_TABLE = {
   receipts: ReceiptModal,
   materials: MaterialModal,
@@ -22,8 +23,12 @@ const buildColumns = (t, {formatRelativeDate}, isOrderHidden) =>
       key: 'title',
       title: t('finances.columns.type'),
       getSortValue: transaction => getTransactionTitle(transaction, t),
-      renderCell: transaction => (
-        <TitleCell transaction={transaction} isOrderHidden={isOrderHidden} />
+      renderCell: (transaction, isHidden) => (
+        <TitleCell
+          transaction={transaction}
+          hasDetails={isHidden('amount')}
+          isOrderHidden={isOrderHidden}
+        />
       ),
     },
     !isOrderHidden && {
@@ -72,7 +77,7 @@ const TransactionsTable = ({
     [onOpenEditor],
   );
   return (
-    <FinanceTable
+    <DataTable
       label={label}
       rows={transactions}
       columns={columns}

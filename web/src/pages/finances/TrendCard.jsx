@@ -7,6 +7,7 @@ import Card from '../../components/Card';
 import SummaryLine from '../../components/SummaryLine';
 import {getColorVariable} from '../../theme/cssVariables';
 import LegendLabel from './LegendLabel';
+import classes from './finances.module.css';
 
 const getBarColor = (kopecks, {name, color}) =>
   name === 'profitKopecks' && kopecks < 0
@@ -57,6 +58,7 @@ const TrendCard = ({period, onSelect}) => {
   return (
     <Card
       title={t('finances.trend.title')}
+      className={classes.chartCard}
       action={
         <Group gap="0 1rem">
           {trend.legend.map(({label, color}) => (
@@ -66,6 +68,7 @@ const TrendCard = ({period, onSelect}) => {
       }>
       <BarChart
         h={220}
+        flex="1 1 auto"
         mt="sm"
         data={months}
         dataKey="shortLabel"
@@ -106,6 +109,7 @@ const TrendCard = ({period, onSelect}) => {
         }}
         barProps={{radius: [3, 3, 0, 0]}}
         barChartProps={{
+          margin: {top: 8},
           barGap: 1,
           barCategoryGap: '18%',
           onClick: handleClick,

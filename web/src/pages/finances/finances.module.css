@@ -1,4 +1,4 @@
-.splitCard {
+.chartCard {
   display: flex;
   flex-direction: column;
 }
@@ -19,15 +19,9 @@
   margin-top: 0.75rem;
 }
 
-.table {
-  container-type: inline-size;
-}
-
-/* The width from which a table gives these details their own columns: WIDE_TABLE_WIDTH. */
-@container (width >= 640px) {
-  .narrowDetails {
-    display: none;
-  }
+/* Mantine gives both neighbours half a pixel of border, which rounds up to two pixels. */
+.periodControl > :not(:last-child) {
+  border-inline-end-width: 0;
 }
 
 @media (width < 36em) {

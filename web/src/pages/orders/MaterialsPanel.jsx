@@ -1,17 +1,21 @@
-import {Button, Group, Text} from '@mantine/core';
+import {Box, Group, Text} from '@mantine/core';
 import {listDatedRecords} from '@smetka/core/hooks/orders/orderRecords';
 import {useMaterialRow} from '@smetka/core/hooks/orders/useMaterialRow';
-import {Check, Package, Plus, ShoppingCart} from 'lucide-react';
+import {Check, Package, ShoppingCart} from 'lucide-react';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import IconButton from '../../components/IconButton';
 import ListRow from '../../components/ListRow';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
+import VirtualList from '../../components/VirtualList';
 import MaterialModal from './MaterialModal';
+import RecordsCard from './RecordsCard';
 
-const MaterialRow = memo(({material, onOpenEditor}) => {
+const BUTTON_SIZE = 34;
+
+/** `hasButtonColumn` keeps the amounts aligned when only some rows have a button. */
+const MaterialRow = memo(({material, hasButtonColumn, onOpenEditor}) => {
   const {t} = useTranslation();
   const {subtitle, costText, billedText, markPurchased} =
     useMaterialRow(material);
@@ -39,12 +43,15 @@ const MaterialRow = memo(({material, onOpenEditor}) => {
         </Group>
       }
       actions={
-        isPlanned && (
+        isPlanned ? (
           <IconButton
+            size={BUTTON_SIZE}
             icon={Check}
             label={t('orders.materials.markPurchased', {name: material.name})}
             onClick={markPurchased}
           />
+        ) : (
+          hasButtonColumn && <Box w={BUTTON_SIZE} visibleFrom="xs" />
         )
       }
       onClick={() =>
@@ -68,35 +75,29 @@ const MaterialsPanel = ({group, onOpenEditor}) => {
   const materials = listDatedRecords(group, 'materials');
   const addMaterial = () =>
     onOpenEditor(MaterialModal, {orderId: group.order.id});
+  const hasPlanned = materials.some(material => !material.is_purchased);
   return (
-    <Card isFlush>
-      {materials.map(material => (
-        <MaterialRow
-          key={material.id}
-          material={material}
-          onOpenEditor={onOpenEditor}
-        />
-      ))}
+    <RecordsCard addLabel={t('orders.materials.add')} onAdd={addMaterial}>
       {materials.length === 0 ? (
         <EmptyPlaceholder
           icon={Package}
           title={t('orders.materials.emptyTitle')}
           message={t('orders.materials.emptyMessage')}
-          actionLabel={t('orders.materials.add')}
-          actionIcon={Plus}
-          onAction={addMaterial}
         />
       ) : (
-        <Button
-          variant="default"
-          mx="md"
-          my="xs"
-          leftSection={<Plus size={18} />}
-          onClick={addMaterial}>
-          {t('orders.materials.add')}
-        </Button>
+        <VirtualList
+          label={t('orders.sections.materials')}
+          rows={materials}
+          renderRow={material => (
+            <MaterialRow
+              material={material}
+              hasButtonColumn={hasPlanned}
+              onOpenEditor={onOpenEditor}
+            />
+          )}
+        />
       )}
-    </Card>
+    </RecordsCard>
   );
 };
 

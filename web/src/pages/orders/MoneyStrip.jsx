@@ -2,7 +2,6 @@ import {ActionIcon, Box} from '@mantine/core';
 import {useOrderMoney} from '@smetka/core/hooks/orders/useOrderMoney';
 import {Eye, EyeOff} from 'lucide-react';
 import MetricStrip from '../../components/MetricStrip';
-import MetricTile from '../../components/MetricTile';
 
 const TOGGLE_INSET = 40;
 
@@ -12,13 +11,10 @@ const MoneyStrip = ({group}) => {
   const balance = {...money.balance, tone: money.balance.tone ?? owedTone};
   return (
     <Box pos="relative">
-      <MetricStrip pr={{sm: TOGGLE_INSET}}>
-        {[money.total, money.received, balance, ...money.costMetrics].map(
-          ({key, ...metric}) => (
-            <MetricTile key={key} {...metric} />
-          ),
-        )}
-      </MetricStrip>
+      <MetricStrip
+        metrics={[money.total, money.received, balance, ...money.costMetrics]}
+        pr={{sm: TOGGLE_INSET}}
+      />
       <ActionIcon
         pos="absolute"
         top={2}

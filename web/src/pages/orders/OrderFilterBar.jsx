@@ -1,35 +1,31 @@
 import {getStatusOptions} from '@smetka/core/hooks/orders/useOrderList';
 import {selectOrderTags} from '@smetka/core/redux/selectors/orderSelectors';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import FilterSelect from '../../components/FilterSelect';
-import UrlSearchField from '../../components/UrlSearchField';
+import SearchField from '../../components/SearchField';
 import classes from './orders.module.css';
 
-const OrderFilterBar = ({filters, onChange}) => {
+const FilterSelects = memo(({status, tag, filter, onChange}) => {
   const {t} = useTranslation();
   const orderTags = useSelector(selectOrderTags);
-  const tags = [...new Set([...orderTags, filters.tag])].filter(Boolean);
+  const tags = [...new Set([...orderTags, tag])].filter(Boolean);
 
   return (
-    <div className={classes.filters}>
-      <UrlSearchField
-        label={t('orders.list.search')}
-        value={filters.query}
-        onChange={query => onChange({query})}
-      />
+    <>
       <FilterSelect
         label={t('orders.form.status')}
         data={getStatusOptions(t)}
-        value={filters.status}
-        onChange={status => onChange({status})}
+        value={status}
+        onChange={value => onChange({status: value})}
       />
       {tags.length > 0 && (
         <FilterSelect
           label={t('orders.filters.tag')}
           data={tags}
-          value={filters.tag}
-          onChange={tag => onChange({tag})}
+          value={tag}
+          onChange={value => onChange({tag: value})}
         />
       )}
       <FilterSelect
@@ -39,8 +35,27 @@ const OrderFilterBar = ({filters, onChange}) => {
           {value: 'unpaid', label: t('orders.filters.unpaid')},
           {value: 'active', label: t('orders.filters.unfinished')},
         ]}
-        value={filters.filter}
-        onChange={filter => onChange({filter})}
+        value={filter}
+        onChange={value => onChange({filter: value})}
+      />
+    </>
+  );
+});
+
+const OrderFilterBar = ({
+  filters: {status, tag, filter},
+  searchProps,
+  onChange,
+}) => {
+  const {t} = useTranslation();
+  return (
+    <div className={classes.filters}>
+      <SearchField label={t('orders.list.search')} {...searchProps} />
+      <FilterSelects
+        status={status}
+        tag={tag}
+        filter={filter}
+        onChange={onChange}
       />
     </div>
   );

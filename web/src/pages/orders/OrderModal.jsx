@@ -11,8 +11,8 @@ import MultilineField from '../../components/fields/MultilineField';
 import SelectField from '../../components/fields/SelectField';
 import TagsField from '../../components/fields/TagsField';
 import TextField from '../../components/fields/TextField';
-import TimeField from '../../components/fields/TimeField';
 import OrderClientFields from './OrderClientFields';
+import OrderSiteFields from './OrderSiteFields';
 
 /** `formOptions` are `orderId`, `clientId` or `sourceOrderId`. A new order opens its page. */
 const OrderModal = ({onClose, ...formOptions}) => {
@@ -31,7 +31,12 @@ const OrderModal = ({onClose, ...formOptions}) => {
   const {control} = form;
 
   return (
-    <FormModal form={form} title={title} size={680} onClose={onClose}>
+    <FormModal
+      form={form}
+      title={title}
+      size={820}
+      yOffset="3dvh"
+      onClose={onClose}>
       {formOptions.sourceOrderId && (
         <Notice tone="info" icon={Copy}>
           {t('orders.form.copyHint')}
@@ -44,27 +49,7 @@ const OrderModal = ({onClose, ...formOptions}) => {
         placeholder={t('orders.form.titlePlaceholder')}
       />
       <OrderClientFields form={form} />
-      <TextField
-        control={control}
-        name="address"
-        label={t('orders.form.address')}
-        placeholder={t('orders.form.addressPlaceholder')}
-      />
-      {form.isNew && (
-        <FieldRow>
-          <TimeField
-            control={control}
-            name="visit_time"
-            label={t('orders.form.visitTime')}
-            description={t('orders.form.visitHint')}
-          />
-          <DateField
-            control={control}
-            name="visit_date"
-            label={t('orders.form.visitDate')}
-          />
-        </FieldRow>
-      )}
+      <OrderSiteFields form={form} draftVisit={formOptions.draftVisit} />
       <FieldRow>
         <DateField
           control={control}
@@ -75,19 +60,6 @@ const OrderModal = ({onClose, ...formOptions}) => {
           control={control}
           name="deadline"
           label={t('orders.form.deadline')}
-        />
-        <TimeField
-          control={control}
-          name="departure_time"
-          label={t('orders.form.departureTime')}
-        />
-      </FieldRow>
-      <FieldRow>
-        <AmountField
-          control={control}
-          name="agreed_advance_kopecks"
-          label={t('orders.form.agreedAdvance')}
-          description={t('orders.form.agreedAdvanceHint')}
         />
         <DateField
           control={control}
@@ -104,10 +76,17 @@ const OrderModal = ({onClose, ...formOptions}) => {
           options={statusOptions}
         />
         <TagsField control={control} name="tags" suggestions={tagSuggestions} />
+        <AmountField
+          control={control}
+          name="agreed_advance_kopecks"
+          label={t('orders.form.agreedAdvance')}
+          description={t('orders.form.agreedAdvanceHint')}
+        />
       </FieldRow>
       <MultilineField
         control={control}
         name="notes"
+        minRows={1}
         label={t('orders.form.notes')}
         placeholder={t('orders.form.notesPlaceholder')}
       />

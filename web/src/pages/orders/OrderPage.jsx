@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useNavigate, useParams, useSearchParams} from 'react-router';
 import MissingRecordPage from '../../components/MissingRecordPage';
+import SideColumnLayout from '../../components/SideColumnLayout';
 import {useEditor} from '../../hooks/useEditor';
 import OrderVisitsCard from '../calendar/OrderVisitsCard';
 import DocumentsDialog from '../documents/DocumentsDialog';
@@ -66,7 +67,7 @@ const OrderContent = ({row, onOpenEditor}) => {
         onUnarchive={actions.unarchiveOrder}
       />
       <MoneyStrip group={group} />
-      <div className={classes.columns}>
+      <SideColumnLayout side="right">
         <OrderSections
           group={group}
           sectionKey={sectionKey}
@@ -78,7 +79,7 @@ const OrderContent = ({row, onOpenEditor}) => {
           <OrderVisitsCard group={group} onOpenEditor={onOpenEditor} />
           <OrderLinksCard group={group} />
         </div>
-      </div>
+      </SideColumnLayout>
       {(isDocumentsOpen || sectionKey === 'documents') && (
         <DocumentsDialog group={group} onClose={closeDocuments} />
       )}

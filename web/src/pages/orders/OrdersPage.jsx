@@ -9,6 +9,7 @@ import ListPlaceholder from '../../components/ListPlaceholder';
 import PageHeader from '../../components/PageHeader';
 import {useEditor} from '../../hooks/useEditor';
 import {useListParams} from '../../hooks/useListParams';
+import ArchiveOfferNotice from './ArchiveOfferNotice';
 import OrderFilterBar from './OrderFilterBar';
 import OrderModal from './OrderModal';
 import OrdersTable from './OrdersTable';
@@ -16,10 +17,12 @@ import OrdersTable from './OrdersTable';
 const OrdersPage = () => {
   const {t} = useTranslation();
   const [editor, openEditor] = useEditor();
-  const {filters, changeFilters, sort, changeSort} = useListParams({
-    status: ORDER_STATUSES,
-    filter: ['unpaid', 'active'],
-  });
+  const {filters, changeFilters, searchProps, sort, changeSort} = useListParams(
+    {
+      status: ORDER_STATUSES,
+      filter: ['unpaid', 'active'],
+    },
+  );
   const list = useOrderList(filters, {onCreate: () => openEditor(OrderModal)});
   return (
     <>
@@ -42,8 +45,13 @@ const OrdersPage = () => {
           value={filters.tab}
           onChange={tab => changeFilters({tab})}
         />
-        <OrderFilterBar filters={filters} onChange={changeFilters} />
+        <OrderFilterBar
+          filters={filters}
+          searchProps={searchProps}
+          onChange={changeFilters}
+        />
       </Group>
+      {filters.tab === 'active' && <ArchiveOfferNotice />}
       {list.placeholder && (
         <Card>
           <ListPlaceholder

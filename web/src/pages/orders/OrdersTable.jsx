@@ -1,9 +1,10 @@
-import {Text} from '@mantine/core';
 import {
+  buildOrderSummary,
   getBalanceKopecks,
   getKeyDate,
 } from '@smetka/core/hooks/orders/useOrderSummary';
 import {useFormat} from '@smetka/core/hooks/useFormat';
+import {memoizeByObject} from '@smetka/core/memoize';
 import {getOrderTotals} from '@smetka/core/redux/selectors/orderTotals';
 import {ORDER_STATUSES} from '@smetka/domain/enums';
 import {useCallback, useMemo} from 'react';
@@ -14,20 +15,39 @@ import StatusBadge from '../../components/StatusBadge';
 import {BalanceCell, TimingCell, TitleCell, TotalCell} from './OrderCells';
 import classes from './orders.module.css';
 
-const buildColumns = (t, today, isClientHidden) => [
+const buildColumns = (t, {today, formatAmount}, getSummary, isClientHidden) => [
   {
     key: 'number',
     title: t('orders.table.number'),
     width: 76,
-    visibleFrom: 1000,
+    visibleFrom: 1040,
     getSortValue: row => row.group.order.order_number,
-    renderCell: row => <Text c="dimmed">{row.group.order.order_number}</Text>,
+    renderCell: row => (
+      <span className={classes.secondary}>{row.group.order.order_number}</span>
+    ),
   },
   {
     key: 'title',
     title: t('orders.card.title'),
     getSortValue: row => row.group.order.title,
-    renderCell: row => <TitleCell row={row} isClientHidden={isClientHidden} />,
+    renderCell: (row, isHidden) => (
+      <TitleCell
+        row={row}
+        summary={getSummary(row)}
+        isClientHidden={isClientHidden}
+        hasTiming={isHidden('due')}
+        hasStatus={isHidden('status')}
+      />
+    ),
+  },
+  {
+    key: 'tags',
+    title: t('common.tags.label'),
+    width: 180,
+    visibleFrom: 1300,
+    renderCell: row => (
+      <div className={classes.caption}>{row.group.order.tags.join(', ')}</div>
+    ),
   },
   {
     key: 'status',
@@ -40,10 +60,10 @@ const buildColumns = (t, today, isClientHidden) => [
   {
     key: 'due',
     title: t('orders.table.timing'),
-    width: 170,
-    visibleFrom: 920,
+    width: 216,
+    visibleFrom: 960,
     getSortValue: row => getKeyDate(row.group, today).date,
-    renderCell: row => <TimingCell row={row} />,
+    renderCell: row => <TimingCell summary={getSummary(row)} />,
   },
   {
     key: 'total',
@@ -52,7 +72,9 @@ const buildColumns = (t, today, isClientHidden) => [
     align: 'right',
     visibleFrom: 700,
     getSortValue: row => getOrderTotals(row.group).totalKopecks,
-    renderCell: row => <TotalCell row={row} />,
+    renderCell: row => (
+      <TotalCell summary={getSummary(row)} formatAmount={formatAmount} />
+    ),
   },
   {
     key: 'owed',
@@ -61,32 +83,32 @@ const buildColumns = (t, today, isClientHidden) => [
     align: 'right',
     visibleFrom: 560,
     getSortValue: row => getBalanceKopecks(row.group),
-    renderCell: row => <BalanceCell row={row} />,
+    renderCell: row => <BalanceCell summary={getSummary(row)} />,
   },
 ];
 
 /** A table of OrderRows, each of which opens its order. Other props go to DataTable. */
 const OrdersTable = ({isClientHidden, ...tableProps}) => {
   const {t} = useTranslation();
-  const {today} = useFormat();
+  const format = useFormat();
   const navigate = useNavigate();
-  const columns = useMemo(
-    () => buildColumns(t, today, isClientHidden),
-    [t, today, isClientHidden],
-  );
+  const columns = useMemo(() => {
+    const getSummary = memoizeByObject(row =>
+      buildOrderSummary(row.group, t, format),
+    );
+    return buildColumns(t, format, getSummary, isClientHidden);
+  }, [t, format, isClientHidden]);
   const openOrder = useCallback(
     row => navigate(`/orders/${row.id}`),
     [navigate],
   );
   return (
-    <div className={classes.table}>
-      <DataTable
-        label={t('common.tabs.orders')}
-        columns={columns}
-        onRowClick={openOrder}
-        {...tableProps}
-      />
-    </div>
+    <DataTable
+      label={t('common.tabs.orders')}
+      columns={columns}
+      onRowClick={openOrder}
+      {...tableProps}
+    />
   );
 };
 

@@ -1,4 +1,4 @@
-import {Button, Group} from '@mantine/core';
+import {Button, Group, Input} from '@mantine/core';
 import {useReceiptForm} from '@smetka/core/hooks/orders/useReceiptForm';
 import {useTranslation} from 'react-i18next';
 import ChipGroup from '../../components/ChipGroup';
@@ -12,6 +12,11 @@ const ReceiptModal = ({orderId, receiptId, isRefund, onClose}) => {
   const {t} = useTranslation();
   const editor = useReceiptForm({orderId, receiptId, isRefund, onClose});
   const {control} = editor.form;
+  // Enter then saves the payment instead of pressing the shortcut again.
+  const applyShortcut = setAmount => {
+    setAmount();
+    editor.form.setFocus('amount_kopecks');
+  };
   return (
     <FormModal
       form={editor.form}
@@ -32,19 +37,21 @@ const ReceiptModal = ({orderId, receiptId, isRefund, onClose}) => {
               color={isSelected ? 'warning' : 'neutral'}
               size="xs"
               radius="xl"
-              onClick={onPress}>
+              onClick={() => applyShortcut(onPress)}>
               {label}
             </Button>
           ))}
         </Group>
       )}
       {!editor.isRefund && (
-        <ChipGroup
-          label={t('orders.receipts.kind')}
-          options={editor.kindOptions}
-          value={editor.kind}
-          onChange={editor.chooseKind}
-        />
+        <Input.Wrapper label={t('orders.receipts.kind')} labelElement="div">
+          <ChipGroup
+            label={t('orders.receipts.kind')}
+            options={editor.kindOptions}
+            value={editor.kind}
+            onChange={editor.chooseKind}
+          />
+        </Input.Wrapper>
       )}
       <DateField control={control} name="date" label={t('orders.form.date')} />
       <TextField

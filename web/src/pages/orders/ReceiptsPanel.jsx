@@ -4,20 +4,15 @@ import {
   listDatedRecords,
 } from '@smetka/core/hooks/orders/orderRecords';
 import {useReceiptRow} from '@smetka/core/hooks/orders/useReceiptRow';
-import {
-  ArrowDownLeft,
-  ArrowUpRight,
-  HandCoins,
-  Plus,
-  Undo2,
-} from 'lucide-react';
+import {ArrowDownLeft, ArrowUpRight, HandCoins, Undo2} from 'lucide-react';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import Card from '../../components/Card';
 import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import ListRow from '../../components/ListRow';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
+import VirtualList from '../../components/VirtualList';
 import ReceiptModal from './ReceiptModal';
+import RecordsCard from './RecordsCard';
 
 const ReceiptRow = memo(({receipt, onOpenEditor}) => {
   const {isRefund, title, subtitle, amountText} = useReceiptRow(receipt);
@@ -49,47 +44,36 @@ const ReceiptsPanel = ({group, onOpenEditor}) => {
   const {t} = useTranslation();
   const orderId = group.order.id;
   const receipts = listDatedRecords(group, 'receipts');
-  const addReceipt = () => onOpenEditor(ReceiptModal, {orderId});
+  const refundButton = canRefundOrder(group) && (
+    <Button
+      variant="subtle"
+      color="neutral"
+      leftSection={<Undo2 size={18} />}
+      onClick={() => onOpenEditor(ReceiptModal, {orderId, isRefund: true})}>
+      {t('orders.receipts.recordRefund')}
+    </Button>
+  );
   return (
-    <Card isFlush>
-      {receipts.map(receipt => (
-        <ReceiptRow
-          key={receipt.id}
-          receipt={receipt}
-          onOpenEditor={onOpenEditor}
-        />
-      ))}
+    <RecordsCard
+      addLabel={t('orders.receipts.record')}
+      onAdd={() => onOpenEditor(ReceiptModal, {orderId})}
+      secondaryAction={refundButton}>
       {receipts.length === 0 ? (
         <EmptyPlaceholder
           icon={HandCoins}
           title={t('orders.receipts.emptyTitle')}
           message={t('orders.receipts.emptyMessage')}
-          actionLabel={t('orders.receipts.record')}
-          actionIcon={Plus}
-          onAction={addReceipt}
         />
       ) : (
-        <Group justify="space-between" gap="xs" px="md" py="xs">
-          <Button
-            variant="default"
-            leftSection={<Plus size={18} />}
-            onClick={addReceipt}>
-            {t('orders.receipts.record')}
-          </Button>
-          {canRefundOrder(group) && (
-            <Button
-              variant="subtle"
-              color="neutral"
-              leftSection={<Undo2 size={18} />}
-              onClick={() =>
-                onOpenEditor(ReceiptModal, {orderId, isRefund: true})
-              }>
-              {t('orders.receipts.recordRefund')}
-            </Button>
+        <VirtualList
+          label={t('orders.sections.receipts')}
+          rows={receipts}
+          renderRow={receipt => (
+            <ReceiptRow receipt={receipt} onOpenEditor={onOpenEditor} />
           )}
-        </Group>
+        />
       )}
-    </Card>
+    </RecordsCard>
   );
 };
 

@@ -14,27 +14,43 @@
   flex: 2 1 16rem;
 }
 
-.table {
-  container-type: inline-size;
+.secondary {
+  color: var(--color-secondary-text);
 }
 
-.titleLink {
-  color: inherit;
+.caption {
+  display: -webkit-box;
+  overflow: hidden;
+  color: var(--color-secondary-text);
+  font: var(--font-caption);
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+}
+
+.balance {
   font: var(--font-body-strong);
 }
 
-/* The width from which OrdersTable gives the status and the balance their own columns. */
-@container (width >= 560px) {
-  .narrowDetails {
-    display: none;
-  }
+.statusLine {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.375rem;
+  margin-top: 0.375rem;
+  font: var(--font-caption-strong);
 }
 
-.columns {
-  display: grid;
-  grid-template-columns: minmax(0, 1fr);
-  align-items: start;
-  gap: 1rem;
+.paidBar {
+  width: 5.25rem;
+  height: 0.25rem;
+  margin: 0.25rem 0 0 auto;
+  border-radius: var(--radius-pill);
+  background: linear-gradient(
+    to right,
+    var(--color-success-fill) var(--paid-percent),
+    var(--color-border) 0
+  );
 }
 
 .side {
@@ -51,9 +67,5 @@
   /* The side column shows the client. */
   .headerClient {
     display: none;
-  }
-
-  .columns {
-    grid-template-columns: minmax(0, 1fr) 20rem;
   }
 }

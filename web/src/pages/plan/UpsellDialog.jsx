@@ -19,7 +19,7 @@ const UpsellDialog = ({code, onSlotReleased, onClose}) => {
 
   const handleReleased = () => {
     onClose();
-    onSlotReleased?.();
+    return onSlotReleased?.();
   };
 
   if (isReleasing) {

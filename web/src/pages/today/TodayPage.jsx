@@ -62,7 +62,7 @@ const TodayPage = () => {
             </Card>
           )}
           {day.visitRows.length > 0 && (
-            <Card title={t('visits.title')} pb={4}>
+            <Card isFlush title={t('visits.title')}>
               {day.visitRows.map(row => (
                 <VisitRow
                   key={row.id}

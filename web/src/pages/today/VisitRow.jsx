@@ -1,8 +1,8 @@
-import {Anchor, Box, Button, Group, Text, UnstyledButton} from '@mantine/core';
+import {Box, Button, Group, Text, UnstyledButton} from '@mantine/core';
 import {useVisitCard} from '@smetka/core/hooks/today/useVisitCard';
 import {Navigation, Phone} from 'lucide-react';
-import {Link} from 'react-router';
 import SyncStatusLabel from '../../components/SyncStatusLabel';
+import TitleLink from '../../components/TitleLink';
 import VisitModal from '../calendar/VisitModal';
 import classes from './today.module.css';
 
@@ -31,12 +31,7 @@ const VisitRow = ({row, isCurrent, onOpenEditor}) => {
         </Text>
       </UnstyledButton>
       <Box className={classes.visitTexts} mod={{current: isCurrent}}>
-        <Anchor
-          component={Link}
-          to={`/orders/${order.id}`}
-          className={classes.orderLink}>
-          {order.title}
-        </Anchor>
+        <TitleLink to={`/orders/${order.id}`}>{order.title}</TitleLink>
         <Text size="sm" c="dimmed">
           {details}
         </Text>

@@ -49,7 +49,7 @@
   flex-wrap: wrap;
   align-items: center;
   gap: 0.75rem;
-  padding-block: 0.75rem;
+  padding: 0.75rem 1rem;
 }
 
 .visit + .visit {
@@ -71,9 +71,4 @@
 
 .visitTexts[data-current] {
   border-color: var(--color-accent);
-}
-
-.orderLink {
-  color: inherit;
-  font: var(--font-body-strong);
 }

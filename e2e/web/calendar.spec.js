@@ -1,6 +1,7 @@
 import {PHONE_VIEWPORT} from '../support/baseConfig.js';
 import {expectServerVisits} from '../support/calendarActions.js';
 import {test as baseTest, expect} from '../support/fixtures.js';
+import {pressButton} from '../support/pageActions.js';
 import {buildTimes, fixClock} from '../support/sampleWeek.js';
 import {
   findAxeViolations,
@@ -87,7 +88,7 @@ test('undo restores a dragged visit', async ({page, account}) => {
 });
 
 test('dragging in the month view keeps the hours', async ({page, account}) => {
-  await page.getByRole('button', {name: 'Month', exact: true}).click();
+  await pressButton(page, 'Month');
   const targetCell = page.locator('[data-date="2027-01-28"]');
   await targetCell.waitFor();
 
@@ -100,7 +101,7 @@ test.describe('on a touch screen', () => {
   test.use({hasTouch: true});
 
   test('a long press and a drag move a visit', async ({page, account}) => {
-    await page.getByRole('button', {name: 'Day', exact: true}).click();
+    await pressButton(page, 'Day');
     await page.getByRole('button', {name: 'Next day'}).click();
     await page.setViewportSize(PHONE_VIEWPORT);
     await page.getByRole('button', {name: 'Go to today'}).waitFor();
@@ -149,6 +150,41 @@ test('selecting a range of slots fills in both times', async ({page}) => {
   await expect(getDialogField(page, 'End')).toHaveValue('15:30');
 });
 
+test('a selected range becomes the visit of a new order', async ({
+  page,
+  account,
+}) => {
+  const {centerX, y, hourHeight} = await measureVisit(page);
+  await dragPointer(
+    page,
+    {x: centerX, y: y + 3.15 * hourHeight},
+    {distanceY: 2.25 * hourHeight},
+  );
+
+  await pressButton(page, 'Start a new order');
+  await getDialogField(page, 'Title').fill('Wedding');
+  await getDialogField(page, 'Client').fill('Olga');
+  await pressButton(page, 'Save');
+
+  await expectServerVisits(account, [
+    VISIT_TIMES,
+    buildTimes('19 13:00', '19 15:30'),
+  ]);
+});
+
+test('a new order warns about a visit at the time typed key by key', async ({
+  page,
+}) => {
+  await page.getByRole('link', {name: 'Orders'}).click();
+  await pressButton(page, 'New order');
+
+  await getDialogField(page, 'Visit time').pressSequentially('11:00');
+  await getDialogField(page, 'Visit date').clear();
+  await getDialogField(page, 'Visit date').pressSequentially('19.01');
+
+  await expect(page.getByText(/^Overlaps.*Wiring/)).toBeVisible();
+});
+
 test('the end follows a start that is typed key by key', async ({page}) => {
   await getVisit(page).click();
 
@@ -158,8 +194,15 @@ test('the end follows a start that is typed key by key', async ({page}) => {
   await expect(getDialogField(page, 'End')).toHaveValue('16:30');
 });
 
+test('the date picker opens a later week', async ({page}) => {
+  await pressButton(page, /calendar$/);
+  await pressButton(page, '29 January 2027');
+
+  await expect(page.getByText('25–31 January')).toBeVisible();
+});
+
 test('a reload keeps the view and the period', async ({page}) => {
-  await page.getByRole('button', {name: 'Day', exact: true}).click();
+  await pressButton(page, 'Day');
   await page.getByRole('button', {name: 'Next day'}).click();
   await expect(getVisit(page)).toBeVisible();
 
@@ -171,7 +214,7 @@ test('a reload keeps the view and the period', async ({page}) => {
 test('the month view and the editor have no serious accessibility violations', async ({
   page,
 }) => {
-  await page.getByRole('button', {name: 'Month', exact: true}).click();
+  await pressButton(page, 'Month');
   await page.getByText('1 visit', {exact: true}).waitFor();
   expect(await findAxeViolations(page)).toEqual([]);
 

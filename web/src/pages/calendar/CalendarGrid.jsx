@@ -69,6 +69,7 @@ const OPTIONS = {
     timeGrid: {dayMaxEvents: 2, selectable: true, selectAllow: isTimed},
   },
   eventClass: classes.event,
+  dayCellClass: ({isOther}) => isOther && classes.otherMonthDay,
   dayHeaderInnerClass: classes.dayHeader,
   slotHeaderInnerClass: classes.axisLabel,
   allDayHeaderInnerClass: classes.axisLabel,

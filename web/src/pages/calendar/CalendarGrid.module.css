@@ -54,6 +54,10 @@
   overflow-wrap: normal;
 }
 
+.otherMonthDay {
+  background: var(--color-background);
+}
+
 .event.event {
   border-radius: 0.375rem;
 }
@@ -82,6 +86,12 @@
 
 .block {
   padding: 0.125rem 0 0 0.25rem;
+}
+
+@media (width >= 48em) {
+  .event:has(.block) {
+    border-left: 3px solid var(--fc-event-contrast-color);
+  }
 }
 
 .time,

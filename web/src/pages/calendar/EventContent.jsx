@@ -1,10 +1,11 @@
 import {formatLocalTime} from '@smetka/core/hooks/calendar/useVisitFormat';
+import {joinDetails} from '@smetka/domain/text';
 import {Flag, ListChecks} from 'lucide-react';
 import classes from './CalendarGrid.module.css';
 
 /** The times come from `event` instead of its visit, so they follow a drag. */
 const EventContent = ({event, isInRow}) => {
-  const {order, visit, task} = event.extendedProps;
+  const {order, client, visit, task} = event.extendedProps;
   if (!visit) {
     const Icon = task ? ListChecks : Flag;
     return (
@@ -26,7 +27,9 @@ const EventContent = ({event, isInRow}) => {
     <div className={classes.block} title={`${hoursText} ${event.title}`}>
       <div className={classes.time}>{hoursText}</div>
       <div className={classes.title}>{event.title}</div>
-      <div className={classes.address}>{order.address}</div>
+      <div className={classes.address}>
+        {joinDetails([order.address, client?.name])}
+      </div>
     </div>
   );
 };

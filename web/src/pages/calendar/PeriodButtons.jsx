@@ -1,15 +1,24 @@
 import {Button, Group} from '@mantine/core';
 import {CalendarCheck, ChevronLeft, ChevronRight} from 'lucide-react';
 import {useTranslation} from 'react-i18next';
+import DatePickerButton from '../../components/DatePickerButton';
 import IconButton from '../../components/IconButton';
 
 const PeriodButtons = ({
-  calendar: {view, shiftPeriod, selectToday},
+  calendar: {view, date, selectDate, shiftPeriod, selectToday},
   isCompact,
 }) => {
   const {t} = useTranslation();
   return (
     <Group gap={6} wrap="nowrap" flex="none">
+      {!isCompact && (
+        <DatePickerButton
+          variant="default"
+          size="input-md"
+          date={date}
+          onPick={selectDate}
+        />
+      )}
       <IconButton
         size="input-md"
         icon={ChevronLeft}

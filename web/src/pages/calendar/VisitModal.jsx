@@ -1,6 +1,8 @@
-import {Anchor, Checkbox, Group, Input} from '@mantine/core';
+import {Anchor, Box, Checkbox, Group, Input} from '@mantine/core';
 import {useVisitForm} from '@smetka/core/hooks/calendar/useVisitForm';
+import {usePlan} from '@smetka/core/hooks/usePlan';
 import {TriangleAlert} from 'lucide-react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Link, useMatch} from 'react-router';
 import FormModal from '../../components/FormModal';
@@ -11,6 +13,20 @@ import DateField from '../../components/fields/DateField';
 import FieldRow from '../../components/fields/FieldRow';
 import OrderField from '../../components/fields/OrderField';
 import TimeField from '../../components/fields/TimeField';
+import OrderModal from '../orders/OrderModal';
+
+/** A link beside the order field's label, where the open list of orders does not cover it. */
+const OrderAction = props => (
+  <Anchor
+    size="sm"
+    fw={600}
+    pos="absolute"
+    top={0}
+    right={0}
+    py={3}
+    {...props}
+  />
+);
 
 const ReminderFields = ({
   control,
@@ -66,7 +82,14 @@ const VisitModal = props => {
   const {form, visit} = editor;
   const {control} = form;
   const isOnOrderPage = useMatch('/orders/:orderId');
+  const {runWithOrderSlot} = usePlan();
+  const [orderProps, setOrderProps] = useState(null);
+  const createOrder = () =>
+    runWithOrderSlot(() => setOrderProps({draftVisit: editor.getDraftVisit()}));
 
+  if (orderProps) {
+    return <OrderModal {...orderProps} onClose={props.onClose} />;
+  }
   return (
     <FormModal
       form={form}
@@ -74,25 +97,23 @@ const VisitModal = props => {
       onClose={props.onClose}
       onDelete={editor.deleteVisit}>
       {visit && <SyncStatusLabel record={visit} />}
-      <div>
+      <Box pos="relative">
+        {visit && !isOnOrderPage && (
+          <OrderAction component={Link} to={`/orders/${visit.order_id}`}>
+            {t('visits.editor.openOrder')}
+          </OrderAction>
+        )}
+        {!props.orderId && (
+          <OrderAction component="button" type="button" onClick={createOrder}>
+            {t('visits.editor.createOrder')}
+          </OrderAction>
+        )}
         <OrderField
           control={control}
           name="order_id"
           label={t('visits.editor.order')}
         />
-        {visit && !isOnOrderPage && (
-          <Anchor
-            component={Link}
-            to={`/orders/${visit.order_id}`}
-            size="sm"
-            fw={600}
-            c="warning"
-            display="inline-block"
-            pt={8}>
-            {t('visits.editor.openOrder')}
-          </Anchor>
-        )}
-      </div>
+      </Box>
       <FieldRow>
         <DateField
           control={control}

@@ -3,6 +3,7 @@ import {
   getVisitTone,
 } from '@smetka/core/hooks/calendar/calendarItems';
 import {selectDueItemsInRange} from '@smetka/core/redux/selectors/calendarSelectors';
+import {selectClientsById} from '@smetka/core/redux/selectors/recordSelectors';
 import {selectVisitsInRange} from '@smetka/core/redux/selectors/visitSelectors';
 import {getMonthGridRange, getPeriodRange} from '@smetka/domain/calendar';
 import {useMemo} from 'react';
@@ -15,13 +16,17 @@ function getEventColors(tone) {
   return {color: background, contrastColor: color};
 }
 
-const buildVisitEvent = row => ({
+const buildVisitEvent = (row, clientsById) => ({
   id: row.id,
   title: row.group.order.title,
   start: row.visit.starts_at,
   end: row.visit.ends_at,
   editable: true,
-  extendedProps: {order: row.group.order, visit: row.visit},
+  extendedProps: {
+    order: row.group.order,
+    client: clientsById.get(row.group.order.client_id),
+    visit: row.visit,
+  },
   ...getEventColors(getVisitTone(row)),
 });
 
@@ -37,7 +42,7 @@ function buildDueEvent(item, t) {
   };
 }
 
-/** Returns FullCalendar's events for the period. `extendedProps` has the `order` and its `visit` or `task`, if any. */
+/** Returns FullCalendar's events for the period. `extendedProps` has the `order` and its `task`, or its `visit` and `client`. */
 export function useCalendarEvents(view, date) {
   const {t} = useTranslation();
   const {startDate, endDate} =
@@ -48,11 +53,12 @@ export function useCalendarEvents(view, date) {
   const dueItems = useSelector(state =>
     selectDueItemsInRange(state, startDate, endDate),
   );
+  const clientsById = useSelector(selectClientsById);
   return useMemo(
     () => [
-      ...visitRows.map(buildVisitEvent),
+      ...visitRows.map(row => buildVisitEvent(row, clientsById)),
       ...dueItems.map(item => buildDueEvent(item, t)),
     ],
-    [dueItems, t, visitRows],
+    [clientsById, dueItems, t, visitRows],
   );
 }

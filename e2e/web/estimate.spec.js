@@ -2,7 +2,12 @@ import {pasteRows, typeCells} from '../support/estimateActions.js';
 import {ROWS, getCell, getEntry, test} from '../support/estimateFixtures.js';
 import {expect} from '../support/fixtures.js';
 import {addReceiptOnWeb, getWebMetric} from '../support/orderActions.js';
-import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+import {getField, pressButton} from '../support/pageActions.js';
+import {
+  findAxeViolations,
+  getDialogField,
+  signInOnWeb,
+} from '../support/webActions.js';
 
 async function chooseMenuItem(page, rowName, itemName) {
   await page.getByRole('button', {name: `Actions: ${rowName}`}).click();
@@ -74,14 +79,29 @@ test('a section menu moves the entry row into that section', async ({
   ]);
 });
 
-test('undo restores a deleted line', async ({page, openEstimate}) => {
+test('deleting a line moves the focus to the next one', async ({
+  page,
+  openEstimate,
+}) => {
+  const expectServerLines = await openEstimate(ROWS.slice(1));
+
+  await chooseMenuItem(page, 'Tiling', 'Delete');
+
+  await expectServerLines(['Floor/Screed: 5 × 50000']);
+  await expect(getCell(page, 'Actions: Screed')).toBeFocused();
+});
+
+test('undo restores a line whose deletion has synced', async ({
+  page,
+  openEstimate,
+}) => {
   const expectServerLines = await openEstimate(ROWS.slice(1));
   await chooseMenuItem(page, 'Tiling', 'Delete');
+  // A hovered message does not time out.
+  await page.getByRole('button', {name: 'Undo'}).hover();
   await expectServerLines(['Floor/Screed: 5 × 50000']);
 
-  await expect(getCell(page, 'Actions: Screed')).toBeFocused();
-
-  await page.getByRole('button', {name: 'Undo'}).click();
+  await pressButton(page, 'Undo');
 
   await expectServerLines([
     'Walls/Tiling: 2 × 100000',
@@ -89,31 +109,50 @@ test('undo restores a deleted line', async ({page, openEstimate}) => {
   ]);
 });
 
-test('a discounted variant is agreed, and a later change shows as the difference', async ({
+test('agreeing a copied variant makes it the order’s total', async ({
   page,
   openEstimate,
 }) => {
   await openEstimate(ROWS);
-  const dialog = page.getByRole('dialog');
-  await page.getByRole('button', {name: 'New variant'}).click();
-  await dialog.getByLabel('Name').fill('Budget');
+  await pressButton(page, 'New variant');
+  await getDialogField(page, 'Name').fill('Budget');
   await page.keyboard.press('Enter');
-  await expect(
-    page.getByRole('button', {name: /^Budget/, pressed: true}),
-  ).toBeVisible();
+  await page.getByRole('button', {name: /^Budget/, pressed: true}).waitFor();
   await getCell(page, 'Price: Tiling').fill('500');
-  await page.getByRole('button', {name: 'Discount'}).click();
-  await dialog.getByRole('textbox').fill('10');
   await page.keyboard.press('Enter');
-  await page.getByRole('button', {name: 'Mark as agreed'}).click();
-  await dialog.getByRole('button', {name: 'Agreed'}).click();
-  await expect(getWebMetric(page, 'Total')).toContainText('4 050 ₽');
+  await expect(page.getByTestId('estimate-totals')).toContainText('4 500 ₽');
+
+  await pressButton(page, 'Mark as agreed');
+  await pressButton(page, 'Agreed');
+
+  await expect(getWebMetric(page, 'Total')).toHaveText('Total4 500 ₽');
+});
+
+test('a discount lowers the total', async ({page, openEstimate}) => {
+  await openEstimate(ROWS);
+
+  await pressButton(page, 'Discount');
+  await getField(page, 'Discount').fill('10');
+  await page.keyboard.press('Enter');
+
+  await expect(getWebMetric(page, 'Total')).toHaveText('Total4 950 ₽');
+});
+
+test('a change after the agreement shows as the difference', async ({
+  page,
+  openEstimate,
+}) => {
+  await openEstimate(ROWS);
+  await pressButton(page, 'Mark as agreed');
+  await pressButton(page, 'Agreed');
+  await page.getByText(/^Agreed on/).waitFor();
 
   await getCell(page, 'Quantity: Screed').fill('7');
-  await page.getByRole('button', {name: 'Details', exact: true}).click();
+  await pressButton(page, 'Details');
 
+  const dialog = page.getByRole('dialog');
   await expect(dialog).toContainText('Was 5 m² × 500 ₽, now 7 m² × 500 ₽');
-  await expect(dialog).toContainText('Difference +900 ₽');
+  await expect(dialog).toContainText('Difference +1 000 ₽');
 });
 
 test('a free line is added by touch in a narrow window', async ({
@@ -156,7 +195,7 @@ test('opening another section asks before a half-typed line is discarded', async
   await openEstimate(ROWS);
   await getEntry(page).fill('Grouting');
 
-  await page.getByRole('button', {name: 'Materials', exact: true}).click();
+  await pressButton(page, 'Materials');
   await page.getByRole('button', {name: 'Keep editing'}).click();
 
   await expect(getEntry(page)).toHaveValue('Grouting');

@@ -2,6 +2,8 @@ import {typeCells} from '../support/estimateActions.js';
 import {ROWS, getCell, getEntry, test} from '../support/estimateFixtures.js';
 import {expect} from '../support/fixtures.js';
 import {getWebMetric} from '../support/orderActions.js';
+import {pressButton} from '../support/pageActions.js';
+import {trackRenders} from '../support/renderTracking.js';
 import {waitForWebSync} from '../support/webActions.js';
 
 const MANY_ROWS = Array.from({length: 500}, (_, index) => [
@@ -86,7 +88,7 @@ test('a line that storage refuses is kept and can be retried', async ({
   await expectServerLines(['/Tiling: 2 × 50000']);
 });
 
-test('of 500 lines few are rendered, and an invalid cell keeps its text off screen', async ({
+test('an invalid cell keeps its text while it is off screen', async ({
   page,
   openEstimate,
 }) => {
@@ -95,9 +97,8 @@ test('of 500 lines few are rendered, and an invalid cell keeps its text off scre
   await page.keyboard.press('Control+Enter');
   await expect(getCell(page, 'Name: Line 500')).toBeInViewport();
   await expect(getCell(page, 'Price: Line 1')).toHaveCount(0);
-  expect(await page.getByRole('row').count()).toBeLessThan(60);
 
-  await page.getByRole('button', {name: 'Show', exact: true}).click();
+  await pressButton(page, 'Show');
 
   await expect(getCell(page, 'Price: Line 1')).toBeFocused();
   await expect(getCell(page, 'Price: Line 1')).toHaveValue('12o0');
@@ -107,32 +108,34 @@ test('of 500 lines few are rendered, and an invalid cell keeps its text off scre
   await expect(getWebMetric(page, 'Total')).toContainText('500 ₽');
 });
 
+test('renders few of 500 lines', async ({page, openEstimate}) => {
+  await openEstimate(MANY_ROWS);
+
+  expect(await page.getByRole('row').count()).toBeLessThan(60);
+});
+
+test('the total is in view at the top of a long estimate', async ({
+  page,
+  openEstimate,
+}) => {
+  await openEstimate(MANY_ROWS);
+
+  await expect(page.getByTestId('estimate-totals')).toBeInViewport({ratio: 1});
+});
+
 test('editing one of 500 lines renders only its row', async ({
   page,
   openEstimate,
 }) => {
   await openEstimate(MANY_ROWS);
-  // React stores an element's props on its DOM node, and replaces them whenever the owner renders.
-  const listRenderedNames = await page.evaluateHandle(() => {
-    const getProps = node =>
-      node[Object.keys(node).find(key => key.startsWith('__reactProps'))];
-    const snapshots = [
-      ...document.querySelectorAll('[role="row"] textarea'),
-    ].map(node => ({node, props: getProps(node)}));
-    return () =>
-      snapshots
-        .filter(({node, props}) => getProps(node) !== props)
-        .map(({node}) => node.value);
-  });
+  const listRenderedNames = await trackRenders(page, '[role="row"] textarea');
 
   await getCell(page, 'Quantity: Line 3').click();
   await typeCells(page, '25\n');
   await expect(getWebMetric(page, 'Total')).toContainText('524 ₽');
   await waitForWebSync(page);
 
-  expect(await listRenderedNames.evaluate(listNames => listNames())).toEqual([
-    'Line 3',
-  ]);
+  expect(await listRenderedNames()).toEqual(['Line 3']);
 });
 
 test('Alt+arrows move a line across sections and keep its focus', async ({

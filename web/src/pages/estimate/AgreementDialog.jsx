@@ -1,4 +1,4 @@
-import {Button, Text} from '@mantine/core';
+import {Box, Button, Text} from '@mantine/core';
 import {useTranslation} from 'react-i18next';
 import Dialog from '../../components/Dialog';
 import DialogFooter from '../../components/DialogFooter';
@@ -14,17 +14,24 @@ const renderRow = ({key, title, description, value}) => (
   />
 );
 
+const renderTotalRow = row => (
+  <Box px="xs" mx={-10} bdrs="md" bg="var(--color-row-highlight)">
+    {renderRow(row)}
+  </Box>
+);
+
 /** The agreed estimate and, for Pro, what changed since. `agreement` comes from useAgreement. */
 const AgreementDialog = ({agreement, onOpenChangeOrder, onClose}) => {
   const {t} = useTranslation();
   return (
     <Dialog title={t('estimate.agreement.title')} size={660} onClose={onClose}>
-      {renderRow(agreement.agreedRow)}
+      {renderTotalRow(agreement.agreedRow)}
       {agreement.hasChanges ? (
         <ProGate
           title={t('estimate.agreement.changed')}
           message={t('estimate.agreement.proMessage')}>
-          {[...agreement.getChangeRows(), agreement.currentRow].map(renderRow)}
+          {agreement.getChangeRows().map(renderRow)}
+          {renderTotalRow(agreement.currentRow)}
         </ProGate>
       ) : (
         <Text c="dimmed">{t('estimate.agreement.unchanged')}</Text>

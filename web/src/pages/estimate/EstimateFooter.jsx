@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import TotalsBreakdown from './TotalsBreakdown';
 
-const AMOUNT_COLUMN_INSET = 46;
+const AMOUNT_COLUMN_INSET = 38;
 
 const renderButton = (Icon, label, onClick) => (
   <Button
@@ -28,8 +28,8 @@ const EstimateFooter = ({order, estimate: {totals, lineCount, actions}}) => {
       align="start"
       wrap="wrap-reverse"
       gap="xs"
-      pl="xs"
-      pr={{base: 'md', sm: AMOUNT_COLUMN_INSET}}
+      pl={2}
+      pr={{base: 8, sm: AMOUNT_COLUMN_INSET}}
       pt="sm"
       pb={6}>
       <Group gap={4} flex="1 1 16rem">

@@ -54,10 +54,10 @@ const EstimatePanel = ({group}) => {
       </Stack>
       <EstimateTable
         estimate={estimate}
+        footer={<EstimateFooter order={order} estimate={estimate} />}
         entryRequest={entryRequest}
         onEntryRequest={setEntryRequest}
       />
-      <EstimateFooter order={order} estimate={estimate} />
       {editor?.type === 'line' && <WorkLineModal {...editorProps} />}
       {editor?.type === 'picker' && (
         <WorkLinePickerModal {...editorProps} section={entryRequest?.section} />

@@ -8,6 +8,8 @@ import ActionMenu from '../../components/ActionMenu';
 import classes from './EstimateToolbar.module.css';
 import ShortcutsPopover from './ShortcutsPopover';
 
+const MAX_VARIANT_COUNT_WITH_HINT = 2;
+
 /** The variants, once there are several, and the keyboard hints. */
 const EstimateToolbar = ({estimate, onView}) => {
   const {t} = useTranslation();
@@ -60,10 +62,12 @@ const EstimateToolbar = ({estimate, onView}) => {
             <Text fw={600}>{t('estimate.empty.title')}</Text>
           )}
         </Group>
-        <Group gap={6} visibleFrom="sm">
-          <Text size="sm" c="dimmed">
-            {t('estimate.table.pasteHint')}
-          </Text>
+        <Group gap={6} ml="auto" visibleFrom="sm">
+          {variants.length <= MAX_VARIANT_COUNT_WITH_HINT && (
+            <Text size="sm" c="dimmed">
+              {t('estimate.table.pasteHint')}
+            </Text>
+          )}
           <ShortcutsPopover />
         </Group>
       </Group>

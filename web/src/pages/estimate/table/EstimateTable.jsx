@@ -10,6 +10,7 @@ import classes from './EstimateTable.module.css';
 import LineRow from './LineRow';
 import PasteDialog from './PasteDialog';
 import SectionRow from './SectionRow';
+import StickyFooter from './StickyFooter';
 import UnsavedInput from './UnsavedInput';
 import {getMoveOffset, isCellKeyEvent, navigateCells} from './cellNavigation';
 import {focusCell} from './cells';
@@ -44,7 +45,7 @@ const HeaderRow = () => {
 };
 
 /** `entryRequest` is `{section}` to move the entry row there and focus it, or null. */
-const EstimateTable = ({estimate, entryRequest, onEntryRequest}) => {
+const EstimateTable = ({estimate, footer, entryRequest, onEntryRequest}) => {
   const {t} = useTranslation();
   const {actions, menus} = estimate;
   const [focusedKey, setFocusedKey] = useState(null);
@@ -144,12 +145,15 @@ const EstimateTable = ({estimate, entryRequest, onEntryRequest}) => {
           ))}
         </div>
       </div>
-      <UnsavedInput
-        rows={rows}
-        draftsByLineId={draftsByLineId}
-        entry={entry}
-        onShowRow={handleShowRow}
-      />
+      <StickyFooter>
+        <UnsavedInput
+          rows={rows}
+          draftsByLineId={draftsByLineId}
+          entry={entry}
+          onShowRow={handleShowRow}
+        />
+        {footer}
+      </StickyFooter>
       {pastedRows && (
         <PasteDialog
           rows={pastedRows}

@@ -195,8 +195,10 @@
   grid-column: 1 / -1;
 }
 /* Keeps the total in view while lines are typed. */
-.entry .input {
-  scroll-margin-bottom: 3.5rem;
+@media (width < 62em) {
+  .entry .input {
+    scroll-margin-bottom: 3.5rem;
+  }
 }
 
 .message {

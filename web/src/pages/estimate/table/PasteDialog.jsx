@@ -42,7 +42,7 @@ const RowErrorList = ({rowErrors}) => {
         style={{overflowY: 'auto'}}>
         {rowErrors.map(({rowNumber, text, column, code}) => (
           <Box component="li" key={rowNumber} mt={6}>
-            <Text size="sm" fw={600} truncate>
+            <Text size="sm" fw={600} lineClamp={2}>
               {t('estimate.paste.row', {rowNumber, text})}
             </Text>
             <Text size="sm">
@@ -81,12 +81,14 @@ const LinePreview = ({lines}) => {
     },
   ];
   return (
-    <DataTable
-      label={t('estimate.workLines')}
-      rows={lines.map((line, id) => ({...line, id}))}
-      columns={columns}
-      maxHeight={280}
-    />
+    <Box mx="-1rem">
+      <DataTable
+        label={t('estimate.workLines')}
+        rows={lines.map((line, id) => ({...line, id}))}
+        columns={columns}
+        maxHeight={280}
+      />
+    </Box>
   );
 };
 

@@ -36,7 +36,7 @@ const UnsavedInput = ({rows, draftsByLineId, entry, onShowRow}) => {
     <>
       {isDirty && <SectionLeaveGuard section="workLines" />}
       {(invalidRow || hasUnsavedLines) && (
-        <Stack gap="xs" px="md" py="xs">
+        <Stack gap="xs" px={8} pt="xs">
           {invalidRow &&
             renderNotice(
               t('estimate.table.invalidCells'),

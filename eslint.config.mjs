@@ -116,7 +116,7 @@ export default [
     plugins: {'react-native': reactNative},
     rules: {
       'react-native/no-color-literals': 'error',
-      'react-native/no-raw-text': ['error', {skip: ['AppText']}],
+      'react-native/no-raw-text': ['error', {skip: ['ThemedText']}],
       'react-native/no-unused-styles': 'error',
     },
   },

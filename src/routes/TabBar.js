@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {ThemedText, Touchable} from '~components/Common';
 import {TYPOGRAPHY} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
@@ -50,14 +50,14 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
               ]}
             />
             <Icon size={22} color={colors[color]} />
-            <AppText
+            <ThemedText
               variant="tab"
               color={color}
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_LABEL_SCALE}
               style={isSelected && styles.selectedLabel}>
               {t(labelKey)}
-            </AppText>
+            </ThemedText>
           </Touchable>
         );
       })}

@@ -1,7 +1,7 @@
 import {CONTROL_HEIGHT, MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 const VARIANTS = {
@@ -41,13 +41,13 @@ const ActionButton = ({
         <Icon size={isCompact ? 17 : 20} color={colors[text]} />
       )}
       {label ? (
-        <AppText
+        <ThemedText
           variant={isCompact ? 'bodyStrong' : 'button'}
           color={text}
           align="center"
           style={styles.label}>
           {label}
-        </AppText>
+        </ThemedText>
       ) : null}
     </Touchable>
   );

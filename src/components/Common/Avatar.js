@@ -2,7 +2,7 @@ import {RADII, getAvatarTone} from '@smetka/core/tokens';
 import {getInitials} from '@smetka/domain/text';
 import {StyleSheet, View} from 'react-native';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 
 const Avatar = ({name, isLarge}) => {
   const {colors} = useTheme();
@@ -15,12 +15,12 @@ const Avatar = ({name, isLarge}) => {
         isLarge && styles.large,
         {backgroundColor: colors[`${tone}Background`]},
       ]}>
-      <AppText
+      <ThemedText
         variant={isLarge ? 'metric' : 'bodyStrong'}
         color={tone}
         maxFontSizeMultiplier={1}>
         {getInitials(name)}
-      </AppText>
+      </ThemedText>
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {StyleSheet} from 'react-native';
-import AppText from './AppText';
 import CheckMark from './CheckMark';
+import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 const CheckboxRow = ({label, isChecked, onChange}) => (
@@ -11,7 +11,7 @@ const CheckboxRow = ({label, isChecked, onChange}) => (
     onPress={() => onChange(!isChecked)}
     style={styles.row}>
     <CheckMark isChecked={isChecked} />
-    <AppText style={styles.label}>{label}</AppText>
+    <ThemedText style={styles.label}>{label}</ThemedText>
   </Touchable>
 );
 

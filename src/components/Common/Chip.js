@@ -1,7 +1,7 @@
 import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import {StyleSheet, View} from 'react-native';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 const Chip = ({
@@ -27,9 +27,9 @@ const Chip = ({
               : colors.neutralBackground,
           },
         ]}>
-        <AppText variant="chip" color={textColor} style={styles.label}>
+        <ThemedText variant="chip" color={textColor} style={styles.label}>
           {label}
-        </AppText>
+        </ThemedText>
         {count > 0 && (
           <View
             style={[
@@ -40,9 +40,9 @@ const Chip = ({
                   : colors.border,
               },
             ]}>
-            <AppText variant="pill" color={isSelected ? textColor : 'text'}>
+            <ThemedText variant="pill" color={isSelected ? textColor : 'text'}>
               {count}
-            </AppText>
+            </ThemedText>
           </View>
         )}
         {Icon && <Icon size={15} color={colors[textColor]} />}

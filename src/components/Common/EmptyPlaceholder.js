@@ -1,9 +1,9 @@
 import {StyleSheet, View} from 'react-native';
 import useIsNarrow from '~hooks/useIsNarrow';
 import ActionButton from './ActionButton';
-import AppText from './AppText';
 import Card from './Card';
 import IconTile from './IconTile';
+import ThemedText from './ThemedText';
 
 /** An empty, error or locked state: an icon, a sentence and what to do. `action` holds ActionButton props. */
 const EmptyPlaceholder = ({
@@ -20,17 +20,17 @@ const EmptyPlaceholder = ({
       <View style={styles.icon}>
         <IconTile icon={icon} tone={tone} isLarge={!isNarrow} />
       </View>
-      <AppText
+      <ThemedText
         variant="heading"
         role="heading"
         align="center"
         style={styles.spaced}>
         {title}
-      </AppText>
+      </ThemedText>
       {message ? (
-        <AppText color="secondaryText" align="center">
+        <ThemedText color="secondaryText" align="center">
           {message}
-        </AppText>
+        </ThemedText>
       ) : null}
       {action && (
         <ActionButton

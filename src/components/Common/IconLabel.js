@@ -1,7 +1,7 @@
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 
 const ICON_SIZE = 14;
 
@@ -21,13 +21,13 @@ const IconLabel = ({
       <View style={{paddingTop: (lineHeight - ICON_SIZE) / 2}}>
         <Icon size={ICON_SIZE} color={colors[color]} />
       </View>
-      <AppText
+      <ThemedText
         variant="caption"
         color={color}
         {...textProps}
         style={styles.text}>
         {text}
-      </AppText>
+      </ThemedText>
     </View>
   );
 };

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 /**
@@ -37,27 +37,27 @@ const ListRow = ({
         <View style={styles.body}>
           <View style={styles.columns}>
             <View style={styles.texts}>
-              <AppText variant="bodyStrong" color={titleColor}>
+              <ThemedText variant="bodyStrong" color={titleColor}>
                 {title}
-              </AppText>
+              </ThemedText>
               {subtitle ? (
-                <AppText
+                <ThemedText
                   variant="caption"
                   color={subtitleColor}
                   numberOfLines={subtitleLineCount}>
                   {subtitle}
-                </AppText>
+                </ThemedText>
               ) : null}
             </View>
             {value ? (
-              <AppText variant="bodyStrong" color={valueColor}>
+              <ThemedText variant="bodyStrong" color={valueColor}>
                 {value}
-              </AppText>
+              </ThemedText>
             ) : null}
             {detail ? (
-              <AppText variant="caption" color="secondaryText">
+              <ThemedText variant="caption" color="secondaryText">
                 {detail}
-              </AppText>
+              </ThemedText>
             ) : null}
           </View>
           {children}

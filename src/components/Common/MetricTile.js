@@ -1,6 +1,6 @@
 import {StyleSheet} from 'react-native';
-import AppText from './AppText';
 import Card from './Card';
+import ThemedText from './ThemedText';
 
 /** One figure on a card. In a MetricRow, a tile with a long `value` wraps to its own line. */
 const MetricTile = ({
@@ -12,16 +12,16 @@ const MetricTile = ({
   ...cardProps
 }) => (
   <Card {...cardProps} style={styles.tile}>
-    <AppText variant="caption" color="secondaryText">
+    <ThemedText variant="caption" color="secondaryText">
       {label}
-    </AppText>
-    <AppText variant="metric" color={valueColor}>
+    </ThemedText>
+    <ThemedText variant="metric" color={valueColor}>
       {value}
-    </AppText>
+    </ThemedText>
     {caption ? (
-      <AppText variant="caption" color={captionColor}>
+      <ThemedText variant="caption" color={captionColor}>
         {caption}
-      </AppText>
+      </ThemedText>
     ) : null}
   </Card>
 );

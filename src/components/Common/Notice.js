@@ -2,7 +2,7 @@ import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 /** A tinted line of information. With `onPress` it is a button that ends in `actionLabel` or a chevron. */
@@ -26,13 +26,13 @@ const Notice = ({
       ]}>
       {Icon && <Icon size={18} color={colors[tone]} />}
       <View style={styles.texts}>
-        <AppText variant="chip" color={tone}>
+        <ThemedText variant="chip" color={tone}>
           {text}
-        </AppText>
+        </ThemedText>
         {actionLabel ? (
-          <AppText variant="bodyStrong" color={tone}>
+          <ThemedText variant="bodyStrong" color={tone}>
             {actionLabel}
-          </AppText>
+          </ThemedText>
         ) : null}
       </View>
       {onPress && !actionLabel && (

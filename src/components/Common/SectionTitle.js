@@ -1,14 +1,14 @@
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {StyleSheet, View} from 'react-native';
-import AppText from './AppText';
 import TextButton from './TextButton';
+import ThemedText from './ThemedText';
 
 /** A heading between cards. `action` is `{label, onPress}`. */
 const SectionTitle = ({title, action}) => (
   <View style={styles.row}>
-    <AppText variant="heading" role="heading" style={styles.title}>
+    <ThemedText variant="heading" role="heading" style={styles.title}>
       {title}
-    </AppText>
+    </ThemedText>
     {action && <TextButton {...action} style={styles.action} />}
   </View>
 );

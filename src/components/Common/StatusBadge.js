@@ -1,7 +1,7 @@
 import {RADII} from '@smetka/core/tokens';
 import {StyleSheet, View} from 'react-native';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 
 const StatusBadge = ({
   label,
@@ -14,9 +14,9 @@ const StatusBadge = ({
     <View
       style={[styles.badge, {backgroundColor: colors[`${tone}Background`]}]}>
       {Icon && <Icon size={14} color={colors[tone]} />}
-      <AppText variant="pill" color={tone} style={styles.label}>
+      <ThemedText variant="pill" color={tone} style={styles.label}>
         {label}
-      </AppText>
+      </ThemedText>
       {TrailingIcon && <TrailingIcon size={14} color={colors[tone]} />}
     </View>
   );

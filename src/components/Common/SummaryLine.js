@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 
 const VARIANTS = {
   caption: {label: 'caption', labelColor: 'secondaryText', value: 'bodyStrong'},
@@ -10,14 +10,14 @@ const VARIANTS = {
 /** A label and its amount on one line. */
 const SummaryLine = ({label, value, tone, variant = 'caption'}) => (
   <View accessible style={styles.line}>
-    <AppText
+    <ThemedText
       variant={VARIANTS[variant].label}
       color={VARIANTS[variant].labelColor}>
       {label}
-    </AppText>
-    <AppText variant={VARIANTS[variant].value} color={tone}>
+    </ThemedText>
+    <ThemedText variant={VARIANTS[variant].value} color={tone}>
       {value}
-    </AppText>
+    </ThemedText>
   </View>
 );
 

@@ -4,10 +4,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import {StyleSheet} from 'react-native';
-import AppText from './AppText';
 import Card from './Card';
 import Notice from './Notice';
 import ProgressBar from './ProgressBar';
+import ThemedText from './ThemedText';
 
 const ICONS_BY_KIND = {
   failed: CircleAlert,
@@ -23,7 +23,7 @@ const SyncNotice = () => {
   if (kind === 'downloading') {
     return (
       <Card testID="download-progress" style={styles.download}>
-        <AppText variant="bodyStrong">{text}</AppText>
+        <ThemedText variant="bodyStrong">{text}</ThemedText>
         <ProgressBar percent={progress * 100} label={text} />
       </Card>
     );

@@ -1,7 +1,7 @@
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {StyleSheet} from 'react-native';
 import useTheme from '~theme/useTheme';
-import AppText from './AppText';
+import ThemedText from './ThemedText';
 import Touchable from './Touchable';
 
 /** A link-like action with a full-size touch target. */
@@ -17,9 +17,9 @@ const TextButton = ({
   return (
     <Touchable {...touchableProps} style={[styles.button, style]}>
       {Icon && <Icon size={18} color={colors[color]} />}
-      <AppText variant={variant} color={color} style={styles.label}>
+      <ThemedText variant={variant} color={color} style={styles.label}>
         {label}
-      </AppText>
+      </ThemedText>
     </Touchable>
   );
 };

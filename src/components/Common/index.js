@@ -1,6 +1,4 @@
 export {default as ActionButton} from './ActionButton';
-export {default as AppText} from './AppText';
-export {default as AppTextInput} from './AppTextInput';
 export {default as Avatar} from './Avatar';
 export {default as Card} from './Card';
 export {default as CardSegment} from './CardSegment';
@@ -33,4 +31,6 @@ export {default as SwitchMark} from './SwitchMark';
 export {default as SyncNotice} from './SyncNotice';
 export {default as SyncStatusLabel} from './SyncStatusLabel';
 export {default as TextButton} from './TextButton';
+export {default as ThemedText} from './ThemedText';
+export {default as ThemedTextInput} from './ThemedTextInput';
 export {default as Touchable} from './Touchable';

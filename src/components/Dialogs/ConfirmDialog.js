@@ -1,7 +1,7 @@
 import {RADII} from '@smetka/core/tokens';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {ActionButton, AppText} from '~components/Common';
+import {ActionButton, ThemedText} from '~components/Common';
 import {Overlay} from '~components/Layout';
 import useTheme from '~theme/useTheme';
 
@@ -27,11 +27,11 @@ const ConfirmDialog = ({
             {backgroundColor: colors.surface, borderColor: colors.border},
           ]}>
           <ScrollView bounces={false} contentContainerStyle={styles.texts}>
-            <AppText variant="heading" role="heading">
+            <ThemedText variant="heading" role="heading">
               {title}
-            </AppText>
+            </ThemedText>
             {message ? (
-              <AppText color="secondaryText">{message}</AppText>
+              <ThemedText color="secondaryText">{message}</ThemedText>
             ) : null}
           </ScrollView>
           <ActionButton

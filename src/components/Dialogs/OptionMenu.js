@@ -2,7 +2,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {AppText, Divider, ListRow} from '~components/Common';
+import {Divider, ListRow, ThemedText} from '~components/Common';
 import {OverlaySheet} from '~components/Layout';
 import useTheme from '~theme/useTheme';
 
@@ -12,7 +12,9 @@ const OptionMenu = ({title, message, options, onClose}) => {
   const {colors} = useTheme();
   return (
     <OverlaySheet title={title ?? t('common.more')} onClose={onClose}>
-      {message ? <AppText color="secondaryText">{message}</AppText> : null}
+      {message ? (
+        <ThemedText color="secondaryText">{message}</ThemedText>
+      ) : null}
       <View>
         {options.map((option, index) => (
           <Fragment key={index}>

@@ -5,7 +5,7 @@ import {Platform, StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FullWindowOverlay} from 'react-native-screens';
-import {AppText, TextButton} from '~components/Common';
+import {TextButton, ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
 // Clears the tab bar and a screen's footer.
@@ -35,9 +35,9 @@ const Snackbar = ({message, onHide}) => {
       role="alert"
       style={[styles.bar, !action && styles.passive, barStyle]}>
       {!action && <Icon size={18} color={colors[textColor]} />}
-      <AppText variant="chip" color={textColor} style={styles.text}>
+      <ThemedText variant="chip" color={textColor} style={styles.text}>
         {text}
-      </AppText>
+      </ThemedText>
       {action && (
         <TextButton
           label={action.label}

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {AppText, AppTextInput} from '~components/Common';
+import {ThemedText, ThemedTextInput} from '~components/Common';
 import {MAX_FONT_SCALE, getInputTypography} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 import FieldBox from './FieldBox';
@@ -37,7 +37,7 @@ const LabeledInput = ({
       errorText={errorText}
       style={style}>
       <FieldBox isFocused={isFocused} hasError={Boolean(errorText)}>
-        <AppTextInput
+        <ThemedTextInput
           aria-label={label}
           placeholderTextColor={colors.secondaryText}
           maxFontSizeMultiplier={isLarge ? 1 : MAX_FONT_SCALE}
@@ -52,12 +52,12 @@ const LabeledInput = ({
           ]}
         />
         {suffix ? (
-          <AppText
+          <ThemedText
             variant={variant}
             color="secondaryText"
             style={styles.suffix}>
             {suffix}
-          </AppText>
+          </ThemedText>
         ) : null}
       </FieldBox>
     </FieldLayout>

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
-import {AppText, IconButton, Touchable} from '~components/Common';
+import {IconButton, ThemedText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import FieldBox from './FieldBox';
 import FieldLayout from './FieldLayout';
@@ -39,9 +39,11 @@ const PickerButton = ({
           {Icon && (
             <Icon size={18} color={text ? colors.text : colors.secondaryText} />
           )}
-          <AppText color={text ? 'text' : 'secondaryText'} style={styles.text}>
+          <ThemedText
+            color={text ? 'text' : 'secondaryText'}
+            style={styles.text}>
             {shownText}
-          </AppText>
+          </ThemedText>
           {!Icon && <ChevronDown size={18} color={colors.secondaryText} />}
         </Touchable>
         {onClear && text ? (

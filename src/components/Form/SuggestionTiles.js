@@ -1,6 +1,6 @@
 import {MIN_TOUCH_SIZE, RADII} from '@smetka/core/tokens';
 import {StyleSheet} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {ThemedText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import SuggestionStrip from './SuggestionStrip';
 
@@ -20,13 +20,16 @@ const SuggestionTiles = ({suggestions, onSelect}) => {
             styles.suggestion,
             {backgroundColor: colors.neutralBackground},
           ]}>
-          <AppText variant="captionStrong" numberOfLines={1}>
+          <ThemedText variant="captionStrong" numberOfLines={1}>
             {label}
-          </AppText>
+          </ThemedText>
           {description !== '' && (
-            <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+            <ThemedText
+              variant="caption"
+              color="secondaryText"
+              numberOfLines={1}>
               {description}
-            </AppText>
+            </ThemedText>
           )}
         </Touchable>
       ))}

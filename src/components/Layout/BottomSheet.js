@@ -12,7 +12,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
-import {AppText, IconButton} from '~components/Common';
+import {IconButton, ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import {keepFocusedInputVisible} from './scrollIntoView';
 import useBottomPadding from './useBottomPadding';
@@ -91,13 +91,13 @@ const BottomSheet = ({
             <View style={[styles.handle, {backgroundColor: colors.border}]} />
             {title ? (
               <View style={styles.header}>
-                <AppText
+                <ThemedText
                   variant="heading"
                   role="heading"
                   numberOfLines={3}
                   style={styles.title}>
                   {title}
-                </AppText>
+                </ThemedText>
                 {headerAction}
                 <IconButton
                   icon={X}

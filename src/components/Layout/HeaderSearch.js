@@ -3,7 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppTextInput, IconButton} from '~components/Common';
+import {IconButton, ThemedTextInput} from '~components/Common';
 import useIsNarrow from '~hooks/useIsNarrow';
 import {getInputTypography} from '~theme/typography';
 import useTheme from '~theme/useTheme';
@@ -23,7 +23,7 @@ const HeaderSearch = ({
     <View style={styles.row}>
       <View style={[styles.field, {backgroundColor: colors.headerControl}]}>
         <Search size={18} color={colors.headerSecondaryText} />
-        <AppTextInput
+        <ThemedTextInput
           role="searchbox"
           aria-label={t('common.search')}
           value={value}

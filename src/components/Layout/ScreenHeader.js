@@ -4,7 +4,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {AppText, IconButton} from '~components/Common';
+import {IconButton, ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
 /**
@@ -43,20 +43,20 @@ const ScreenHeader = ({
             />
           )}
           <View style={styles.titles}>
-            <AppText
+            <ThemedText
               variant={hasBackButton ? 'heading' : 'title'}
               color="headerText"
               role="heading"
               numberOfLines={isCompact ? 1 : 2}>
               {title}
-            </AppText>
+            </ThemedText>
             {typeof subtitle === 'string' ? (
-              <AppText
+              <ThemedText
                 variant="caption"
                 color="headerSecondaryText"
                 numberOfLines={isCompact ? 1 : 2}>
                 {subtitle}
-              </AppText>
+              </ThemedText>
             ) : (
               subtitle
             )}

@@ -7,11 +7,11 @@ import User from 'lucide-react-native/icons/user';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   Card,
   IconLabel,
   ProgressBar,
   SyncStatusLabel,
+  ThemedText,
 } from '~components/Common';
 import OrderStatusBadge from './OrderStatusBadge';
 
@@ -27,20 +27,23 @@ const OrderCard = ({row: {group, client}, isClientHidden, onPress}) => {
       onPress={() => onPress(order.id)}
       style={styles.card}>
       <View style={styles.topRow}>
-        <AppText variant="caption" color="secondaryText" style={styles.caption}>
+        <ThemedText
+          variant="caption"
+          color="secondaryText"
+          style={styles.caption}>
           {numberText}
           {numberText && timing.text ? ' · ' : ''}
-          <AppText
+          <ThemedText
             variant="caption"
             color={timing.isOverdue ? 'danger' : 'secondaryText'}>
             {timing.text}
-          </AppText>
-        </AppText>
+          </ThemedText>
+        </ThemedText>
         <OrderStatusBadge status={order.status} />
       </View>
-      <AppText variant="heading" numberOfLines={3}>
+      <ThemedText variant="heading" numberOfLines={3}>
         {order.title}
-      </AppText>
+      </ThemedText>
       <View style={styles.details}>
         {client && !isClientHidden && (
           <IconLabel icon={User} text={client.name} numberOfLines={1} />
@@ -54,13 +57,13 @@ const OrderCard = ({row: {group, client}, isClientHidden, onPress}) => {
         <ProgressBar percent={totals.paidPercent} label={progressText} />
       )}
       <View style={styles.amounts}>
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {progressText}
-        </AppText>
+        </ThemedText>
         {balance && (
-          <AppText variant="bodyStrong" color={balance.tone}>
+          <ThemedText variant="bodyStrong" color={balance.tone}>
             {balance.text}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <SyncStatusLabel record={order} />

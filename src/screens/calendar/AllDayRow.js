@@ -4,7 +4,7 @@ import {MIN_TOUCH_SIZE, RADII, SPACING} from '@smetka/core/tokens';
 import {getPeriodRange} from '@smetka/domain/calendar';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {ThemedText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import GridText from './GridText';
 import {DUE_ITEM_ICONS} from './dueItemIcons';
@@ -20,13 +20,13 @@ const DueChip = ({item, onPress}) => {
       <View
         style={[styles.chip, {backgroundColor: colors[`${tone}Background`]}]}>
         <Icon size={16} color={colors[tone]} />
-        <AppText
+        <ThemedText
           variant="captionStrong"
           color={tone}
           numberOfLines={1}
           style={styles.title}>
           {title}
-        </AppText>
+        </ThemedText>
       </View>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import {getInitials} from '@smetka/domain/text';
 import {StyleSheet, useWindowDimensions} from 'react-native';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
 import GridText from './GridText';
 
@@ -23,14 +23,14 @@ const BlockText = ({order, startText, hoursText, color, width, height}) => {
       .filter(Boolean)
       .slice(0, countLines(height, TYPOGRAPHY.caption.lineHeight * fontScale))
       .map((line, lineIndex) => (
-        <AppText
+        <ThemedText
           key={lineIndex}
           variant={lineIndex === 0 ? 'captionStrong' : 'caption'}
           color={color}
           numberOfLines={1}
           style={styles.sentence}>
           {line}
-        </AppText>
+        </ThemedText>
       ));
   }
 

@@ -8,10 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {
-  AppText,
   IconButton,
   SegmentedControl,
   SyncNotice,
+  ThemedText,
 } from '~components/Common';
 import {Screen, ScreenHeader} from '~components/Layout';
 import MonthView from './MonthView';
@@ -33,9 +33,9 @@ const PeriodLabel = ({calendar: {view, title, subtitle, shiftPeriod}}) => {
       onAccessibilityAction={({nativeEvent}) =>
         shiftPeriod(nativeEvent.actionName === 'increment' ? 1 : -1)
       }>
-      <AppText variant="caption" color="headerSecondaryText">
+      <ThemedText variant="caption" color="headerSecondaryText">
         {subtitle}
-      </AppText>
+      </ThemedText>
     </View>
   );
 };

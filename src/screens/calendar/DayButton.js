@@ -3,7 +3,7 @@ import {useFormat} from '@smetka/core/hooks/useFormat';
 import {MIN_TOUCH_SIZE} from '@smetka/core/tokens';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {ThemedText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
 const CIRCLE_SIZE = 30;
@@ -50,12 +50,12 @@ const DayButton = ({
       onPress={onPress}
       style={styles.button}>
       {hasWeekday && (
-        <AppText
+        <ThemedText
           variant="caption"
           color="secondaryText"
           maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
           {formatWeekday(date)}
-        </AppText>
+        </ThemedText>
       )}
       {/* Android loses the corner radius of a flattened view that later gets a background. */}
       <View
@@ -64,12 +64,12 @@ const DayButton = ({
           styles.circle,
           {backgroundColor: colors[circleColors.background]},
         ]}>
-        <AppText
+        <ThemedText
           variant="bodyStrong"
           color={circleColors.text}
           maxFontSizeMultiplier={MAX_CELL_FONT_SCALE}>
           {Number(date.slice(8))}
-        </AppText>
+        </ThemedText>
       </View>
       <View style={styles.dots}>
         {visitTones.slice(0, MAX_DOT_COUNT).map((tone, index) => (

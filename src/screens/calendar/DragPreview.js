@@ -13,7 +13,7 @@ import Animated, {
   useAnimatedStyle,
 } from 'react-native-reanimated';
 import {scheduleOnRN} from 'react-native-worklets';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import BlockText from './BlockText';
 import {HOUR_LABEL_WIDTH, getVerticalBounds} from './gridGeometry';
@@ -94,13 +94,13 @@ const DragPreview = ({block, target, days, columnWidth, scrollOffset}) => {
       </Animated.View>
       <Animated.View style={[styles.layer, styles.labelFrame, labelStyle]}>
         <View style={[styles.label, {backgroundColor: colors.accent}]}>
-          <AppText
+          <ThemedText
             testID="drag-label"
             variant="pill"
             color="accentText"
             maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
             {`${formatWeekday(getLocalDate(start))}, ${hoursText}`}
-          </AppText>
+          </ThemedText>
         </View>
       </Animated.View>
     </>

@@ -1,10 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import {TYPOGRAPHY} from '~theme/typography';
 
 /** One line in a cell of fixed size, which cannot follow the system font scale. */
 const GridText = ({isStrong, style, ...textProps}) => (
-  <AppText
+  <ThemedText
     variant="tab"
     color="secondaryText"
     allowFontScaling={false}

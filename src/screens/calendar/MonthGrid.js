@@ -7,7 +7,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {StyleSheet, View} from 'react-native';
 import {Calendar, LocaleConfig} from 'react-native-calendars';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import {TYPOGRAPHY} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 import DayButton from './DayButton';
@@ -59,9 +59,9 @@ const MonthGrid = ({date, onSelect, onShiftMonth}) => {
     return (
       <View style={[styles.arrow, !isPrevious && styles.nextArrow]}>
         <Icon size={18} color={colors.secondaryText} />
-        <AppText variant="chip" color="secondaryText">
+        <ThemedText variant="chip" color="secondaryText">
           {capitalizeText(formatDate(adjacentDate, 'month'))}
-        </AppText>
+        </ThemedText>
       </View>
     );
   };

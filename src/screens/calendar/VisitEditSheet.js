@@ -6,7 +6,12 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Notice, SyncStatusLabel, TextButton} from '~components/Common';
+import {
+  Notice,
+  SyncStatusLabel,
+  TextButton,
+  ThemedText,
+} from '~components/Common';
 import {CheckboxField, DateField, FormSheet, TimeField} from '~components/Form';
 import OrderField from '~components/Orders/OrderField';
 import PickerPair from './PickerPair';
@@ -81,9 +86,9 @@ const VisitEditSheet = ({navigation, route}) => {
         onExpand={() => scrollRef.current.scrollToEnd()}
       />
       {hasDragHint && (
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {t('calendar.dragHint')}
-        </AppText>
+        </ThemedText>
       )}
     </FormSheet>
   );

@@ -1,6 +1,6 @@
 import {useClientMetrics} from '@smetka/core/hooks/clients/useClientMetrics';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card} from '~components/Common';
+import {Card, ThemedText} from '~components/Common';
 
 const ClientMoneyCard = ({clientId}) => {
   const metrics = useClientMetrics(clientId);
@@ -11,16 +11,16 @@ const ClientMoneyCard = ({clientId}) => {
     <Card testID="client-money" style={styles.card}>
       {metrics.map(({label, value, tone, caption}) => (
         <View key={label} accessible style={styles.metric}>
-          <AppText variant="caption" color="secondaryText">
+          <ThemedText variant="caption" color="secondaryText">
             {label}
-          </AppText>
-          <AppText variant="heading" color={tone}>
+          </ThemedText>
+          <ThemedText variant="heading" color={tone}>
             {value}
-          </AppText>
+          </ThemedText>
           {caption && (
-            <AppText variant="caption" color="secondaryText">
+            <ThemedText variant="caption" color="secondaryText">
               {caption}
-            </AppText>
+            </ThemedText>
           )}
         </View>
       ))}

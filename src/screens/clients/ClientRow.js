@@ -4,10 +4,10 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   Avatar,
   CardSegment,
   SyncStatusLabel,
+  ThemedText,
   Touchable,
 } from '~components/Common';
 import useIsNarrow from '~hooks/useIsNarrow';
@@ -26,13 +26,18 @@ const ClientRow = ({client, isFirst, isLast, isArchiveMarked, onPress}) => {
         {!isNarrow && <Avatar name={client.name} />}
         <View style={styles.body}>
           <View style={styles.line}>
-            <AppText variant="bodyStrong" numberOfLines={3} style={styles.text}>
+            <ThemedText
+              variant="bodyStrong"
+              numberOfLines={3}
+              style={styles.text}>
               {client.name}
-            </AppText>
-            {totalText && <AppText variant="bodyStrong">{totalText}</AppText>}
+            </ThemedText>
+            {totalText && (
+              <ThemedText variant="bodyStrong">{totalText}</ThemedText>
+            )}
           </View>
           <View style={styles.line}>
-            <AppText
+            <ThemedText
               variant="caption"
               color="secondaryText"
               numberOfLines={2}
@@ -44,11 +49,11 @@ const ClientRow = ({client, isFirst, isLast, isArchiveMarked, onPress}) => {
                 orderCountText,
                 client.tags.join(', '),
               ])}
-            </AppText>
+            </ThemedText>
             {balance && (
-              <AppText variant="caption" color={balance.tone}>
+              <ThemedText variant="caption" color={balance.tone}>
                 {balance.text}
-              </AppText>
+              </ThemedText>
             )}
           </View>
           <SyncStatusLabel record={client} />

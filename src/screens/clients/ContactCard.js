@@ -8,11 +8,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
-  AppText,
   Avatar,
   Card,
   IconLabel,
   SyncStatusLabel,
+  ThemedText,
   Touchable,
 } from '~components/Common';
 
@@ -41,9 +41,11 @@ const ContactCard = ({client, onEdit}) => {
       <Touchable onPress={phone ? callClient : onEdit} style={styles.identity}>
         <Avatar name={name} isLarge />
         <View style={styles.texts}>
-          <AppText variant="heading">{name}</AppText>
+          <ThemedText variant="heading">{name}</ThemedText>
           {phone && (
-            <AppText color="secondaryText">{formatContact(phone)}</AppText>
+            <ThemedText color="secondaryText">
+              {formatContact(phone)}
+            </ThemedText>
           )}
         </View>
       </Touchable>

@@ -1,6 +1,6 @@
 import {useDocumentValuesForm} from '@smetka/core/hooks/documents/useDocumentValuesForm';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import {FormSheet} from '~components/Form';
 import DescribedFields from './DescribedFields';
 
@@ -23,9 +23,9 @@ const DocumentValuesSheet = ({navigation, route}) => {
       submitLabel={isBeforePreview && t('documents.values.open')}>
       <DescribedFields fields={fields} isFirstFocused />
       {hint && (
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {hint}
-        </AppText>
+        </ThemedText>
       )}
     </FormSheet>
   );

@@ -3,7 +3,7 @@ import {listVisibilityItems} from '@smetka/core/hooks/documents/linkItems';
 import Eye from 'lucide-react-native/icons/eye';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, StatusBadge, TextButton} from '~components/Common';
+import {Card, StatusBadge, TextButton, ThemedText} from '~components/Common';
 
 /** What a link of `kind` shows a client, followed by its controls in `children`. */
 const LinkCard = ({group, kind, badge, description, children}) => {
@@ -14,17 +14,17 @@ const LinkCard = ({group, kind, badge, description, children}) => {
   return (
     <Card testID={`${kind}-link`} style={styles.card}>
       <View style={styles.titleRow}>
-        <AppText variant="bodyStrong" role="heading">
+        <ThemedText variant="bodyStrong" role="heading">
           {t(`documents.links.kinds.${kind}`)}
-        </AppText>
+        </ThemedText>
         {badge && <StatusBadge {...badge} />}
       </View>
-      <AppText
+      <ThemedText
         variant="caption"
         color="secondaryText"
         style={styles.description}>
         {description}
-      </AppText>
+      </ThemedText>
       {visibilityItems.length > 0 && (
         <View style={styles.visibility}>
           {visibilityItems.map(({section, label}) => (

@@ -1,6 +1,6 @@
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
 const LAYOUTS_BY_TYPE = {
@@ -15,9 +15,9 @@ const LAYOUTS_BY_TYPE = {
 
 const Caption = ({text}) =>
   text ? (
-    <AppText variant="caption" color="secondaryText">
+    <ThemedText variant="caption" color="secondaryText">
       {text}
-    </AppText>
+    </ThemedText>
   ) : null;
 
 /** One row of a document that is drawn from local records. */
@@ -28,13 +28,13 @@ const ModelRow = ({row: {type, label, text, caption, value}}) => {
     <View style={[styles.row, layout, {borderColor: colors.border}]}>
       <View style={[styles.texts, Boolean(text) && styles.wideTexts]}>
         <Caption text={label} />
-        {text ? <AppText variant={variant}>{text}</AppText> : null}
+        {text ? <ThemedText variant={variant}>{text}</ThemedText> : null}
         <Caption text={caption} />
       </View>
       {value ? (
-        <AppText variant={variant} style={styles.value}>
+        <ThemedText variant={variant} style={styles.value}>
           {value}
-        </AppText>
+        </ThemedText>
       ) : null}
     </View>
   );

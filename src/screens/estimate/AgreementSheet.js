@@ -8,10 +8,10 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {
   ActionButton,
-  AppText,
   Divider,
   ListRow,
   ProGate,
+  ThemedText,
 } from '~components/Common';
 import {BottomSheet} from '~components/Layout';
 
@@ -72,9 +72,9 @@ const AgreementSheet = ({navigation, route}) => {
             ))}
           </ProGate>
         ) : (
-          <AppText color="secondaryText">
+          <ThemedText color="secondaryText">
             {t('estimate.agreement.unchanged')}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <View>

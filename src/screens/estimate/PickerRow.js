@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, CardSegment, IconTile, Touchable} from '~components/Common';
+import {CardSegment, IconTile, ThemedText, Touchable} from '~components/Common';
 import {FieldError} from '~components/Form';
 import QuantityStepper from './QuantityStepper';
 
@@ -31,10 +31,10 @@ const PickerRow = ({
   const issue = isPicked && quantitySchema.safeParse(qty).error?.issues[0];
   const texts = (
     <View style={styles.texts}>
-      <AppText variant="bodyStrong">{item.name}</AppText>
-      <AppText variant="caption" color="secondaryText">
+      <ThemedText variant="bodyStrong">{item.name}</ThemedText>
+      <ThemedText variant="caption" color="secondaryText">
         {details}
-      </AppText>
+      </ThemedText>
       {issue && <FieldError text={getErrorText(issue.message)} />}
     </View>
   );

@@ -3,7 +3,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppTextInput, Touchable} from '~components/Common';
+import {ThemedTextInput, Touchable} from '~components/Common';
 import {getInputTypography} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
@@ -32,7 +32,7 @@ const QuantityStepper = ({name, value, hasError, onChangeText, onStep}) => {
         {borderColor: hasError ? colors.danger : colors.accent},
       ]}>
       {renderButton(Minus, t('estimate.picker.decrease'), -1)}
-      <AppTextInput
+      <ThemedTextInput
         aria-label={`${t('estimate.line.quantity')}: ${name}`}
         value={value}
         onChangeText={onChangeText}

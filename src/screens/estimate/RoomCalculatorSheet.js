@@ -5,11 +5,11 @@ import {Fragment} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   Divider,
   IconButton,
   ListRow,
   TextButton,
+  ThemedText,
 } from '~components/Common';
 import {FieldError, LabeledInput} from '~components/Form';
 import {BottomSheet} from '~components/Layout';
@@ -69,9 +69,9 @@ const RoomCalculatorSheet = ({navigation, route}) => {
         style={styles.addButton}
       />
       <View>
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {t('estimate.room.hint')}
-        </AppText>
+        </ThemedText>
         {calculator.results.map((result, index) => (
           <Fragment key={result.key}>
             {index > 0 && <Divider />}

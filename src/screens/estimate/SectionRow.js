@@ -8,10 +8,10 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   Card,
   IconButton,
   MoveButtons,
+  ThemedText,
   Touchable,
 } from '~components/Common';
 import useShowMenu from '~hooks/useShowMenu';
@@ -35,9 +35,9 @@ const SectionRow = ({
   if (isReordering) {
     return (
       <View style={[styles.row, styles.reordering]}>
-        <AppText variant="bodyStrong" role="heading" style={styles.name}>
+        <ThemedText variant="bodyStrong" role="heading" style={styles.name}>
           {name}
-        </AppText>
+        </ThemedText>
         <MoveButtons
           name={name}
           onMove={offset => actions.moveSection(section, offset)}
@@ -57,12 +57,12 @@ const SectionRow = ({
         onPress={() => onToggle(section)}
         style={styles.toggle}>
         <Chevron size={16} color={colors.secondaryText} />
-        <AppText {...textProps} style={styles.name}>
+        <ThemedText {...textProps} style={styles.name}>
           {name}
-        </AppText>
-        <AppText {...textProps} style={styles.subtotal}>
+        </ThemedText>
+        <ThemedText {...textProps} style={styles.subtotal}>
           {formatAmount(subtotalKopecks)}
-        </AppText>
+        </ThemedText>
       </Touchable>
       <IconButton
         icon={Ellipsis}

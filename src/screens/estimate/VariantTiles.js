@@ -6,7 +6,7 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {AppText, Card, IconButton, Notice} from '~components/Common';
+import {Card, IconButton, Notice, ThemedText} from '~components/Common';
 import useCenteredItem from '~hooks/useCenteredItem';
 import useShowMenu from '~hooks/useShowMenu';
 import useTheme from '~theme/useTheme';
@@ -39,15 +39,15 @@ const VariantTile = ({
       <View style={styles.texts}>
         <View style={styles.nameRow}>
           {isSelected && <CircleCheck size={14} color={colors.warning} />}
-          <AppText
+          <ThemedText
             variant="caption"
             color={isSelected ? 'warning' : 'secondaryText'}
             numberOfLines={1}
             style={styles.name}>
             {name}
-          </AppText>
+          </ThemedText>
         </View>
-        <AppText variant="heading">{amount}</AppText>
+        <ThemedText variant="heading">{amount}</ThemedText>
       </View>
       <EllipsisVertical
         size={18}

@@ -1,16 +1,16 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, ProgressBar, SummaryLine} from '~components/Common';
+import {Card, ProgressBar, SummaryLine, ThemedText} from '~components/Common';
 
 const ExpenseCategoriesCard = ({totalText, categories}) => {
   const {t} = useTranslation();
   return (
     <Card style={styles.card}>
       <View accessible testID="expenses-total">
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {t('finances.expenses.total')}
-        </AppText>
-        <AppText variant="title">{totalText}</AppText>
+        </ThemedText>
+        <ThemedText variant="title">{totalText}</ThemedText>
       </View>
       {categories.map(({key, label, value, fraction}) => (
         <View key={key} style={styles.category}>

@@ -4,7 +4,7 @@ import {sumBy} from '@smetka/domain/collections';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle} from 'react-native-svg';
-import {AppText, Card} from '~components/Common';
+import {Card, ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import LegendMark, {LEGEND_MARK_SIZE} from './LegendMark';
 
@@ -49,25 +49,25 @@ const IncomeSplitCard = ({finances}) => {
   const {segments, center, legend, note} = useIncomeSplit(finances);
   return (
     <Card style={styles.card}>
-      <AppText variant="heading" role="heading">
+      <ThemedText variant="heading" role="heading">
         {t('finances.split.title')}
-      </AppText>
+      </ThemedText>
       <View style={styles.chart}>
         <View accessible style={styles.ring}>
           <Ring segments={segments} />
-          <AppText
+          <ThemedText
             variant={center.caption ? 'title' : 'heading'}
             color={center.tone}
             maxFontSizeMultiplier={CENTER_MAX_FONT_SCALE}>
             {center.value}
-          </AppText>
+          </ThemedText>
           {center.caption && (
-            <AppText
+            <ThemedText
               variant="caption"
               color="secondaryText"
               maxFontSizeMultiplier={CENTER_MAX_FONT_SCALE}>
               {center.caption}
-            </AppText>
+            </ThemedText>
           )}
         </View>
         <View style={styles.legend}>
@@ -75,21 +75,24 @@ const IncomeSplitCard = ({finances}) => {
             <View key={key} accessible testID={`finances-${key}`}>
               <View style={styles.label}>
                 <LegendMark color={color} />
-                <AppText variant="caption" color="secondaryText">
+                <ThemedText variant="caption" color="secondaryText">
                   {label}
-                </AppText>
+                </ThemedText>
               </View>
-              <AppText variant="bodyStrong" color={tone} style={styles.value}>
+              <ThemedText
+                variant="bodyStrong"
+                color={tone}
+                style={styles.value}>
                 {value}
-              </AppText>
+              </ThemedText>
             </View>
           ))}
         </View>
       </View>
       {note && (
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {note}
-        </AppText>
+        </ThemedText>
       )}
     </Card>
   );

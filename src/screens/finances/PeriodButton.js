@@ -5,7 +5,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, StyleSheet} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {ThemedText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import PeriodSheet from './PeriodSheet';
 
@@ -33,12 +33,12 @@ const PeriodButton = ({period, onChange}) => {
         aria-label={t('finances.period.button', {period: label})}
         onPress={handleOpen}
         style={styles.button}>
-        <AppText
+        <ThemedText
           variant="caption"
           color="headerSecondaryText"
           style={styles.label}>
           {label}
-        </AppText>
+        </ThemedText>
         <ChevronDown size={16} color={colors.headerSecondaryText} />
       </Touchable>
       {isOpen && (

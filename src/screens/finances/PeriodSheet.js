@@ -8,9 +8,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
-  AppText,
   IconButton,
   SegmentedControl,
+  ThemedText,
 } from '~components/Common';
 import {DateField} from '~components/Form';
 import {OverlaySheet} from '~components/Layout';
@@ -27,7 +27,7 @@ const MonthGrid = ({period, onSelect}) => {
           label={t('finances.period.previousYear')}
           onPress={showPreviousYear}
         />
-        <AppText variant="heading">{year}</AppText>
+        <ThemedText variant="heading">{year}</ThemedText>
         <IconButton
           icon={ChevronRight}
           label={t('finances.period.nextYear')}

@@ -4,7 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
-import {AppText, Card} from '~components/Common';
+import {Card, ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import LegendMark from './LegendMark';
 
@@ -61,14 +61,14 @@ const MonthColumn = ({month, ticks, hasLabel}) => {
         />
       </View>
       {hasLabel && (
-        <AppText
+        <ThemedText
           variant="tab"
           color={month.isSelected ? 'warning' : 'secondaryText'}
           align="center"
           allowFontScaling={false}
           style={styles.monthLabel}>
           {month.shortLabel}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );
@@ -121,16 +121,16 @@ const TrendCard = ({period, onSelect}) => {
   return (
     <Card style={styles.card}>
       <View style={styles.header}>
-        <AppText variant="heading" role="heading">
+        <ThemedText variant="heading" role="heading">
           {t('finances.trend.title')}
-        </AppText>
+        </ThemedText>
         <View style={styles.legend}>
           {trend.legend.map(({label, color}) => (
             <View key={color} style={styles.legendItem}>
               <LegendMark color={color} />
-              <AppText variant="caption" color="secondaryText">
+              <ThemedText variant="caption" color="secondaryText">
                 {label}
-              </AppText>
+              </ThemedText>
             </View>
           ))}
         </View>
@@ -138,22 +138,22 @@ const TrendCard = ({period, onSelect}) => {
       <View style={styles.chart}>
         <View aria-hidden style={styles.axis}>
           {trend.ticks.map(tick => (
-            <AppText
+            <ThemedText
               key={tick}
               variant="tab"
               color="secondaryText"
               allowFontScaling={false}
               style={styles.tick}>
               {trend.formatTick(tick)}
-            </AppText>
+            </ThemedText>
           ))}
         </View>
         <Plot trend={trend} onSelect={onSelect} />
       </View>
       {selectedMonth && (
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {selectedMonth.description}
-        </AppText>
+        </ThemedText>
       )}
     </Card>
   );

@@ -4,7 +4,7 @@ import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BackHandler, Platform, StyleSheet, View} from 'react-native';
 import {OtpInput} from 'react-native-otp-entry';
-import {ActionButton, AppText, Card, TextButton} from '~components/Common';
+import {ActionButton, Card, TextButton, ThemedText} from '~components/Common';
 import {FieldError} from '~components/Form';
 import useIsNarrow from '~hooks/useIsNarrow';
 import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
@@ -43,17 +43,17 @@ const CodeForm = ({step, isSubmitting}) => {
   return (
     <Card style={styles.card}>
       <View style={styles.titles}>
-        <AppText variant="heading" role="heading">
+        <ThemedText variant="heading" role="heading">
           {step.title}
-        </AppText>
+        </ThemedText>
         <View style={styles.sentRow}>
-          <AppText
+          <ThemedText
             variant="caption"
             color="secondaryText"
             style={styles.sentText}>
             {/* A phone number takes its own line, or it would wrap at a hyphen. */}
             {isNarrow ? step.sentText.replace(' +', '\n+') : step.sentText}
-          </AppText>
+          </ThemedText>
           <TextButton
             variant="captionStrong"
             label={t('common.edit')}
@@ -89,9 +89,9 @@ const CodeForm = ({step, isSubmitting}) => {
         onPress={() => step.submitCode(code)}
       />
       {step.resendWaitText ? (
-        <AppText variant="caption" color="secondaryText" align="center">
+        <ThemedText variant="caption" color="secondaryText" align="center">
           {step.resendWaitText}
-        </AppText>
+        </ThemedText>
       ) : (
         <TextButton label={t('auth.code.resend')} onPress={step.resendCode} />
       )}

@@ -4,11 +4,11 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
-  AppText,
   Card,
   CheckboxRow,
   Notice,
   TextButton,
+  ThemedText,
 } from '~components/Common';
 import {FieldError, LabeledInput} from '~components/Form';
 
@@ -17,9 +17,9 @@ const ContactForm = ({step, isSubmitting}) => {
   const {openUrl} = useLinkActions();
   return (
     <Card style={styles.card}>
-      <AppText variant="heading" role="heading">
+      <ThemedText variant="heading" role="heading">
         {t('auth.contact.title')}
-      </AppText>
+      </ThemedText>
       {step.noticeText ? (
         <Notice icon={Info} tone="info" text={step.noticeText} />
       ) : null}

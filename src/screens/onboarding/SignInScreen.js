@@ -2,7 +2,7 @@ import {useSignIn} from '@smetka/core/hooks/auth/useSignIn';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
-import {AppText, LogoMark} from '~components/Common';
+import {LogoMark, ThemedText} from '~components/Common';
 import {Screen, ScreenHeader, ScreenScroll} from '~components/Layout';
 import CodeForm from './CodeForm';
 import ContactForm from './ContactForm';
@@ -21,16 +21,18 @@ const SignInScreen = () => {
       <ScreenHeader>
         <View style={[styles.brand, hasHeadline && styles.spacedBrand]}>
           <LogoMark size={44} />
-          <AppText variant="amount" color="headerText" role="heading">
+          <ThemedText variant="amount" color="headerText" role="heading">
             {t('common.appName')}
-          </AppText>
+          </ThemedText>
         </View>
         {hasHeadline && (
           <View style={styles.headline}>
-            <AppText variant="title" color="headerText">
+            <ThemedText variant="title" color="headerText">
               {t('auth.headline')}
-            </AppText>
-            <AppText color="headerSecondaryText">{t('auth.tagline')}</AppText>
+            </ThemedText>
+            <ThemedText color="headerSecondaryText">
+              {t('auth.tagline')}
+            </ThemedText>
           </View>
         )}
       </ScreenHeader>

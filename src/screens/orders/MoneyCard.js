@@ -5,12 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   Card,
   IconButton,
   ProgressBar,
   StatusBadge,
   TextButton,
+  ThemedText,
 } from '~components/Common';
 import useIsNarrow from '~hooks/useIsNarrow';
 import NextStatusButton from './NextStatusButton';
@@ -42,10 +42,10 @@ const MoneyCard = ({group, onAddReceipt, onChangeStatus}) => {
           </View>
         </View>
         <View accessible testID="order-balance" style={styles.balance}>
-          <AppText variant="caption" color="secondaryText">
+          <ThemedText variant="caption" color="secondaryText">
             {balance.label}
-          </AppText>
-          <AppText
+          </ThemedText>
+          <ThemedText
             variant={
               balance.value.length > LONG_AMOUNT_LENGTH
                 ? longAmountVariant
@@ -53,7 +53,7 @@ const MoneyCard = ({group, onAddReceipt, onChangeStatus}) => {
             }
             color={balance.tone}>
             {balance.value}
-          </AppText>
+          </ThemedText>
         </View>
       </View>
       {totals.totalKopecks > 0 && (
@@ -67,12 +67,12 @@ const MoneyCard = ({group, onAddReceipt, onChangeStatus}) => {
               accessible
               testID={`order-${key}`}
               style={styles.metric}>
-              <AppText variant="caption" color="secondaryText">
+              <ThemedText variant="caption" color="secondaryText">
                 {label}
-              </AppText>
-              <AppText variant="heading" color={tone}>
+              </ThemedText>
+              <ThemedText variant="heading" color={tone}>
                 {value}
-              </AppText>
+              </ThemedText>
             </View>
           ),
         )}
@@ -85,12 +85,12 @@ const MoneyCard = ({group, onAddReceipt, onChangeStatus}) => {
         />
         <NextStatusButton group={group} onChangeStatus={onChangeStatus} />
         {money.dueText !== '' && (
-          <AppText
+          <ThemedText
             variant="caption"
             color={money.isOverdue ? 'danger' : 'secondaryText'}
             style={styles.due}>
             {money.dueText}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </Card>

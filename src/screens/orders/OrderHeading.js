@@ -15,10 +15,10 @@ import User from 'lucide-react-native/icons/user';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   IconButton,
   IconLabel,
   SyncStatusLabel,
+  ThemedText,
   Touchable,
 } from '~components/Common';
 import useIsNarrow from '~hooks/useIsNarrow';
@@ -47,12 +47,12 @@ const OrderHeading = ({row}) => {
   ].filter(({text}) => text);
   return (
     <View style={[styles.heading, {backgroundColor: colors.header}]}>
-      <AppText
+      <ThemedText
         variant={order.title.length > LONG_TITLE_LENGTH ? 'heading' : 'title'}
         color="headerText"
         role="heading">
         {order.title}
-      </AppText>
+      </ThemedText>
       <View style={styles.row}>
         <View style={styles.details}>
           <Touchable

@@ -2,7 +2,7 @@
 import {RADII, SPACING} from '@smetka/core/tokens';
 import {useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, ChipGroup} from '~components/Common';
+import {ChipGroup, ThemedText} from '~components/Common';
 import {ScreenList} from '~components/Layout';
 import useTheme from '~theme/useTheme';
 import useRevealAddedRow from './useRevealAddedRow';
@@ -109,14 +109,14 @@ const OrderSectionList = ({
           style={[styles.pinnedChips, {backgroundColor: colors.background}]}>
           {chips}
           {section.getCaption && caption && (
-            <AppText
+            <ThemedText
               testID="pinned-caption"
               variant="captionStrong"
               color="secondaryText"
               numberOfLines={1}
               style={styles.caption}>
               {caption}
-            </AppText>
+            </ThemedText>
           )}
         </View>
       )}

@@ -2,7 +2,7 @@ import {useFullPhoto} from '@smetka/core/hooks/photos/useFullPhoto';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import {ActivityIndicator, Image, StyleSheet, View} from 'react-native';
 import {fitContainer, useImageResolution} from 'react-native-zoom-toolkit';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
 // The gallery limits panning to the bounds of its child, so the view has the image's proportions.
@@ -39,9 +39,9 @@ const PhotoSlide = ({photo, containerSize}) => {
       {errorText ? (
         <>
           <ImageOff size={40} color={colors.secondaryText} />
-          <AppText color="secondaryText" align="center">
+          <ThemedText color="secondaryText" align="center">
             {errorText}
-          </AppText>
+          </ThemedText>
         </>
       ) : (
         <ActivityIndicator color={colors.text} />

@@ -3,7 +3,7 @@ import {RADII} from '@smetka/core/tokens';
 import Eye from 'lucide-react-native/icons/eye';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {ThemedText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 import PhotoThumbnail from './PhotoThumbnail';
 import {STATUS_ICONS} from './statusIcons';
@@ -14,13 +14,13 @@ const Badge = ({icon: Icon, text, color, background, style}) => {
     <View style={[styles.badge, {backgroundColor: colors[background]}, style]}>
       {Icon && <Icon size={14} color={colors[color]} />}
       {text && (
-        <AppText
+        <ThemedText
           variant="pill"
           color={color}
           numberOfLines={1}
           style={styles.badgeText}>
           {text}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

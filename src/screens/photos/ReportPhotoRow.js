@@ -1,13 +1,13 @@
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import PhotoRow from './PhotoRow';
 import PhotoThumbnail from './PhotoThumbnail';
 
 const renderPhoto = ({id, storagePath, caption}) => (
   <>
     <PhotoThumbnail photo={{id, storage_path: storagePath}} />
-    <AppText variant="caption" color="secondaryText">
+    <ThemedText variant="caption" color="secondaryText">
       {caption}
-    </AppText>
+    </ThemedText>
   </>
 );
 

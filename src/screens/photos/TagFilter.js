@@ -1,6 +1,6 @@
 import {MIN_TOUCH_SIZE, SPACING} from '@smetka/core/tokens';
 import {ScrollView, StyleSheet} from 'react-native';
-import {AppText, Touchable} from '~components/Common';
+import {ThemedText, Touchable} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
 /** Underlined tabs, which rank below the section chips above them. `options` are `{value, label, count?}`. */
@@ -25,15 +25,15 @@ const TagFilter = ({options, value, onChange}) => {
               styles.tab,
               {borderColor: isSelected ? colors.accent : colors.border},
             ]}>
-            <AppText
+            <ThemedText
               variant="chip"
               color={isSelected ? 'text' : 'secondaryText'}>
               {option.label}
-            </AppText>
+            </ThemedText>
             {option.count > 0 && (
-              <AppText variant="pill" color="secondaryText">
+              <ThemedText variant="pill" color="secondaryText">
                 {option.count}
-              </AppText>
+              </ThemedText>
             )}
           </Touchable>
         );

@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import useTheme from '~theme/useTheme';
 
 const FeatureList = ({features}) => {
@@ -10,7 +10,7 @@ const FeatureList = ({features}) => {
       {features.map(feature => (
         <View key={feature} style={styles.row}>
           <CircleCheck size={21} color={colors.success} />
-          <AppText style={styles.text}>{feature}</AppText>
+          <ThemedText style={styles.text}>{feature}</ThemedText>
         </View>
       ))}
     </View>

@@ -3,11 +3,11 @@ import Crown from 'lucide-react-native/icons/crown';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   Card,
   Notice,
   ProgressBar,
   SectionTitle,
+  ThemedText,
 } from '~components/Common';
 import {
   Screen,
@@ -23,8 +23,8 @@ import PurchaseButton from './PurchaseButton';
 const UsageRow = ({label, value, percent}) => (
   <View style={styles.usage}>
     <View style={styles.row}>
-      <AppText>{label}</AppText>
-      <AppText variant="bodyStrong">{value}</AppText>
+      <ThemedText>{label}</ThemedText>
+      <ThemedText variant="bodyStrong">{value}</ThemedText>
     </View>
     {percent !== undefined && (
       <ProgressBar
@@ -47,18 +47,18 @@ const PlanScreen = () => {
         {expiryText && <Notice icon={Crown} text={expiryText} />}
         <Card style={styles.card}>
           <View style={styles.row}>
-            <AppText variant="heading" role="heading">
+            <ThemedText variant="heading" role="heading">
               {t('plan.current')}
-            </AppText>
+            </ThemedText>
             <PlanBadge />
           </View>
           {usageRows.map(row => (
             <UsageRow key={row.label} {...row} />
           ))}
           {!isPro && (
-            <AppText variant="caption" color="secondaryText">
+            <ThemedText variant="caption" color="secondaryText">
               {t('plan.usage.hint')}
-            </AppText>
+            </ThemedText>
           )}
         </Card>
         <SectionTitle title={t('plan.offer.title')} />

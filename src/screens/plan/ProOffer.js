@@ -3,7 +3,7 @@ import {useProOffer} from '@smetka/core/hooks/plan/useProOffer';
 import Crown from 'lucide-react-native/icons/crown';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Divider, IconTile} from '~components/Common';
+import {Divider, IconTile, ThemedText} from '~components/Common';
 import FeatureList from './FeatureList';
 
 /** The prices and the full feature list of Pro. */
@@ -15,19 +15,21 @@ const ProOffer = () => {
     <View style={styles.offer}>
       <View style={styles.header}>
         <View style={styles.prices}>
-          <AppText variant="metric">{prices.month ?? t('plan.pro')}</AppText>
-          <AppText color="secondaryText">
+          <ThemedText variant="metric">
+            {prices.month ?? t('plan.pro')}
+          </ThemedText>
+          <ThemedText color="secondaryText">
             {prices.year ?? t('plan.upsell.proMessage')}
-          </AppText>
+          </ThemedText>
         </View>
         <IconTile icon={Crown} tone="warning" />
       </View>
       <Divider />
       <FeatureList features={features} />
       {!isEndless && (
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {purchaseHint}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   );

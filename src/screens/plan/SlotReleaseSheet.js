@@ -1,7 +1,7 @@
 import {useSlotRelease} from '@smetka/core/hooks/plan/useSlotRelease';
 import {Fragment} from 'react';
 import {View} from 'react-native';
-import {ActionButton, AppText, Divider, ListRow} from '~components/Common';
+import {ActionButton, Divider, ListRow, ThemedText} from '~components/Common';
 import {BottomSheet} from '~components/Layout';
 
 const SlotReleaseSheet = ({table, onReleased, onClose}) => {
@@ -12,7 +12,7 @@ const SlotReleaseSheet = ({table, onReleased, onClose}) => {
       title={title}
       footer={bulkAction && <ActionButton {...bulkAction} />}
       onClose={onClose}>
-      <AppText color="secondaryText">{hint}</AppText>
+      <ThemedText color="secondaryText">{hint}</ThemedText>
       <View>
         {rows.map(({record, ...texts}) => (
           <Fragment key={record.id}>

@@ -5,7 +5,12 @@ import X from 'lucide-react-native/icons/x';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, AppText, IconButton, IconTile} from '~components/Common';
+import {
+  ActionButton,
+  IconButton,
+  IconTile,
+  ThemedText,
+} from '~components/Common';
 import {BottomSheet, Overlay} from '~components/Layout';
 import FeatureList from './FeatureList';
 import ProOffer from './ProOffer';
@@ -61,12 +66,12 @@ const UpsellSheet = ({
             )}
           </View>
           <View style={styles.texts}>
-            <AppText variant="title" role="heading" align="center">
+            <ThemedText variant="title" role="heading" align="center">
               {title}
-            </AppText>
-            <AppText color="secondaryText" align="center">
+            </ThemedText>
+            <ThemedText color="secondaryText" align="center">
               {message}
-            </AppText>
+            </ThemedText>
           </View>
           <FeatureList features={benefits} />
         </BottomSheet>

@@ -5,11 +5,11 @@ import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import {useTranslation} from 'react-i18next';
 import {
   ActionButton,
-  AppText,
   CheckboxRow,
   ChipGroup,
   EmptyPlaceholder,
   Notice,
+  ThemedText,
 } from '~components/Common';
 import {
   Screen,
@@ -47,9 +47,9 @@ const ImportSummary = ({importer}) => {
         />
       )}
       {noteText !== '' && (
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {noteText}
-        </AppText>
+        </ThemedText>
       )}
       {tab && (
         <ChipGroup
@@ -72,9 +72,9 @@ const PriceImportScreen = ({navigation}) => {
       icon={FileSpreadsheet}
       title={t('priceList.import.introTitle')}
       message={t('priceList.import.introMessage')}>
-      <AppText variant="caption" color="secondaryText" align="center">
+      <ThemedText variant="caption" color="secondaryText" align="center">
         {importer.limitText}
-      </AppText>
+      </ThemedText>
     </EmptyPlaceholder>
   );
 

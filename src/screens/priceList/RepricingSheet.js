@@ -3,7 +3,7 @@ import {useWorkTypeOptions} from '@smetka/core/hooks/priceList/useWorkTypeOption
 import {useFormField} from '@smetka/core/hooks/useFormField';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import {ChoiceField, DecimalField, FormSheet} from '~components/Form';
 import ChoiceButton from './ChoiceButton';
 
@@ -42,15 +42,15 @@ const RepricingSheet = ({navigation, route}) => {
       <View style={styles.examples}>
         {editor.examples.map(({id, name, priceText}) => (
           <View key={id} style={styles.example}>
-            <AppText numberOfLines={1} style={styles.name}>
+            <ThemedText numberOfLines={1} style={styles.name}>
               {name}
-            </AppText>
-            <AppText variant="bodyStrong">{priceText}</AppText>
+            </ThemedText>
+            <ThemedText variant="bodyStrong">{priceText}</ThemedText>
           </View>
         ))}
-        <AppText variant="caption" color="secondaryText">
+        <ThemedText variant="caption" color="secondaryText">
           {editor.summaryText}
-        </AppText>
+        </ThemedText>
       </View>
     </FormSheet>
   );

@@ -1,18 +1,18 @@
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 
 const WorkTypeRow = ({workType, count}) => {
   const {t} = useTranslation();
   return (
     <View style={styles.row}>
-      <AppText variant="heading" role="heading" style={styles.name}>
+      <ThemedText variant="heading" role="heading" style={styles.name}>
         {workType || t('priceList.noWorkType')}
-      </AppText>
-      <AppText variant="caption" color="secondaryText">
+      </ThemedText>
+      <ThemedText variant="caption" color="secondaryText">
         {count}
-      </AppText>
+      </ThemedText>
     </View>
   );
 };

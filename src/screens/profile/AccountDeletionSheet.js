@@ -5,7 +5,12 @@ import Crown from 'lucide-react-native/icons/crown';
 import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, AppText, CheckboxRow, Notice} from '~components/Common';
+import {
+  ActionButton,
+  CheckboxRow,
+  Notice,
+  ThemedText,
+} from '~components/Common';
 import {BottomSheet} from '~components/Layout';
 
 /** A route, because on iOS an overlay would cover the export's share sheet. */
@@ -39,12 +44,12 @@ const AccountDeletionSheet = ({navigation}) => {
       title={t('account.deletion.title')}
       footer={footer}
       onClose={() => navigation.goBack()}>
-      <AppText color="secondaryText">{deletion.message}</AppText>
+      <ThemedText color="secondaryText">{deletion.message}</ThemedText>
       <View style={styles.totals}>
         {deletion.totals.map(({label, value}) => (
           <View key={label} style={styles.total}>
-            <AppText>{label}</AppText>
-            <AppText variant="bodyStrong">{value}</AppText>
+            <ThemedText>{label}</ThemedText>
+            <ThemedText variant="bodyStrong">{value}</ThemedText>
           </View>
         ))}
       </View>

@@ -4,12 +4,12 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  AppText,
   IconTile,
   ListCard,
   ListRow,
   LoadStateCard,
   TextButton,
+  ThemedText,
 } from '~components/Common';
 import {Screen, ScreenHeader, ScreenScroll} from '~components/Layout';
 
@@ -55,9 +55,9 @@ const DevicesScreen = () => {
           <LoadStateCard errorCode={errorCode} onRetry={reloadData} />
         )}
         {devices?.length > 1 && (
-          <AppText variant="caption" color="secondaryText" align="center">
+          <ThemedText variant="caption" color="secondaryText" align="center">
             {t('account.devices.hint')}
-          </AppText>
+          </ThemedText>
         )}
       </ScreenScroll>
     </Screen>

@@ -3,7 +3,7 @@ import {RADII} from '@smetka/core/tokens';
 import User from 'lucide-react-native/icons/user';
 import {useTranslation} from 'react-i18next';
 import {Image, StyleSheet, View} from 'react-native';
-import {AppText} from '~components/Common';
+import {ThemedText} from '~components/Common';
 import {ScreenHeader} from '~components/Layout';
 import PlanBadge from '~screens/plan/PlanBadge';
 import useTheme from '~theme/useTheme';
@@ -14,9 +14,9 @@ const ProfileHeader = () => {
   const {name, initials, contact, logoUri} = useProfile();
 
   const placeholder = initials ? (
-    <AppText variant="metric" color="accentText" allowFontScaling={false}>
+    <ThemedText variant="metric" color="accentText" allowFontScaling={false}>
       {initials}
-    </AppText>
+    </ThemedText>
   ) : (
     <User size={26} color={colors.accentText} />
   );
@@ -39,15 +39,15 @@ const ProfileHeader = () => {
         </View>
         <View style={styles.columns}>
           <View style={styles.texts}>
-            <AppText variant="heading" color="headerText" numberOfLines={2}>
+            <ThemedText variant="heading" color="headerText" numberOfLines={2}>
               {name}
-            </AppText>
-            <AppText
+            </ThemedText>
+            <ThemedText
               variant="caption"
               color="headerSecondaryText"
               numberOfLines={1}>
               {contact}
-            </AppText>
+            </ThemedText>
           </View>
           <PlanBadge />
         </View>

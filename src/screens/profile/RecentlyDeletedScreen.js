@@ -9,12 +9,12 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   ActionButton,
-  AppText,
   Card,
   EmptyPlaceholder,
   IconTile,
   ListRow,
   LoadStateCard,
+  ThemedText,
 } from '~components/Common';
 import {Screen, ScreenHeader, ScreenList} from '~components/Layout';
 
@@ -47,9 +47,12 @@ const RecentlyDeletedScreen = ({navigation}) => {
           subtitle={subtitle}
         />
         <View style={styles.footer}>
-          <AppText variant="caption" color="secondaryText" style={styles.note}>
+          <ThemedText
+            variant="caption"
+            color="secondaryText"
+            style={styles.note}>
             {note}
-          </AppText>
+          </ThemedText>
           <ActionButton
             isCompact
             variant="secondary"

@@ -1,4 +1,4 @@
-import {AppText, ListRow} from '~components/Common';
+import {ListRow, ThemedText} from '~components/Common';
 
 /** `description` is the result of useEntryDescription. */
 const EntryRow = ({description, detailLineCount, children}) => (
@@ -7,13 +7,13 @@ const EntryRow = ({description, detailLineCount, children}) => (
     subtitle={description.subtitle}
     value={description.amount}>
     {description.details ? (
-      <AppText
+      <ThemedText
         variant="caption"
         color="secondaryText"
         selectable
         numberOfLines={detailLineCount}>
         {description.details}
-      </AppText>
+      </ThemedText>
     ) : null}
     {children}
   </ListRow>

@@ -4,7 +4,7 @@ import {SPACING} from '@smetka/core/tokens';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {ActionButton, AppText, Card, Notice} from '~components/Common';
+import {ActionButton, Card, Notice, ThemedText} from '~components/Common';
 import {EDITOR_ROUTES_BY_TABLE} from '~routes/editorRoutes';
 import EntryRow from './EntryRow';
 
@@ -28,9 +28,9 @@ const FailedEntryCard = ({entry, onMove}) => {
       <EntryRow description={description} />
       <Notice icon={CircleAlert} tone="danger" text={reason} />
       {hint && (
-        <AppText variant="caption" color="secondaryText" style={styles.hint}>
+        <ThemedText variant="caption" color="secondaryText" style={styles.hint}>
           {hint}
-        </AppText>
+        </ThemedText>
       )}
       <View style={styles.actions}>
         {actions.map((action, index) => (

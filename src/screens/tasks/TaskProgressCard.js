@@ -7,7 +7,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, IconButton, ProgressBar} from '~components/Common';
+import {Card, IconButton, ProgressBar, ThemedText} from '~components/Common';
 import useShowMenu from '~hooks/useShowMenu';
 
 /** How many of an order's tasks are done, and the menu of the whole list. */
@@ -46,15 +46,15 @@ const TaskProgressCard = ({tasks, mode, actions, onModeChange}) => {
     <Card style={styles.card}>
       <View style={styles.summary}>
         <View style={styles.texts}>
-          <AppText variant="bodyStrong">{progressText}</AppText>
-          <AppText variant="caption" color="secondaryText">
+          <ThemedText variant="bodyStrong">{progressText}</ThemedText>
+          <ThemedText variant="caption" color="secondaryText">
             {visibilityText}
-          </AppText>
+          </ThemedText>
         </View>
         {mode === 'visibility' ? (
-          <AppText variant="caption" color="secondaryText">
+          <ThemedText variant="caption" color="secondaryText">
             {t('tasks.visibility.hint')}
-          </AppText>
+          </ThemedText>
         ) : (
           <ProgressBar percent={percent} label={progressText} />
         )}

@@ -6,10 +6,10 @@ import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
-  AppText,
   CheckMark,
   ListRow,
   SyncStatusLabel,
+  ThemedText,
   Touchable,
 } from '~components/Common';
 import useTheme from '~theme/useTheme';
@@ -43,11 +43,11 @@ const TaskRow = ({task, order, isOrderShown, ...rowProps}) => {
           subtitle={
             dueText && (
               <>
-                <AppText
+                <ThemedText
                   variant="caption"
                   color={isOverdue ? 'danger' : 'secondaryText'}>
                   {dueText}
-                </AppText>
+                </ThemedText>
                 {isOrderShown && ` · ${order.title}`}
               </>
             )

@@ -4,7 +4,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {AppText, Card, IconLabel, SyncStatusLabel} from '~components/Common';
+import {Card, IconLabel, SyncStatusLabel, ThemedText} from '~components/Common';
 
 const TaskTemplateCard = ({template, onPress}) => {
   const {t} = useTranslation();
@@ -13,28 +13,28 @@ const TaskTemplateCard = ({template, onPress}) => {
   return (
     <Card onPress={() => onPress(template.id)} style={styles.card}>
       <View style={styles.heading}>
-        <AppText variant="heading" style={styles.text}>
+        <ThemedText variant="heading" style={styles.text}>
           {name}
-        </AppText>
-        <AppText variant="caption" color="secondaryText">
+        </ThemedText>
+        <ThemedText variant="caption" color="secondaryText">
           {t('tasks.templates.stepCount', {count: steps.length})}
-        </AppText>
+        </ThemedText>
       </View>
       <View style={styles.steps}>
         {steps.slice(0, PREVIEW_STEP_COUNT).map((step, index) => (
           <View key={index} style={styles.step}>
-            <AppText color="secondaryText" style={styles.number}>
+            <ThemedText color="secondaryText" style={styles.number}>
               {index + 1}
-            </AppText>
-            <AppText numberOfLines={2} style={styles.text}>
+            </ThemedText>
+            <ThemedText numberOfLines={2} style={styles.text}>
               {step}
-            </AppText>
+            </ThemedText>
           </View>
         ))}
         {hiddenCount > 0 && (
-          <AppText color="secondaryText">
+          <ThemedText color="secondaryText">
             {t('tasks.templates.moreSteps', {hiddenCount})}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       {template.is_client_visible && (

@@ -6,11 +6,11 @@ import {joinDetails} from '@smetka/domain/text';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {useTranslation} from 'react-i18next';
 import {
-  AppText,
   IconTile,
   ListCard,
   ListRow,
   SectionTitle,
+  ThemedText,
 } from '~components/Common';
 
 const CompletedVisitRow = ({row: {visit, group}}) => {
@@ -26,9 +26,9 @@ const CompletedVisitRow = ({row: {visit, group}}) => {
       subtitle={joinDetails([formatLocalTime(visit.starts_at), client?.name])}
       onPress={() => navigation.navigate('Order', {orderId: order.id})}>
       {balance?.amount && (
-        <AppText variant="captionStrong" color={balance.tone ?? 'warning'}>
+        <ThemedText variant="captionStrong" color={balance.tone ?? 'warning'}>
           {balance.text}
-        </AppText>
+        </ThemedText>
       )}
     </ListRow>
   );

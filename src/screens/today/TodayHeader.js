@@ -4,7 +4,7 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
-import {AppText, IconButton, LogoMark} from '~components/Common';
+import {IconButton, LogoMark, ThemedText} from '~components/Common';
 import {ScreenHeader} from '~components/Layout';
 
 // Below this window height the brand row would push the first visit's buttons off the screen.
@@ -49,12 +49,12 @@ const TodayHeader = ({subtitle, onCreateOrder}) => {
             {createButton}
           </View>
         }>
-        <AppText
+        <ThemedText
           variant="caption"
           color="headerSecondaryText"
           style={styles.subtitle}>
           {subtitle}
-        </AppText>
+        </ThemedText>
       </ScreenHeader>
     );
   }
@@ -66,9 +66,9 @@ const TodayHeader = ({subtitle, onCreateOrder}) => {
       topContent={
         <View style={styles.brandRow}>
           <LogoMark size={30} />
-          <AppText variant="metric" color="headerText" style={styles.brand}>
+          <ThemedText variant="metric" color="headerText" style={styles.brand}>
             {t('common.appName')}
-          </AppText>
+          </ThemedText>
           {roundButtons}
         </View>
       }

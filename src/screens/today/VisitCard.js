@@ -7,10 +7,10 @@ import {memo} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {
   ActionButton,
-  AppText,
   Card,
   IconButton,
   SyncStatusLabel,
+  ThemedText,
   Touchable,
 } from '~components/Common';
 import useIsNarrow from '~hooks/useIsNarrow';
@@ -46,10 +46,10 @@ const VisitCard = ({row, isCurrent}) => {
             styles.time,
             {minWidth: TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE)},
           ]}>
-          <AppText variant="heading">{startText}</AppText>
-          <AppText variant="caption" color="secondaryText">
+          <ThemedText variant="heading">{startText}</ThemedText>
+          <ThemedText variant="caption" color="secondaryText">
             {endText}
-          </AppText>
+          </ThemedText>
         </Touchable>
         <View
           style={[
@@ -60,17 +60,17 @@ const VisitCard = ({row, isCurrent}) => {
         <Touchable
           onPress={() => navigation.navigate('Order', {orderId: order.id})}
           style={styles.texts}>
-          <AppText variant="bodyStrong" numberOfLines={3}>
+          <ThemedText variant="bodyStrong" numberOfLines={3}>
             {order.title}
-          </AppText>
+          </ThemedText>
           {[details, address].filter(Boolean).map((text, index) => (
-            <AppText
+            <ThemedText
               key={index}
               variant="caption"
               color="secondaryText"
               numberOfLines={3}>
               {text}
-            </AppText>
+            </ThemedText>
           ))}
           <SyncStatusLabel record={row.visit} />
         </Touchable>

@@ -3,7 +3,7 @@ import {MAX_FONT_SCALE, TYPOGRAPHY} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
 /** `variant` is a key of TEXT_STYLES, and `color` is a key of COLORS, both in @smetka/core/tokens. */
-const AppText = ({
+const ThemedText = ({
   variant = 'body',
   color = 'text',
   align,
@@ -24,4 +24,4 @@ const AppText = ({
   );
 };
 
-export default AppText;
+export default ThemedText;

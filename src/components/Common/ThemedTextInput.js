@@ -4,7 +4,7 @@ import {MAX_FONT_SCALE} from '~theme/typography';
 import useTheme from '~theme/useTheme';
 
 /** A TextInput with the theme's keyboard and selection colors. */
-const AppTextInput = ({
+const ThemedTextInput = ({
   selectTextOnFocus,
   onChangeText,
   onBlur,
@@ -37,4 +37,4 @@ const AppTextInput = ({
   );
 };
 
-export default AppTextInput;
+export default ThemedTextInput;

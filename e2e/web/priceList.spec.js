@@ -1,5 +1,6 @@
 import {buildWorkbook} from '../../server/test/imports/workbookBuilder.js';
 import {buildInsert} from '../../server/test/support/entries.js';
+import {readDownload} from '../support/browserData.js';
 import {expect, test} from '../support/fixtures.js';
 import {
   SAMPLE_PRICE_LINES,
@@ -8,7 +9,13 @@ import {
   readPricesByName,
 } from '../support/importActions.js';
 import {pressButton} from '../support/pageActions.js';
-import {findAxeViolations, signInOnWeb} from '../support/webActions.js';
+import {trackRenders} from '../support/renderTracking.js';
+import {
+  findAxeViolations,
+  getDialogField,
+  signInOnWeb,
+  waitForWebSync,
+} from '../support/webActions.js';
 
 const EXISTING_ITEM = {
   name: 'Грунтовка стен',
@@ -125,10 +132,11 @@ test('explains an unsupported file format', async ({page}) => {
 });
 
 test('finds nothing to import in its own export', async ({page}) => {
-  const downloadPromise = page.waitForEvent('download');
-  await pressButton(page, 'Export to CSV');
+  const file = await readDownload(page, () =>
+    pressButton(page, 'Export to CSV'),
+  );
 
-  await importFile(page, await (await downloadPromise).path());
+  await importFile(page, {...file, mimeType: 'text/csv'});
 
   await expect(
     page.getByText('Already in the price list, or repeated: 1.'),
@@ -146,4 +154,32 @@ test('edits a price by keyboard', async ({page}) => {
 
   await expect(page.getByTestId('price-item')).toContainText('95.50 ₽');
   expect(await findAxeViolations(page)).toEqual([]);
+});
+
+test('renders only the row of an edited item', async ({page}) => {
+  await account.syncEntries([buildInsert('price_items', {name: 'Screed'})]);
+  const item = page.getByTestId('price-item').filter({hasText: 'Screed'});
+  await item.waitFor();
+  const listRenderedNames = await trackRenders(
+    page,
+    '[data-testid="price-item"] > :first-child',
+  );
+
+  await item.click();
+  await getDialogField(page, 'Price').fill('650');
+  await pressButton(page, 'Save');
+  await expect(item).toContainText('650 ₽');
+  await waitForWebSync(page);
+
+  expect(await listRenderedNames()).toEqual(['Screed']);
+});
+
+test('filters by a work type of the side list', async ({page}) => {
+  await account.syncEntries([
+    buildInsert('price_items', {name: 'Screed', work_type: 'Floor'}),
+  ]);
+
+  await pressButton(page, 'Floor 1');
+
+  await expect(page.getByTestId('price-item')).toHaveText([/^Screed/]);
 });

@@ -8,12 +8,15 @@ import EmptyPlaceholder from '../../components/EmptyPlaceholder';
 import NoResults from '../../components/NoResults';
 import PageHeader from '../../components/PageHeader';
 import SearchField from '../../components/SearchField';
+import SideColumnLayout from '../../components/SideColumnLayout';
 import {useEditor} from '../../hooks/useEditor';
 import ChoiceSelect from './ChoiceSelect';
 import PriceImportDialog from './PriceImportDialog';
 import PriceItemModal from './PriceItemModal';
 import PriceRows from './PriceRows';
 import RepricingModal from './RepricingModal';
+import WorkTypeList from './WorkTypeList';
+import classes from './priceList.module.css';
 
 const PriceListToolbar = ({list, onOpenEditor}) => {
   const {t} = useTranslation();
@@ -27,6 +30,7 @@ const PriceListToolbar = ({list, onOpenEditor}) => {
       />
       <ChoiceSelect
         flex="1 1 12rem"
+        className={classes.workTypeSelect}
         aria-label={t('priceList.filter')}
         options={list.workTypeOptions}
         value={list.workType}
@@ -105,15 +109,21 @@ const PriceListPage = () => {
           />
         </Card>
       )}
-      {list.emptyState === 'noResults' && (
-        <Card>
-          <NoResults onReset={list.resetFilters} />
-        </Card>
-      )}
-      {list.rows.length > 0 && (
-        <Card isFlush>
-          <PriceRows rows={list.rows} onOpenEditor={openEditor} />
-        </Card>
+      {list.itemCount > 0 && (
+        <SideColumnLayout side="left">
+          <WorkTypeList
+            options={list.workTypeOptions}
+            value={list.workType}
+            onChange={list.setWorkType}
+          />
+          <Card p={0} style={{overflow: 'clip'}}>
+            {list.emptyState === 'noResults' ? (
+              <NoResults onReset={list.resetFilters} />
+            ) : (
+              <PriceRows rows={list.rows} onOpenEditor={openEditor} />
+            )}
+          </Card>
+        </SideColumnLayout>
       )}
       {editor}
     </>

@@ -1,4 +1,4 @@
-import {Text, Title, UnstyledButton} from '@mantine/core';
+import {Title, UnstyledButton} from '@mantine/core';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {useLineFormat} from '@smetka/core/hooks/useLineFormat';
 import {memo} from 'react';
@@ -12,10 +12,10 @@ const WorkTypeRow = memo(({workType, count}) => {
   const {t} = useTranslation();
   return (
     <div className={classes.workType}>
-      <Title order={2}>{workType || t('priceList.noWorkType')}</Title>
-      <Text size="sm" c="dimmed" flex="none">
-        {count}
-      </Text>
+      <Title order={2} size="h3">
+        {workType || t('priceList.noWorkType')}
+      </Title>
+      <span className={classes.count}>{count}</span>
     </div>
   );
 });

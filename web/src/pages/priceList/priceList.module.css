@@ -1,8 +1,59 @@
+.workTypeList {
+  position: sticky;
+  top: 1rem;
+  display: none;
+  max-height: calc(100dvh - 2rem);
+  overflow-y: auto;
+}
+
+@media (width >= 80em) {
+  .workTypeList {
+    display: block;
+  }
+
+  .workTypeSelect {
+    display: none;
+  }
+}
+
+.workTypeOption {
+  display: flex;
+  align-items: baseline;
+  justify-content: space-between;
+  gap: 0.5rem;
+  width: 100%;
+  padding: 0.625rem 0.75rem;
+  border: 0;
+  border-radius: var(--radius-control);
+  background: none;
+  color: inherit;
+  font: var(--font-body);
+  text-align: left;
+  overflow-wrap: anywhere;
+  cursor: pointer;
+}
+
+.workTypeOption:hover {
+  background: var(--color-row-highlight);
+}
+
+.workTypeOption[aria-pressed='true'] {
+  background: var(--color-neutral-background);
+  font: var(--font-body-strong);
+}
+
+.count {
+  flex: none;
+  color: var(--color-secondary-text);
+  font: var(--font-caption);
+}
+
 .workType {
   display: flex;
   align-items: baseline;
   gap: 0.5rem;
-  padding: 1rem 1rem 0.5rem;
+  padding: 0.625rem 1rem;
+  background: var(--color-row-highlight);
 }
 
 .item {

@@ -63,7 +63,7 @@ test('accepts the right code after a wrong one', async ({
 
   await page.keyboard.type(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toHaveText('Invalid code');
-  await page.getByLabel('Digit 1').click();
+  await expect(page.getByLabel('Digit 1')).toBeFocused();
   await page.keyboard.type(`${code}\n`);
 
   await expect(page.getByRole('navigation', {name: 'Menu'})).toBeVisible();
@@ -78,8 +78,9 @@ test('keeps the refresh token only in an HttpOnly cookie', async ({
   await signInOnWeb(page, server, await createAccount());
 
   const {cookies, origins} = await context.storageState({indexedDB: true});
-  expect(cookies).toMatchObject([{name: 'refresh_token', httpOnly: true}]);
-  expect(JSON.stringify(origins)).not.toContain(cookies[0].value);
+  const cookie = cookies.find(({name}) => name === 'refresh_token');
+  expect(cookie.httpOnly).toBe(true);
+  expect(JSON.stringify(origins)).not.toContain(cookie.value);
 });
 
 for (const colorScheme of ['light', 'dark']) {

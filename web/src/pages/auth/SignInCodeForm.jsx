@@ -9,13 +9,21 @@ import {
 } from '@mantine/core';
 import {CODE_LENGTH} from '@smetka/core/hooks/auth/useSignIn';
 import {CircleAlert} from 'lucide-react';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import classes from './SignInCodeForm.module.css';
 
 const SignInCodeForm = ({step, isSubmitting}) => {
   const {t} = useTranslation();
   const [code, setCode] = useState('');
+  const firstDigitRef = useRef(null);
+
+  // The next code is typed over the rejected one.
+  useEffect(() => {
+    if (step.errorText) {
+      firstDigitRef.current.focus();
+    }
+  }, [step.errorText]);
 
   const handleChange = typedCode => {
     setCode(typedCode);
@@ -54,6 +62,7 @@ const SignInCodeForm = ({step, isSubmitting}) => {
         </Text>
       </div>
       <PinInput
+        ref={firstDigitRef}
         autoFocus
         oneTimeCode
         type="number"

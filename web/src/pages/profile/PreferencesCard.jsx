@@ -1,4 +1,4 @@
-import {Stack, Text} from '@mantine/core';
+import {Group, Stack, Text} from '@mantine/core';
 import {usePreferences} from '@smetka/core/hooks/profile/usePreferences';
 import {useTranslation} from 'react-i18next';
 import Card from '../../components/Card';
@@ -11,12 +11,10 @@ const PreferencesCard = () => {
     <Card title={t('account.preferences.title')}>
       <Stack gap="sm">
         {preferences.map(({name, ...chipGroupProps}) => (
-          <div key={name}>
-            <Text size="sm" c="dimmed" mb={6}>
-              {chipGroupProps.label}
-            </Text>
+          <Group key={name} justify="space-between" gap="0.375rem 1rem">
+            <Text flex="1 1 14rem">{chipGroupProps.label}</Text>
             <ChipGroup {...chipGroupProps} />
-          </div>
+          </Group>
         ))}
       </Stack>
     </Card>

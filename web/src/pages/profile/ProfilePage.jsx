@@ -41,10 +41,10 @@ const ProfilePage = () => {
         <Stack gap="md">
           <BusinessCard />
           <PreferencesCard />
+          <DevicesCard />
         </Stack>
         <Stack gap="md">
           <PlanCard />
-          <DevicesCard />
           <Card isFlush title={t('account.dataSection')}>
             <ListRow
               icon={RefreshCw}

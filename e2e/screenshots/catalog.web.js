@@ -31,6 +31,14 @@ test('price list', async ({page, server, createAccount}) => {
   await page.getByTestId('price-item').first().waitFor();
   await captureWebPage(page, 'price-list');
 
+  await page.getByTestId('price-item').first().click();
+  await captureWebPage(page, 'price-item');
+  await pressButton(page, 'Отмена');
+
+  await page.getByRole('searchbox').fill('Баня');
+  await captureWebPage(page, 'price-list-no-results');
+  await page.getByRole('searchbox').clear();
+
   await pressButton(page, 'Загрузить из файла');
   await captureWebPage(page, 'price-import-start');
   await chooseImportFile(page, buildCsvFile(SAMPLE_PRICE_LINES));

@@ -27,4 +27,7 @@ test('clients and search', async ({page, server, createAccount}) => {
     .getByRole('combobox')
     .fill('ан');
   await captureWebPage(page, 'search');
+
+  await page.keyboard.type('ъ');
+  await captureWebPage(page, 'search-no-results');
 });

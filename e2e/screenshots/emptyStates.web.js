@@ -28,6 +28,8 @@ test('empty pages', async ({page, server, createAccount}) => {
     'sync-empty': '/sync',
     'recently-deleted-empty': '/deleted',
     'order-missing': `/orders/${randomUUID()}`,
+    'client-missing': `/clients/${randomUUID()}`,
+    'not-found': '/missing',
   });
 });
 
@@ -47,6 +49,7 @@ test('empty order and locked pages on the free plan', async ({
     'tasks-empty': getSectionPath('tasks'),
     'documents-empty': getSectionPath('documents'),
     'orders-no-results': '/orders?query=Баня',
+    'clients-no-results': '/clients?query=Баня',
     'profile-empty': '/profile',
     'debtors-locked': '/finances/debtors',
     'expenses-locked': '/finances/expenses',

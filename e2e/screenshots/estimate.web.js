@@ -1,6 +1,7 @@
 import {captureWebPage} from '../support/captureWeb.js';
 import {pasteRows} from '../support/estimateActions.js';
 import {test} from '../support/fixtures.js';
+import {pressButton} from '../support/pageActions.js';
 import {buildAgreedOrder} from '../support/sampleEstimates.js';
 import {getWebUrl, signInOnWeb} from '../support/webActions.js';
 
@@ -18,6 +19,12 @@ test('estimate', async ({page, server, createAccount}) => {
   await captureWebPage(page, 'estimate-picker');
   await page.getByRole('checkbox').first().uncheck();
   await page.keyboard.press('Escape');
+  await page.getByRole('dialog').waitFor({state: 'hidden'});
+
+  await pressButton(page, 'Скидка');
+  await page.getByRole('dialog').getByRole('textbox').fill('5');
+  await captureWebPage(page, 'estimate-discount');
+  await pressButton(page, 'Сохранить');
   await page.getByRole('dialog').waitFor({state: 'hidden'});
 
   await page.getByLabel('Количество: Укладка плитки').fill('30');

@@ -1,6 +1,7 @@
 import {saveImageRow, takeSettledScreenshot} from '../support/capture.js';
 import {captureWebPage} from '../support/captureWeb.js';
 import {test} from '../support/fixtures.js';
+import {pressButton} from '../support/pageActions.js';
 import {buildLargeLossOrder} from '../support/sampleFinances.js';
 import {getWebUrl, signInOnWeb} from '../support/webActions.js';
 
@@ -21,6 +22,8 @@ test('finances', async ({page, server, createAccount}) => {
 
   await page.getByRole('button', {name: /^Период/}).click();
   await captureWebPage(page, 'finances-month');
+  await pressButton(page, 'Свой период');
+  await captureWebPage(page, 'finances-range');
 
   await page.keyboard.press('Escape');
   await page.getByRole('link', {name: /^Должники/}).click();

@@ -62,6 +62,9 @@ test('upsell', async ({page, server, createAccount}) => {
   await pressButton(page, 'Новый заказ');
   await page.getByText('Подробнее о Pro').waitFor();
   await captureWebPage(page, 'upsell');
+
+  await page.getByRole('dialog').getByRole('button', {name: 'заказ'}).click();
+  await captureWebPage(page, 'slot-release');
 });
 
 test('sync', async ({page, server, createAccount}) => {

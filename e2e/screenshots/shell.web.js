@@ -29,10 +29,11 @@ test('shell states', async ({page, context, server, createAccount}) => {
   const account = await createAccount({demoName: 'pro'});
   const heldRoutes = [];
   await context.route('**/sync', route => heldRoutes.push(route), {times: 1});
-  await page.goto(getWebUrl(server, '/missing'));
+  await page.goto(getWebUrl(server, '/orders'));
   await submitSignIn(page, server, account.contact);
   await expect(page.getByRole('progressbar')).toBeAttached();
-  await captureWebPage(page, 'not-found-downloading');
+  await page.getByRole('heading', {level: 1}).waitFor();
+  await captureWebPage(page, 'orders-downloading');
 
   await heldRoutes[0].continue();
   await expect(page.getByRole('progressbar')).toHaveCount(0);

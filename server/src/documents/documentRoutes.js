@@ -1,7 +1,7 @@
+import {getDateInTimeZone} from '@smetka/domain/dates';
 import {buildDocument} from '@smetka/domain/documents/buildDocument';
 import {Router} from 'express';
 import {LRUCache} from 'lru-cache';
-import {getAccountToday} from '../accounts/accountService.js';
 import {readAccountRecords} from '../database/accountTransaction.js';
 import {hashContent} from './contentHash.js';
 import {loadDocumentInput} from './documentInput.js';
@@ -9,33 +9,15 @@ import {sendDocument, sendPdf} from './sendDocument.js';
 
 const MAX_REVISION_COUNT = 2000;
 
-/**
- * Equal revisions give equal documents: every write to the account's records or plan, by any process,
- * sets a new `last_commit_id`, and the date covers a document's own date and the end of Pro.
- */
-function getRevision(account, today, documentRequest) {
-  return hashContent([
-    account.id,
-    account.last_commit_id,
-    today,
-    documentRequest,
-  ]);
-}
-
 export function createDocumentRoutes(context) {
-  const {database, pdfRenderer} = context;
-  const documentKeysByRevision = new LRUCache({max: MAX_REVISION_COUNT});
+  const {pdfRenderer} = context;
+  const documentsByRevision = new LRUCache({max: MAX_REVISION_COUNT});
 
-  async function findDocumentKey(accountId, documentRequest) {
-    const account = await database('accounts')
-      .where({id: accountId})
-      .first('id', 'last_commit_id', 'time_zone');
-    return (
-      account &&
-      documentKeysByRevision.get(
-        getRevision(account, getAccountToday(account), documentRequest),
-      )
-    );
+  /** A document prints its date and Pro ends with a day, so a PDF is current only on the day of its request. */
+  function findCurrentPdf(revision) {
+    const {key, today, timeZone} = documentsByRevision.get(revision) ?? {};
+    const isCurrent = key && today === getDateInTimeZone(Date.now(), timeZone);
+    return {key, pdf: isCurrent && pdfRenderer.findPdf(key)};
   }
 
   return Router().get(
@@ -43,11 +25,12 @@ export function createDocumentRoutes(context) {
     async (request, response) => {
       const {session, params, query} = request;
       const options = {variants: query.variants, number: query.number};
-      const documentRequest = {...params, options};
-      const key = await findDocumentKey(session.accountId, documentRequest);
-      const cachedPdf = key && pdfRenderer.findPdf(key);
-      if (cachedPdf) {
-        await sendPdf(request, response, key, () => cachedPdf);
+      // Every write to the account's records or plan, by any process, has a new commit id.
+      const getRevision = ({last_commit_id}) =>
+        hashContent([session.accountId, last_commit_id, params, options]);
+      const {key, pdf} = findCurrentPdf(getRevision(session.syncState));
+      if (pdf) {
+        await sendPdf(request, response, key, () => pdf);
         return;
       }
       const input = await readAccountRecords(
@@ -56,10 +39,11 @@ export function createDocumentRoutes(context) {
         scope => loadDocumentInput(scope, params.id),
       );
       const model = buildDocument(params.kind, {...input, options});
-      documentKeysByRevision.set(
-        getRevision(input.account, input.today, documentRequest),
-        await sendDocument(request, response, {model, pdfRenderer}),
-      );
+      documentsByRevision.set(getRevision(input.account), {
+        key: await sendDocument(request, response, {model, pdfRenderer}),
+        today: input.today,
+        timeZone: input.account.time_zone,
+      });
     },
   );
 }

@@ -16,7 +16,7 @@ const LONG_MODEL_LENGTH = 40_000;
 const SHORT_POOL_IDLE_TIMEOUT_MS = 10 * 60_000;
 const LONG_POOL_IDLE_TIMEOUT_MS = 60_000;
 
-// A worker takes about 90 MB, and a larger young generation does not make it faster.
+// A larger young generation takes more memory and does not make a worker faster.
 function createPool(logger, idleTimeout) {
   return new Piscina({
     filename: new URL('./pdf/worker.js', import.meta.url).href,

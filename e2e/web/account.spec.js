@@ -81,7 +81,7 @@ test('downloads all data as one archive', async ({
   await signInOnWeb(page, server, account, '/profile');
 
   const {name, buffer} = await readDownload(page, () =>
-    pressButton(page, 'Download all data'),
+    pressButton(page, /^Download all data/),
   );
 
   expect(name).toMatch(/^smetka-\d{4}-\d\d-\d\d\.zip$/);

@@ -1,21 +1,13 @@
-import {buildUpdate} from '../../server/test/support/entries.js';
-import {chooseLogo, openDocumentsOnPhone} from '../support/documentActions.js';
+import {chooseLogo} from '../support/documentActions.js';
 import {expect, test} from '../support/fixtures.js';
 import {getVisibleText, pressButton} from '../support/pageActions.js';
-import {BATHROOM_ORDER} from '../support/sampleDocuments.js';
+import {openFromProfile} from '../support/phoneActions.js';
 
 const getLogo = page => page.getByRole('img', {name: 'Logo', exact: true});
 
 test.beforeEach(async ({page, createAccount, signInOnPhone}) => {
-  const account = await createAccount({isPro: true});
-  await account.syncEntries([
-    buildUpdate('accounts', account.id, {business_name: 'Ровный дом'}),
-  ]);
-  await account.createOrder(BATHROOM_ORDER);
-  await signInOnPhone(page, account);
-  await openDocumentsOnPhone(page);
-  await pressButton(page, /^Invoice/);
-  await pressButton(page, 'Add your bank details');
+  await signInOnPhone(page, await createAccount({isPro: true}));
+  await openFromProfile(page, 'Details and logo');
 });
 
 test('an uploaded logo shows offline', async ({page}) => {
@@ -24,7 +16,7 @@ test('an uploaded logo shows offline', async ({page}) => {
   await pressButton(page, 'Back');
   await page.context().setOffline(true);
 
-  await pressButton(page, 'Add your bank details');
+  await pressButton(page, 'Details and logo');
 
   await expect(getLogo(page)).toBeAttached();
 });

@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -CELL_PADDING,
     marginVertical: -3,
   },
-  cell: {flexGrow: 1, paddingHorizontal: CELL_PADDING},
+  cell: {flexGrow: 1, maxWidth: '100%', paddingHorizontal: CELL_PADDING},
 });
 
 export default ChipGrid;

@@ -30,3 +30,19 @@ test('onboarding', async ({page, server, previewUrl}) => {
   await expect(page.getByRole('tab', {name: 'Заказы'})).toBeVisible();
   await capturePhoneScreen(page, 'first-day');
 });
+
+test('too many wrong codes', async ({page, previewUrl}) => {
+  await page.goto(previewUrl);
+  await page.getByRole('textbox').fill('+79005550143');
+  await page.getByRole('checkbox').click();
+  await pressButton(page, 'Получить код');
+  for (let attempt = 1; attempt <= 6; attempt++) {
+    await Promise.all([
+      page.waitForResponse('**/auth/verify'),
+      page.getByTestId('code-input').fill(`48190${attempt}`),
+    ]);
+    await page.getByRole('alert').waitFor();
+  }
+  await page.getByText(/^Слишком много попыток/).waitFor();
+  await capturePhoneScreen(page, 'sign-in-locked');
+});

@@ -27,6 +27,7 @@ test('offline work', async ({page, createAccount, signInOnPhone}) => {
   const account = await createAccount();
   await account.createOrder(SAMPLE_ORDER);
   await signInOnPhone(page, account);
+  await page.getByText('Ожидается').waitFor();
   await page.context().setOffline(true);
   await enterForeground(page);
   await page.getByText(/^Нет связи/).waitFor();

@@ -66,7 +66,12 @@ export function runServerScript({config}, ...args) {
 export async function spawnServerProcess(settings) {
   const child = spawn(process.execPath, ['src/index.js'], {
     ...getProcessOptions(
-      buildEnvironment({PORT: await findFreePort(), ...settings}),
+      buildEnvironment({
+        PORT: await findFreePort(),
+        // As in the `start` script.
+        MALLOC_ARENA_MAX: '2',
+        ...settings,
+      }),
     ),
     stdio: ['ignore', 'pipe', 'inherit'],
   });

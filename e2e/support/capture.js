@@ -109,12 +109,12 @@ export async function saveImageRow(name, images) {
 }
 
 /** Captures a usual phone, a large one in English and the dark theme, and a small one at 130% font scale. */
-export async function capturePhoneScreen(page, name) {
+export async function capturePhoneScreen(page, name, overrides) {
   const images = [];
   for (const appearance of PHONE_APPEARANCES) {
-    await applyPhoneAppearance(page, appearance);
+    await applyPhoneAppearance(page, {...appearance, ...overrides});
     images.push(await takeSettledScreenshot(page));
   }
-  await applyPhoneAppearance(page, DEFAULT_PHONE);
+  await applyPhoneAppearance(page, {...DEFAULT_PHONE, ...overrides});
   await saveImageRow(`phone/${name}`, images);
 }

@@ -29,4 +29,6 @@ module.exports = {
   ],
   clearMocks: true,
   testTimeout: 60_000,
+  // Jest kills a worker that needs over 500 ms to exit, and freeing a larger heap can take that long.
+  workerIdleMemoryLimit: '400MB',
 };

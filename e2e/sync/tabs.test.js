@@ -7,7 +7,7 @@ import {
   signOut,
 } from '@smetka/core/redux/thunks/sessionThunks';
 import {flushMicrotasks} from '@smetka/core/test/sync/TestDevice';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {createTestAccount} from '../../server/test/support/testAccount.js';
 import {TestBrowser} from './support/TestBrowser.js';
 import {
@@ -130,6 +130,25 @@ test('a tab that missed the sign-out does not store a late response', async () =
 
   expect(browser.disk.getStorage(`account-${account.id}`).values.size).toBe(0);
   expect(secondTab.state.session.status).toBe('signed_out');
+});
+
+test('a sign-out removes the page that another tab is about to write', async () => {
+  const {account, browser, firstTab, secondTab} = await openTwoTabs();
+  await account.createOrder();
+  const storage = browser.disk.getStorage(`account-${account.id}`);
+  const writeValues = storage.setMany.bind(storage);
+  let signOutPromise;
+  vi.spyOn(storage, 'setMany').mockImplementationOnce(async values => {
+    signOutPromise = firstTab.dispatch(signOut());
+    await flushMicrotasks();
+    await writeValues(values);
+  });
+  browser.isChannelPaused = true;
+
+  await secondTab.runSync();
+  await signOutPromise;
+
+  expect([...storage.values.keys()]).toEqual([]);
 });
 
 test("account_mismatch keeps the entries for their own account when the cookie is another's", async () => {

@@ -3,13 +3,13 @@ import {Mutex} from 'async-mutex';
 import {FakeEmitter} from '../../../dev/standIns/FakeEmitter.js';
 import {sendHttpRequest, startDevice} from './devices.js';
 
-/** Tabs that share one storage, one cookie, one lock and one message channel. */
+/** Tabs that share one storage, one cookie, the locks and one message channel. */
 export class TestBrowser {
   disk = new TestDisk();
   cookie = '';
   /** While set, no tab receives a message, as when the browser has frozen it. */
   isChannelPaused = false;
-  #locks = {sync: new Mutex(), uploads: new Mutex()};
+  #locks = {sync: new Mutex(), uploads: new Mutex(), storage: new Mutex()};
   #channels = [];
 
   async #sendRequest(request) {

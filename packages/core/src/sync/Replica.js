@@ -36,16 +36,21 @@ export class Replica {
   #storage;
   #store;
   #onStorageCleared;
+  #runWithStorageLock;
   #mutex = new Mutex();
   #isClosed = false;
   /** The buckets in storage, which lack the patches of the log. */
   #storedBuckets = EMPTY_BUCKETS;
 
-  /** @param {() => void} onStorageCleared Called when another tab or the browser has cleared `storage`. */
-  constructor(storage, store, onStorageCleared) {
+  /**
+   * @param {() => void} options.onStorageCleared Called when another tab or the browser has cleared `storage`.
+   * @param {(runTask: Function) => Promise} options.runWithStorageLock No tab clears `storage` during `runTask`.
+   */
+  constructor(storage, store, {onStorageCleared, runWithStorageLock}) {
     this.#storage = storage;
     this.#store = store;
     this.#onStorageCleared = onStorageCleared;
+    this.#runWithStorageLock = runWithStorageLock;
   }
 
   get state() {
@@ -141,10 +146,12 @@ export class Replica {
   }
 
   #writeRecords(accessStorage) {
-    return this.#runExclusive('storage_write_failed', async () => {
-      await this.#readOwnCheckpoint();
-      await accessStorage(this.state);
-    });
+    return this.#runExclusive('storage_write_failed', () =>
+      this.#runWithStorageLock(async () => {
+        await this.#readOwnCheckpoint();
+        await accessStorage(this.state);
+      }),
+    );
   }
 
   /** @param {import('./patches.js').Patch} patch */

@@ -25,6 +25,10 @@ import {
 const openAccountStorage = (adapters, accountId) =>
   adapters.openStorage(`account-${accountId}`);
 
+/** Keeps one browser tab from clearing storage between another tab's check of the checkpoint and its write. */
+const runWithStorageLock = ({tabs}, runTask) =>
+  tabs ? tabs.runExclusive(runTask, 'storage') : runTask();
+
 const getActiveAccountId = session =>
   session?.status === 'active' ? session.account_id : undefined;
 
@@ -95,9 +99,10 @@ const openAccount =
       store,
       adapters,
     });
-    const replica = new Replica(storage, store, () =>
-      changeOpenSession(openStoredSession()),
-    );
+    const replica = new Replica(storage, store, {
+      onStorageCleared: () => changeOpenSession(openStoredSession()),
+      runWithStorageLock: runTask => runWithStorageLock(adapters, runTask),
+    });
 
     await replica.loadChanges();
     if (!replica.state.checkpoint.storageId) {
@@ -134,7 +139,9 @@ const openStoredSession =
     if (session?.status === 'active') {
       await dispatch(openAccount(session, accountRecord));
     } else if (session?.status === 'signed_out') {
-      await openAccountStorage(adapters, session.account_id).clear();
+      await runWithStorageLock(adapters, () =>
+        openAccountStorage(adapters, session.account_id).clear(),
+      );
       await adapters.files.removeDirectory(session.account_id);
       dispatch(markSignedOut());
     } else {

@@ -103,10 +103,12 @@ export async function restoreDeletion(scope, deletionId) {
   for (const table of RECORD_TABLE_NAMES) {
     await restoreRows(scope, table, deletionIds);
   }
-  await touchRecord(scope, deletion.table_name, deletion.record_id);
-  await scope
+  const restoredDeletions = await scope
     .transaction('deletions')
     .where({account_id: scope.account.id})
     .whereIn('id', deletionIds)
-    .delete();
+    .delete(['table_name', 'record_id']);
+  for (const {table_name: table, record_id: id} of restoredDeletions) {
+    await touchRecord(scope, table, id);
+  }
 }

@@ -1,4 +1,5 @@
 // After the server is restored from a backup, a device uploads what it has and the backup lacks.
+// A device whose history was pruned cannot tell the difference, so it must then find nothing to upload.
 import {
   groupBy,
   indexById,
@@ -48,7 +49,10 @@ function buildUpdates(table, record, serverRecord) {
   );
 }
 
-/** Returns a delete for each of `serverRecords` whose deletion this device received. A parent's delete covers its children. */
+/**
+ * Returns a delete for each of `serverRecords` whose deletion this device received, unless it was restored
+ * or edited after that. A parent's delete covers its children.
+ */
 function buildDeletes(table, serverRecords, localBuckets) {
   const findDeletionTimeMs = id =>
     id && findBucketValue(localBuckets, 'tombstones', id);
@@ -56,7 +60,7 @@ function buildDeletes(table, serverRecords, localBuckets) {
   return serverRecords
     .filter(
       record =>
-        findDeletionTimeMs(record.id) &&
+        findDeletionTimeMs(record.id) >= Date.parse(record.updated_at) &&
         !findDeletionTimeMs(record[parentField]),
     )
     .map(record =>

@@ -12,6 +12,9 @@ import {memoizeByObject} from '../memoize.js';
  * @property {number | null} selectedWorkKopecks Null until the order itself has arrived.
  */
 
+// Searching the text once per id costs as much as parsing it at about this many ids.
+const MAX_SEARCHED_ID_COUNT = 20;
+
 /** @returns {PackedLines} */
 function packLines(group, orderId) {
   const {order, workLines} = group;
@@ -59,6 +62,15 @@ function unpackGroup({records, packedLines}) {
     selectedWorkKopecks: {value: packedLines.selectedWorkKopecks},
     packedLines: {value: packedLines},
   });
+}
+
+/** Returns false only when `group` has no work line with an id in the Set `ids`. It parses no lines. */
+export function mayHaveWorkLines({packedLines}, ids) {
+  return (
+    !packedLines ||
+    ids.size > MAX_SEARCHED_ID_COUNT ||
+    [...ids].some(id => packedLines.rowsJson.includes(id))
+  );
 }
 
 export function serializeBucket(collection, bucket) {

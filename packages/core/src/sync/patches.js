@@ -7,6 +7,7 @@ import {
   EMPTY_ORDER_GROUP,
   GROUP_KEYS_BY_TABLE,
 } from '@smetka/domain/orderGroup';
+import {mayHaveWorkLines} from './bucketFormat.js';
 import {
   findBucketValue,
   getBucketKey,
@@ -31,8 +32,11 @@ function findRecords(buckets, table, ids, likelyGroupIds) {
       records.push(record);
     }
   };
-  const searchGroup = (group = EMPTY_ORDER_GROUP) =>
-    getGroupRecords(group, table).forEach(collectMatch);
+  const searchGroup = (group = EMPTY_ORDER_GROUP) => {
+    if (table !== 'work_lines' || mayHaveWorkLines(group, remainingIds)) {
+      getGroupRecords(group, table).forEach(collectMatch);
+    }
+  };
 
   if (table in buckets) {
     ids.forEach(id => collectMatch(findBucketValue(buckets, table, id)));
@@ -53,10 +57,11 @@ function findRecords(buckets, table, ids, likelyGroupIds) {
  * @param {string[]} [likelyGroupIds] Searched first for the deleted ids, which can spare a scan of every order.
  */
 export function buildPatch(buckets, response, likelyGroupIds = []) {
+  const groupIds = [...likelyGroupIds, ...(response.deleted_ids.orders ?? [])];
   return {
     records: response.records,
     deletions: Object.entries(response.deleted_ids).flatMap(([table, ids]) =>
-      findRecords(buckets, table, ids, likelyGroupIds).map(record => ({
+      findRecords(buckets, table, ids, groupIds).map(record => ({
         table,
         id: record.id,
         groupId: getGroupId(table, record),

@@ -1,10 +1,13 @@
+import {mapValues} from '@smetka/domain/collections';
 import {DAY_MS} from '@smetka/domain/dates';
 import {
   buildClient,
   buildOrder,
   buildReceipt,
+  buildWorkLine,
 } from '@smetka/domain/test/builders';
-import {expect, test} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
+import {parseBucket, serializeBucket} from '../../src/sync/bucketFormat.js';
 import {
   EMPTY_BUCKETS,
   findBucketValue,
@@ -34,6 +37,48 @@ test('a patch names the order of a deleted record', () => {
 
 test('a patch omits the deletion of a record that the device never had', () => {
   expect(buildDeletion({receipts: ['unknown']}).deletions).toEqual([]);
+});
+
+describe('a deletion of work lines that are loaded from storage', () => {
+  const buildLines = orderId =>
+    Array.from({length: 100}, () => buildWorkLine({order_id: orderId}));
+  const lines = buildLines('order-20');
+  const lineIds = lines.map(line => line.id);
+
+  function loadBuckets() {
+    const buckets = applyPatches(EMPTY_BUCKETS, [
+      {records: {work_lines: [...buildLines('order-10'), ...lines]}},
+    ]);
+    return {
+      ...buckets,
+      orderGroups: mapValues(buckets.orderGroups, bucket =>
+        parseBucket('orderGroups', serializeBucket('orderGroups', bucket)),
+      ),
+    };
+  }
+
+  test.each([1, 100])('finds %i of them', lineCount => {
+    const {deletions} = buildDeletion(
+      {work_lines: lineIds.slice(0, lineCount)},
+      loadBuckets(),
+    );
+
+    expect(deletions).toHaveLength(lineCount);
+  });
+
+  test.each([
+    ['one line', 1, {work_lines: [lineIds[0]]}],
+    ['a whole order', 1, {orders: ['order-20'], work_lines: lineIds}],
+    ['a line that the device never had', 0, {work_lines: ['unknown']}],
+  ])('of %s parses the lines of %i orders', (_name, orderCount, deletedIds) => {
+    const buckets = loadBuckets();
+    const parseJson = vi.spyOn(JSON, 'parse');
+    onTestFinished(() => parseJson.mockRestore());
+
+    buildDeletion(deletedIds, buckets);
+
+    expect(parseJson).toHaveBeenCalledTimes(orderCount);
+  });
 });
 
 test('patches that are applied twice give the records of the last one', () => {

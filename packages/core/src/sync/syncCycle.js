@@ -111,6 +111,17 @@ async function drainOutbox(account) {
   } while (hasMore || takeNextBatch(account.replica.state.outbox).length > 0);
 }
 
+/** After a failed write the log still holds every record, so photo uploads and documents need not wait for disk space. */
+async function tryCompaction(replica) {
+  try {
+    await replica.compactRecords();
+  } catch (error) {
+    if (error.code !== 'storage_write_failed') {
+      throw error;
+    }
+  }
+}
+
 /**
  * @param {{id: string, api: object, replica: import('./Replica.js').Replica}} account
  * @param {() => object[]} findRetriableEntries Returns the failed entries whose cause has gone.
@@ -136,6 +147,6 @@ export async function runSyncCycle(account, findRetriableEntries) {
     await drainOutbox(account);
   }
   if (isPatchLogFull(account.replica.state.checkpoint)) {
-    await account.replica.compactRecords();
+    await tryCompaction(account.replica);
   }
 }

@@ -1,5 +1,5 @@
 import {buildClient, buildOrder} from '@smetka/domain/test/builders';
-import {expect, onTestFinished, test} from 'vitest';
+import {describe, expect, onTestFinished, test, vi} from 'vitest';
 import {handleTabChange} from '../../src/redux/thunks/sessionThunks.js';
 import {createSignedInDevice} from './FakeServer.js';
 import {TestDevice} from './TestDevice.js';
@@ -85,6 +85,40 @@ test.each([1, 2, 18, 19, 20])(
     expect(device.listRecords('orders')).toHaveLength(1001);
   },
 );
+
+describe('a compaction without enough disk space', () => {
+  async function failCompaction() {
+    const context = await createSignedInDevice();
+    const {storage} = context;
+    const writeValues = storage.setMany.bind(storage);
+    // The patch and the first batch of buckets fit.
+    const setMany = vi
+      .spyOn(storage, 'setMany')
+      .mockImplementationOnce(writeValues)
+      .mockImplementationOnce(writeValues)
+      .mockRejectedValue(new Error('Disk full'));
+    await receiveRecords(context, {orders: MANY_ORDERS});
+    setMany.mockRestore();
+    return context;
+  }
+
+  test('does not fail the sync', async () => {
+    const {device, storage} = await failCompaction();
+
+    expect(device.state.sync.errorCode).toBeNull();
+    expect(await storage.getAllKeys('patches/')).toHaveLength(2);
+  });
+
+  test('is completed by the next sync', async () => {
+    const {device, storage} = await failCompaction();
+
+    await device.runSync();
+    await restartOffline(device);
+
+    expect(await storage.getAllKeys('patches/')).toEqual([]);
+    expect(device.listRecords('orders')).toHaveLength(1001);
+  });
+});
 
 test('another tab receives every patch that it has missed', async () => {
   const context = await createSignedInDevice();

@@ -81,6 +81,19 @@ test('the second agreement does not repeat the deadline of the first', () => {
   );
 });
 
+test("a return to the contract's deadline is stated after an agreement that was signed without a deadline", () => {
+  const agreedEstimate = signChangeOrder(
+    buildDocumentInput(buildFields(13, {...AMENDED_ORDER, deadline: null})),
+  );
+
+  const thirdAgreement = buildTestDocument(
+    'change_order',
+    buildFields(14, {agreed_estimate: agreedEstimate}),
+  );
+
+  expect(getParagraphText(thirdAgreement)).toContain('Новая дата окончания');
+});
+
 describe('a reprint after a second agreement and other edits', () => {
   const agreedEstimate = signChangeOrder(
     buildDocumentInput(buildFields(13, AMENDED_ORDER)),

@@ -6,6 +6,7 @@ import {getContractSnapshot} from './contractDocument.js';
 import {
   buildDocumentSaveFields,
   getNextDocumentNumber,
+  listNumberedDocuments,
 } from './numberedDocuments.js';
 
 /**
@@ -20,15 +21,25 @@ import {
  * @property {object} [contract_details] The parties at signing.
  */
 
+/** Returns the date in `field` that is in force. An agreement that was signed without one leaves the earlier date. */
+function getAgreedDate(group, field) {
+  const {order} = group;
+  const statedDates = listNumberedDocuments(order, 'change_order')
+    .map(changeOrder => changeOrder[field])
+    .filter(Boolean);
+  return (
+    order.agreed_estimate.amendment?.[field] ??
+    statedDates.pop() ??
+    getContractSnapshot(group)[field]
+  );
+}
+
 /** @returns {ChangeOrder} Every difference between the agreed estimate, as amended, and the current one. */
 export function draftChangeOrder({group, today}) {
   const {order} = group;
   const difference = getEstimateDifference(group);
-  const agreed = getContractSnapshot(group);
   const getChangedDate = field =>
-    order[field] === (agreed.amendment?.[field] ?? agreed[field])
-      ? null
-      : order[field];
+    order[field] === getAgreedDate(group, field) ? null : order[field];
   return {
     number: getNextDocumentNumber(order, 'change_order'),
     date: today,

@@ -89,6 +89,12 @@ export const test = baseTest.extend({
   signInOnPhone: ({server, previewUrl}, use) =>
     use(async (page, {contact}) => {
       await submitPhoneSignIn(page, {server, previewUrl}, contact);
+      // The progress is also hidden until the tabs, or a new account's industry picker, have mounted.
+      await page
+        .getByRole('tablist')
+        .or(page.getByRole('radio'))
+        .first()
+        .waitFor();
       await expect(page.getByTestId('download-progress')).toBeHidden();
     }),
 });

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import sharp from 'sharp';
 import {buildAgreedEstimate} from '../../packages/domain/src/agreedEstimate.js';
 import {
@@ -32,7 +33,14 @@ async function createChangedJob(server, description) {
   await account.syncEntries([
     buildUpdate('orders', orderId, {
       agreed_estimate: buildAgreedEstimate(group, {date: '2027-01-10'}),
-      invoices: [{number: 1, date: '2027-01-11', amount_kopecks: 75_000_00}],
+      invoices: [
+        {
+          id: randomUUID(),
+          number: 1,
+          date: '2027-01-11',
+          amount_kopecks: 75_000_00,
+        },
+      ],
     }),
     buildUpdate('work_lines', childIds.work_lines[1], {qty: 31}),
     buildInsert('work_lines', {

@@ -1,4 +1,5 @@
 // Records for the tests of documents and links.
+import {randomUUID} from 'node:crypto';
 import {buildAgreedEstimate} from '@smetka/domain/agreedEstimate';
 import {signChangeOrder} from '@smetka/domain/documents/changeOrders';
 import {buildOrderGroup, buildWorkLine} from '@smetka/domain/test/builders';
@@ -38,10 +39,18 @@ export function buildInvoicedOrder() {
   const order = {
     ...BATHROOM_ORDER.order,
     agreed_estimate: buildAgreedEstimate(agreedGroup, {date: '2027-01-05'}),
-    invoices: [{number: 1, date: '2027-01-05', amount_kopecks: 30_000_00}],
+    invoices: [
+      {
+        id: randomUUID(),
+        number: 1,
+        date: '2027-01-05',
+        amount_kopecks: 30_000_00,
+      },
+    ],
   };
   const agreedEstimate = signChangeOrder(
     buildDocumentInput({order, workLines}),
+    randomUUID(),
   );
   return {
     ...BATHROOM_ORDER,

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {readFile} from 'node:fs/promises';
 import {TILING_JOB} from '../../server/test/support/documents.js';
 import {
@@ -62,7 +63,14 @@ test('a second invoice has the next number', async ({
   server,
   createAccount,
 }) => {
-  const invoices = [{number: 1, date: '2027-01-05', amount_kopecks: 30_000_00}];
+  const invoices = [
+    {
+      id: randomUUID(),
+      number: 1,
+      date: '2027-01-05',
+      amount_kopecks: 30_000_00,
+    },
+  ];
   const order = {...BATHROOM_ORDER.order, invoices};
   await openDocuments(
     page,

@@ -43,6 +43,7 @@ const COLUMNS_BY_TABLE = {
     certificate_date date,
     stage_certificates jsonb NOT NULL,
     invoices jsonb NOT NULL,
+    deleted_documents jsonb NOT NULL,
     created_at timestamptz NOT NULL,
     UNIQUE (account_id, order_number),
     FOREIGN KEY (account_id, client_id) REFERENCES clients (account_id, id) ON DELETE CASCADE`,

@@ -127,6 +127,7 @@ ChangeOrder:
   additionalProperties: false
   required:
     [
+      id,
       number,
       date,
       changes,
@@ -136,6 +137,8 @@ ChangeOrder:
       deadline,
     ]
   properties:
+    id: {$ref: 'common.yaml#/Id'}
+    updated_at: {$ref: 'common.yaml#/Timestamp'}
     number: {$ref: '#/DocumentNumber'}
     date: {$ref: 'common.yaml#/Date'}
     changes:
@@ -157,16 +160,20 @@ ChangeOrder:
 OrderInvoice:
   type: object
   additionalProperties: false
-  required: [number, date, amount_kopecks]
+  required: [id, number, date, amount_kopecks]
   properties:
+    id: {$ref: 'common.yaml#/Id'}
+    updated_at: {$ref: 'common.yaml#/Timestamp'}
     number: {$ref: '#/DocumentNumber'}
     date: {$ref: 'common.yaml#/Date'}
     amount_kopecks: {$ref: 'common.yaml#/Kopecks'}
 StageCertificate:
   type: object
   additionalProperties: false
-  required: [number, date, sections]
+  required: [id, number, date, sections]
   properties:
+    id: {$ref: 'common.yaml#/Id'}
+    updated_at: {$ref: 'common.yaml#/Timestamp'}
     number: {$ref: '#/DocumentNumber'}
     date: {$ref: 'common.yaml#/Date'}
     sections: {type: array, maxItems: 200, items: {$ref: 'common.yaml#/Label'}}
@@ -178,6 +185,16 @@ StageCertificate:
       properties:
         work_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
         discount_kopecks: {$ref: 'common.yaml#/TotalKopecks'}
+DeletedDocument:
+  type: object
+  description: The server sets `deleted_at`, and a document's `updated_at`, when an update omits it.
+  additionalProperties: false
+  required: [id, kind, number]
+  properties:
+    id: {$ref: 'common.yaml#/Id'}
+    kind: {type: string, enum: [invoice, certificate, change_order]}
+    number: {$ref: '#/DocumentNumber'}
+    deleted_at: {$ref: 'common.yaml#/Timestamp'}
 Approval:
   type: object
   nullable: true

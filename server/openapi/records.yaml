@@ -104,12 +104,19 @@ Order:
     certificate_date: {$ref: 'common.yaml#/NullableDate'}
     stage_certificates:
       type: array
-      maxItems: 100
+      description: An update lists the added and edited documents, which are merged by `id`.
+      maxItems: 1000
       items: {$ref: 'orderSnapshots.yaml#/StageCertificate'}
     invoices:
       type: array
+      description: An update lists the added and edited documents, which are merged by `id`.
       maxItems: 1000
       items: {$ref: 'orderSnapshots.yaml#/OrderInvoice'}
+    deleted_documents:
+      type: array
+      description: An update adds to this list, which is the only way to remove a numbered document.
+      maxItems: 3000
+      items: {$ref: 'orderSnapshots.yaml#/DeletedDocument'}
 
 WorkLine:
   type: object

@@ -188,7 +188,9 @@ test('signed changes are stored beside the agreed contract', async () => {
     total_kopecks: 3_500_00,
     contract_details: {client: {name: 'Анна Соколова'}},
     amendment: {total_kopecks: 4_500_00},
-    change_orders: [{number: 1, total_kopecks: 4_500_00}],
+    change_orders: [
+      {id: expect.any(String), number: 1, total_kopecks: 4_500_00},
+    ],
   });
 });
 

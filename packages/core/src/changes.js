@@ -1,5 +1,6 @@
 // Describes user edits. The `saveChanges` thunk turns them into outbox entries.
 import {isEqualValue} from '@smetka/domain/collections';
+import {isDocumentField} from '@smetka/domain/documents/documentMerge';
 import {v7 as generateUuid} from 'uuid';
 
 /** Fields that a record rule relates. They are sent together, so a merge cannot split them. */
@@ -56,10 +57,11 @@ export function createUpdate(table, record, fields) {
   const writtenNames = addCoupledNames(Object.keys(definedFields));
   const values = {...record, ...definedFields};
   const failedEntry = record.failed_entry;
+  // A write of a document field can be about another document than the failed one.
   const isCorrection =
     failedEntry?.op === 'update' &&
-    Object.keys(getEntryFields(failedEntry)).every(name =>
-      writtenNames.includes(name),
+    Object.keys(getEntryFields(failedEntry)).every(
+      name => writtenNames.includes(name) && !isDocumentField(name),
     );
   return {
     table,

@@ -1,5 +1,6 @@
 // Snapshots of an estimate. A snapshot holds only what a client may see, and every document prints from one.
 import {isEqualValue, sortBy, sumBy} from './collections.js';
+import {buildAgreementFields} from './documents/numberedDocuments.js';
 import {getVariantLines} from './estimate.js';
 import {
   calculateDiscountKopecks,
@@ -137,7 +138,10 @@ export function isApprovalPending({approval, revoked}, order) {
   );
 }
 
-/** Returns the order fields that accept `approval`. */
-export function buildAcceptedApprovalFields({estimate}) {
-  return {agreed_estimate: estimate, selected_variant: estimate.variant};
+/** Returns the update of `order` that accepts `approval`. */
+export function buildAcceptedApprovalFields({estimate}, order) {
+  return {
+    ...buildAgreementFields(order, estimate),
+    selected_variant: estimate.variant,
+  };
 }

@@ -22,6 +22,7 @@ export const MAX_DATE = '2099-12-31';
 export const MAX_TAG_COUNT = 20;
 export const MAX_VARIANT_COUNT = 10;
 export const MAX_VARIANT_NUMBER = 999_999_999;
+export const MAX_DOCUMENT_NUMBER = 1000;
 export const MAX_TEMPLATE_STEP_COUNT = 200;
 export const MAX_REMINDER_COUNT = 5;
 export const MAX_REMINDER_MINUTES = 60 * 24 * 60;

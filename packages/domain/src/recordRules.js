@@ -4,6 +4,8 @@ import {hasDecimalCount} from './decimals.js';
 import {DomainError} from './errors.js';
 import {
   MAX_AMOUNT_KOPECKS,
+  MAX_DOCUMENT_NUMBER,
+  MAX_ROWS_PER_ORDER,
   PERCENT_DECIMAL_COUNT,
   QTY_DECIMAL_COUNT,
 } from './limits.js';
@@ -51,6 +53,15 @@ const PARTY_RULES = [
   createDetailRule('ogrn', isValidOgrn),
 ];
 
+// The schema bounds one write, and a merge of several can exceed it.
+const createDocumentNumberRule = field => ({
+  field,
+  code: 'invalid_value',
+  message: `A number in ${field} must be at most ${MAX_DOCUMENT_NUMBER}`,
+  isValid: order =>
+    order[field].every(({number}) => number <= MAX_DOCUMENT_NUMBER),
+});
+
 const hasCorrectTotal = snapshot =>
   calculateSnapshotTotals(snapshot).totalKopecks === snapshot.total_kopecks;
 
@@ -90,6 +101,14 @@ const RULES_BY_TABLE = {
         'agreed_estimate.total_kopecks must equal its lines less the discount plus its materials',
       isValid: ({agreed_estimate: agreed}) =>
         [agreed, agreed?.amendment].filter(Boolean).every(hasCorrectTotal),
+    },
+    createDocumentNumberRule('invoices'),
+    createDocumentNumberRule('stage_certificates'),
+    {
+      field: 'deleted_documents',
+      code: 'invalid_value',
+      message: `deleted_documents must have at most ${MAX_ROWS_PER_ORDER} items`,
+      isValid: order => order.deleted_documents.length <= MAX_ROWS_PER_ORDER,
     },
   ],
   work_lines: [

@@ -77,6 +77,7 @@ export const TABLES = {
       certificate_date: null,
       stage_certificates: [],
       invoices: [],
+      deleted_documents: [],
     },
     serverDefaults: {order_number: null},
   },

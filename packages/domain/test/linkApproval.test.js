@@ -26,14 +26,18 @@ describe('approval by link', () => {
   });
 
   test('selects the approved variant when accepted', () => {
-    expect(buildAcceptedApprovalFields(approval)).toMatchObject({
+    expect(
+      buildAcceptedApprovalFields(approval, {agreed_estimate: null}),
+    ).toMatchObject({
       selected_variant: 2,
       agreed_estimate: {date: DATE, variant: 2, approved_by: 'Анна'},
     });
   });
 
   test('is not pending once accepted', () => {
-    const order = buildOrder(buildAcceptedApprovalFields(approval));
+    const order = buildOrder(
+      buildAcceptedApprovalFields(approval, {agreed_estimate: null}),
+    );
 
     expect(isApprovalPending(link, order)).toBe(false);
   });

@@ -30,7 +30,17 @@ export function createRecordNotFoundError(table, id) {
   );
 }
 
+const CONFLICT_CODES = [
+  'agreement_conflict',
+  'certificate_conflict',
+  'delete_conflict',
+  'document_deleted',
+];
+
 function getDomainErrorStatus(code) {
+  if (CONFLICT_CODES.includes(code)) {
+    return 409;
+  }
   if (isPlanErrorCode(code)) {
     return 403;
   }

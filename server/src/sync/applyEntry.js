@@ -1,6 +1,6 @@
 // Applies one validated entry to a Batch. An entry that throws changes no row.
 import {randomUUID} from 'node:crypto';
-import {mergeFields} from '@smetka/domain/fieldMerge';
+import {mergeUpdate} from '@smetka/domain/documents/documentMerge';
 import {MAX_ROWS_PER_ORDER} from '@smetka/domain/limits';
 import {canArchiveClient} from '@smetka/domain/orderStatus';
 import {assertPlanAllowsChange} from '@smetka/domain/plan';
@@ -78,8 +78,8 @@ function applyInsert(batch, table, {id, fields, timestamp}) {
 
 function applyUpdate(batch, table, {id, fields, timestamp}) {
   const previous = requireRow(batch, table, id);
-  assertNotPrunedReplay(batch, previous, fields, timestamp);
-  const next = mergeFields(previous, fields, timestamp);
+  const next = mergeUpdate(previous, fields, timestamp);
+  assertNotPrunedReplay(batch, previous, next, timestamp);
   if (next === previous) {
     return;
   }

@@ -26,16 +26,16 @@ export function buildAcknowledgements(entries, serverTimeMs) {
 
 /**
  * Once its id is pruned, a replayed update can change a field only by winning a tie.
- * @throws {ApiError} 409 when `timestamp` is old enough for that, and one of `fields` would.
+ * @throws {ApiError} 409 when `timestamp` is old enough for that, and `nextRow` has such a change.
  */
-export function assertNotPrunedReplay({prunedUntil}, row, fields, timestamp) {
+export function assertNotPrunedReplay({prunedUntil}, row, nextRow, timestamp) {
   if (!prunedUntil || timestamp > prunedUntil) {
     return;
   }
-  const field = Object.keys(fields).find(
+  const field = Object.keys(nextRow).find(
     name =>
       row.field_timestamps?.[name] === timestamp &&
-      !isEqualValue(row[name], fields[name]),
+      !isEqualValue(row[name], nextRow[name]),
   );
   if (field) {
     throw new ApiError(

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {spellAmount} from '../../src/documents/spellAmount.js';
 import {TILING_JOB, createBusinessOrder} from '../support/documents.js';
@@ -68,7 +69,12 @@ describe('figures', () => {
 
   test('the QR code of an invoice requests its amount', async () => {
     const invoices = [
-      {number: 1, date: '2027-01-15', amount_kopecks: 5_000_00},
+      {
+        id: randomUUID(),
+        number: 1,
+        date: '2027-01-15',
+        amount_kopecks: 5_000_00,
+      },
     ];
     const bytes = await renderDocument(
       'invoice',
@@ -100,7 +106,7 @@ describe('figures', () => {
     const description = {
       order: {
         stage_certificates: [
-          {number: 1, date: '2027-01-15', sections: ['Пол']},
+          {id: randomUUID(), number: 1, date: '2027-01-15', sections: ['Пол']},
         ],
       },
       work_lines: [{section: 'Пол', price_kopecks: 900_00}, {section: 'Стены'}],

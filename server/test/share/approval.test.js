@@ -195,7 +195,9 @@ test('an accepted answer is the base of the supplementary agreement', async () =
     buildUpdate(
       'orders',
       orderId,
-      buildAcceptedApprovalFields(await readApproval()),
+      buildAcceptedApprovalFields(await readApproval(), {
+        agreed_estimate: null,
+      }),
     ),
   ]);
   await raisePrice();

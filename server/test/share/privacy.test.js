@@ -56,7 +56,11 @@ test('the contract keeps the terms from the time of the approval', async () => {
   const {account, orderId, getDocument} = await createApprovedLink();
   const [{approval}] = await account.readRecords('share_links');
   await account.syncEntries([
-    buildUpdate('orders', orderId, buildAcceptedApprovalFields(approval)),
+    buildUpdate(
+      'orders',
+      orderId,
+      buildAcceptedApprovalFields(approval, {agreed_estimate: null}),
+    ),
     buildUpdate('accounts', account.id, {contract_terms: 'New terms'}),
   ]);
 

@@ -124,7 +124,12 @@ describe('contract date', () => {
 });
 
 describe('invoice', () => {
-  const firstInvoice = {number: 1, date: '2027-01-05', amount_kopecks: 300_00};
+  const firstInvoice = {
+    id: 'invoice-1',
+    number: 1,
+    date: '2027-01-05',
+    amount_kopecks: 300_00,
+  };
   const renderInvoices = () =>
     renderDocuments({
       account: PRO_ACCOUNT,
@@ -141,7 +146,9 @@ describe('invoice', () => {
     expect(await readOutbox()).toMatchObject([
       {
         payload: {
-          invoices: [firstInvoice, {number: 2, amount_kopecks: 700_00}],
+          invoices: [
+            {id: expect.any(String), number: 2, amount_kopecks: 700_00},
+          ],
         },
       },
     ]);
@@ -163,7 +170,9 @@ describe('invoice', () => {
 
 describe('stage certificate', () => {
   const order = {
-    stage_certificates: [{number: 1, date: '2027-01-05', sections: ['Walls']}],
+    stage_certificates: [
+      {id: 'stage-1', number: 1, date: '2027-01-05', sections: ['Walls']},
+    ],
   };
 
   test('requires a section', async () => {
@@ -201,7 +210,7 @@ describe('stage certificate', () => {
     await pressText('Save');
 
     expect((await readOutbox()).at(-1).payload.stage_certificates).toEqual([
-      {number: 1, date: '2027-01-05', sections: ['Plaster']},
+      {id: 'stage-1', number: 1, date: '2027-01-05', sections: ['Plaster']},
     ]);
   });
 
@@ -218,7 +227,7 @@ describe('stage certificate', () => {
     await pressText('Delete');
 
     expect(await readOutbox()).toMatchObject([
-      {payload: {stage_certificates: []}},
+      {payload: {deleted_documents: [{id: 'stage-1', kind: 'certificate'}]}},
     ]);
     expect(screen.getByText('Links for the client')).toBeOnTheScreen();
   });

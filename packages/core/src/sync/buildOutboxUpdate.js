@@ -1,4 +1,8 @@
 // Turns changes into outbox entries, after checking them with the rules that the server will apply.
+import {
+  mergeDocumentFields,
+  omitDocumentFields,
+} from '@smetka/domain/documents/documentMerge';
 import {DomainError} from '@smetka/domain/errors';
 import {MAX_ROWS_PER_ORDER} from '@smetka/domain/limits';
 import {assertPlanAllowsChange, getSlotDelta} from '@smetka/domain/plan';
@@ -117,7 +121,12 @@ class OutboxUpdateBuilder {
       this.#saveRecord({
         table,
         previous,
-        next: {...previous, ...payload, failed_entry: undefined},
+        next: {
+          ...previous,
+          ...omitDocumentFields(payload),
+          ...mergeDocumentFields(previous, fields, payload.updated_at),
+          failed_entry: undefined,
+        },
       });
     }
   }
@@ -145,12 +154,11 @@ class OutboxUpdateBuilder {
           op === 'update' && payload.id === failedInsert.payload.id,
       )
       .map(getEntryFields);
-    const payload = Object.assign(
-      {},
-      failedInsert.payload,
-      ...waitingFields,
-      fields,
-    );
+    // An update of a document field is partial, so it is left to its own entry.
+    const payload = {
+      ...failedInsert.payload,
+      ...omitDocumentFields(Object.assign({}, ...waitingFields, fields)),
+    };
     this.#enqueueEntry({...failedInsert, payload, rejection: null});
     dependents.forEach(entry => this.#enqueueEntry(entry));
   }

@@ -2,6 +2,10 @@
 // ('pending' or 'failed'), and `failed_entry` when the server rejected one of its entries.
 import {groupBy, indexById, isEqualArray} from '@smetka/domain/collections';
 import {
+  omitDocumentFields,
+  tryMergeDocumentFields,
+} from '@smetka/domain/documents/documentMerge';
+import {
   EMPTY_ORDER_GROUP,
   GROUP_KEYS_BY_TABLE,
 } from '@smetka/domain/orderGroup';
@@ -36,7 +40,14 @@ const applyEntry = weakMapMemoize((entry, current) => {
   }
   return {
     ...record,
-    ...(entry.op === 'update' && entry.payload),
+    ...(entry.op === 'update' && {
+      ...omitDocumentFields(entry.payload),
+      ...tryMergeDocumentFields(
+        record,
+        entry.payload,
+        entry.payload.updated_at,
+      ),
+    }),
     updated_at:
       entry.payload.updated_at > record.updated_at
         ? entry.payload.updated_at

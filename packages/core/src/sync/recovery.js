@@ -6,15 +6,44 @@ import {
   isEqualValue,
   sortBy,
 } from '@smetka/domain/collections';
+import {
+  isDocumentField,
+  tryMergeDocumentFields,
+} from '@smetka/domain/documents/documentMerge';
 import {getFieldTimestamp} from '@smetka/domain/fieldMerge';
 import {TABLES, TABLE_NAMES, getWritableFields} from '@smetka/domain/tables';
 import {createId} from '../changes.js';
 import {findBucketValue, getGroupId, listTableRecords} from './buckets.js';
 
-function buildEntry(table, op, record, fieldNames, timestamp) {
-  const fields = Object.fromEntries(
-    fieldNames.map(name => [name, record[name]]),
+function pickFields(record, fieldNames) {
+  // Without its deletions, a replaced contract would conflict with the agreements that the backup has.
+  const needsDeletions =
+    fieldNames.includes('agreed_estimate') &&
+    record.deleted_documents.length > 0;
+  return {
+    ...Object.fromEntries(fieldNames.map(name => [name, record[name]])),
+    ...(needsDeletions && {deleted_documents: record.deleted_documents}),
+  };
+}
+
+/** The server can lack a document although its field has a newer write. A conflict is sent too, so that it fails visibly. */
+function hasLostDocuments(record, serverRecord, field) {
+  return (
+    isDocumentField(field) &&
+    !isEqualValue(record[field], serverRecord[field]) &&
+    !isEqualValue(
+      tryMergeDocumentFields(
+        serverRecord,
+        pickFields(record, [field]),
+        getFieldTimestamp(record, field),
+      ),
+      {},
+    )
   );
+}
+
+function buildEntry(table, op, record, fieldNames, timestamp) {
+  const fields = pickFields(record, fieldNames);
   return {
     id: createId(),
     table,
@@ -35,9 +64,13 @@ function buildUpdates(table, record, serverRecord) {
     if (!timestamp || !serverRecord) {
       return Boolean(timestamp);
     }
+    if (hasLostDocuments(record, serverRecord, field)) {
+      return true;
+    }
     const serverTimestamp = getFieldTimestamp(serverRecord, field);
     return timestamp === serverTimestamp
-      ? !isEqualValue(record[field], serverRecord[field])
+      ? !isDocumentField(field) &&
+          !isEqualValue(record[field], serverRecord[field])
       : timestamp > serverTimestamp;
   };
   const fieldsByTimestamp = groupBy(

@@ -16,7 +16,12 @@ const approval = buildLinkApproval(group, {
 
 test.each([
   ['a new answer', {}, {}, 1],
-  ['an accepted answer', buildAcceptedApprovalFields(approval), {}, 0],
+  [
+    'an accepted answer',
+    buildAcceptedApprovalFields(approval, {agreed_estimate: null}),
+    {},
+    0,
+  ],
   ['a revoked link', {}, {revoked: true}, 0],
   ['a cancelled order', {status: 'cancelled'}, {}, 0],
   ['an archived order', {status: 'completed', archived: true}, {}, 0],

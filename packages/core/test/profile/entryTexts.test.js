@@ -64,3 +64,15 @@ test('sums the discarded payments past the listed ones, less refunds', () => {
     'Payments in total: 5000 ₽.',
   ]);
 });
+
+test('names the documents that an order update writes and deletes', () => {
+  const payload = {
+    stage_certificates: [{number: 2, sections: ['Walls', 'Floor']}],
+    deleted_documents: [{kind: 'certificate', number: 1}],
+  };
+
+  expect(
+    describeEntry({table: 'orders', op: 'update', payload}, {}, context)
+      .details,
+  ).toBe('Stage 2 certificate: Walls, Floor · Deletion: Stage 1 certificate');
+});

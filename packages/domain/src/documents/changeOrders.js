@@ -11,6 +11,7 @@ import {
 
 /**
  * @typedef {object} ChangeOrder
+ * @property {string} [id] Set at signing.
  * @property {number} number
  * @property {string} date
  * @property {{previous?: object, current?: object}[]} changes Lines and materials. An added one has no `previous`.
@@ -57,15 +58,16 @@ export function draftChangeOrder({group, today}) {
 }
 
 /**
- * Returns `order.agreed_estimate` after the draft is signed.
+ * Returns `order.agreed_estimate` after the draft is signed as the document `id`.
  * @param {{account: object, client: object, group: object, today: string}} records
  */
-export function signChangeOrder(records) {
+export function signChangeOrder(records, id) {
   const {group} = records;
   const {agreed_estimate} = buildDocumentSaveFields(
     group.order,
     'change_order',
     {
+      id,
       ...draftChangeOrder(records),
       contract_details: buildContractDetails(records),
     },

@@ -3,6 +3,7 @@ import {sortBy, sumBy} from '../collections.js';
 import {multiplyAndRound} from '../decimals.js';
 import {getVariantLines, groupLinesBySection} from '../estimate.js';
 import {calculateOrderTotals, getWorkLineKopecks} from '../totals.js';
+import {buildDocumentSaveFields} from './numberedDocuments.js';
 
 const clampValue = (value, minimum, maximum) =>
   Math.min(Math.max(value, minimum), maximum);
@@ -98,12 +99,17 @@ export function getUncertifiedSections({order, workLines}) {
   ).filter(({section}) => !certifiedSections.includes(section));
 }
 
-/** Returns `order.stage_certificates` after `section` of the selected variant is renamed to `newSection`. */
-export function renameStageSection(order, section, newSection) {
-  return order.stage_certificates.map(stage => ({
-    ...stage,
-    sections: stage.sections.map(name =>
-      name === section ? newSection : name,
-    ),
-  }));
+/** Returns the update of `order` after `section` of the selected variant is renamed to `newSection`. */
+export function buildSectionRenameFields(order, section, newSection) {
+  const stage = order.stage_certificates.find(({sections}) =>
+    sections.includes(section),
+  );
+  return stage
+    ? buildDocumentSaveFields(order, 'certificate', {
+        ...stage,
+        sections: stage.sections.map(name =>
+          name === section ? newSection : name,
+        ),
+      })
+    : {};
 }

@@ -1,5 +1,4 @@
 // The form of each kind of numbered document. `entry` is the stored document, or undefined for a new one.
-import {buildDocumentRemovalFields} from '@smetka/domain/documents/numberedDocuments';
 import {getDueKopecks} from '@smetka/domain/documents/paymentBlocks';
 import {
   getUncertifiedSections,
@@ -19,7 +18,9 @@ function describeStageForm({group, entry, t, format}) {
     ...group,
     order: {
       ...order,
-      ...buildDocumentRemovalFields(order, 'certificate', entry?.number),
+      stage_certificates: order.stage_certificates.filter(
+        stage => stage !== entry,
+      ),
     },
   }).map(({section, subtotalKopecks}) => ({
     value: section,

@@ -114,7 +114,7 @@ export function useActiveLink(group, link) {
     if (isReplacingContract && !(await confirmAction(question))) {
       return;
     }
-    const fields = buildAcceptedApprovalFields(link.approval);
+    const fields = buildAcceptedApprovalFields(link.approval, order);
     await dispatch(saveChanges([createUpdate('orders', order, fields)]));
     showMessage({text: t('documents.links.accepted')});
   });

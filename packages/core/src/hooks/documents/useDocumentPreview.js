@@ -3,10 +3,13 @@ import {hasChangedContractDetails} from '@smetka/domain/documents/contractDetail
 import {getMissingValues} from '@smetka/domain/documents/missingValues';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {shallowEqual, useSelector} from 'react-redux';
+import {shallowEqual, useSelector, useStore} from 'react-redux';
 import {buildModel} from '../../documents/buildModel.js';
 import {listModelRows} from '../../documents/modelRows.js';
-import {selectDocumentRecords} from '../../redux/selectors/documentSelectors.js';
+import {
+  createRequestSelector,
+  selectDocumentRecords,
+} from '../../redux/selectors/documentSelectors.js';
 import {useAsyncAction} from '../useAsyncAction.js';
 import {useErrorText} from '../useErrorText.js';
 import {getDocumentTitle} from './documentItems.js';
@@ -72,7 +75,14 @@ function buildEditAction({request, callbacks, t}) {
  * When the records do not allow the document, the result holds only `title` and `unavailableText`.
  * @param {object} callbacks `onRequestChange`, `onEditValues`, `onEditNumbered`, `onEditWorkLines`, `onEditBusinessDetails`.
  */
-export function useDocumentPreview(request, callbacks) {
+export function useDocumentPreview(openedRequest, callbacks) {
+  const {getState} = useStore();
+  const request = useSelector(
+    useMemo(
+      () => createRequestSelector(getState(), openedRequest),
+      [getState, openedRequest],
+    ),
+  );
   const {t} = useTranslation();
   const getErrorText = useErrorText();
   const sharePdf = useSharePdf();

@@ -1,14 +1,15 @@
 import {
   buildDocumentRemovalFields,
   buildDocumentSaveFields,
+  findDocumentById,
   findNumberedDocument,
   getNextDocumentNumber,
-  requireNumberedDocument,
 } from '@smetka/domain/documents/numberedDocuments';
+import {DomainError} from '@smetka/domain/errors';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {createUpdate} from '../../changes.js';
+import {createId, createUpdate} from '../../changes.js';
 import {selectOrderGroup} from '../../redux/selectors/recordSelectors.js';
 import {getDeleteQuestion} from '../questions.js';
 import {useChangesForm} from '../useChangesForm.js';
@@ -17,6 +18,15 @@ import {useFormat} from '../useFormat.js';
 import {useSaveChanges} from '../useSaveChanges.js';
 import {getDocumentTitle} from './documentItems.js';
 import {describeNumberedDocumentForm} from './numberedDocumentForms.js';
+
+/** @throws {DomainError} `document_deleted` */
+function requireDocumentById(order, kind, id) {
+  const entry = findDocumentById(order, kind, id);
+  if (!entry) {
+    throw new DomainError('document_deleted', `The order has no ${kind} ${id}`);
+  }
+  return entry;
+}
 
 /** Edits the stored document of `kind` with `number`, or adds one. `onSaved` receives its DocumentRequest. */
 export function useNumberedDocumentForm({
@@ -37,7 +47,7 @@ export function useNumberedDocumentForm({
   const {schema, defaultValues, fields, completeEntry, deleteTexts} =
     describeNumberedDocumentForm(kind, {group, entry, t, format});
 
-  // All documents of a kind share one field, so a save starts from the latest version of the order.
+  // A sync can add or renumber documents while the form is open.
   const getLatestGroup = () => selectOrderGroup(getState(), orderId) ?? group;
   const buildRequest = documentNumber => ({
     orderId,
@@ -53,8 +63,8 @@ export function useNumberedDocumentForm({
       const {order} = latestGroup;
       const editedEntry = {
         ...(number
-          ? requireNumberedDocument(order, kind, number)
-          : {number: getNextDocumentNumber(order, kind)}),
+          ? requireDocumentById(order, kind, entry?.id)
+          : {id: createId(), number: getNextDocumentNumber(order, kind)}),
         ...values,
       };
       const savedEntry =
@@ -78,7 +88,7 @@ export function useNumberedDocumentForm({
     // Otherwise closing would ask about the unsaved input of a deleted document.
     form.reset();
     const {order} = getLatestGroup();
-    const orderFields = buildDocumentRemovalFields(order, kind, number);
+    const orderFields = buildDocumentRemovalFields(kind, [entry]);
     if (await saveChanges([createUpdate('orders', order, orderFields)])) {
       onDeleted();
     }
@@ -93,6 +103,6 @@ export function useNumberedDocumentForm({
     ),
     submitLabel: t(number ? 'common.save' : 'documents.values.open'),
     fields,
-    deleteDocument: number && deleteTexts && deleteDocument,
+    deleteDocument: entry && deleteTexts && deleteDocument,
   };
 }

@@ -1,5 +1,6 @@
 import {signChangeOrder} from '@smetka/domain/documents/changeOrders';
 import {
+  buildAgreementFields,
   getNextDocumentNumber,
   listNumberedDocuments,
 } from '@smetka/domain/documents/numberedDocuments';
@@ -7,7 +8,7 @@ import {getEstimateDifference} from '@smetka/domain/estimateDifference';
 import {joinDetails} from '@smetka/domain/text';
 import {useTranslation} from 'react-i18next';
 import {useSelector, useStore} from 'react-redux';
-import {createUpdate} from '../../changes.js';
+import {createId, createUpdate} from '../../changes.js';
 import {memoizeByObject} from '../../memoize.js';
 import {selectDocumentRecords} from '../../redux/selectors/documentSelectors.js';
 import {selectIsPro} from '../../redux/selectors/planSelectors.js';
@@ -107,7 +108,7 @@ export function useAgreement(group) {
       isConfirmed &&
       saveChanges([
         createUpdate('orders', order, {
-          agreed_estimate: signChangeOrder(records),
+          agreed_estimate: signChangeOrder(records, createId()),
         }),
       ])
     );
@@ -126,7 +127,9 @@ export function useAgreement(group) {
     });
     return (
       isConfirmed &&
-      saveChanges([createUpdate('orders', order, {agreed_estimate: null})])
+      saveChanges([
+        createUpdate('orders', order, buildAgreementFields(order, null)),
+      ])
     );
   }
 

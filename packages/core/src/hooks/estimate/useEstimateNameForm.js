@@ -1,4 +1,4 @@
-import {renameStageSection} from '@smetka/domain/documents/stages';
+import {buildSectionRenameFields} from '@smetka/domain/documents/stages';
 import {getVariantName} from '@smetka/domain/estimate';
 import {
   copySection,
@@ -102,9 +102,11 @@ function describeSectionOperation({operation, group, variant, section, t}) {
       ),
       ...(isRename && variant === order.selected_variant
         ? [
-            createUpdate('orders', order, {
-              stage_certificates: renameStageSection(order, section, name),
-            }),
+            createUpdate(
+              'orders',
+              order,
+              buildSectionRenameFields(order, section, name),
+            ),
           ]
         : []),
     ],

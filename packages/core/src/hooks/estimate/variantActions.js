@@ -2,6 +2,7 @@
 
 import {buildAgreedEstimate} from '@smetka/domain/agreedEstimate';
 import {buildContractDetails} from '@smetka/domain/documents/contractDetails';
+import {buildAgreementFields} from '@smetka/domain/documents/numberedDocuments';
 import {getVariantName} from '@smetka/domain/estimate';
 import {canAddVariant} from '@smetka/domain/estimateVariants';
 import {MAX_VARIANT_COUNT} from '@smetka/domain/limits';
@@ -74,13 +75,17 @@ export function createVariantActions({
       if (isConfirmed) {
         await enqueueSave((group, state) => [
           createUpdate('orders', group.order, {
-            agreed_estimate: buildAgreedEstimate(group, {
-              date: format.today,
-              variant,
-              contractDetails: buildContractDetails(
-                selectDocumentRecords(state, group.order.id),
-              ),
-            }),
+            // `order` was read before the question, so only the agreements that it warned about are deleted.
+            ...buildAgreementFields(
+              order,
+              buildAgreedEstimate(group, {
+                date: format.today,
+                variant,
+                contractDetails: buildContractDetails(
+                  selectDocumentRecords(state, group.order.id),
+                ),
+              }),
+            ),
             selected_variant: variant,
           }),
         ]);

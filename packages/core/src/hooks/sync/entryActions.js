@@ -1,4 +1,5 @@
 // What the user can do about a failed entry.
+import {isDocumentField} from '@smetka/domain/documents/documentMerge';
 import {isPlanErrorCode} from '@smetka/domain/plan';
 import {TABLES} from '@smetka/domain/tables';
 import {hasEditor} from '../editorParameters.js';
@@ -33,7 +34,10 @@ export function listEntryActions({table, op, payload, rejection}, hasRecord) {
   return [
     isMovable && 'move',
     isPlanErrorCode(rejection.code) && 'upgrade',
-    hasRecord && hasEditor(table) && 'correct',
+    hasRecord &&
+      hasEditor(table) &&
+      !isDocumentField(rejection.field) &&
+      'correct',
     getRestoreAction({table, rejection}),
     'retry',
     'discard',

@@ -1,9 +1,11 @@
 // Describes outbox entries in the user's words. `format` is the result of useFormat.
 import {sumBy} from '@smetka/domain/collections';
 import {formatContact} from '@smetka/domain/contacts';
+import {listNumberedDocuments} from '@smetka/domain/documents/numberedDocuments';
 import {calculateLineKopecks} from '@smetka/domain/money';
 import {capitalizeText, joinDetails} from '@smetka/domain/text';
 import {getSignedReceiptKopecks} from '@smetka/domain/totals';
+import {getSectionLabel} from '../estimate/estimateTexts.js';
 
 const MAX_LISTED_DEPENDENT_COUNT = 5;
 
@@ -80,6 +82,29 @@ function listFieldTexts({op, payload}, context) {
     });
 }
 
+/** Names the documents that an order's entry writes or deletes, so that the user can issue them again. */
+function listDocumentTexts({payload}, {t, format}) {
+  const formatTitle = (kind, {number}) =>
+    t(`documents.numberedKinds.${kind}`, {number});
+  return [
+    ...(payload.invoices ?? []).map(
+      invoice =>
+        `${formatTitle('invoice', invoice)}: ${format.formatAmount(invoice.amount_kopecks)}`,
+    ),
+    ...(payload.stage_certificates ?? []).map(
+      stage =>
+        `${formatTitle('certificate', stage)}: ${stage.sections.map(section => getSectionLabel(section, t)).join(', ')}`,
+    ),
+    ...listNumberedDocuments(payload, 'change_order').map(
+      changeOrder =>
+        `${formatTitle('change_order', changeOrder)}: ${format.formatAmount(changeOrder.total_kopecks)}`,
+    ),
+    ...(payload.deleted_documents ?? []).map(deletion =>
+      t('sync.deletedDocument', {title: formatTitle(deletion.kind, deletion)}),
+    ),
+  ];
+}
+
 /**
  * Returns `{title, subtitle, amount, details}`. `amount` is undefined for a record without one.
  * @param {{record?: object, orderTitle?: string}} known What the device has besides the entry's payload.
@@ -96,7 +121,10 @@ export function describeEntry(entry, {record, orderTitle}, context) {
     subtitle: joinDetails([name && operation, orderTitle]),
     amount:
       kopecks === undefined ? undefined : context.format.formatAmount(kopecks),
-    details: listFieldTexts(entry, context).join(' · '),
+    details: [
+      ...listFieldTexts(entry, context),
+      ...listDocumentTexts(entry, context),
+    ].join(' · '),
   };
 }
 

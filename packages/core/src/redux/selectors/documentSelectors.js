@@ -1,5 +1,9 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {isApprovalPending} from '@smetka/domain/agreedEstimate';
+import {
+  findDocumentById,
+  findNumberedDocument,
+} from '@smetka/domain/documents/numberedDocuments';
 import {findBucketValue} from '../../sync/buckets.js';
 import {selectToday} from '../reducers/todaySlice.js';
 import {createChunkedSelector} from './chunkedSelector.js';
@@ -29,6 +33,32 @@ export function selectDocumentRecords(state, orderId) {
         today: selectToday(state),
       }
     : null;
+}
+
+/** Returns a selector of `request` that follows the document it names in `initialState`, which a sync can renumber. */
+export function createRequestSelector(initialState, request) {
+  const {orderId, kind, options} = request;
+  const selectOrder = state => selectOrderRow(state, orderId)?.group.order;
+  const initialOrder = options?.number && selectOrder(initialState);
+  const entry =
+    initialOrder && findNumberedDocument(initialOrder, kind, options.number);
+  if (!entry) {
+    return () => request;
+  }
+  return createSelector(
+    [
+      state =>
+        (
+          findDocumentById(
+            selectOrder(state) ?? initialOrder,
+            kind,
+            entry.id,
+          ) ?? entry
+        ).number,
+    ],
+    number =>
+      number === entry.number ? request : {...request, options: {number}},
+  );
 }
 
 /** Like selectDocumentRecords, without the edits that the server has not confirmed. */

@@ -4,6 +4,7 @@ import {buildModel} from '../../documents/buildModel.js';
 import {downloadToCache, findCachedPath} from '../../documents/pdfCache.js';
 import {selectSyncState} from '../reducers/syncSlice.js';
 import {
+  createRequestSelector,
   selectConfirmedDocumentRecords,
   selectDocumentRecords,
 } from '../selectors/documentSelectors.js';
@@ -41,9 +42,10 @@ function assertSynced(state, request, modelJson) {
 }
 
 const downloadPdf =
-  request =>
+  selectRequest =>
   async (dispatch, getState, {account, adapters: {files}}) => {
     await account.requestSync();
+    const request = selectRequest(getState());
     const {records, model, modelJson, error} = readDocument(
       getState(),
       request,
@@ -62,17 +64,18 @@ const downloadPdf =
     // After an edit during the download, the file can hold either version.
     if (readDocument(getState(), request).modelJson !== modelJson) {
       await files.removeFile(path);
-      return dispatch(downloadPdf(request));
+      return dispatch(downloadPdf(selectRequest));
     }
     return {path, fileName: model.fileName, modelJson};
   };
 
 /** Syncs and resolves with a DocumentPdf. Without the server, a current cached file is the result. */
-export const preparePdf = request => async dispatch => {
+export const preparePdf = request => async (dispatch, getState) => {
+  const selectRequest = createRequestSelector(getState(), request);
   try {
-    return await dispatch(downloadPdf(request));
+    return await dispatch(downloadPdf(selectRequest));
   } catch (error) {
-    const pdf = await dispatch(findCachedPdf(request));
+    const pdf = await dispatch(findCachedPdf(selectRequest(getState())));
     if (!pdf) {
       throw error;
     }

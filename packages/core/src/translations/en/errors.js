@@ -46,6 +46,10 @@ export default {
   parent_not_found: 'The order or client was deleted on another device',
   delete_conflict: 'It was changed on another device after you deleted it',
   update_conflict: 'It was changed on another device at the same time',
+  certificate_conflict: 'This section is already in another stage certificate',
+  agreement_conflict:
+    'The agreed estimate or its supplementary agreements were changed on another device. Check them in the order',
+  document_deleted: 'This document was deleted on another device',
   row_limit_reached: 'One section of an order holds up to 3,000 rows',
   order_not_archivable: 'Only a completed or cancelled order can be archived',
   client_has_active_orders: 'The client has active orders',

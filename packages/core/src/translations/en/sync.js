@@ -10,6 +10,7 @@ export default {
     'Work as usual without a connection: entries wait here and are sent automatically',
   blocked: 'Sent after the failed entry',
   planHint: 'Sent automatically once your plan allows it',
+  deletedDocument: 'Deletion: {{title}}',
   yes: 'yes',
   no: 'no',
   actions: {

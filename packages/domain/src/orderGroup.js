@@ -3,7 +3,6 @@
  * @typedef {object} OrderGroup
  * @property {object} order
  * @property {object[]} workLines Lines of every variant.
- * @property {number} [selectedWorkKopecks] The sum of the selected variant's lines, on a group that is unchanged since a device stored it.
  * @property {object[]} receipts
  * @property {object[]} materials
  * @property {object[]} photos
@@ -11,6 +10,7 @@
  * @property {object[]} visits
  * @property {object[]} expenses
  * @property {object[]} shareLinks
+ * @property {object} [storedTotals] The selected variant's calculateEstimateTotals, on a group that is unchanged since a device stored it.
  */
 
 /** The OrderGroup property that holds each child table. */

@@ -32,17 +32,6 @@ export function calculateDiscountKopecks(
   return Math.min(discount_kopecks ?? 0, workKopecks);
 }
 
-function calculateWorkKopecks(group, variant) {
-  const knownKopecks =
-    variant === group.order.selected_variant ? group.selectedWorkKopecks : null;
-  return (
-    knownKopecks ??
-    sumBy(group.workLines, line =>
-      line.variant === variant ? getWorkLineKopecks(line) : 0,
-    )
-  );
-}
-
 /**
  * Returns the price of one estimate variant.
  * @param {import('./orderGroup.js').OrderGroup} group
@@ -51,8 +40,13 @@ export function calculateEstimateTotals(
   group,
   variant = group.order.selected_variant,
 ) {
-  const {order, materials} = group;
-  const workKopecks = calculateWorkKopecks(group, variant);
+  if (group.storedTotals && variant === group.order.selected_variant) {
+    return group.storedTotals;
+  }
+  const {order, workLines, materials} = group;
+  const workKopecks = sumBy(workLines, line =>
+    line.variant === variant ? getWorkLineKopecks(line) : 0,
+  );
   const discountKopecks = calculateDiscountKopecks(order, workKopecks);
   const billedMaterialsKopecks = sumBy(materials, getMaterialBilledKopecks);
   return {

@@ -2,6 +2,7 @@
 // screens, so a sign-out is cleaned up after they unmount, or at the next start if it was interrupted.
 import {isEqualValue} from '@smetka/domain/collections';
 import {Mutex} from 'async-mutex';
+import {selectSession} from '../redux/reducers/sessionSlice.js';
 import {updateSettings} from '../redux/reducers/settingsSlice.js';
 import {selectDeviceInputs} from '../redux/selectors/deviceSelectors.js';
 import {buildDevicePlan} from './devicePlan.js';
@@ -91,6 +92,10 @@ export function startDeviceReconciler({store, i18n, adapters}) {
   }
 
   function scheduleReconcile() {
+    // A timer that starts while the records load would fire before the first screen.
+    if (selectSession(store.getState()).status === 'starting') {
+      return;
+    }
     timer ??= setTimeout(() => {
       timer = null;
       if (getInputs() !== observedInputs) {

@@ -1,75 +1,91 @@
-// The stored form of a bucket. Work lines are the bulk of an account, and lists need only their sum,
-// so an order's lines stay packed as text until code first reads `group.workLines`.
+// The stored form of a bucket. Work lines and materials are the bulk of an account, and the first screen
+// needs only the total that they make, so they stay packed as text until code first reads them.
 import {mapValues} from '@smetka/domain/collections';
-import {EMPTY_ORDER_GROUP} from '@smetka/domain/orderGroup';
+import {
+  EMPTY_ORDER_GROUP,
+  GROUP_KEYS_BY_TABLE,
+} from '@smetka/domain/orderGroup';
 import {calculateEstimateTotals} from '@smetka/domain/totals';
 import {memoizeByObject} from '../memoize.js';
 
 /**
- * @typedef {object} PackedLines
+ * @typedef {object} PackedEstimate
  * @property {string} orderId
- * @property {string} rowsJson An array of field names, then an array of values per line.
- * @property {number | null} selectedWorkKopecks Null until the order itself has arrived.
+ * @property {string} workLines A result of packRecords.
+ * @property {string} materials A result of packRecords.
+ * @property {object | null} totals From calculateEstimateTotals. Null until the order itself has arrived.
  */
 
 // Searching the text once per id costs as much as parsing it at about this many ids.
 const MAX_SEARCHED_ID_COUNT = 20;
 
-/** @returns {PackedLines} */
-function packLines(group, orderId) {
-  const {order, workLines} = group;
-  const fields = Object.keys(Object.assign({}, ...workLines)).filter(
+/** Returns the JSON of an array of field names, followed by an array of values per record. */
+function packRecords(records) {
+  const fields = Object.keys(Object.assign({}, ...records)).filter(
     field => field !== 'order_id',
   );
-  const rows = workLines.map(line => fields.map(field => line[field]));
-  return {
-    orderId,
-    rowsJson: JSON.stringify([fields, ...rows]),
-    selectedWorkKopecks: order && calculateEstimateTotals(group).workKopecks,
-  };
+  const rows = records.map(record => fields.map(field => record[field]));
+  return JSON.stringify([fields, ...rows]);
 }
 
-const unpackLines = memoizeByObject(({orderId, rowsJson}) => {
-  const [fields, ...rows] = JSON.parse(rowsJson);
+function unpackRecords(json, orderId) {
+  const rows = JSON.parse(json);
+  const fields = rows.shift();
   return rows.map(values => {
-    const line = {order_id: orderId};
-    fields.forEach((field, index) => (line[field] = values[index]));
-    return line;
+    const record = {order_id: orderId};
+    for (let index = 0; index < fields.length; index++) {
+      record[fields[index]] = values[index];
+    }
+    return record;
   });
-});
+}
 
 function packGroup(group, orderId) {
+  const packedEstimate = group.packedEstimate ?? {
+    orderId,
+    workLines: packRecords(group.workLines),
+    materials: packRecords(group.materials),
+    totals: group.order && calculateEstimateTotals(group),
+  };
+  const records = mapValues(EMPTY_ORDER_GROUP, (_, key) =>
+    key in packedEstimate ? undefined : group[key],
+  );
+  return {records, packedEstimate};
+}
+
+function createLazyProperty(key) {
+  const getRecords = memoizeByObject(packedEstimate =>
+    unpackRecords(packedEstimate[key], packedEstimate.orderId),
+  );
   return {
-    records: mapValues(EMPTY_ORDER_GROUP, (_, key) =>
-      key === 'workLines' ? undefined : group[key],
-    ),
-    packedLines: group.packedLines ?? packLines(group, orderId),
+    enumerable: true,
+    get() {
+      return getRecords(this.packedEstimate);
+    },
   };
 }
 
 // Shared by all groups, so that they have one shape and property access stays fast.
-const WORK_LINES_DESCRIPTOR = {
-  enumerable: true,
-  get() {
-    return unpackLines(this.packedLines);
-  },
-};
+const LAZY_WORK_LINES = createLazyProperty('workLines');
+const LAZY_MATERIALS = createLazyProperty('materials');
 
-/** Of the three properties only `workLines` is enumerable, so an edited copy has plain lines and no outdated sum. */
-function unpackGroup({records, packedLines}) {
+/** The last two properties are not enumerable, so an edited copy has plain records and no outdated totals. */
+function unpackGroup({records, packedEstimate}) {
   return Object.defineProperties(records, {
-    workLines: WORK_LINES_DESCRIPTOR,
-    selectedWorkKopecks: {value: packedLines.selectedWorkKopecks},
-    packedLines: {value: packedLines},
+    workLines: LAZY_WORK_LINES,
+    materials: LAZY_MATERIALS,
+    storedTotals: {value: packedEstimate.totals},
+    packedEstimate: {value: packedEstimate},
   });
 }
 
-/** Returns false only when `group` has no work line with an id in the Set `ids`. It parses no lines. */
-export function mayHaveWorkLines({packedLines}, ids) {
+/** Returns false only when `group` has no record of `table` with an id in the Set `ids`. It parses nothing. */
+export function mayHaveRecords(group, table, ids) {
+  const json = group.packedEstimate?.[GROUP_KEYS_BY_TABLE[table]];
   return (
-    !packedLines ||
+    !json ||
     ids.size > MAX_SEARCHED_ID_COUNT ||
-    [...ids].some(id => packedLines.rowsJson.includes(id))
+    [...ids].some(id => json.includes(id))
   );
 }
 

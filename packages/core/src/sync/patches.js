@@ -7,7 +7,7 @@ import {
   EMPTY_ORDER_GROUP,
   GROUP_KEYS_BY_TABLE,
 } from '@smetka/domain/orderGroup';
-import {mayHaveWorkLines} from './bucketFormat.js';
+import {mayHaveRecords} from './bucketFormat.js';
 import {
   findBucketValue,
   getBucketKey,
@@ -33,7 +33,7 @@ function findRecords(buckets, table, ids, likelyGroupIds) {
     }
   };
   const searchGroup = (group = EMPTY_ORDER_GROUP) => {
-    if (table !== 'work_lines' || mayHaveWorkLines(group, remainingIds)) {
+    if (mayHaveRecords(group, table, remainingIds)) {
       getGroupRecords(group, table).forEach(collectMatch);
     }
   };

@@ -1,4 +1,5 @@
 import {
+  buildMaterial,
   buildOrderGroup,
   buildReceipt,
   buildWorkLine,
@@ -20,6 +21,7 @@ const GROUP = buildOrderGroup({
     buildLine({name: 'Труба 3/4" \\ 🔧\n', qty: 2.5, price_kopecks: 101}),
     buildLine({variant: 2, qty: 1, price_kopecks: 900}),
   ],
+  materials: [buildMaterial({order_id: ORDER_ID})],
   receipts: [buildReceipt({order_id: ORDER_ID})],
 });
 
@@ -49,12 +51,12 @@ test('a field that only a later line has is kept', () => {
   );
 });
 
-test('the total of a loaded group does not parse its lines', () => {
+test('the total of a loaded group parses no records', () => {
   const group = storeAndLoad(GROUP);
   const parseJson = vi.spyOn(JSON, 'parse');
   onTestFinished(() => parseJson.mockRestore());
 
-  expect(calculateOrderTotals(group).totalKopecks).toBe(253);
+  expect(calculateEstimateTotals(group).totalKopecks).toBe(253);
   expect(parseJson).not.toHaveBeenCalled();
 });
 
@@ -66,6 +68,7 @@ test('another variant of a loaded group has its own total', () => {
 
 test.each([
   ['lines', {workLines: [buildLine({qty: 1, price_kopecks: 700})]}, 700],
+  ['materials', {materials: [buildMaterial({client_price_kopecks: 7})]}, 260],
   ['selected variant', {order: {...GROUP.order, selected_variant: 2}}, 900],
 ])(
   'a loaded group with changed %s has the new total',

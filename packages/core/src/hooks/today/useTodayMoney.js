@@ -11,7 +11,7 @@ import {usePeriod} from '../finances/usePeriod.js';
 import {useBackgroundIndex} from '../useBackgroundIndex.js';
 import {useFormat} from '../useFormat.js';
 
-const CHUNKS_PER_TASK = 32;
+const CHUNKS_PER_TASK = 16;
 
 /** Leads with the money that is due, or with the expected money when none is. */
 function describeDebts(debts, t, formatAmount) {

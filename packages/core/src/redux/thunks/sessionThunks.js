@@ -154,9 +154,9 @@ const revokeSignedOutSession =
   () =>
   async (dispatch, getState, {adapters}) => {
     const {credentials} = adapters;
-    const session = await credentials.readSession();
     const isDataRemoved = selectSession(getState()).status === 'signed_out';
-    if (session?.status !== 'signed_out' || !isDataRemoved) {
+    const session = isDataRemoved ? await credentials.readSession() : null;
+    if (session?.status !== 'signed_out') {
       return;
     }
     await revokeRefreshToken(createApiClient(adapters), session.refresh_token);

@@ -75,6 +75,21 @@ export function sortBy(items, getKey) {
     .map(({item}) => item);
 }
 
+/** Returns the index in `sortedItems` just after the last one that does not follow `item`, by binary search. */
+export function findSortedIndex(sortedItems, item, compareItems) {
+  let start = 0;
+  let end = sortedItems.length;
+  while (start < end) {
+    const middle = Math.floor((start + end) / 2);
+    if (compareItems(item, sortedItems[middle]) < 0) {
+      end = middle;
+    } else {
+      start = middle + 1;
+    }
+  }
+  return start;
+}
+
 /** Returns the first `count` of `items` in the order of `compareItems`, without sorting the others. */
 export function takeSorted(items, count, compareItems) {
   const firstItems = [];
@@ -83,10 +98,11 @@ export function takeSorted(items, count, compareItems) {
       firstItems.length < count ||
       compareItems(item, firstItems[count - 1]) < 0
     ) {
-      const index = firstItems.findIndex(
-        other => compareItems(item, other) < 0,
+      firstItems.splice(
+        findSortedIndex(firstItems, item, compareItems),
+        0,
+        item,
       );
-      firstItems.splice(index === -1 ? firstItems.length : index, 0, item);
       firstItems.splice(count);
     }
   });

@@ -22,7 +22,7 @@ export function startDeviceReconciler({store, i18n, adapters}) {
   const getInputs = () => selectDeviceInputs(store.getState());
   const mutex = new Mutex();
   let observedInputs = null;
-  let appliedEvents = null;
+  let calendarResult = null;
   let appliedLabels = null;
   let timer = null;
 
@@ -45,7 +45,7 @@ export function startDeviceReconciler({store, i18n, adapters}) {
 
   async function applyCalendarEvents(events, {hasPhoneCalendar}) {
     if (events === null) {
-      appliedEvents = null;
+      calendarResult = null;
       if (hasPhoneCalendar && (await removePhoneCalendar(phoneCalendar))) {
         store.dispatch(updateSettings({hasPhoneCalendar: false}));
       }
@@ -54,10 +54,13 @@ export function startDeviceReconciler({store, i18n, adapters}) {
     if (!hasPhoneCalendar) {
       store.dispatch(updateSettings({hasPhoneCalendar: true}));
     }
-    const previousEvents = appliedEvents;
-    appliedEvents = null;
-    await reconcilePhoneCalendar(phoneCalendar, events, previousEvents);
-    appliedEvents = events;
+    const lastResult = calendarResult;
+    calendarResult = null;
+    calendarResult = await reconcilePhoneCalendar(
+      phoneCalendar,
+      events,
+      lastResult,
+    );
   }
 
   async function applyCallerLabels(labels) {
@@ -108,7 +111,7 @@ export function startDeviceReconciler({store, i18n, adapters}) {
   const unsubscribe = store.subscribe(scheduleReconcile);
   const removeForegroundListener = lifecycle.addForegroundListener(() => {
     // The calendar or its permission may have changed outside the app.
-    appliedEvents = null;
+    calendarResult = null;
     observedInputs = null;
     scheduleReconcile();
   });

@@ -48,33 +48,46 @@ export async function reconcileNotifications(
 const hasPermission = async phoneCalendar =>
   (await phoneCalendar.getPermissionStatus()) === 'granted';
 
-/** @param {object[] | null} appliedEvents The plan of the last run, unless the calendar may have changed since. */
+/**
+ * Returns `{plannedEvents, eventCount}` of the reconciled calendar, or null when the permission is missing.
+ * @param {object | null} lastResult The result of the last call, unless the calendar may have changed since.
+ */
 export async function reconcilePhoneCalendar(
   phoneCalendar,
   plannedEvents,
-  appliedEvents = null,
+  lastResult = null,
 ) {
   const changedStarts =
-    appliedEvents && findChangedStarts(appliedEvents, plannedEvents);
-  if (changedStarts?.size === 0 || !(await hasPermission(phoneCalendar))) {
-    return;
+    lastResult && findChangedStarts(lastResult.plannedEvents, plannedEvents);
+  if (changedStarts?.size === 0) {
+    return {...lastResult, plannedEvents};
+  }
+  if (!(await hasPermission(phoneCalendar))) {
+    return null;
   }
   const existingEvents = await phoneCalendar.listEvents(
     getCalendarSearchRange(getLocalDate()),
   );
   // Comparing thousands of events after each edit would take longer than a frame.
   const filterCompared = events =>
-    existingEvents.length === appliedEvents?.length
+    existingEvents.length === lastResult?.eventCount
       ? events.filter(event => changedStarts.has(getEventStart(event)))
       : events;
   const {missingEvents, obsoleteIds} = diffCalendarEvents(
     filterCompared(existingEvents),
     filterCompared(plannedEvents),
   );
-  await phoneCalendar.removeEvents(obsoleteIds);
+  if (obsoleteIds.length > 0) {
+    await phoneCalendar.removeEvents(obsoleteIds);
+  }
   if (missingEvents.length > 0) {
     await phoneCalendar.addEvents(missingEvents);
   }
+  return {
+    plannedEvents,
+    eventCount:
+      existingEvents.length - obsoleteIds.length + missingEvents.length,
+  };
 }
 
 /** Returns false when the permission is missing, so the caller can try again later. */

@@ -126,10 +126,12 @@ describe('reconcilePhoneCalendar', () => {
 
   test('keeps an unchanged event on the date of a changed one', async () => {
     const phoneCalendar = createCalendar('granted');
-    const appliedEvents = [event, {...event, title: 'Срок: Кухня'}];
-    await reconcilePhoneCalendar(phoneCalendar, appliedEvents);
+    const lastResult = await reconcilePhoneCalendar(phoneCalendar, [
+      event,
+      {...event, title: 'Срок: Кухня'},
+    ]);
 
-    await reconcilePhoneCalendar(phoneCalendar, [event], appliedEvents);
+    await reconcilePhoneCalendar(phoneCalendar, [event], lastResult);
 
     expect(phoneCalendar.events).toEqual([{...event, id: 'event-1'}]);
   });
@@ -137,8 +139,14 @@ describe('reconcilePhoneCalendar', () => {
   test('adds the unchanged events too when the calendar has lost them', async () => {
     const phoneCalendar = createCalendar('granted');
     const laterEvent = {...event, date: '2027-02-01'};
+    const lastResult = await reconcilePhoneCalendar(phoneCalendar, [event]);
+    await phoneCalendar.removeCalendar();
 
-    await reconcilePhoneCalendar(phoneCalendar, [event, laterEvent], [event]);
+    await reconcilePhoneCalendar(
+      phoneCalendar,
+      [event, laterEvent],
+      lastResult,
+    );
 
     expect(phoneCalendar.events).toMatchObject([event, laterEvent]);
   });

@@ -51,8 +51,8 @@ export function useOrderList({tab, query, status, tag, filter}, {onCreate}) {
   const rowsByTab = useMemo(() => {
     const rows = searchOrderRows(filteredRows, query);
     return {
-      active: rows.filter(row => !row.group.order.archived),
-      archive: rows.filter(row => row.group.order.archived),
+      active: rows.filter(row => !row.isArchived),
+      archive: rows.filter(row => row.isArchived),
     };
   }, [filteredRows, query]);
   const tabs = useArchiveTabs({

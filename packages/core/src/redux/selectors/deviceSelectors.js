@@ -1,6 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {getFirstEventDate} from '@smetka/domain/device/calendarEvents';
 import {listScheduleItems} from '@smetka/domain/device/scheduleItems';
+import {memoizeByObject} from '../../memoize.js';
 import {selectSession} from '../reducers/sessionSlice.js';
 import {selectSettings} from '../reducers/settingsSlice.js';
 import {selectToday} from '../reducers/todaySlice.js';
@@ -15,6 +16,12 @@ import {
 const selectIsCalendarActive = state =>
   selectIsPro(state) && selectSettings(state).isPhoneCalendarEnabled;
 
+const getSchedule = memoizeByObject(({order, visits, tasks}) => ({
+  order,
+  visits,
+  tasks,
+}));
+
 /** `(state, startDate)` returns `{order, visits, tasks}` of each order with a plan on `startDate` or later. */
 const selectSchedules = createChunkedSelector(
   [selectGroupChunks, (_state, startDate) => startDate],
@@ -22,9 +29,7 @@ const selectSchedules = createChunkedSelector(
     const orders = new Set(
       listScheduleItems(groups, startDate).map(item => item.order),
     );
-    return groups
-      .filter(({order}) => orders.has(order))
-      .map(({order, visits, tasks}) => ({order, visits, tasks}));
+    return groups.filter(({order}) => orders.has(order)).map(getSchedule);
   },
 );
 

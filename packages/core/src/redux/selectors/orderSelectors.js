@@ -1,6 +1,11 @@
 // Orders as lists, searches and pickers show them.
 import {createSelector} from '@reduxjs/toolkit';
-import {compareValues, diffArrays, sortBy} from '@smetka/domain/collections';
+import {
+  compareValues,
+  diffArrays,
+  findSortedIndex,
+  sortBy,
+} from '@smetka/domain/collections';
 import {canHaveDebt} from '@smetka/domain/debts';
 import {isActiveOrder} from '@smetka/domain/orderStatus';
 import {
@@ -22,9 +27,10 @@ import {
  * @property {import('@smetka/domain/orderGroup').OrderGroup} group
  * @property {object} [client]
  * @property {number} createdAtMs
+ * @property {boolean} isArchived Copied from the order, because a list reads it from every row after each edit.
  */
 
-const MAX_PATCHED_ROW_COUNT = 10;
+const MAX_PATCHED_ROW_COUNT = 100;
 
 const rowsByGroup = new WeakMap();
 
@@ -37,6 +43,7 @@ function getOrderRow(group, clientsById) {
       group,
       client,
       createdAtMs: Date.parse(group.order.created_at),
+      isArchived: group.order.archived,
     };
     rowsByGroup.set(group, row);
   }
@@ -52,19 +59,17 @@ export const listOrderRows = (groups, clientsById) =>
 
 /** Returns `previous.rows` with the changed groups and clients replaced, or null when sorting again is cheaper. */
 function patchRows(previous, groups, clientsById) {
-  const {removedItems, addedItems: addedGroups} = diffArrays(
-    previous.groups,
-    groups,
-  );
-  if (addedGroups.length > MAX_PATCHED_ROW_COUNT) {
+  const {removedItems, addedItems} = diffArrays(previous.groups, groups);
+  if (removedItems.length + addedItems.length > MAX_PATCHED_ROW_COUNT) {
     return null;
   }
-  const removedGroups = new Set(removedItems);
-  const rows = previous.rows.filter(row => !removedGroups.has(row.group));
-  for (const group of addedGroups) {
-    const addedRow = getOrderRow(group, clientsById);
-    const index = rows.findIndex(row => compareRows(addedRow, row) < 0);
-    rows.splice(index === -1 ? rows.length : index, 0, addedRow);
+  const rows = [...previous.rows];
+  const findIndexAfter = row => findSortedIndex(rows, row, compareRows);
+  for (const row of listOrderRows(removedItems, previous.clientsById)) {
+    rows.splice(findIndexAfter(row) - 1, 1);
+  }
+  for (const row of listOrderRows(addedItems, clientsById)) {
+    rows.splice(findIndexAfter(row), 0, row);
   }
   if (clientsById === previous.clientsById) {
     return rows;

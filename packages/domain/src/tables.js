@@ -165,6 +165,8 @@ export function isClientVisiblePhotoTag(tag) {
 export function buildRecord(table, payload) {
   const {defaults, serverDefaults, hasCreatedAt} = TABLES[table];
   return {
+    // After a leading spread, V8 gives each record its own shape, which slows every later access.
+    id: payload.id,
     ...defaults,
     ...serverDefaults,
     ...(hasCreatedAt && {created_at: payload.updated_at}),

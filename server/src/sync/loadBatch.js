@@ -115,6 +115,9 @@ async function loadDescendants(scope, entries, batch) {
   ]);
 }
 
+// A validated UUID needs no quoting, which pg would do for each element.
+const formatIdArray = ids => `{${ids}}`;
+
 async function loadHistory({transaction, account}, entries, batch) {
   const {
     rows: [{tombstones, entry_ids: entryIds}],
@@ -126,10 +129,14 @@ async function loadHistory({transaction, account}, entries, batch) {
         WHERE account_id = :accountId AND id = ANY(:entryIds)) AS entry_ids`,
     {
       accountId: account.id,
-      recordIds: entries
-        .filter(({op}) => op !== 'update')
-        .map(({payload}) => payload.id),
-      entryIds: entries.filter(needsReplayCheck).map(entry => entry.id),
+      recordIds: formatIdArray(
+        entries
+          .filter(({op}) => op !== 'update')
+          .map(({payload}) => payload.id),
+      ),
+      entryIds: formatIdArray(
+        entries.filter(needsReplayCheck).map(entry => entry.id),
+      ),
     },
   );
   tombstones?.forEach(({table_name: table, id}) =>

@@ -52,6 +52,9 @@ export function collectDiscardedEntries(outbox, entry) {
 
 /** Returns the entries that are neither failed nor waiting for a failed insert. */
 function listSendableEntries(outbox) {
+  if (!outbox.some(entry => entry.rejection)) {
+    return outbox;
+  }
   const failedInserts = outbox.filter(
     entry => entry.rejection && entry.op === 'insert',
   );

@@ -21,7 +21,9 @@ const EmptyPlaceholder = ({
     ta="center">
     <IconTile icon={icon} tone={tone} size={80} isRound />
     <Stack gap={6} maw="100%" style={{textWrap: 'balance'}}>
-      <Title order={2}>{title}</Title>
+      <Title order={2} textWrap="balance">
+        {title}
+      </Title>
       {message && <Text c="dimmed">{message}</Text>}
     </Stack>
     {actionLabel && onAction && (

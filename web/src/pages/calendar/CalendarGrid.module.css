@@ -55,7 +55,11 @@
 }
 
 .otherMonthDay {
-  background: var(--color-background);
+  background: color-mix(
+    in srgb,
+    var(--color-background) 55%,
+    var(--color-surface)
+  );
 }
 
 .event.event {

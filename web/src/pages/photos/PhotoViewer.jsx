@@ -86,7 +86,7 @@ const ViewerDialog = ({
       title={
         <>
           {positionText}{' '}
-          <Text span c="dimmed" display="inline-block">
+          <Text span c="dimmed" ml={6} display="inline-block">
             {timeText}
           </Text>
         </>

@@ -25,8 +25,8 @@ import {
   writePatch,
 } from './recordStorage.js';
 
-// An edit waits for at most one write of a compaction.
-const BUCKETS_PER_WRITE = 16;
+// An edit or a keystroke waits for at most one write of a compaction.
+const BUCKETS_PER_WRITE = 8;
 
 /**
  * One account's data on this device. Every change is written to storage first and dispatched second,

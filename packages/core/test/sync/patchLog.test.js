@@ -70,8 +70,8 @@ test('a restart applies the log on top of the buckets', async () => {
   expect(context.device.findRecord('orders', '000').title).toBe('Кухня');
 });
 
-// The writes are the patch, 17 batches of buckets, the checkpoint and the removal of the patches.
-test.each([1, 2, 18, 19, 20])(
+// The writes are the patch, 33 batches of buckets, the checkpoint and the removal of the patches.
+test.each([1, 2, 34, 35, 36])(
   'an app that is killed after write %i of a compaction keeps every record',
   async writeCount => {
     const context = await createSignedInDevice();

@@ -61,6 +61,17 @@ test('uploads dropped images and names a file of another type', async ({
   ).toBeVisible();
   await expect(getPhotoTiles(page)).toHaveCount(2);
   await expect.poll(() => countUploadedPhotos(account)).toBe(2);
+});
+
+test('the grid has no serious axe violation', async ({
+  page,
+  startWithPhotos,
+}) => {
+  await startWithPhotos([]);
+  const dropFiles = await dragFiles(page, [await createPhotoFile(1)]);
+  await dropFiles();
+  await getPhotoTiles(page).waitFor();
+
   expect(await findAxeViolations(page)).toEqual([]);
 });
 

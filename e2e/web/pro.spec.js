@@ -48,6 +48,13 @@ test('copies one transfer detail', async ({page}) => {
   await expect.poll(() => readClipboard(page)).toBe('40702810900000002851');
 });
 
+test('an invoice has no serious axe violation', async ({page}) => {
+  await requestInvoice(page);
+  await page.getByAltText('Payment QR code').waitFor();
+
+  expect(await findAxeViolations(page)).toEqual([]);
+});
+
 test('shows the unpaid invoice again after a reload', async ({page}) => {
   await requestInvoice(page);
   await page.getByAltText('Payment QR code').waitFor();
@@ -55,7 +62,6 @@ test('shows the unpaid invoice again after a reload', async ({page}) => {
   await page.reload();
 
   await expect(page.getByAltText('Payment QR code')).toBeVisible();
-  expect(await findAxeViolations(page)).toEqual([]);
 });
 
 test('invoices a company once its INN is valid', async ({page}) => {

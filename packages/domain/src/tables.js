@@ -164,16 +164,16 @@ export function isClientVisiblePhotoTag(tag) {
 /** Returns the record that inserting `payload` into `table` creates, with every default filled in. */
 export function buildRecord(table, payload) {
   const {defaults, serverDefaults, hasCreatedAt} = TABLES[table];
-  return {
-    // After a leading spread, V8 gives each record its own shape, which slows every later access.
-    id: payload.id,
-    ...defaults,
-    ...serverDefaults,
-    ...(hasCreatedAt && {created_at: payload.updated_at}),
-    ...(table === 'photos' && {
+  // With spread syntax, V8 gives each record its own shape, which slows every later access.
+  return Object.assign(
+    {},
+    defaults,
+    serverDefaults,
+    hasCreatedAt && {created_at: payload.updated_at},
+    table === 'photos' && {
       taken_at: payload.updated_at,
       is_client_visible: isClientVisiblePhotoTag(payload.tag),
-    }),
-    ...payload,
-  };
+    },
+    payload,
+  );
 }

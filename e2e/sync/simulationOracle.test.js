@@ -1,5 +1,6 @@
 // Shows that the simulation can fail: each test breaks one function, in this file only.
 import {resolveBatch} from '@smetka/core/sync/outbox';
+import {mergeUpdate} from '@smetka/domain/documents/documentMerge';
 import {mergeFields} from '@smetka/domain/fieldMerge';
 import fc from 'fast-check';
 import {afterEach, expect, test, vi} from 'vitest';
@@ -10,6 +11,7 @@ import {useSyncServer} from './support/devices.js';
 
 vi.mock('@smetka/core/sync/patches', {spy: true});
 vi.mock('@smetka/core/sync/outbox', {spy: true});
+vi.mock('@smetka/domain/documents/documentMerge', {spy: true});
 vi.mock('@smetka/domain/fieldMerge', {spy: true});
 
 const server = useSyncServer({shouldValidateResponses: false});
@@ -36,6 +38,12 @@ test('the simulation detects a merge in which the last arrival wins', async () =
   await expect(runSimulations()).rejects.toThrow(
     'The server differs from the model',
   );
+});
+
+test('the simulation detects a server that replaces a list of documents', async () => {
+  mergeUpdate.mockImplementation(mergeFields);
+
+  await expect(runSimulations()).rejects.toThrow('A document is lost');
 });
 
 test('the simulation detects a client that drops rejected entries', async () => {

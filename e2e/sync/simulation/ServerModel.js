@@ -1,4 +1,5 @@
 import {expect} from 'vitest';
+import {DOCUMENT_FIELDS} from './documentOracle.js';
 
 /**
  * Half of the oracle: the records that the server must hold, given the entries that it acknowledged.
@@ -56,6 +57,7 @@ export class ServerModel {
         row.writtenAtMs[name] = timeMs;
       }
     }
+    DOCUMENT_FIELDS.forEach(name => delete row.fields[name]);
   }
 
   #deleteRow(id, timeMs) {

@@ -16,11 +16,13 @@ import {createTestAccount} from '../../../server/test/support/testAccount.js';
 import {EditLog} from './EditLog.js';
 import {ServerModel} from './ServerModel.js';
 import {SimulatedNetwork} from './SimulatedNetwork.js';
+import * as documentActions from './documentActions.js';
+import {verifyDocuments} from './documentOracle.js';
 import * as faultActions from './faultActions.js';
 import {DEVICE_COUNT} from './steps.js';
 import * as userActions from './userActions.js';
 
-const ACTIONS = {...userActions, ...faultActions};
+const ACTIONS = {...userActions, ...documentActions, ...faultActions};
 // One record of every table. With the extra clients and orders, one slot of the free plan is left.
 const INITIAL_TABLES = [
   ...Array(3).fill(['clients', 'orders']).flat(),
@@ -165,6 +167,9 @@ class Simulation {
     );
     expect(serverRecords, 'The server differs from the model').toMatchObject(
       indexByTable(table => this.model.listRecords(table)),
+    );
+    serverRecords.orders.forEach(order =>
+      verifyDocuments(order, [...this.model.acknowledgedEntries.values()]),
     );
     const receiptNotes = serverRecords.receipts.map(receipt => receipt.note);
     expect(receiptNotes, 'A receipt is doubled').toEqual([

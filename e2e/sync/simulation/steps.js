@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 export const DEVICE_COUNT = 3;
 
-/** Relative frequencies. Each key is a function of userActions.js or faultActions.js. */
+/** Relative frequencies. Each key is a function of userActions.js, documentActions.js or faultActions.js. */
 const ACTION_WEIGHTS = {
   insertRecord: 14,
   insertOrderWithChildren: 5,
@@ -16,6 +16,10 @@ const ACTION_WEIGHTS = {
   restoreDeletion: 2,
   createLink: 2,
   revokeLink: 1,
+  issueInvoice: 3,
+  issueCertificate: 2,
+  deleteDocument: 2,
+  signAgreement: 4,
   completeSync: 7,
   disturbRequest: 12,
   deliverDelayedRequest: 3,

@@ -27,10 +27,10 @@ const UPDATED_TABLES = [
 const INSERTED_TABLES = UPDATED_TABLES.filter(table => table !== 'accounts');
 
 const sortById = records => sortBy(records, record => record.id);
-const pickRecord = (device, table, index) =>
+export const pickRecord = (device, table, index) =>
   pickItem(sortById(device.listRecords(table)), index);
 
-function submitChanges(simulation, device, changes) {
+export function submitChanges(simulation, device, changes) {
   return simulation.runUserAction(device, saveChanges(changes), {changes});
 }
 

@@ -57,15 +57,17 @@ export function calculateEstimateTotals(
   };
 }
 
-const subtractReceived = (totalKopecks, receivedKopecks) =>
-  Math.max(totalKopecks - receivedKopecks, 0);
-
-/** Returns only the `owedKopecks` of calculateOrderTotals, for a pass over every order. */
-export function calculateOwedKopecks(group) {
-  return subtractReceived(
-    calculateEstimateTotals(group).totalKopecks,
-    sumBy(group.receipts, getSignedReceiptKopecks),
+/** Returns Total minus Received, negative for an overpayment. It sums no costs, so it suits a pass over every order. */
+export function calculateBalanceKopecks(group) {
+  return (
+    calculateEstimateTotals(group).totalKopecks -
+    sumBy(group.receipts, getSignedReceiptKopecks)
   );
+}
+
+/** Returns only the `owedKopecks` of calculateOrderTotals. */
+export function calculateOwedKopecks(group) {
+  return Math.max(calculateBalanceKopecks(group), 0);
 }
 
 /** Returns the paid share from 0 to 100, rounded down so that 100 means paid in full. */
@@ -97,7 +99,7 @@ export function calculateOrderTotals(group) {
     billedMaterialsKopecks,
     totalKopecks,
     receivedKopecks,
-    owedKopecks: subtractReceived(totalKopecks, receivedKopecks),
+    owedKopecks: Math.max(totalKopecks - receivedKopecks, 0),
     overpaidKopecks: Math.max(receivedKopecks - totalKopecks, 0),
     paidPercent: calculatePaidPercent(receivedKopecks, totalKopecks),
     materialsKopecks,

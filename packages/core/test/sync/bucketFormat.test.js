@@ -9,6 +9,7 @@ import {
   calculateOrderTotals,
 } from '@smetka/domain/totals';
 import {expect, onTestFinished, test, vi} from 'vitest';
+import {getBalanceKopecks} from '../../src/redux/selectors/orderTotals.js';
 import {parseBucket, serializeBucket} from '../../src/sync/bucketFormat.js';
 
 const ORDER_ID = 'order-1';
@@ -57,6 +58,15 @@ test('the total of a loaded group parses no records', () => {
   onTestFinished(() => parseJson.mockRestore());
 
   expect(calculateEstimateTotals(group).totalKopecks).toBe(253);
+  expect(parseJson).not.toHaveBeenCalled();
+});
+
+test('the balance of a loaded group parses no records', () => {
+  const group = storeAndLoad(GROUP);
+  const parseJson = vi.spyOn(JSON, 'parse');
+  onTestFinished(() => parseJson.mockRestore());
+
+  expect(getBalanceKopecks(group)).toBe(-49_747);
   expect(parseJson).not.toHaveBeenCalled();
 });
 

@@ -1,11 +1,13 @@
 import {
   buildOrderSummary,
-  getBalanceKopecks,
   getKeyDate,
 } from '@smetka/core/hooks/orders/useOrderSummary';
 import {useFormat} from '@smetka/core/hooks/useFormat';
 import {memoizeByObject} from '@smetka/core/memoize';
-import {getOrderTotals} from '@smetka/core/redux/selectors/orderTotals';
+import {
+  getBalanceKopecks,
+  getOrderTotals,
+} from '@smetka/core/redux/selectors/orderTotals';
 import {ORDER_STATUSES} from '@smetka/domain/enums';
 import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';

@@ -60,7 +60,9 @@ export function useDebtorsLink() {
   const summary = useSelector(state =>
     selectIsPro(state) ? selectDebtSummary(state) : null,
   );
-  const overdueClientCount = useSelector(selectOverdueClientCount);
+  const overdueClientCount = useSelector(state =>
+    selectIsPro(state) ? selectOverdueClientCount(state) : 0,
+  );
   if (!summary) {
     return {caption: t('finances.debtors.hint')};
   }

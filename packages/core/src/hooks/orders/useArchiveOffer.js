@@ -1,11 +1,11 @@
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {createUpdate} from '../../changes.js';
+import {getBalanceKopecks} from '../../redux/selectors/orderTotals.js';
 import {getVisitRows} from '../../redux/selectors/visitSelectors.js';
 import {useCurrentTime} from '../useCurrentTime.js';
 import {useSaveChanges} from '../useSaveChanges.js';
 import {useUndoMessage} from '../useUndoMessage.js';
-import {getBalanceKopecks} from './useOrderSummary.js';
 
 const MIN_ORDER_COUNT = 3;
 // Bounds one save. The offer returns for the remaining orders.

@@ -33,14 +33,6 @@ export function getKeyDate(group, today) {
     : {date: order.start_date, textKey: 'orders.summary.startDate'};
 }
 
-/** Returns the balance that a list shows, negative for an overpayment. A cancelled order owes nothing. */
-export function getBalanceKopecks(group) {
-  const {owedKopecks, overpaidKopecks} = getOrderTotals(group);
-  return group.order.status === 'cancelled'
-    ? -overpaidKopecks
-    : owedKopecks - overpaidKopecks;
-}
-
 function describeTiming(group, debt, t, {today, formatDate}) {
   const {date, textKey, isOverdue} = getKeyDate(group, today);
   return {

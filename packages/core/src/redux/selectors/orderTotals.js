@@ -1,4 +1,5 @@
 import {
+  calculateBalanceKopecks,
   calculateOrderTotals,
   calculateOwedKopecks,
 } from '@smetka/domain/totals';
@@ -8,3 +9,11 @@ import {memoizeByObject} from '../../memoize.js';
 export const getOrderTotals = memoizeByObject(calculateOrderTotals);
 
 export const getOwedKopecks = memoizeByObject(calculateOwedKopecks);
+
+/** Returns the balance that a list shows, negative for an overpayment. A cancelled order owes nothing. */
+export const getBalanceKopecks = memoizeByObject(group => {
+  const balanceKopecks = calculateBalanceKopecks(group);
+  return group.order.status === 'cancelled'
+    ? Math.min(balanceKopecks, 0)
+    : balanceKopecks;
+});

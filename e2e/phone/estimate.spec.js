@@ -9,6 +9,13 @@ import {
 
 const ORDER = {title: 'Bathroom'};
 
+async function addVariant(page, name) {
+  await pressButton(page, 'Estimate actions');
+  await pressButton(page, 'New variant');
+  await getField(page, 'Name').fill(name);
+  await pressButton(page, 'Save');
+}
+
 test('ten price items are added in 12 taps', async ({
   page,
   createAccount,
@@ -50,10 +57,7 @@ test('a variant is copied, edited, chosen and deleted', async ({
   await signInOnPhone(page, account);
   await openOrderOnPhone(page, ORDER.title);
 
-  await pressButton(page, 'Estimate actions');
-  await pressButton(page, 'New variant');
-  await getField(page, 'Name').fill('Budget');
-  await pressButton(page, 'Save');
+  await addVariant(page, 'Budget');
   await expect(
     page.getByRole('tab', {name: /^Budget/, selected: true}),
   ).toBeVisible();
@@ -169,10 +173,7 @@ test('the tile of a new variant scrolls into view', async ({
   await signInOnPhone(page, account);
   await openOrderOnPhone(page, ORDER.title);
 
-  await pressButton(page, 'Estimate actions');
-  await pressButton(page, 'New variant');
-  await getField(page, 'Name').fill('Premium');
-  await pressButton(page, 'Save');
+  await addVariant(page, 'Premium');
 
   await expect(page.getByRole('tab', {name: /^Premium/})).toBeInViewport({
     ratio: 0.9,

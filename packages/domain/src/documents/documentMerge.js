@@ -219,12 +219,7 @@ export function mergeUpdate(record, fields, timestamp) {
 }
 
 export function omitDocumentFields(fields) {
-  const {
-    deleted_documents,
-    invoices,
-    stage_certificates,
-    agreed_estimate,
-    ...otherFields
-  } = fields;
-  return otherFields;
+  return Object.fromEntries(
+    Object.entries(fields).filter(([field]) => !isDocumentField(field)),
+  );
 }

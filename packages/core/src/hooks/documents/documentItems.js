@@ -10,7 +10,7 @@ import {getVariantName, getVariantNumbers} from '@smetka/domain/estimate';
 import {getEstimateDifference} from '@smetka/domain/estimateDifference';
 import {joinDetails} from '@smetka/domain/text';
 import {getOrderTotals} from '../../redux/selectors/orderTotals.js';
-import {getSectionLabel} from '../estimate/estimateTexts.js';
+import {formatSectionList} from '../estimate/estimateTexts.js';
 
 export const DOCUMENT_TONES = {
   estimate: 'info',
@@ -104,7 +104,7 @@ export function listDocumentItems(group, t, format) {
       ]),
     },
     ...listNumberedItems('certificate', stage => [
-      stage.sections.map(section => getSectionLabel(section, t)).join(', '),
+      formatSectionList(stage.sections, t),
       formatAmount(calculateStage(group, stage).totalKopecks),
     ]),
     {

@@ -5,7 +5,7 @@ import {listNumberedDocuments} from '@smetka/domain/documents/numberedDocuments'
 import {calculateLineKopecks} from '@smetka/domain/money';
 import {capitalizeText, joinDetails} from '@smetka/domain/text';
 import {getSignedReceiptKopecks} from '@smetka/domain/totals';
-import {getSectionLabel} from '../estimate/estimateTexts.js';
+import {formatSectionList} from '../estimate/estimateTexts.js';
 
 const MAX_LISTED_DEPENDENT_COUNT = 5;
 
@@ -93,7 +93,7 @@ function listDocumentTexts({payload}, {t, format}) {
     ),
     ...(payload.stage_certificates ?? []).map(
       stage =>
-        `${formatTitle('certificate', stage)}: ${stage.sections.map(section => getSectionLabel(section, t)).join(', ')}`,
+        `${formatTitle('certificate', stage)}: ${formatSectionList(stage.sections, t)}`,
     ),
     ...listNumberedDocuments(payload, 'change_order').map(
       changeOrder =>

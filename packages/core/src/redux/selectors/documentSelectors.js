@@ -45,19 +45,13 @@ export function createRequestSelector(initialState, request) {
   if (!entry) {
     return () => request;
   }
-  return createSelector(
-    [
-      state =>
-        (
-          findDocumentById(
-            selectOrder(state) ?? initialOrder,
-            kind,
-            entry.id,
-          ) ?? entry
-        ).number,
-    ],
-    number =>
-      number === entry.number ? request : {...request, options: {number}},
+  const selectNumber = state => {
+    const order = selectOrder(state);
+    const currentEntry = order && findDocumentById(order, kind, entry.id);
+    return (currentEntry ?? entry).number;
+  };
+  return createSelector([selectNumber], number =>
+    number === entry.number ? request : {...request, options: {number}},
   );
 }
 

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {buildUpdate} from '../../server/test/support/entries.js';
 import {capturePhoneScreen} from '../support/capture.js';
 import {
@@ -6,7 +7,13 @@ import {
   openDocumentsOnPhone,
 } from '../support/documentActions.js';
 import {test} from '../support/fixtures.js';
-import {getField, pressButton} from '../support/pageActions.js';
+import {
+  getField,
+  openTab,
+  pressButton,
+  runOffline,
+} from '../support/pageActions.js';
+import {openFromProfile} from '../support/phoneActions.js';
 import {
   FREE_BATHROOM_ORDER,
   buildInvoicedOrder,
@@ -92,4 +99,35 @@ test('business details', async ({page, createAccount, signInOnPhone}) => {
   await pressButton(page, 'Сохранить');
   await getField(page, 'Корреспондентский счёт').focus();
   await capturePhoneScreen(page, 'business-details-error');
+});
+
+test('a certificate that conflicts with another device', async ({
+  page,
+  createAccount,
+  signInOnPhone,
+}) => {
+  const {account, orderId} = await createBusinessAccount(createAccount);
+  const stage = {
+    id: randomUUID(),
+    number: 1,
+    date: '2027-01-05',
+    sections: ['Стены'],
+  };
+  await signInOnPhone(page, account);
+  await openDocumentsOnPhone(page);
+  await runOffline(page, async () => {
+    await pressButton(page, 'Акт за этап');
+    await page.getByRole('checkbox', {name: /^Стены/}).click();
+    await pressButton(page, 'Открыть документ');
+    await page.getByTestId('document-rows').waitFor();
+    await account.syncEntries([
+      buildUpdate('orders', orderId, {stage_certificates: [stage]}),
+    ]);
+  });
+
+  await page.reload();
+  await openTab(page, 'Сегодня');
+  await openFromProfile(page, /^Синхронизация/);
+  await page.getByText(/: Стены/).waitFor();
+  await capturePhoneScreen(page, 'document-conflict');
 });
